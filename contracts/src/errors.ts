@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+export const apiErrorCodeSchema = z.enum([
+  // Produced by the client.
+  'offline',
+  'timeout',
+  // Produced by the server.
+  'unauthenticated',
+  'accountDeleted',
+  'permissionDenied',
+  'invalidRequest',
+  'notFound',
+  'conflict',
+  'limitExceeded',
+  'rateLimited',
+  'sourcesUnavailable',
+  'wrongCode',
+  'expiredCode',
+  'tooManyAttempts',
+  'mailFailed',
+  'tooFewPlaces',
+  'invalidPhoto',
+  'photoTooLarge',
+  'internal',
+]);
+export type ApiErrorCode = z.infer<typeof apiErrorCodeSchema>;
+
+/** A failed call. The app translates `code`; `message` is for developers. */
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+
+  constructor(code: ApiErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'ApiError';
+    this.code = code;
+  }
+}
+
+export function getErrorCode(error: unknown): ApiErrorCode {
+  return error instanceof ApiError ? error.code : 'internal';
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { MAX_QUESTION_LENGTH } from '../limits';
+import { placeIdSchema } from './place';
+
+export const questionTextSchema = z
+  .string()
+  .normalize()
+  .trim()
+  .min(1)
+  .max(MAX_QUESTION_LENGTH);
+
+export const questionSchema = z.object({
+  id: z.uuid(),
+  walkId: z.uuid().optional(),
+  placeId: placeIdSchema,
+  text: questionTextSchema,
+  answerEpisodeId: z.uuid().optional(),
+  askedAt: z.iso.datetime(),
+});
+export type Question = z.infer<typeof questionSchema>;

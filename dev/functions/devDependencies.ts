@@ -1,0 +1,53 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import type { ProviderUrls } from '../../functions/src/core/config';
+import type { Dependencies } from '../../functions/src/core/dependencies';
+import { connectFirestore } from '../../functions/src/core/firebase';
+import { createSmtpMailer } from '../../functions/src/core/mailer';
+import { PROJECT_ID } from '../addresses';
+import {
+  createFileMediaStore,
+  type FileMediaStore,
+} from '../fakes/fileMediaStore';
+
+export interface DevSettings {
+  functionsBaseUrl: string;
+  providerUrls: ProviderUrls;
+  operatorContact: string;
+  smtpUrl: string;
+  authEmulatorUrl: string;
+  mediaDirectory: string;
+  assetDirectory: string;
+  /** A distinct id gives a backend its own empty database in the emulator. */
+  firestoreProjectId: string;
+}
+
+export interface DevDependencies extends Dependencies {
+  mediaStore: FileMediaStore;
+}
+
+export function createDevDependencies(settings: DevSettings): DevDependencies {
+  const { functionsBaseUrl, firestoreProjectId, authEmulatorUrl } = settings;
+  return {
+    // The Auth emulator signs clients in to its default project only.
+    auth: getAuth(
+      initializeApp({ projectId: PROJECT_ID }, `${firestoreProjectId}-auth`),
+    ),
+    firestore: connectFirestore(
+      initializeApp({ projectId: firestoreProjectId }, firestoreProjectId),
+    ),
+    mailer: createSmtpMailer(
+      settings.smtpUrl,
+      'Hereabouts <hello@hereabouts.test>',
+    ),
+    mediaStore: createFileMediaStore(settings.mediaDirectory, functionsBaseUrl),
+    config: {
+      functionsBaseUrl,
+      operatorContact: settings.operatorContact,
+      providerUrls: settings.providerUrls,
+      serverSecret: 'development-secret',
+      assetDirectory: settings.assetDirectory,
+      webApp: { apiKey: 'demo-key', projectId: PROJECT_ID, authEmulatorUrl },
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import {
+  ApiError,
+  callableContracts,
+  type ApiClient,
+  type ApiResponse,
+} from '@hereabouts/contracts';
+
+/** Speaks the callable protocol without the app's timeout and retry. */
+export function createHttpApiClient(
+  functionsBaseUrl: string,
+  idToken?: string,
+): ApiClient {
+  return {
+    async callFunction(name, request) {
+      const response = await fetch(`${functionsBaseUrl}/${name}`, {
+        method: 'POST',
+        headers: {
+          'Content-Type': 'application/json',
+          ...(idToken && { Authorization: `Bearer ${idToken}` }),
+        },
+        body: JSON.stringify({ data: request }),
+      });
+      const { result, error } = await response.json();
+      if (error) {
+        throw new ApiError(error.details?.code ?? 'internal', error.message);
+      }
+      return callableContracts[name].response.parse(result) as ApiResponse<
+        typeof name
+      >;
+    },
+  };
+}

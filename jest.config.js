@@ -1,0 +1,27 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@?firebase',
+  '@shopify/flash-list',
+  'mobx[^/]*',
+  'p-limit',
+  'standard-navigation',
+  'uuid',
+  'yocto-queue',
+];
+
+/** Runs the phone app's tests. vitest.config.mts runs the server's. */
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/tests/acceptance'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  transform: {
+    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.(jpg|png|ttf|wav|mp3)$':
+      '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+  testTimeout: 120_000,
+};
