@@ -1,0 +1,9 @@
+import { defineMessages } from '../defineMessages';
+
+export const playerMessages = defineMessages({
+  en: {},
+  nb: {},
+  de: {},
+  fr: {},
+  es: {},
+});

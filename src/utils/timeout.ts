@@ -1,0 +1,17 @@
+import type { Clock } from '../services/system';
+import { ApiError } from '@hereabouts/contracts';
+
+/** Rejects with the code `timeout` unless `promise` settles in time. */
+export function applyTimeout<Result>(
+  promise: Promise<Result>,
+  timeoutMs: number,
+  clock: Clock,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.startTimer(
+      () => reject(new ApiError('timeout', `no result within ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    promise.then(resolve, reject).finally(cancelTimer);
+  });
+}
