@@ -3,6 +3,7 @@ import { getLocalUrl } from './addresses';
 import type { MediaFault } from './fakes/fileMediaStore';
 import type { ProviderFaults } from './providers/providerFaults';
 import type { Tour } from './providers/providerServer';
+import type { Position } from '@hereabouts/contracts';
 
 export interface Faults {
   providers?: ProviderFaults;
@@ -36,4 +37,13 @@ export function findLoginCode(messages: MailMessage[], email: string): string {
     throw new Error(`the inbox has no login code for ${email}`);
   }
   return code[0];
+}
+
+export async function fetchDestination(name: string): Promise<Position> {
+  const { destinations } = await fetchTour();
+  const destination = destinations.find((candidate) => candidate.name === name);
+  if (!destination) {
+    throw new Error(`the tour has no destination named ${name}`);
+  }
+  return destination.position;
 }

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { findOrCreateAccount } from '../functions/src/accounts/findOrCreateAccount';
 import { getLocalUrl } from './addresses';
 import { createHttpApiClient } from './httpApiClient';
 import type { Backend } from './stack/startStack';
+import { createTestEmail } from './testEmail';
 import type { ApiClient, Language, User } from '@hereabouts/contracts';
 
 export interface TestUser extends User {
@@ -20,10 +20,6 @@ export async function exchangeCustomToken(token: string): Promise<string> {
     },
   );
   return (await response.json()).idToken;
-}
-
-export function createTestEmail(): string {
-  return `walker-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** Creates a signed-in account without the email round trip. */

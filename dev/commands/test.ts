@@ -1,4 +1,5 @@
 import { runCommand, runMain } from '../../scripts/runCommand';
+import { startPreviewServer } from '../preview/startPreviewServer';
 import { applyEmulatorEnvironment } from '../stack/environment';
 import { startStack } from '../stack/startStack';
 
@@ -41,6 +42,7 @@ async function main(): Promise<void> {
       await runVitest('backend');
     }
     if (isSelected('browser')) {
+      await startPreviewServer();
       await runVitest('browser');
     }
   } finally {

@@ -11,12 +11,10 @@ export function createFirestoreMediaStore(
   return {
     async put(key, bytes) {
       assertMediaSize(key, bytes);
-      await collection
-        .doc(key)
-        .set({
-          formatVersion: DOCUMENT_FORMAT_VERSION,
-          bytes: Buffer.from(bytes),
-        });
+      await collection.doc(key).set({
+        formatVersion: DOCUMENT_FORMAT_VERSION,
+        bytes: Buffer.from(bytes),
+      });
     },
     get: async (key) => (await collection.doc(key).get()).get('bytes'),
     getUrl: (key) => getMediaUrl(functionsBaseUrl, key),

@@ -1,0 +1,50 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { systemClock } from '../../src/services/systemClock';
+import { RootStore } from '../../src/stores/RootStore';
+import { createEmulatorClients } from '../emulatorClients';
+import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
+import { SimulatedWalker } from '../fakes/SimulatedWalker';
+import { BrowserAudioPlayer } from './BrowserAudioPlayer';
+import { BrowserFileStorage, browserKeyValueStorage } from './browserStorage';
+import { PreviewCameraView } from './PreviewCameraView';
+import { PreviewMapView } from './PreviewMapView';
+
+/** What the panel, the screenshots and the browser tests control. */
+export interface PreviewPhone {
+  device: Omit<FakeDevice, 'audioPlayer' | 'keyValueStorage'>;
+  rootStore: RootStore;
+  walker: SimulatedWalker;
+}
+
+declare global {
+  interface Window {
+    phone: PreviewPhone;
+    /** Defined on the top window; runs before the app starts. */
+    onPhoneCreated?(phone: PreviewPhone): void;
+  }
+}
+
+export async function createPreviewPhone(): Promise<PreviewPhone> {
+  const fakes = createFakeDevice(systemClock);
+  const fileStorage = new BrowserFileStorage(fakes.connectivity);
+  await fileStorage.restoreFiles();
+  const device = { ...fakes, fileStorage };
+  const rootStore = new RootStore({
+    ...device,
+    ...createEmulatorClients(device, browserLocalPersistence),
+    audioPlayer: new BrowserAudioPlayer(),
+    crashReporter: { reportError: console.error },
+    keyValueStorage: browserKeyValueStorage,
+    locale: {
+      getLanguageCodes: () =>
+        navigator.languages.map((tag) => new Intl.Locale(tag).language),
+    },
+    CameraView: PreviewCameraView,
+    MapView: PreviewMapView,
+  });
+  return {
+    device,
+    rootStore,
+    walker: new SimulatedWalker(device.location, systemClock),
+  };
+}

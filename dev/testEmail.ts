@@ -1,0 +1,3 @@
+export function createTestEmail(): string {
+  return `walker-${crypto.randomUUID().slice(0, 8)}@example.com`;
+}

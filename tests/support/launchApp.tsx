@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { act, configure, render } from '@testing-library/react-native';
+import { deleteApp, getApps } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  fetchDestination,
+  fetchInbox,
+  findLoginCode,
+} from '../../dev/controlClient';
+import { createEmulatorClients } from '../../dev/emulatorClients';
+import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
+import { SimulatedWalker } from '../../dev/fakes/SimulatedWalker';
+import { createTestEmail } from '../../dev/testEmail';
+import { App } from '../../src/App';
+import { systemClock } from '../../src/services/systemClock';
+import { RootStore } from '../../src/stores/RootStore';
+import { createFakeCameraView, FakeMapView } from './fakeViews';
+
+const SAFE_AREA_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+configure({ asyncUtilTimeout: 45_000 });
+
+const cleanups = [];
+afterEach(async () => {
+  await act(async () => cleanups.splice(0).forEach((cleanUp) => cleanUp()));
+  await Promise.all(getApps().map(deleteApp));
+});
+
+/** A phone on real time whose Firebase clients call the running emulators. */
+export async function createPhone(destinationName?: string) {
+  const device = createFakeDevice(systemClock);
+  const walker = new SimulatedWalker(device.location, systemClock);
+  const camera = { photoBase64: '' };
+  cleanups.push(() => walker.stopFixes());
+  if (destinationName) {
+    walker.jumpToPosition(await fetchDestination(destinationName));
+  }
+  return {
+    ...device,
+    ...createEmulatorClients(device, inMemoryPersistence, randomUUID()),
+    CameraView: createFakeCameraView(camera),
+    MapView: FakeMapView,
+    camera,
+    walker,
+  };
+}
+
+async function startRootStore(phone) {
+  const rootStore = new RootStore(phone);
+  cleanups.push(() => rootStore.stop());
+  await rootStore.start();
+  return rootStore;
+}
+
+function renderApp(rootStore) {
+  const { unmount } = render(
+    <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
+      <App rootStore={rootStore} />
+    </SafeAreaProvider>,
+  );
+  function killApp() {
+    unmount();
+    rootStore.stop();
+  }
+  return { rootStore, killApp };
+}
+
+/** A cold start with whatever the phone has stored. */
+export async function launchApp(phone) {
+  return renderApp(await startRootStore(phone));
+}
+
+export async function launchSignedInApp(phone, email = createTestEmail()) {
+  const rootStore = await startRootStore(phone);
+  await rootStore.session.requestLoginCode(email);
+  await rootStore.signIn(email, findLoginCode(await fetchInbox(), email));
+  return renderApp(rootStore);
+}
