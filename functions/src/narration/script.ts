@@ -12,3 +12,8 @@ export interface Script {
   sentences: ScriptSentence[];
   sources: SourceDocument[];
 }
+
+export interface SourcedSentence {
+  text: string;
+  source: SourceDocument;
+}

@@ -1,0 +1,26 @@
+import type { SourcedSentence } from '../script';
+
+export type FactTopic =
+  | 'identity'
+  | 'subject'
+  | 'date'
+  | 'creator'
+  | 'style'
+  | 'material'
+  | 'height'
+  | 'size'
+  | 'appearance'
+  | 'purpose'
+  | 'religion'
+  | 'operator'
+  | 'nameOrigin'
+  | 'otherName'
+  | 'heritage'
+  | 'admission'
+  | 'accessibility'
+  | 'location'
+  | 'neighbors';
+
+export interface FactSentence extends SourcedSentence {
+  topic: FactTopic;
+}

@@ -1,0 +1,49 @@
+const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[' };
+
+/**
+ * Removes every balanced pair of brackets with its content and the space
+ * before it. An unbalanced bracket stays, so that its sentence is rejected.
+ */
+export function removeBracketedText(text: string): string {
+  const characters: string[] = [];
+  const openIndexes: number[] = [];
+  for (const character of text) {
+    const openIndex = openIndexes.at(-1);
+    if (
+      openIndex !== undefined &&
+      characters[openIndex] === OPENING_BRACKETS[character]
+    ) {
+      openIndexes.pop();
+      characters.length =
+        characters[openIndex - 1] === ' ' ? openIndex - 1 : openIndex;
+      continue;
+    }
+    if (character === '(' || character === '[') {
+      openIndexes.push(characters.length);
+    }
+    characters.push(character);
+  }
+  return characters.join('');
+}
+
+/** The page number that a removed footnote leaves behind: `built.: 12–14`. */
+const PAGE_REFERENCE = /(?<=[.,])(?: ?: ?\d{1,4}(?:[–-]\d{1,4})?){1,5}(?= |$)/g;
+/** Extracts omit the space between some sentences: `in 1850.The tower`. */
+const MISSING_SPACE = /(?<=(?:\p{Ll}{3}|\d{4})[.!?])(?=\p{Lu}[\p{Ll}'’])/gu;
+/** A removed audio link leaves a space after a name: `The Louvre , or`. */
+const SPACE_AFTER_NAME = /(?<=\p{Lu}\p{L}{0,30}) (?=[,.])/gu;
+
+/** Removes what a narrator would not read aloud from one line of an extract. */
+export function cleanParagraph(paragraph: string): string {
+  const normalizedText = paragraph
+    .replace(/(?!\s)\p{C}/gu, '')
+    .replace(/\s+/g, ' ');
+  return removeBracketedText(normalizedText)
+    .normalize('NFC')
+    .replace(PAGE_REFERENCE, '')
+    .replace(MISSING_SPACE, ' ')
+    .replace(SPACE_AFTER_NAME, '')
+    .replace(/,(?=[,.;])/g, '')
+    .replace(/ {2,}/g, ' ')
+    .trim();
+}
