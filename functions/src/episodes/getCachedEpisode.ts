@@ -1,0 +1,175 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  DAY_MS,
+  getErrorCode,
+  type ApiResponse,
+  type Episode,
+} from '@hereabouts/contracts';
+import * as logger from 'firebase-functions/logger';
+import type { Dependencies } from '../core/dependencies';
+import { DOCUMENT_FORMAT_VERSION } from '../core/firebase';
+import { computeHash } from '../core/hashes';
+import { runWithLease } from '../core/lease';
+import type { Script } from '../narration/script';
+import {
+  convertToEpisode,
+  createEpisodeDocuments,
+  getSlotCollection,
+  readEpisodeDocuments,
+  type EpisodeDocument,
+  type SlotDocument,
+} from './episodeDocuments';
+import { listSpokenTexts, recordEpisode } from './recordEpisode';
+
+const SOURCE_CHECK_INTERVAL_MS = 30 * DAY_MS;
+
+export interface EpisodeRecipe extends Pick<
+  Episode,
+  'placeId' | 'language' | 'kind' | 'partIndex'
+> {
+  /** Distinguishes episodes whose other fields are equal, such as answers. */
+  variant?: string;
+  generatorVersion: number;
+  composeContent(): Promise<{
+    script?: Script;
+    partCount: number;
+    facts: string[];
+  }>;
+}
+
+interface SlotState {
+  slot: SlotDocument;
+  document?: EpisodeDocument;
+}
+
+async function readSlotState(
+  dependencies: Dependencies,
+  slotId: string,
+): Promise<SlotState | undefined> {
+  const slot = (await getSlotCollection(dependencies).doc(slotId).get()).data();
+  return slot && attachDocument(dependencies, slot);
+}
+
+async function attachDocument(
+  dependencies: Dependencies,
+  slot: SlotDocument,
+): Promise<SlotState> {
+  const [document] = await readEpisodeDocuments(
+    dependencies,
+    slot.episodeId ? [slot.episodeId] : [],
+  );
+  return { slot, document };
+}
+
+function isFresh(slot: SlotDocument, recipe: EpisodeRecipe): boolean {
+  return (
+    slot.isReviewed ||
+    (slot.generatorVersion >= recipe.generatorVersion &&
+      Date.now() - slot.checkedAtMs < SOURCE_CHECK_INTERVAL_MS)
+  );
+}
+
+async function hasSameNarration(
+  document: EpisodeDocument,
+  script: Script,
+): Promise<boolean> {
+  const spokenTexts = await listSpokenTexts(script, document.language);
+  return (
+    document.title === script.title &&
+    isDeepStrictEqual(
+      document.sentences.map(({ text, spokenText }) => [text, spokenText]),
+      script.sentences.map(({ text }, index) => [text, spokenTexts[index]]),
+    )
+  );
+}
+
+/** A superseded version stays published, because past walks refer to it. */
+async function rebuildSlot(
+  dependencies: Dependencies,
+  slotId: string,
+  recipe: EpisodeRecipe,
+  previous?: SlotState,
+): Promise<SlotState> {
+  const { script, partCount, facts } = await recipe.composeContent();
+  const previousVersion = previous?.slot.latestVersion ?? 0;
+  const isUnchanged =
+    script &&
+    previous?.document &&
+    (await hasSameNarration(previous.document, script));
+  const recorded =
+    script && !isUnchanged
+      ? await recordEpisode(dependencies, script, {
+          ...recipe,
+          slotId,
+          version: previousVersion + 1,
+          status: 'published',
+        })
+      : undefined;
+  const document = isUnchanged ? previous.document : recorded?.document;
+  const slot: SlotDocument = {
+    formatVersion: DOCUMENT_FORMAT_VERSION,
+    episodeId: document?.id ?? null,
+    latestVersion: document?.version ?? previousVersion,
+    partCount,
+    facts,
+    generatorVersion: recipe.generatorVersion,
+    checkedAtMs: Date.now(),
+    isReviewed: false,
+  };
+
+  const slotReference = getSlotCollection(dependencies).doc(slotId);
+  const reviewedSlot = await dependencies.firestore.runTransaction(
+    async (transaction) => {
+      // A reviewer may have resolved a report during synthesis.
+      const storedSlot = (await transaction.get(slotReference)).data();
+      if (storedSlot?.isReviewed) {
+        return storedSlot;
+      }
+      if (recorded) {
+        createEpisodeDocuments(dependencies, transaction, recorded);
+      }
+      transaction.set(slotReference, slot);
+      return undefined;
+    },
+  );
+  return reviewedSlot
+    ? attachDocument(dependencies, reviewedSlot)
+    : { slot, document };
+}
+
+/** Generates an episode once for all users, and rebuilds it when it is stale. */
+export async function getCachedEpisode(
+  dependencies: Dependencies,
+  recipe: EpisodeRecipe,
+): Promise<ApiResponse<'getEpisode'>> {
+  const { placeId, language, kind, partIndex, variant } = recipe;
+  const slotId = computeHash(
+    JSON.stringify([placeId, language, kind, partIndex, variant]),
+  );
+  const { slot, document } = await runWithLease(dependencies, {
+    key: `episode/${slotId}`,
+    async readResult() {
+      const state = await readSlotState(dependencies, slotId);
+      return state && isFresh(state.slot, recipe) ? state : undefined;
+    },
+    async generateResult() {
+      const previous = await readSlotState(dependencies, slotId);
+      try {
+        return await rebuildSlot(dependencies, slotId, recipe, previous);
+      } catch (error) {
+        if (!previous) {
+          throw error;
+        }
+        logger.warn(
+          `serving a stale episode; its rebuild failed with code ${getErrorCode(error)}`,
+        );
+        return previous;
+      }
+    },
+  });
+  return {
+    episode: document ? convertToEpisode(dependencies, document) : null,
+    partCount: slot.partCount,
+    facts: slot.facts,
+  };
+}

@@ -1,0 +1,114 @@
+import { LANGUAGES } from '@hereabouts/contracts';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { convertToSpokenText } from './convertToSpokenText';
+
+const CONVERSIONS = {
+  en: [
+    ['in 1814', 'in eighteen fourteen'],
+    ['in 1066', 'in ten sixty-six'],
+    ['c. 1300', 'around thirteen hundred'],
+    ['the 1890s', 'the eighteen nineties'],
+    ['1814–1905', 'eighteen fourteen to nineteen oh five'],
+    ['between 1914–18', 'between nineteen fourteen and nineteen eighteen'],
+    ['the 19th century', 'the nineteenth century'],
+    ['Louis XIV’s court', 'Louis the fourteenth’s court'],
+    ['World War II.', 'World War two.'],
+    ['St. Olav', 'Saint Olav'],
+    ['1 km and 45 m', 'one kilometre and 45 metres'],
+    ['1250 m2', '1250 square metres'],
+  ],
+  nb: [
+    ['i 1814', 'i atten fjorten'],
+    ['i 1905', 'i nitten hundre og fem'],
+    ['på 1800-tallet', 'på atten hundre-tallet'],
+    ['i 1890-årene', 'i atten nitti-årene'],
+    ['21. mai', 'tjueførste mai'],
+    ['det 20. århundre', 'det tjuende århundre'],
+    ['30. juni', 'trettiende juni'],
+    ['Haakon VIIs gate', 'Haakon den sjuendes gate'],
+    ['under Christian 4.', 'under Christian den fjerde.'],
+    ['bl.a. 20 000 m²', 'blant annet 20000 kvadratmeter'],
+  ],
+  de: [
+    ['seit 1814', 'seit achtzehnhundertvierzehn'],
+    ['die 1920er Jahre', 'die neunzehnhundertzwanziger Jahre'],
+    ['im 19. Jahrhundert', 'im neunzehnten Jahrhundert'],
+    ['das 18. und 19. Jh.', 'das achtzehnte und neunzehnte Jahrhundert.'],
+    ['am 3. Mai', 'am dritten Mai'],
+    ['war der 3. Mai', 'war der dritte Mai'],
+    ['in der 2. Hälfte', 'in der zweiten Hälfte'],
+    ['Dort wohnte Ludwig XIV.', 'Dort wohnte Ludwig der vierzehnte.'],
+    ['Unter König Otto II. erbaut', 'Unter König Otto dem zweiten erbaut'],
+    ['der Tod Ottos II. im Krieg', 'der Tod Ottos des zweiten im Krieg'],
+    ['für Katharina II. gebaut', 'für Katharina die zweite gebaut'],
+    ['z. B. St. Martin', 'zum Beispiel Sankt Martin'],
+  ],
+  fr: [
+    ['au XIXe siècle', 'au dix-neuvième siècle'],
+    ['Louis XIV', 'Louis quatorze'],
+    ['François Ier', 'François premier'],
+    ['la 1re fois', 'la première fois'],
+    ['le 4e arrondissement', 'le quatrième arrondissement'],
+    ['en 52 av. J.-C.', 'en 52 avant Jésus-Christ.'],
+    ['1914-1918', '1914 à 1918'],
+    ['3,5 km', '3,5 kilomètres'],
+  ],
+  es: [
+    ['Carlos III', 'Carlos tercero'],
+    ['Isabel II', 'Isabel segunda'],
+    ['Alfonso XIII', 'Alfonso trece'],
+    ['los siglos XVI y XVII', 'los siglos dieciséis y diecisiete'],
+    ['la II República', 'la segunda República'],
+    ['el s. I a. C.', 'el siglo primero antes de Cristo.'],
+    ['la 3.ª planta', 'la tercera planta'],
+    ['118 ha', '118 hectáreas'],
+  ],
+};
+
+describe.each(LANGUAGES)('in %s', (language) => {
+  test.each(CONVERSIONS[language])('speaks "%s" as "%s"', (text, expected) => {
+    expect(convertToSpokenText(text, language)).toBe(expected);
+  });
+
+  test('never throws on arbitrary Unicode', () => {
+    const token = fc.oneof(
+      fc.string({ unit: 'binary', maxLength: 4 }),
+      fc.nat(3000).map(String),
+      fc.constantFrom(
+        ' ',
+        ' ',
+        '.',
+        '–',
+        'XIV',
+        'I',
+        'Karl',
+        'e',
+        'th',
+        's',
+        'm',
+        'º',
+      ),
+    );
+
+    fc.assert(
+      fc.property(fc.array(token, { maxLength: 20 }), (tokens) => {
+        expect(() =>
+          convertToSpokenText(tokens.join(''), language),
+        ).not.toThrow();
+      }),
+      { seed: 1, numRuns: 1000 },
+    );
+  });
+});
+
+test.each([
+  ['en', 'When I saw it'],
+  ['en', 'John V. Lindsay'],
+  ['en', '21,500 people'],
+  ['de', '1200 Sitzplätze'],
+  ['fr', 'Ver-sur-Mer'],
+  ['es', 'desde 1985 ha sido un museo'],
+])('leaves the %s text "%s" unchanged', (language, text) => {
+  expect(convertToSpokenText(text, language)).toBe(text);
+});
