@@ -1,0 +1,114 @@
+import { deserialize, serialize } from 'node:v8';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { Dependencies } from './dependencies';
+import { computeHash } from './hashes';
+import { createInstanceState } from './instanceState';
+
+/** Part of every document id. Increment it when a cached type changes. */
+const CACHE_VERSION = 1;
+/** Leaves room for metadata in a 1 MiB Firestore document. */
+const MAX_DOCUMENT_BYTES = 1_000_000;
+/** Serialized size; the live objects take several times as much. */
+const MAX_MEMORY_BYTES = 24_000_000;
+
+interface MemoryEntry {
+  value: unknown;
+  byteCount: number;
+  expiresAtMs: number;
+}
+
+const getMemory = createInstanceState(() => ({
+  entries: new Map<string, MemoryEntry>(),
+  byteCount: 0,
+}));
+
+/** Evicts in insertion order. */
+function storeInMemory(
+  dependencies: Dependencies,
+  key: string,
+  entry: MemoryEntry,
+): void {
+  const memory = getMemory(dependencies);
+  memory.byteCount +=
+    entry.byteCount - (memory.entries.get(key)?.byteCount ?? 0);
+  memory.entries.delete(key);
+  memory.entries.set(key, entry);
+  for (const [oldestKey, { byteCount }] of memory.entries) {
+    if (memory.byteCount <= MAX_MEMORY_BYTES) {
+      break;
+    }
+    memory.entries.delete(oldestKey);
+    memory.byteCount -= byteCount;
+  }
+}
+
+function getCacheReference(
+  { firestore }: Dependencies,
+  key: string,
+): DocumentReference {
+  return firestore
+    .collection('caches')
+    .doc(computeHash(`${CACHE_VERSION}/${key}`));
+}
+
+/** Returns the unexpired values among `keys`, from memory or Firestore. */
+export async function readCacheEntries<Value>(
+  dependencies: Dependencies,
+  keys: string[],
+): Promise<Map<string, Value>> {
+  const values = new Map<string, Value>();
+  for (const key of keys) {
+    const entry = getMemory(dependencies).entries.get(key);
+    if (entry && entry.expiresAtMs > Date.now()) {
+      values.set(key, entry.value as Value);
+    }
+  }
+  const missingKeys = keys.filter((key) => !values.has(key));
+  if (missingKeys.length === 0) {
+    return values;
+  }
+  const snapshots = await dependencies.firestore.getAll(
+    ...missingKeys.map((key) => getCacheReference(dependencies, key)),
+  );
+  missingKeys.forEach((key, index) => {
+    const expiresAtMs = snapshots[index].get('expiresAt')?.toMillis() ?? 0;
+    if (expiresAtMs > Date.now()) {
+      const bytes = gunzipSync(snapshots[index].get('bytes'));
+      const value: Value = deserialize(bytes);
+      storeInMemory(dependencies, key, {
+        value,
+        byteCount: bytes.length + key.length,
+        expiresAtMs,
+      });
+      values.set(key, value);
+    }
+  });
+  return values;
+}
+
+/** A value that exceeds a document even when compressed stays in memory only. */
+export async function writeCacheEntries(
+  dependencies: Dependencies,
+  entries: [key: string, value: unknown][],
+  lifetimeMs: number,
+): Promise<void> {
+  const expiresAtMs = Date.now() + lifetimeMs;
+  const batch = dependencies.firestore.batch();
+  for (const [key, value] of entries) {
+    const bytes = serialize(value);
+    storeInMemory(dependencies, key, {
+      value,
+      byteCount: bytes.length + key.length,
+      expiresAtMs,
+    });
+    const compressedBytes = gzipSync(bytes);
+    if (compressedBytes.length <= MAX_DOCUMENT_BYTES) {
+      batch.set(getCacheReference(dependencies, key), {
+        bytes: compressedBytes,
+        expiresAt: new Date(expiresAtMs),
+      });
+    }
+  }
+  await batch.commit();
+}

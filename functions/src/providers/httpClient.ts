@@ -1,0 +1,165 @@
+import { ApiError, SECOND_MS } from '@hereabouts/contracts';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { z } from 'zod';
+import type { Dependencies } from '../core/dependencies';
+import { createInstanceState } from '../core/instanceState';
+
+const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
+/** Overpass sends no `Retry-After` and requires a pause of this length. */
+const DEFAULT_BLOCK_SEC = 30;
+const MAX_BLOCK_SEC = 3600;
+
+/** Providers with the same `quota` share one request counter upstream. */
+const PROVIDERS = {
+  wikipedia: { quota: 'wikimedia', concurrency: 1 },
+  wikivoyage: { quota: 'wikimedia', concurrency: 1 },
+  wikidata: { quota: 'wikimedia', concurrency: 1 },
+  commons: { quota: 'wikimedia', concurrency: 1 },
+  images: { quota: 'images', concurrency: 2 },
+  overpass: { quota: 'overpass', concurrency: 2 },
+  osrm: { quota: 'osrm', concurrency: 2 },
+  vectorTiles: { quota: 'vectorTiles', concurrency: 4 },
+};
+export type Provider = keyof typeof PROVIDERS;
+
+export interface ProviderRequest {
+  provider: Provider;
+  url: string;
+  /** Sent as the form-encoded body of a POST request. */
+  form?: Record<string, string>;
+  /** Error statuses whose body the caller reads, such as OSRM's 400. */
+  acceptedStatuses?: number[];
+}
+
+/** The message never contains the URL, which can contain coordinates. */
+export class ProviderError extends ApiError {
+  constructor(provider: Provider, reason: string) {
+    super('sourcesUnavailable', `${provider} request failed: ${reason}`);
+  }
+}
+
+interface Reply {
+  response: Response;
+  body: Buffer;
+}
+
+const getQueues = createInstanceState(
+  (): Partial<Record<Provider, LimitFunction>> => ({}),
+);
+
+function getBlockReference(
+  { firestore }: Dependencies,
+  provider: Provider,
+): DocumentReference {
+  return firestore.collection('providerBlocks').doc(PROVIDERS[provider].quota);
+}
+
+async function assertNotBlocked(
+  dependencies: Dependencies,
+  provider: Provider,
+): Promise<void> {
+  const block = await getBlockReference(dependencies, provider).get();
+  if (block.exists && block.get('expiresAt').toMillis() > Date.now()) {
+    throw new ProviderError(provider, 'blocked until Retry-After has elapsed');
+  }
+}
+
+async function storeRequestedBlock(
+  dependencies: Dependencies,
+  provider: Provider,
+  { status, headers }: Response,
+): Promise<void> {
+  const retryAfterSec = Number(headers.get('Retry-After'));
+  if (status === 429 || (status === 503 && retryAfterSec > 0)) {
+    const blockSec = Math.min(
+      retryAfterSec || DEFAULT_BLOCK_SEC,
+      MAX_BLOCK_SEC,
+    );
+    await getBlockReference(dependencies, provider).set({
+      expiresAt: new Date(Date.now() + blockSec * SECOND_MS),
+    });
+  }
+}
+
+/** Returns `undefined` when `signal` aborts the request. */
+async function sendRequest(
+  { config }: Dependencies,
+  { provider, url, form }: ProviderRequest,
+  signal: AbortSignal,
+): Promise<Reply | undefined> {
+  try {
+    const response = await fetch(url, {
+      method: form ? 'POST' : 'GET',
+      body: form && new URLSearchParams(form),
+      headers: { 'User-Agent': `Hereabouts/1.0 (${config.operatorContact})` },
+      // A redirect could leave the configured image origins.
+      redirect: provider === 'images' ? 'manual' : 'follow',
+      signal,
+    });
+    return { response, body: Buffer.from(await response.arrayBuffer()) };
+  } catch {
+    if (signal.aborted) {
+      return undefined;
+    }
+    throw new ProviderError(provider, 'network error');
+  }
+}
+
+/** The timeout includes the queueing time, so a stalled queue cannot grow. */
+function enqueueRequest(
+  dependencies: Dependencies,
+  request: ProviderRequest,
+): Promise<Reply | undefined> {
+  const { provider } = request;
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const queues = getQueues(dependencies);
+  queues[provider] ??= pLimit(PROVIDERS[provider].concurrency);
+  return queues[provider](async () => {
+    await assertNotBlocked(dependencies, provider);
+    const reply = await sendRequest(dependencies, request, signal);
+    if (reply) {
+      await storeRequestedBlock(dependencies, provider, reply.response);
+    }
+    return reply;
+  });
+}
+
+/**
+ * Retries once after a timeout, and after no other failure. HTTP 429 blocks the
+ * provider for all instances. Every failure is a `ProviderError`.
+ */
+export async function fetchBytes(
+  dependencies: Dependencies,
+  request: ProviderRequest,
+): Promise<Buffer> {
+  const { provider, acceptedStatuses = [] } = request;
+  const reply =
+    (await enqueueRequest(dependencies, request)) ??
+    (await enqueueRequest(dependencies, request));
+  if (!reply) {
+    throw new ProviderError(
+      provider,
+      `two timeouts of ${REQUEST_TIMEOUT_MS} ms`,
+    );
+  }
+  const { ok, status } = reply.response;
+  if (!ok && !acceptedStatuses.includes(status)) {
+    throw new ProviderError(provider, `HTTP status ${status}`);
+  }
+  return reply.body;
+}
+
+/** Like `fetchBytes`, for a JSON body that must match `schema`. */
+export async function fetchJson<Body>(
+  dependencies: Dependencies,
+  request: ProviderRequest,
+  schema: z.ZodType<Body>,
+): Promise<Body> {
+  const body = await fetchBytes(dependencies, request);
+  try {
+    return schema.parse(JSON.parse(body.toString()));
+  } catch {
+    throw new ProviderError(request.provider, 'malformed response body');
+  }
+}
