@@ -12,3 +12,18 @@ export function splitIntoChunks<Item>(
 export function getSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
+
+/** The first item with the lowest value; `undefined` when `items` is empty. */
+export function findMinimum<Item>(
+  items: Iterable<Item>,
+  getValue: (item: Item) => number,
+): Item | undefined {
+  let minimum: { item: Item; value: number } | undefined;
+  for (const item of items) {
+    const value = getValue(item);
+    if (!minimum || value < minimum.value) {
+      minimum = { item, value };
+    }
+  }
+  return minimum?.item;
+}
