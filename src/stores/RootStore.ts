@@ -92,7 +92,7 @@ export class RootStore {
     }
     this.session.setSignInLanguage(this.language);
     this.stopUserStores();
-    await stores.storage.deleteAllRecords();
+    await this.createStorage(stores.fileDirectory).deleteAllRecords();
     await this.services.fileStorage.deletePath(stores.fileDirectory);
     await this.session.clearSession();
   }

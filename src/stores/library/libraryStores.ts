@@ -1,9 +1,13 @@
 import type { AccountContext } from '../account/accountStores';
+import {
+  createContentStores,
+  type ContentStores,
+} from '../content/contentStores';
 
-export type LibraryStores = object;
+export type LibraryStores = ContentStores;
 
 export type LibraryContext = AccountContext & LibraryStores;
 
-export function createLibraryStores(_context: AccountContext): LibraryStores {
-  return {};
+export function createLibraryStores(context: AccountContext): LibraryStores {
+  return createContentStores(context);
 }

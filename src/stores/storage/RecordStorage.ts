@@ -1,15 +1,19 @@
 import { z } from 'zod';
 import type { Services } from '../../services/services';
 
-/** Raise it together with a migration in `parseRecord` and a test of it. */
+/** Raise it together with a migration in `parseRecord`; see docs/offline.md. */
 const FORMAT_VERSION = 1;
 
 /** Records of one type. Each has its own key, so a corrupt one affects no other. */
 export interface Collection<Value> {
+  listIds(): Promise<string[]>;
+  /** An unreadable or invalid record counts as absent in every read. */
   readRecord(id: string): Promise<Value | undefined>;
+  readRecords(ids: readonly string[]): Promise<Value[]>;
   readAllRecords(): Promise<Value[]>;
   /** Never rejects: a failure goes to the storage's `onWriteError`. */
   writeRecord(id: string, value: Value): Promise<void>;
+  writeRecordOrThrow(id: string, value: Value): Promise<void>;
   deleteRecords(ids: readonly string[]): Promise<void>;
 }
 
@@ -30,48 +34,50 @@ export class RecordStorage {
     name: string,
     schema: z.ZodType<Value>,
   ): Collection<Value> {
-    const { crashReporter, keyValueStorage } = this.services;
+    const { crashReporter } = this.services;
     const prefix = `${this.namespace}/${name}/`;
     const recordSchema = z.object({
       formatVersion: z.literal(FORMAT_VERSION),
       value: schema,
     });
 
-    function parseRecord(json: string | null): Value | undefined {
+    function parseRecord(json: string | null): Value[] {
       try {
         return json === null
-          ? undefined
-          : recordSchema.parse(JSON.parse(json)).value;
+          ? []
+          : [recordSchema.parse(JSON.parse(json)).value];
       } catch {
         // The parser's own message could quote a position or an address.
         crashReporter.reportError(
           new Error(`collection ${name} has an invalid record`),
         );
-        return undefined;
+        return [];
       }
     }
 
-    return {
-      readRecord: async (id) =>
-        parseRecord((await keyValueStorage.getItems([prefix + id]))[0]),
-      readAllRecords: async () => {
-        const items = await keyValueStorage.getItems(
-          await this.listKeys(prefix),
-        );
-        return items.map(parseRecord).filter((value) => value !== undefined);
-      },
+    const collection: Collection<Value> = {
+      listIds: async () =>
+        (await this.listKeys(prefix)).map((key) => key.slice(prefix.length)),
+      readRecord: async (id) => (await collection.readRecords([id])).at(0),
+      readRecords: async (ids) =>
+        (await this.readItems(ids.map((id) => prefix + id))).flatMap(
+          parseRecord,
+        ),
+      readAllRecords: async () =>
+        collection.readRecords(await collection.listIds()),
       writeRecord: (id, value) =>
-        this.runWrite(() =>
-          keyValueStorage.setItem(
-            prefix + id,
-            JSON.stringify({ formatVersion: FORMAT_VERSION, value }),
-          ),
+        collection.writeRecordOrThrow(id, value).catch(this.handleWriteError),
+      writeRecordOrThrow: (id, value) =>
+        this.writeItem(
+          prefix + id,
+          JSON.stringify({ formatVersion: FORMAT_VERSION, value }),
         ),
       deleteRecords: (ids) =>
-        this.runWrite(() =>
-          keyValueStorage.removeItems(ids.map((id) => prefix + id)),
+        this.removeItems(ids.map((id) => prefix + id)).catch(
+          this.handleWriteError,
         ),
     };
+    return collection;
   }
 
   /** Ignores later writes, such as that of a reply arriving after sign-out. */
@@ -80,9 +86,7 @@ export class RecordStorage {
   }
 
   async deleteAllRecords(): Promise<void> {
-    await this.services.keyValueStorage.removeItems(
-      await this.listKeys(`${this.namespace}/`),
-    );
+    await this.removeItems(await this.listKeys(`${this.namespace}/`));
   }
 
   private async listKeys(prefix: string): Promise<string[]> {
@@ -90,15 +94,37 @@ export class RecordStorage {
     return keys.filter((key) => key.startsWith(prefix));
   }
 
-  private async runWrite(write: () => Promise<void>): Promise<void> {
-    if (this.isClosed) {
-      return;
+  /** On Android, one oversized row fails the whole batch that contains it. */
+  private async readItems(keys: string[]): Promise<(string | null)[]> {
+    if (keys.length === 0) {
+      return [];
     }
     try {
-      await write();
+      return await this.services.keyValueStorage.getItems(keys);
     } catch (error) {
-      this.services.crashReporter.reportError(error);
-      this.onWriteError();
+      if (keys.length === 1) {
+        this.services.crashReporter.reportError(error);
+        return [null];
+      }
+      const items = await Promise.all(keys.map((key) => this.readItems([key])));
+      return items.flat();
     }
   }
+
+  private async writeItem(key: string, json: string): Promise<void> {
+    if (!this.isClosed) {
+      await this.services.keyValueStorage.setItem(key, json);
+    }
+  }
+
+  private async removeItems(keys: string[]): Promise<void> {
+    if (!this.isClosed && keys.length > 0) {
+      await this.services.keyValueStorage.removeItems(keys);
+    }
+  }
+
+  private readonly handleWriteError = (error: unknown): void => {
+    this.services.crashReporter.reportError(error);
+    this.onWriteError();
+  };
 }
