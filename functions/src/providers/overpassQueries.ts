@@ -1,0 +1,95 @@
+import { getBoundsCenter, type Bounds } from '@hereabouts/contracts';
+
+/** Servers under load admit small limits more readily. */
+const SETTINGS = '[out:json][timeout:7][maxsize:134217728];';
+
+export const NOTABLE_TOURISM_VALUES = [
+  'attraction',
+  'museum',
+  'gallery',
+  'artwork',
+  'viewpoint',
+  'zoo',
+  'aquarium',
+  'theme_park',
+];
+
+const NOTABLE_FILTERS = [
+  '[historic][historic!=no]',
+  `[tourism~"^(${NOTABLE_TOURISM_VALUES.join('|')})$"]`,
+  '[memorial]',
+  '[amenity=place_of_worship]',
+];
+
+/** Routes, boundaries and very long outlines would return megabytes of geometry. */
+const OUTPUT_STATEMENTS = `node.matches; out body;
+way.matches; out tags geom;
+rel.matches[type=multipolygon](if:length()<20000)->.outlines;
+.outlines out body geom;
+(rel.matches[type~"^(multipolygon|site|building)$"]; - .outlines;); out tags bb;`;
+
+function formatCoordinates(...degrees: number[]): string {
+  return degrees.map((value) => value.toFixed(5)).join(',');
+}
+
+function formatSelectors(
+  filters: string[],
+  { south, west, north, east }: Bounds,
+): string {
+  const box = formatCoordinates(south, west, north, east);
+  return filters.map((filter) => `nwr${filter}(${box});`).join('\n');
+}
+
+/**
+ * A box filter matches outlines only, so `is_in` adds a park or site that
+ * contains the whole cell. Named highways provide each place's street.
+ */
+export function buildCellQuery(bounds: Bounds): string {
+  const { lat, lon } = getBoundsCenter(bounds);
+  const center = formatCoordinates(lat, lon);
+  const filters = [
+    ...NOTABLE_FILTERS,
+    '[wikipedia]',
+    '[wikidata]',
+    '[highway][name]',
+  ];
+  return `${SETTINGS}
+is_in(${center})->.enclosing;
+(
+${formatSelectors(filters, bounds)}
+wr(pivot.enclosing)[leisure];
+wr(pivot.enclosing)[historic];
+wr(pivot.enclosing)[tourism];
+wr(pivot.enclosing)[landuse][wikidata];
+)->.matches;
+${OUTPUT_STATEMENTS}
+make section name="enclosing"; out;
+wr(pivot.enclosing)[name]; out tags bb;
+make section name="settlements"; out;
+(
+node(around:1500,${center})[place~"^(hamlet|suburb|quarter|neighbourhood)$"];
+node(around:10000,${center})[place~"^(city|town|village)$"];
+);
+out body;`;
+}
+
+/** Selects only named sights, so that the reply stays small for a whole city centre. */
+export function buildSightsQuery(bounds: Bounds): string {
+  const filters = [
+    ...NOTABLE_FILTERS.map(
+      (filter) => `${filter}[name][memorial!=stolperstein][memorial!=plaque]`,
+    ),
+    ...[
+      '[building]',
+      '[leisure]',
+      '[man_made]',
+      '[place=square]',
+      '[amenity=fountain]',
+    ].map((filter) => `[wikidata]${filter}`),
+  ];
+  return `${SETTINGS}
+(
+${formatSelectors(filters, bounds)}
+)->.matches;
+${OUTPUT_STATEMENTS}`;
+}
