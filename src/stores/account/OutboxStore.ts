@@ -1,4 +1,9 @@
-import { makeAutoObservable, reaction, runInAction } from 'mobx';
+import {
+  makeAutoObservable,
+  observableShallow,
+  reaction,
+  runInAction,
+} from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { Unsubscribe } from '../../services/system';
@@ -30,7 +35,11 @@ const entrySchema = z.object({
   request: z.record(z.string(), z.unknown()),
 });
 type Entry = z.infer<typeof entrySchema>;
-type ChangeName = Entry['name'];
+export type ChangeName = Entry['name'];
+export type ChangeRequest<Name extends ChangeName> = Omit<
+  ApiRequest<Name>,
+  'changeId'
+>;
 
 /** Sending the same request again cannot succeed after these. */
 const FINAL_ERROR_CODES: ApiErrorCode[] = [
@@ -45,6 +54,8 @@ const MAX_CONCURRENT_REQUEST_COUNT = 3;
 
 /** The persistent queue through which every change reaches the server. */
 export class OutboxStore {
+  /** Rises with each change that the server refuses for good. */
+  refusalCount = 0;
   private entries: Entry[] = [];
   private lastSequenceNumber = 0;
   /** The sequence number of the latest change to each record since start. */
@@ -57,9 +68,10 @@ export class OutboxStore {
 
   constructor(private readonly context: UserContext) {
     this.collection = context.storage.openCollection('outbox', entrySchema);
-    makeAutoObservable<this, 'collection' | 'context'>(this, {
+    makeAutoObservable<this, 'collection' | 'context' | 'entries'>(this, {
       collection: false,
       context: false,
+      entries: observableShallow,
     });
   }
 
@@ -99,9 +111,9 @@ export class OutboxStore {
   async enqueueChange<Name extends ChangeName>(
     recordKey: string,
     name: Name,
-    request: Omit<ApiRequest<Name>, 'changeId'>,
+    request: ChangeRequest<Name>,
   ): Promise<void> {
-    this.lastSequenceNumber += 1;
+    this.markChanged(recordKey);
     const entry = {
       changeId: createUuid(),
       sequenceNumber: this.lastSequenceNumber,
@@ -110,9 +122,14 @@ export class OutboxStore {
       request,
     };
     this.entries.push(entry);
-    this.latestChanges.set(recordKey, entry.sequenceNumber);
     await this.collection.writeRecord(entry.changeId, entry);
     this.sendDueEntries();
+  }
+
+  /** Protects a record from the replies of refreshes that are under way. */
+  markChanged(recordKey: string): void {
+    this.lastSequenceNumber += 1;
+    this.latestChanges.set(recordKey, this.lastSequenceNumber);
   }
 
   /**
@@ -155,27 +172,37 @@ export class OutboxStore {
   }
 
   private async sendEntry({ changeId, name, request }: Entry): Promise<void> {
-    const { i18n, services, toasts } = this.context;
     this.sendingIds.add(changeId);
     try {
-      await services.api.callFunction(name, {
+      await this.context.services.api.callFunction(name, {
         ...request,
         changeId,
       } as ApiRequest<ChangeName>);
       await this.removeEntry(changeId);
     } catch (error) {
-      if (FINAL_ERROR_CODES.includes(getErrorCode(error))) {
+      const errorCode = getErrorCode(error);
+      if (FINAL_ERROR_CODES.includes(errorCode)) {
         await this.removeEntry(changeId);
-        toasts.showToast({
-          message: i18n.t('sync.changeRefused'),
-          isError: true,
-        });
+        this.reportRefusal(errorCode);
       } else {
         this.scheduleRetry(changeId);
       }
     }
     runInAction(() => this.sendingIds.delete(changeId));
     this.sendDueEntries();
+  }
+
+  private reportRefusal(errorCode: ApiErrorCode): void {
+    const { i18n, toasts } = this.context;
+    this.refusalCount += 1;
+    toasts.showToast({
+      message: i18n.t(
+        errorCode === 'limitExceeded'
+          ? 'sync.accountFull'
+          : 'sync.changeRefused',
+      ),
+      isError: true,
+    });
   }
 
   private async removeEntry(changeId: string): Promise<void> {

@@ -95,11 +95,20 @@ export class ManifestStore {
 
   /** Rejects, and keeps the previous version, when the record cannot be stored. */
   async saveManifest(manifest: Manifest): Promise<void> {
-    await this.collection.writeRecordOrThrow(
-      getTargetKey(manifest.target),
-      manifest,
-    );
-    this.setManifest(manifest);
+    const key = getTargetKey(manifest.target);
+    const previous = this.manifests.get(key);
+    // Set before the write, so that a deletion during the write prevails.
+    this.manifests.set(key, manifest);
+    try {
+      await this.collection.writeRecordOrThrow(key, manifest);
+    } catch (error) {
+      runInAction(() =>
+        previous
+          ? this.manifests.set(key, previous)
+          : this.manifests.delete(key),
+      );
+      throw error;
+    }
   }
 
   deleteManifest(target: DownloadTarget): Promise<void> {

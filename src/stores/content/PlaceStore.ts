@@ -40,7 +40,11 @@ export class PlaceStore {
 
   start(): void {
     this.stopWatchingReferences = reaction(
-      () => [this.references.ids, this.language],
+      () => [
+        this.references.ids,
+        this.language,
+        this.context.manifests.placesById,
+      ],
       () => runInBackground(this.loadReferencedPlaces(), this.context.services),
     );
   }
@@ -71,6 +75,11 @@ export class PlaceStore {
       this.evictEntries();
     });
     this.storeReferencedPlaces(places.map(({ id }) => id));
+  }
+
+  /** For places that a screen passes on, whose language it does not know. */
+  addMissingPlaces(places: readonly Place[]): void {
+    this.rememberPlaces(places.filter(({ id }) => !this.getPlace(id)));
   }
 
   /**

@@ -1,0 +1,204 @@
+import { makeAutoObservable, reaction } from 'mobx';
+import type { Unsubscribe } from '../../../services/system';
+import {
+  downloadRequestSchema,
+  listMediaUrls,
+  type DownloadRequest,
+  type DownloadTarget,
+  type Manifest,
+} from '../../content/manifest';
+import { getTimestamp, sortNewestFirst } from '../timestamps';
+import { describeDownload, type Download } from './describeDownload';
+import type { DownloadContext, DownloadJob } from './downloadJob';
+import { DownloadQueue } from './DownloadQueue';
+import {
+  listDownloadedPlaces,
+  removeDuplicatePlaces,
+} from './listDownloadedPlaces';
+import {
+  getSum,
+  type ApiResponse,
+  type ColorScheme,
+  type Place,
+  type Position,
+  type Route,
+} from '@hereabouts/contracts';
+
+/** The places and routes that the user has downloaded or asked to download. */
+export class DownloadStore {
+  private readonly queue: DownloadQueue;
+  private subscriptions: Unsubscribe[] = [];
+
+  constructor(private readonly context: DownloadContext) {
+    this.queue = new DownloadQueue(context);
+    makeAutoObservable<this, 'context' | 'subscriptions'>(this, {
+      context: false,
+      subscriptions: false,
+    });
+  }
+
+  /** Newest first. */
+  get items(): Download[] {
+    const requests = [
+      ...this.queue.jobs.map(({ request }) => request),
+      ...this.context.manifests.items.filter(
+        ({ target }) => !this.queue.getJob(target),
+      ),
+    ];
+    return sortNewestFirst(requests, ({ requestedAt }) => requestedAt).map(
+      (request) => describeDownload(this.context, this.queue, request),
+    );
+  }
+
+  /** The sum over `items`, so a shared file counts for each of its downloads. */
+  get totalBytes(): number {
+    const { items } = this.context.manifests;
+    return getSum(items.map(({ sizeBytes }) => sizeBytes));
+  }
+
+  /** Every downloaded place, without areas. */
+  get places(): Place[] {
+    const { items } = this.context.manifests;
+    return removeDuplicatePlaces(items.flatMap(({ places }) => places));
+  }
+
+  /** The offline counterpart of the callable with this name. */
+  listNearbyPlaces(position: Position): ApiResponse<'listNearbyPlaces'> {
+    return listDownloadedPlaces(this.context.manifests.items, position);
+  }
+
+  getDownload(target: DownloadTarget): Download | undefined {
+    const request =
+      this.queue.getJob(target)?.request ??
+      this.context.manifests.getManifest(target);
+    return request && describeDownload(this.context, this.queue, request);
+  }
+
+  async start(): Promise<void> {
+    const { routes } = this.context;
+    await this.queue.start();
+    this.subscriptions = [
+      reaction(
+        () => this.listIncompleteManifests(),
+        (manifests) =>
+          manifests.forEach((manifest) => this.enqueueRepair(manifest)),
+        { fireImmediately: true },
+      ),
+      reaction(
+        () => routes.items,
+        (_, previousRoutes) =>
+          previousRoutes
+            .filter(({ id }) => !routes.getRoute(id))
+            .forEach(({ id }) => this.deleteDownload({ type: 'route', id })),
+      ),
+    ];
+  }
+
+  stop(): void {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.queue.stop();
+  }
+
+  downloadPlace(place: Place, colorScheme: ColorScheme): Promise<void> {
+    return this.enqueueDownload({
+      target: { type: 'place', id: place.id },
+      title: place.name,
+      colorScheme,
+      stopPlaceIds: [place.id],
+      pathPolyline: '',
+    });
+  }
+
+  downloadRoute(route: Route, colorScheme: ColorScheme): Promise<void> {
+    return this.enqueueDownload({
+      target: { type: 'route', id: route.id },
+      title: route.name,
+      colorScheme,
+      stopPlaceIds: route.stopPlaceIds,
+      pathPolyline: route.pathPolyline,
+    });
+  }
+
+  /** The finished version stays playable until the update is complete. */
+  async updateDownload(
+    target: DownloadTarget,
+    colorScheme: ColorScheme,
+  ): Promise<void> {
+    const download = this.getDownload(target);
+    if (download) {
+      const request = downloadRequestSchema.parse(download);
+      await this.enqueueDownload({ ...request, colorScheme });
+    }
+  }
+
+  /** "Download now": lets this download use mobile data. */
+  allowMobileData(target: DownloadTarget): Promise<void> {
+    return this.updateJob(target, { allowsMobileData: true });
+  }
+
+  retryDownload(target: DownloadTarget): Promise<void> {
+    return this.updateJob(target, { failure: undefined });
+  }
+
+  /** Cancelling an update keeps the finished version. */
+  async cancelDownload(target: DownloadTarget): Promise<void> {
+    await this.queue.deleteJob(target);
+    this.queue.deleteUnusedFiles(undefined);
+  }
+
+  async deleteDownload(target: DownloadTarget): Promise<void> {
+    if (!this.getDownload(target)) {
+      return;
+    }
+    const { manifests } = this.context;
+    const manifest = manifests.getManifest(target);
+    await Promise.all([
+      this.queue.deleteJob(target),
+      manifests.deleteManifest(target),
+    ]);
+    this.queue.deleteUnusedFiles(manifest);
+  }
+
+  private enqueueDownload(
+    request: Omit<DownloadRequest, 'language' | 'requestedAt'>,
+  ): Promise<void> {
+    const { preferences, services } = this.context;
+    return this.queue.saveJob({
+      request: {
+        ...request,
+        language: preferences.values.language,
+        requestedAt: getTimestamp(services.clock),
+      },
+      isRepair: false,
+      allowsMobileData: false,
+    });
+  }
+
+  private async updateJob(
+    target: DownloadTarget,
+    changes: Partial<DownloadJob>,
+  ): Promise<void> {
+    const job = this.queue.getJob(target);
+    if (job) {
+      await this.queue.saveJob({ ...job, ...changes });
+    }
+  }
+
+  /** A reviewer's correction replaces the text at once and leaves its audio missing. */
+  private listIncompleteManifests(): Manifest[] {
+    const { manifests, media } = this.context;
+    return manifests.items.filter((manifest) =>
+      listMediaUrls(manifest).some((url) => !media.hasFile(url)),
+    );
+  }
+
+  private enqueueRepair(manifest: Manifest): void {
+    if (!this.queue.getJob(manifest.target)) {
+      this.queue.saveJob({
+        request: downloadRequestSchema.parse(manifest),
+        isRepair: true,
+        allowsMobileData: false,
+      });
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import type { Manifest } from '../../content/manifest';
+import {
+  CANDIDATE_RADIUS_M,
+  decodePath,
+  getDistanceToPathM,
+  getDistanceToPlaceM,
+  type ApiResponse,
+  type Place,
+  type Position,
+} from '@hereabouts/contracts';
+
+/** Farther from a route's line, its districts no longer surround the user. */
+const AREA_RADIUS_M = 1000;
+
+/** Of several places with one id, the last is kept. */
+export function removeDuplicatePlaces(places: readonly Place[]): Place[] {
+  return [...new Map(places.map((place) => [place.id, place])).values()];
+}
+
+function isNearLine(position: Position, { pathPolyline }: Manifest): boolean {
+  const path = decodePath(pathPolyline);
+  return path.length > 0 && getDistanceToPathM(position, path) <= AREA_RADIUS_M;
+}
+
+/** Answers `listNearbyPlaces` from downloads alone. */
+export function listDownloadedPlaces(
+  manifests: readonly Manifest[],
+  position: Position,
+): ApiResponse<'listNearbyPlaces'> {
+  const sights = removeDuplicatePlaces(
+    manifests.flatMap(({ places }) => places),
+  )
+    .map((place) => ({
+      place,
+      distanceM: getDistanceToPlaceM(position, place),
+    }))
+    .sort((left, right) => left.distanceM - right.distanceM);
+  const places = sights
+    .filter(({ distanceM }) => distanceM <= CANDIDATE_RADIUS_M)
+    .map(({ place }) => place);
+  const areas = manifests
+    .filter((manifest) => isNearLine(position, manifest))
+    .flatMap((manifest) => manifest.areas);
+  return {
+    places,
+    areas: removeDuplicatePlaces(areas),
+    nearestSight: places.length === 0 ? sights.at(0)?.place : undefined,
+    isPartial: false,
+  };
+}
