@@ -1,3 +1,4 @@
+import { setReviewerRole } from '../functions/src/accounts/setReviewerRole';
 import type { Backend } from './stack/startStack';
 import { createTestUser, type TestUser } from './testUsers';
 
@@ -8,8 +9,6 @@ export async function createTestReviewer(
   email = TEST_REVIEWER_EMAIL,
 ): Promise<TestUser> {
   const user = await createTestUser(backend, email);
-  await backend.dependencies.auth.setCustomUserClaims(user.id, {
-    role: 'reviewer',
-  });
+  await setReviewerRole(backend.dependencies, email, true);
   return user;
 }

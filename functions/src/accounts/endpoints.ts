@@ -1,5 +1,11 @@
-import { defineCallable, definePublicCallable } from '../core/endpoints';
+import {
+  defineCallable,
+  definePublicCallable,
+  defineScheduledJob,
+} from '../core/endpoints';
+import { deleteAccount } from './deleteAccount';
 import { getProfile, updatePreferences } from './profile';
+import { purgeData } from './purgeData';
 import { requestLoginCode } from './requestLoginCode';
 import { SYNC_RATE_LIMIT } from './syncRateLimit';
 import { verifyLoginCode } from './verifyLoginCode';
@@ -15,4 +21,6 @@ export const accountEndpoints = {
     options,
     updatePreferences,
   ),
+  deleteAccount: defineCallable('deleteAccount', options, deleteAccount),
+  purgeData: defineScheduledJob('every 60 minutes', purgeData),
 };

@@ -1,0 +1,36 @@
+import {
+  GrpcStatus,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+
+/** Bounds the number of concurrent deletions. */
+const PAGE_SIZE = 200;
+
+/** A document that changed since the query, such as a renewed lease, stays. */
+async function deleteUnchangedDocument({
+  ref,
+  updateTime,
+}: QueryDocumentSnapshot): Promise<void> {
+  try {
+    await ref.delete({ lastUpdateTime: updateTime });
+  } catch (error) {
+    const { code } = error as { code?: unknown };
+    if (
+      code !== GrpcStatus.FAILED_PRECONDITION &&
+      code !== GrpcStatus.NOT_FOUND
+    ) {
+      throw error;
+    }
+  }
+}
+
+/** Deletes documents until none matches `query`. */
+export async function deleteDocuments(query: Query): Promise<void> {
+  const pageQuery = query.select().limit(PAGE_SIZE);
+  let page = await pageQuery.get();
+  while (!page.empty) {
+    await Promise.all(page.docs.map(deleteUnchangedDocument));
+    page = await pageQuery.get();
+  }
+}
