@@ -39,3 +39,13 @@ export class ApiError extends Error {
 export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internal';
 }
+
+const serverErrorSchema = z.object({
+  details: z.object({ code: apiErrorCodeSchema }),
+});
+
+/** An error without our code means that the request never reached a function. */
+export function throwApiError(error: Error): never {
+  const code = serverErrorSchema.safeParse(error).data?.details.code;
+  throw new ApiError(code ?? 'offline', error.message, { cause: error });
+}

@@ -1,19 +1,8 @@
 import { signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
 import { httpsCallable, type Functions } from 'firebase/functions';
-import { z } from 'zod';
 import type { Transport } from './apiClient';
 import type { AuthService } from './system';
-import { ApiError, apiErrorCodeSchema } from '@hereabouts/contracts';
-
-const serverErrorSchema = z.object({
-  details: z.object({ code: apiErrorCodeSchema }),
-});
-
-/** An error without our code means that the request never reached a function. */
-function throwApiError(error: Error): never {
-  const code = serverErrorSchema.safeParse(error).data?.details.code;
-  throw new ApiError(code ?? 'offline', error.message, { cause: error });
-}
+import { throwApiError } from '@hereabouts/contracts';
 
 export function createFirebaseTransport(functions: Functions): Transport {
   return async (name, request) => {
