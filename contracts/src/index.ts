@@ -10,6 +10,7 @@ export * from './geometry/outline';
 export * from './geometry/path';
 export * from './geometry/position';
 export * from './geometry/tiles';
+export * from './geometry/viewport';
 export * from './language';
 export * from './limits';
 export * from './models/episode';
