@@ -18,6 +18,8 @@ const AREA_RULES: [RegExp, string, string][] = [
   [/^landuse=(farmland|orchard|vineyard)$/, 'landcover', 'farmland'],
   [/^(landuse=cemetery|amenity=grave_yard)$/, 'landuse', 'cemetery'],
   [/^leisure=pitch$/, 'landuse', 'pitch'],
+  [/^man_made=bridge$/, 'transportation', 'bridge'],
+  [/^man_made=pier$/, 'transportation', 'pier'],
 ];
 
 /** Each rule has a pattern for `highway` or `railway`, a class and a zoom. */

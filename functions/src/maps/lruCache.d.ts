@@ -1,0 +1,8 @@
+declare module 'lru-cache' {
+  export default class LruCache<Key, Value> {
+    constructor(options: { max: number; maxAge: number });
+    get(key: Key): Value | undefined;
+    set(key: Key, value: Value): boolean;
+    del(key: Key): void;
+  }
+}

@@ -1,0 +1,36 @@
+import { DAY_MS } from '@hereabouts/contracts';
+import LruCache from 'lru-cache';
+import type { Dependencies } from '../core/dependencies';
+import { createInstanceState } from '../core/instanceState';
+
+type CacheReader<Value> = (
+  dependencies: Dependencies,
+  key: string,
+  loadValue: () => Promise<Value>,
+) => Promise<Value>;
+
+/**
+ * For values that are cheaper to compute again than to keep in Firestore.
+ * Concurrent readers share one load, and a failed load is not cached.
+ */
+export function createMemoryCache<Value>(
+  maxEntryCount: number,
+): CacheReader<Value> {
+  const getCache = createInstanceState(
+    () =>
+      new LruCache<string, Promise<Value>>({
+        max: maxEntryCount,
+        maxAge: DAY_MS,
+      }),
+  );
+  return (dependencies, key, loadValue) => {
+    const cache = getCache(dependencies);
+    let value = cache.get(key);
+    if (!value) {
+      value = loadValue();
+      cache.set(key, value);
+      value.catch(() => cache.del(key));
+    }
+    return value;
+  };
+}
