@@ -42,17 +42,11 @@ function formatSelectors(
 
 /**
  * A box filter matches outlines only, so `is_in` adds a park or site that
- * contains the whole cell. Named highways provide each place's street.
+ * contains the whole box. The last two sections describe the box's centre.
  */
-export function buildCellQuery(bounds: Bounds): string {
+function buildQuery(filters: string[], bounds: Bounds): string {
   const { lat, lon } = getBoundsCenter(bounds);
   const center = formatCoordinates(lat, lon);
-  const filters = [
-    ...NOTABLE_FILTERS,
-    '[wikipedia]',
-    '[wikidata]',
-    '[highway][name]',
-  ];
   return `${SETTINGS}
 is_in(${center})->.enclosing;
 (
@@ -73,23 +67,25 @@ node(around:10000,${center})[place~"^(city|town|village)$"];
 out body;`;
 }
 
-/** Selects only named sights, so that the reply stays small for a whole city centre. */
+/** Named highways provide each place's street. */
+export function buildCellQuery(bounds: Bounds): string {
+  return buildQuery(
+    [...NOTABLE_FILTERS, '[wikipedia]', '[wikidata]', '[highway][name]'],
+    bounds,
+  );
+}
+
+/** Omits streets and plaques, so that the reply stays small for a whole city centre. */
 export function buildSightsQuery(bounds: Bounds): string {
-  const filters = [
-    ...NOTABLE_FILTERS.map(
-      (filter) => `${filter}[name][memorial!=stolperstein][memorial!=plaque]`,
-    ),
-    ...[
-      '[building]',
-      '[leisure]',
-      '[man_made]',
-      '[place=square]',
-      '[amenity=fountain]',
-    ].map((filter) => `[wikidata]${filter}`),
-  ];
-  return `${SETTINGS}
-(
-${formatSelectors(filters, bounds)}
-)->.matches;
-${OUTPUT_STATEMENTS}`;
+  const notableFilters = NOTABLE_FILTERS.map(
+    (filter) => `${filter}[name][memorial!=stolperstein][memorial!=plaque]`,
+  );
+  const linkedFilters = [
+    '[building]',
+    '[leisure]',
+    '[man_made]',
+    '[place=square]',
+    '[amenity=fountain]',
+  ].map((filter) => `[wikidata]${filter}`);
+  return buildQuery([...notableFilters, ...linkedFilters], bounds);
 }

@@ -1,0 +1,66 @@
+import { LANGUAGES, type Language } from '@hereabouts/contracts';
+import { getWikiCode } from '../../providers/mediaWiki';
+import { getArticleTitles, type Candidate } from './candidate';
+
+const NON_LATIN_LETTER_PATTERN =
+  /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
+
+/** `Panthéon (Paris)` becomes `Panthéon`. */
+export function removeQualifier(title = ''): string {
+  return title.replace(/ \([^()]*\)$/, '');
+}
+
+function selectDefinedNames(names: (string | undefined)[]): string[] {
+  return [...new Set(names.flatMap((name) => name?.trim() || []))];
+}
+
+function listLocalizedNames(
+  candidate: Candidate,
+  language: Language,
+): string[] {
+  const { feature, item, listings } = candidate;
+  const wikiCode = getWikiCode(language);
+  return selectDefinedNames([
+    feature?.tags[`name:${language}`],
+    feature?.tags[`name:${wikiCode}`],
+    item?.labels[language],
+    removeQualifier(item?.articleTitles[wikiCode]),
+    listings[wikiCode]?.name,
+  ]);
+}
+
+/** The local name first, then international and translated names. */
+export function listAllNames(candidate: Candidate): string[] {
+  const tags = candidate.feature?.tags ?? {};
+  return selectDefinedNames([
+    tags.name,
+    tags['name:en'],
+    tags.int_name,
+    candidate.item?.names.en,
+    ...LANGUAGES.flatMap((language) => listLocalizedNames(candidate, language)),
+    ...Object.values(candidate.articles).map(({ title }) =>
+      removeQualifier(title),
+    ),
+  ]);
+}
+
+/** Returns a name in Latin script, which every supported voice can read. */
+export async function findSpeakableName(
+  candidate: Candidate,
+  language: Language,
+): Promise<string | undefined> {
+  const titles = getArticleTitles(candidate);
+  const names = selectDefinedNames([
+    ...listLocalizedNames(candidate, language),
+    candidate.feature?.tags.name,
+    removeQualifier(titles[getWikiCode(language)]),
+    ...listAllNames(candidate),
+    removeQualifier(Object.values(titles).at(0)),
+  ]);
+  const latinName = names.find((name) => !NON_LATIN_LETTER_PATTERN.test(name));
+  if (latinName || names.length === 0) {
+    return latinName;
+  }
+  const { default: transliterateText } = await import('any-ascii');
+  return transliterateText(names[0]);
+}

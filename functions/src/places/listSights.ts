@@ -1,0 +1,101 @@
+import {
+  getBounds,
+  getBoundsCenter,
+  padBounds,
+  SECOND_MS,
+  type Bounds,
+  type Language,
+  type Place,
+} from '@hereabouts/contracts';
+import type { Dependencies } from '../core/dependencies';
+import { buildSightsQuery } from '../providers/overpassQueries';
+import type { Candidate } from './candidates/candidate';
+import { discoverCandidates } from './candidates/discoverCandidates';
+import { computeImportance } from './candidates/importance';
+import { mergeCandidates } from './candidates/mergeCandidates';
+import { resolveCandidates } from './candidates/resolveCandidates';
+import { alignBoundsToCells } from './cells';
+import { localizePlaces } from './localizePlace';
+import { isAreaElement } from './map/elementTypes';
+import { getCollectedResult } from './partialResults';
+import { storeCandidates } from './storeCandidates';
+
+/** A wide query is slow, but must end before the app's second timeout at 16 s. */
+const TIMEOUT_MS = 12 * SECOND_MS;
+/** Three batches each for Wikidata and Commons. */
+const MAX_SIGHT_COUNT = 150;
+/** Geosearch refuses a box larger than 20 × 20 km. */
+const MAX_RADIUS_M = 9000;
+
+export interface Sights {
+  places: Place[];
+  areas: Place[];
+}
+
+function clampBounds(bounds: Bounds): Bounds {
+  const limit = padBounds(getBounds([getBoundsCenter(bounds)]), MAX_RADIUS_M);
+  return {
+    south: Math.max(bounds.south, limit.south),
+    west: Math.max(bounds.west, limit.west),
+    north: Math.min(bounds.north, limit.north),
+    east: Math.min(bounds.east, limit.east),
+  };
+}
+
+/** Ranks by map tags, articles and listings, before any per-place request. */
+function selectShortlist(candidates: Candidate[]): Candidate[] {
+  return mergeCandidates(candidates)
+    .map((candidate) => ({
+      candidate,
+      priority: isAreaElement(candidate.feature?.tags ?? {})
+        ? 1
+        : computeImportance(candidate),
+    }))
+    .sort((first, second) => second.priority - first.priority)
+    .slice(0, MAX_SIGHT_COUNT)
+    .map(({ candidate }) => candidate);
+}
+
+/**
+ * Lists the best-known places and the areas in the cells that `requestedBounds`
+ * touches, most important first, with one query per provider.
+ */
+export async function listSights(
+  dependencies: Dependencies,
+  requestedBounds: Bounds,
+  language: Language,
+): Promise<Sights> {
+  const bounds = alignBoundsToCells(clampBounds(requestedBounds));
+  const key = `sights/${language}/${JSON.stringify(bounds)}`;
+  const { value: places } = await getCollectedResult(
+    dependencies,
+    key,
+    TIMEOUT_MS,
+    async (collector) => {
+      const discovery = await discoverCandidates(
+        dependencies,
+        collector,
+        bounds,
+        language,
+        buildSightsQuery,
+      );
+      const candidates = await resolveCandidates(
+        dependencies,
+        collector,
+        selectShortlist(discovery.candidates),
+      );
+      return localizePlaces(
+        dependencies,
+        await storeCandidates(dependencies, candidates),
+        language,
+      );
+    },
+  );
+  const sortedPlaces = places.toSorted(
+    (first, second) => second.importance - first.importance,
+  );
+  return {
+    places: sortedPlaces.filter(({ category }) => category !== 'area'),
+    areas: sortedPlaces.filter(({ category }) => category === 'area'),
+  };
+}

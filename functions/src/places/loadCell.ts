@@ -1,0 +1,144 @@
+import {
+  ApiError,
+  CANDIDATE_RADIUS_M,
+  getDistanceToPlaceM,
+  padBounds,
+  SECOND_MS,
+  type Bounds,
+  type Language,
+  type Place,
+  type Position,
+} from '@hereabouts/contracts';
+import type { Dependencies } from '../core/dependencies';
+import { buildCellQuery } from '../providers/overpassQueries';
+import { discoverCandidates } from './candidates/discoverCandidates';
+import { resolveCandidates } from './candidates/resolveCandidates';
+import type { SourceCollector, SourceName } from './candidates/SourceCollector';
+import { CELL_SIZE_M, getCellBounds } from './cells';
+import { localizePlaces } from './localizePlace';
+import {
+  getCollectedResult,
+  INTERACTIVE_TIMEOUT_MS,
+  type CollectedResult,
+} from './partialResults';
+import { storeCandidates } from './storeCandidates';
+
+/** Covers a provider timeout and its retry, and ends before the lease does. */
+const COMPLETE_TIMEOUT_MS = 22 * SECOND_MS;
+
+/** Every place within `CANDIDATE_RADIUS_M` of any position in a cell. */
+export interface Cell {
+  places: Place[];
+  /** Smallest first. */
+  areas: Place[];
+}
+
+export interface PlaceDistance {
+  place: Place;
+  distanceM: number;
+}
+
+async function buildCell(
+  dependencies: Dependencies,
+  collector: SourceCollector,
+  cellBounds: Bounds,
+  language: Language,
+): Promise<Cell> {
+  const bounds = padBounds(cellBounds, CANDIDATE_RADIUS_M);
+  const discovery = await discoverCandidates(
+    dependencies,
+    collector,
+    bounds,
+    language,
+    buildCellQuery,
+  );
+  const candidates = await resolveCandidates(
+    dependencies,
+    collector,
+    discovery.candidates,
+  );
+  const records = await storeCandidates(dependencies, candidates);
+  const places = await localizePlaces(dependencies, records, language);
+  const areas = discovery.areaElementIds.flatMap((elementId) =>
+    places.filter((_, index) => records[index].feature?.id === elementId),
+  );
+  return {
+    places: places.filter(({ category }) => category !== 'area'),
+    areas: areas.filter(({ category }) => category === 'area'),
+  };
+}
+
+/** Returns what the providers have delivered within `INTERACTIVE_TIMEOUT_MS`. */
+export function loadCell(
+  dependencies: Dependencies,
+  position: Position,
+  language: Language,
+): Promise<CollectedResult<Cell>> {
+  const bounds = getCellBounds(position, CELL_SIZE_M);
+  return getCollectedResult(
+    dependencies,
+    `cell/${language}/${JSON.stringify(bounds)}`,
+    INTERACTIVE_TIMEOUT_MS,
+    (collector) => buildCell(dependencies, collector, bounds, language),
+  );
+}
+
+function hasAllText(missingSources: Iterable<SourceName>): boolean {
+  return [...missingSources].every((source) => source === 'photos');
+}
+
+/** Waits for slow providers. Throws `sourcesUnavailable` if more than photos is missing. */
+export async function loadCompleteCell(
+  dependencies: Dependencies,
+  position: Position,
+  language: Language,
+): Promise<Cell> {
+  const interactiveResult = await loadCell(dependencies, position, language);
+  if (hasAllText(interactiveResult.missingSources)) {
+    return interactiveResult.value;
+  }
+  const bounds = getCellBounds(position, CELL_SIZE_M);
+  const key = `completeCell/${language}/${JSON.stringify(bounds)}`;
+  const { value } = await getCollectedResult(
+    dependencies,
+    key,
+    COMPLETE_TIMEOUT_MS,
+    async (collector) => {
+      const cell = await buildCell(dependencies, collector, bounds, language);
+      if (!hasAllText(collector.missingSources)) {
+        throw new ApiError(
+          'sourcesUnavailable',
+          `missing sources: ${[...collector.missingSources].join(', ')}`,
+        );
+      }
+      return cell;
+    },
+  );
+  return value;
+}
+
+/** Nearest first. Among the places that contain `position`, the smallest is first. */
+export function sortByDistance(
+  places: Place[],
+  position: Position,
+): PlaceDistance[] {
+  return places
+    .map((place) => ({
+      place,
+      distanceM: getDistanceToPlaceM(position, place),
+    }))
+    .sort(
+      (first, second) =>
+        first.distanceM - second.distanceM ||
+        first.place.areaM2 - second.place.areaM2,
+    );
+}
+
+export function listPlacesInRange(
+  { places }: Cell,
+  position: Position,
+): PlaceDistance[] {
+  return sortByDistance(places, position).filter(
+    ({ distanceM }) => distanceM <= CANDIDATE_RADIUS_M,
+  );
+}

@@ -1,0 +1,121 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
+import type { Dependencies } from '../core/dependencies';
+import { DOCUMENT_FORMAT_VERSION } from '../core/firebase';
+import { createInstanceState } from '../core/instanceState';
+import { listIdentityKeys, type Candidate } from './candidates/candidate';
+import { areCompatible, combineCandidates } from './candidates/mergeCandidates';
+import {
+  getPlaceReference,
+  parseRecord,
+  readPlaceDocuments,
+  type PlaceDocument,
+  type PlaceRecord,
+  type StoredPlaceDocument,
+} from './placeRecords';
+
+/** Each conflict means that another instance has stored some of the same places. */
+const MAX_ATTEMPT_COUNT = 6;
+const CONFLICT_CODES: unknown[] = [
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ABORTED,
+];
+
+/** Adjacent cells overlap, so parallel writes of one instance would conflict. */
+const getWriteQueue = createInstanceState(() => pLimit(1));
+
+/** Reads the documents of the candidates' keys, and the records they refer to. */
+async function readRelatedDocuments(
+  dependencies: Dependencies,
+  candidates: Candidate[],
+): Promise<Map<string, StoredPlaceDocument>> {
+  const documents = await readPlaceDocuments(
+    dependencies,
+    candidates.flatMap(listIdentityKeys),
+  );
+  const unreadIds = [...documents.values()]
+    .map(({ placeId }) => placeId)
+    .filter((placeId) => !documents.has(placeId));
+  return new Map([
+    ...documents,
+    ...(await readPlaceDocuments(dependencies, unreadIds)),
+  ]);
+}
+
+/** Adds the candidate's record and its unassigned keys to `documents`. */
+function registerCandidate(
+  documents: Map<string, PlaceDocument>,
+  candidate: Candidate,
+): PlaceRecord {
+  const keys = listIdentityKeys(candidate);
+  const storedRecord = keys
+    .flatMap((key) => documents.get(key)?.placeId ?? [])
+    .flatMap((placeId) => parseRecord(documents.get(placeId)) ?? [])
+    .find((record) => areCompatible(record, candidate));
+  const placeId = storedRecord?.id ?? candidate.feature?.id ?? keys[0];
+  const record = {
+    id: placeId,
+    ...combineCandidates(candidate, storedRecord ?? candidate),
+  };
+  documents.set(placeId, { placeId, recordJson: JSON.stringify(record) });
+  for (const key of keys.filter((identityKey) => !documents.has(identityKey))) {
+    documents.set(key, { placeId });
+  }
+  return record;
+}
+
+/** The batch fails as a whole when another instance has written since the read. */
+async function writeCandidates(
+  dependencies: Dependencies,
+  candidates: Candidate[],
+): Promise<PlaceRecord[]> {
+  const storedDocuments = await readRelatedDocuments(dependencies, candidates);
+  const documents = new Map<string, PlaceDocument>(storedDocuments);
+  const records = candidates.map((candidate) =>
+    registerCandidate(documents, candidate),
+  );
+  const batch = dependencies.firestore.batch();
+  for (const [key, { placeId, recordJson }] of documents) {
+    const reference = getPlaceReference(dependencies, key);
+    const fields = {
+      formatVersion: DOCUMENT_FORMAT_VERSION,
+      placeId,
+      recordJson,
+    };
+    const storedDocument = storedDocuments.get(key);
+    if (!storedDocument) {
+      batch.create(reference, fields);
+    } else if (storedDocument.recordJson !== recordJson) {
+      batch.update(reference, fields, {
+        lastUpdateTime: storedDocument.updateTime,
+      });
+    }
+  }
+  await batch.commit();
+  return [...new Map(records.map((record) => [record.id, record])).values()];
+}
+
+/**
+ * Stores candidates durably and returns one record per place. A place keeps
+ * the id that it was first stored under, and the parts that a candidate lacks.
+ */
+export function storeCandidates(
+  dependencies: Dependencies,
+  candidates: Candidate[],
+): Promise<PlaceRecord[]> {
+  return getWriteQueue(dependencies)(async () => {
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      try {
+        return await writeCandidates(dependencies, candidates);
+      } catch (error) {
+        const isConflict = CONFLICT_CODES.includes(
+          (error as { code?: unknown }).code,
+        );
+        if (!isConflict || attemptCount === MAX_ATTEMPT_COUNT) {
+          throw error;
+        }
+      }
+    }
+  });
+}
