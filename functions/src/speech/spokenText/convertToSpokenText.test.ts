@@ -57,8 +57,8 @@ const CONVERSIONS = {
   es: [
     ['Carlos III', 'Carlos tercero'],
     ['Isabel II', 'Isabel segunda'],
-    ['Alfonso XIII', 'Alfonso trece'],
-    ['los siglos XVI y XVII', 'los siglos dieciséis y diecisiete'],
+    ['Alfonso XIII', 'Alfonso 13'],
+    ['los siglos XVI y XVII', 'los siglos 16 y 17'],
     ['la II República', 'la segunda República'],
     ['el s. I a. C.', 'el siglo primero antes de Cristo.'],
     ['la 3.ª planta', 'la tercera planta'],

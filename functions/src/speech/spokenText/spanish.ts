@@ -1,4 +1,4 @@
-import { toCardinal, toOrdinal } from 'n2words/es-ES';
+import { toOrdinal } from 'n2words/es-ES';
 import {
   CAPITALIZED_WORD,
   isFeminineName,
@@ -24,7 +24,7 @@ function formatOrdinal(value: number, isFeminine: boolean): string {
 function formatRomanNumeral(numeral: string, isFeminine = false): string {
   const value = parseRomanNumeral(numeral);
   return value > MAX_SPOKEN_ORDINAL
-    ? toCardinal(value)
+    ? String(value)
     : formatOrdinal(value, isFeminine);
 }
 
