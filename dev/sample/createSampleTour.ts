@@ -1,0 +1,76 @@
+import type { OsmElement, Tour } from '../providers/dataset';
+import { buildStreetGraph } from '../providers/osrm/streetGraph';
+import { findNearestPosition, routeTour } from '../providers/routeTour';
+import { getSiteOutline } from './plan/getSiteOutline';
+import type { Point } from './plan/planGeometry';
+import { projectPath, projectPoint } from './plan/projection';
+import { SITES } from './plan/sites';
+import type { Site } from './plan/sites';
+import type { TownPlan } from './plan/townPlan';
+import { SIGHTS } from './sights/sights';
+import {
+  getBounds,
+  getDistanceToPathM,
+  isInsideBounds,
+  padBounds,
+  type Position,
+} from '@hereabouts/contracts';
+
+/** Inside the 40 m trigger radius, with a margin for simplified outlines. */
+const VIEWING_DISTANCE_RANGE_M = { min: 26, max: 29 };
+const OPEN_FIELDS_POINT: Point = [1050, 1050];
+
+/** The street position at viewing distance that is nearest the town centre. */
+function findViewpoint(
+  outline: Position[],
+  streetPositions: Position[],
+): Position {
+  const { min, max } = VIEWING_DISTANCE_RANGE_M;
+  const searchBounds = padBounds(getBounds(outline), max);
+  const viewpoints = streetPositions
+    .filter((position) => isInsideBounds(position, searchBounds))
+    .filter((position) => {
+      const distanceM = getDistanceToPathM(position, outline);
+      return distanceM >= min && distanceM <= max;
+    });
+  return findNearestPosition(projectPoint([0, 0]), viewpoints);
+}
+
+export function createSampleTour(
+  plan: TownPlan,
+  osmElements: OsmElement[],
+): Tour {
+  const spacingM = VIEWING_DISTANCE_RANGE_M.max - VIEWING_DISTANCE_RANGE_M.min;
+  const streetPositions = plan.streets.flatMap(({ path }) =>
+    projectPath(path, spacingM),
+  );
+  const createDestination = (
+    name: string,
+    site: Site,
+  ): Tour['destinations'][number] => ({
+    name,
+    position: findViewpoint(getSiteOutline(plan, site), streetPositions),
+  });
+  const stops = [
+    ...SIGHTS.map(({ names, site }) => createDestination(names.en, site)),
+    createDestination('Ferry Steps', SITES.ferrySteps),
+    createDestination('Flood Memorial', SITES.floodMemorial),
+  ];
+  return {
+    destinations: [
+      ...stops,
+      createDestination('Untagged building', SITES.untaggedBuilding),
+      {
+        name: 'Open fields',
+        position: findNearestPosition(
+          projectPoint(OPEN_FIELDS_POINT),
+          streetPositions,
+        ),
+      },
+    ],
+    path: routeTour(
+      buildStreetGraph(osmElements),
+      stops.map(({ position }) => position),
+    ),
+  };
+}
