@@ -1,8 +1,8 @@
 import type { MailMessage } from '../functions/src/core/dependencies';
 import { getLocalUrl } from './addresses';
 import type { MediaFault } from './fakes/fileMediaStore';
+import type { Tour } from './providers/dataset';
 import type { ProviderFaults } from './providers/providerFaults';
-import type { Tour } from './providers/providerServer';
 import type { Position } from '@hereabouts/contracts';
 
 export interface Faults {

@@ -1,20 +1,19 @@
 import express from 'express';
+import { loadCorpus } from '../corpus/loadCorpus';
+import { createSampleTown } from '../sample/createSampleTown';
 import { startHttpServer, type RunningServer } from '../stack/httpServer';
+import type { Tour } from './dataset';
+import { createImageRouter } from './images';
+import { createMediaWikiRouter } from './mediaWiki/router';
+import { createOsrmRouter } from './osrm/router';
+import { createOverpassRouter } from './overpass/router';
 import {
   createFaultInjector,
   getProviderName,
   type ProviderFaults,
   type ProviderName,
 } from './providerFaults';
-import type { Position } from '@hereabouts/contracts';
-
-/** What the preview's panel offers as destinations. */
-export interface Tour {
-  /** Each position is a spot on a street beside the named place. */
-  destinations: { name: string; position: Position }[];
-  /** A walk along streets past the main sights. */
-  path: Position[];
-}
+import { createVectorTileRouter } from './vectorTiles/router';
 
 export interface ProviderRequest {
   provider: ProviderName;
@@ -34,8 +33,11 @@ export interface ProviderServer extends RunningServer {
 /** Serves the sample town, or the corpus in `corpusDirectory`. */
 export async function startProviderServer(
   port: number,
-  _corpusDirectory?: string,
+  corpusDirectory?: string,
 ): Promise<ProviderServer> {
+  const dataset = corpusDirectory
+    ? loadCorpus(corpusDirectory)
+    : createSampleTown();
   const requests: ProviderRequest[] = [];
   let faults: ProviderFaults = {};
   const app = express();
@@ -50,9 +52,14 @@ export async function startProviderServer(
     next();
   });
   app.use(createFaultInjector(() => faults));
+  app.use(createMediaWikiRouter(dataset));
+  app.use('/images', createImageRouter(dataset));
+  app.use('/overpass', createOverpassRouter(dataset));
+  app.use('/osrm', createOsrmRouter(dataset));
+  app.use('/vectorTiles', createVectorTileRouter(dataset));
   return {
     ...(await startHttpServer(app, port)),
-    tour: { destinations: [], path: [] },
+    tour: dataset.tour,
     requests,
     setFaults(newFaults) {
       faults = newFaults;

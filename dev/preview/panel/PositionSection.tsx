@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { SimulatedWalker } from '../../fakes/SimulatedWalker';
-import type { Tour } from '../../providers/providerServer';
+import type { Tour } from '../../providers/dataset';
 import { Select } from './fields';
 
 const PROMPT_OPTION = 'Choose…';
