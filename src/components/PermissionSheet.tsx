@@ -1,0 +1,3 @@
+export function PermissionSheet(): null {
+  return null;
+}

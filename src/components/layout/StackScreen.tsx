@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/tokens';
+import { Button } from '../controls/Button';
+import { ScreenBody } from './ScreenBody';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenFrame } from './ScreenFrame';
+import { ScreenTitle } from './ScreenTitle';
+
+const BACK_LINK_ICONS = {
+  back: 'chevron-left',
+  close: 'chevron-down',
+  cancel: 'close',
+} as const;
+
+interface StackScreenProps {
+  /** Absent when a list renders `ScreenTitle` as its header. */
+  title?: string;
+  subtitle?: ReactNode;
+  backLink?: keyof typeof BACK_LINK_ICONS;
+  /** False when a child, such as a FlashList, scrolls and pads its own end. */
+  isScrollable?: boolean;
+  /** Stays visible below the body and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function StackScreen({
+  title,
+  subtitle,
+  backLink = 'back',
+  isScrollable,
+  footer,
+  children,
+}: StackScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScreenFrame>
+      <Button
+        variant="text"
+        icon={BACK_LINK_ICONS[backLink]}
+        label={t(`common.${backLink}`)}
+        onPress={navigation.goBack}
+        style={styles.backLink}
+      />
+      <ScreenBody isScrollable={isScrollable} hasFooter={Boolean(footer)}>
+        {title ? <ScreenTitle title={title} subtitle={subtitle} /> : null}
+        {children}
+      </ScreenBody>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  backLink: { alignSelf: 'flex-start', paddingHorizontal: SPACING.lg },
+});

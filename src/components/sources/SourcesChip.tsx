@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/format';
+import { Chip } from '../controls/Chip';
+import { BottomSheet } from '../sheets/BottomSheet';
+import { SourceList } from './SourceList';
+import type { SourceRef } from '@hereabouts/contracts';
+
+interface SourcesChipProps {
+  sources: readonly SourceRef[];
+  tone?: 'secondary' | 'muted';
+}
+
+/** The "Sources · 3" chip and the sheet that it opens. */
+export function SourcesChip({
+  sources,
+  tone = 'secondary',
+}: SourcesChipProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <Chip
+        tone={tone}
+        icon="book-open-outline"
+        label={joinDetails(t('common.sources'), String(sources.length))}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        isVisible={isSheetVisible}
+        title={t('common.sources')}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <SourceList sources={sources} />
+      </BottomSheet>
+    </>
+  );
+}

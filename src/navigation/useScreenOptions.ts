@@ -1,0 +1,13 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+
+/** Every screen is a card, because a native modal would cover sheets and toasts. */
+export function useScreenOptions(
+  animation: 'default' | 'slide_from_bottom',
+): NativeStackNavigationOptions {
+  return {
+    headerShown: false,
+    presentation: 'card',
+    animation: useReducedMotion() ? 'fade' : animation,
+  };
+}

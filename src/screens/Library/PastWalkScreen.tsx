@@ -1,0 +1,3 @@
+export function PastWalkScreen(): null {
+  return null;
+}

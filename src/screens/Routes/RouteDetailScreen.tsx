@@ -1,0 +1,3 @@
+export function RouteDetailScreen(): null {
+  return null;
+}

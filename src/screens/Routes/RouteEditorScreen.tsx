@@ -1,0 +1,3 @@
+export function RouteEditorScreen(): null {
+  return null;
+}

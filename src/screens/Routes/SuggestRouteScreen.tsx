@@ -1,0 +1,3 @@
+export function SuggestRouteScreen(): null {
+  return null;
+}
