@@ -1,25 +1,43 @@
 import type { PlaceSources, SourceDocument } from '../places/placeSources';
 import type { Script, SourcedSentence } from './script';
 
+function listForeignDocuments({
+  foreignSources,
+}: PlaceSources): SourceDocument[] {
+  return foreignSources.map((source) => ({ ...source, extract: '' }));
+}
+
+/** The sources about the place itself, starting with those that give its type. */
+export function listSourceDocuments(sources: PlaceSources): SourceDocument[] {
+  const { map, wikidata, article, guide } = sources;
+  const hasMapElement = Object.keys(map?.tags ?? {}).length > 0;
+  return [
+    hasMapElement ? map?.source : undefined,
+    wikidata?.source,
+    article,
+    guide?.source,
+    ...listForeignDocuments(sources),
+  ].filter((source) => source !== undefined);
+}
+
 /** Lists the cited sources in order of use, then the foreign ones as links. */
 export function createScript(
-  { place, foreignSources }: PlaceSources,
+  sources: PlaceSources,
   sentences: readonly SourcedSentence[],
 ): Script {
-  const documents: SourceDocument[] = [
+  const documents = [
     ...sentences.map(({ source }) => source),
-    ...foreignSources.map((source) => ({ ...source, extract: '' })),
+    ...listForeignDocuments(sources),
   ];
-  const sources = documents.filter(
-    ({ url }, index) =>
-      documents.findIndex((document) => document.url === url) === index,
-  );
+  const urls = [...new Set(documents.map(({ url }) => url))];
   return {
-    title: place.name,
+    title: sources.place.name,
     sentences: sentences.map(({ text, source }) => ({
       text,
-      sourceIndexes: [sources.findIndex(({ url }) => url === source.url)],
+      sourceIndexes: [urls.indexOf(source.url)],
     })),
-    sources,
+    sources: urls.flatMap(
+      (url) => documents.find((document) => document.url === url) ?? [],
+    ),
   };
 }

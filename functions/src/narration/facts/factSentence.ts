@@ -23,4 +23,6 @@ export type FactTopic =
 
 export interface FactSentence extends SourcedSentence {
   topic: FactTopic;
+  /** `text` with a pronoun as its subject, if that subject is the place. */
+  pronounText?: string;
 }

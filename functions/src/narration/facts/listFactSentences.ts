@@ -1,16 +1,58 @@
 import type { PlaceSources } from '../../places/placeSources';
+import { listSourceDocuments } from '../createScript';
+import { TEMPLATES } from '../languages/templatesByLanguage';
+import { findSpeakableName } from '../names/findSpeakableName';
+import { describeLocation, describeNeighbors } from './contextFacts';
 import type { FactSentence } from './factSentence';
+import {
+  describeCreators,
+  describeDates,
+  describeHeritage,
+  describeNames,
+  describeSubject,
+} from './historyFacts';
+import {
+  describeAppearance,
+  describeDesign,
+  describePurpose,
+  describeSize,
+  describeVisit,
+} from './presentFacts';
+import { createFactContext, getTypeNoun, type FactContext } from './renderFact';
 
-export function listFactSentences(sources: PlaceSources): FactSentence[] {
-  const { place, map } = sources;
-  if (!map) {
-    return [];
-  }
-  return [place, ...map.neighbors.map((neighbor) => neighbor.place)].map(
-    ({ id, name, localizedType }) => ({
-      topic: id === place.id ? 'identity' : 'neighbors',
-      text: `${name}: ${localizedType}.`,
-      source: map.source,
-    }),
+function describeIdentity({
+  sources,
+  templates,
+  renderFact,
+}: FactContext): FactSentence[] {
+  const { place, language } = sources;
+  const value = TEMPLATES[language].describePlace(
+    findSpeakableName(sources),
+    getTypeNoun(place, language),
   );
+  return renderFact(
+    'identity',
+    templates.identity,
+    listSourceDocuments(sources).map((source) => ({ value, source })),
+  );
+}
+
+/** States the known facts in speaking order. Wikidata wins over map tags. */
+export function listFactSentences(sources: PlaceSources): FactSentence[] {
+  const context = createFactContext(sources);
+  return [
+    describeIdentity,
+    describePurpose,
+    describeSubject,
+    describeDates,
+    describeCreators,
+    describeDesign,
+    describeSize,
+    describeAppearance,
+    describeNames,
+    describeHeritage,
+    describeVisit,
+    describeLocation,
+    describeNeighbors,
+  ].flatMap((describeFacts) => describeFacts(context));
 }

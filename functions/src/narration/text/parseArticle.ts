@@ -1,5 +1,7 @@
 import type { Language } from '@hereabouts/contracts';
+import { LEXICONS } from '../languages/lexicons';
 import { cleanParagraph } from './cleanParagraph';
+import { hasBalancedQuotes, isSpeakableSentence } from './isSpeakableSentence';
 import { splitSentences } from './splitSentences';
 
 export interface ArticleSentence {
@@ -13,29 +15,76 @@ export interface ArticleSentence {
   sentenceIndex: number;
 }
 
+interface Paragraph {
+  sentences: string[];
+  headings: string[];
+}
+
 const HEADING = /^(={2,6})([^=]{1,200})\1$/;
+/** A line that introduces a list, or is an item of one, has no full stop. */
+const LIST_LINE_END = /[^.!?"”“»]$/;
+
+/** A quotation mark that is still open after this many characters is a typo. */
+const MAX_QUOTATION_LENGTH = 600;
+
+/** Keeps a quotation whole, so that no part of it passes for the guide's words. */
+function joinQuotedSentences(sentences: readonly string[]): string[] {
+  const joinedSentences: string[] = [];
+  for (const sentence of sentences) {
+    const previous = joinedSentences.at(-1) ?? '';
+    if (
+      previous.length < MAX_QUOTATION_LENGTH &&
+      !hasBalancedQuotes(previous)
+    ) {
+      joinedSentences[joinedSentences.length - 1] += ` ${sentence}`;
+    } else {
+      joinedSentences.push(sentence);
+    }
+  }
+  return joinedSentences;
+}
+
+/** Omits headings and list items. An extract has no marker for the latter. */
+function listParagraphs(extract: string, language: Language): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  let headings: string[] = [];
+  let isInList = false;
+  for (const line of extract.split('\n').map(cleanParagraph)) {
+    const heading = HEADING.exec(line);
+    if (heading) {
+      const [, marker, title] = heading;
+      headings = [...headings.slice(0, marker.length - 2), title.trim()];
+      isInList = false;
+    } else if (line !== '') {
+      const sentences = joinQuotedSentences(splitSentences(line, language));
+      const isListItem: boolean =
+        /^[-–:*•]/.test(line) ||
+        (isInList && !LEXICONS[language].finiteVerb.test(sentences[0]));
+      if (!isListItem) {
+        paragraphs.push({ sentences, headings });
+      }
+      isInList = isListItem || LIST_LINE_END.test(line);
+    }
+  }
+  return paragraphs;
+}
 
 /** Lists the complete, speakable sentences of a plain-text extract. */
 export function parseArticle(
   extract: string,
   language: Language,
 ): ArticleSentence[] {
-  let headings: string[] = [];
-  return extract.split('\n').flatMap((line, paragraphIndex) => {
-    const heading = HEADING.exec(line.trim());
-    if (heading) {
-      const [, marker, title] = heading;
-      headings = [...headings.slice(0, marker.length - 2), title.trim()];
-      return [];
-    }
-    return splitSentences(cleanParagraph(line), language)
-      .map((text, sentenceIndex) => ({
+  const { appendixHeading } = LEXICONS[language];
+  return listParagraphs(extract, language)
+    .filter(({ headings }) => !appendixHeading.test(headings[0] ?? ''))
+    .flatMap(({ sentences, headings }, paragraphIndex) =>
+      sentences.map((text, sentenceIndex) => ({
         text,
         section: headings.at(-1) ?? '',
         headings,
         paragraphIndex,
         sentenceIndex,
-      }))
-      .filter(({ text }) => /[.!?]$/.test(text));
-  });
+      })),
+    )
+    .filter(({ text }) => isSpeakableSentence(text, language));
 }

@@ -1,0 +1,226 @@
+import { normalizeText, type PlaceCategory } from '@hereabouts/contracts';
+import type { LinkedSubject, PlaceSources } from '../../places/placeSources';
+import { findNameNoun } from '../names/findNameNoun';
+import { cleanName } from '../names/findSpeakableName';
+import type { FactSentence } from './factSentence';
+import { convertTimeToPeriod, parseDateTag } from './parsePeriod';
+import { getExactYear, type Period } from './period';
+import { PROPERTIES } from './properties';
+import {
+  convertValues,
+  joinValues,
+  readLabels,
+  readMatchingTags,
+  readNames,
+  readNameTags,
+  readStatements,
+  readTags,
+  readTerms,
+  type SourcedValue,
+} from './readValues';
+import type { FactContext } from './renderFact';
+
+/** The date of any other place may be that of an institution or a garden. */
+const STRUCTURE_CATEGORIES: PlaceCategory[] = [
+  'worship',
+  'castle',
+  'ruins',
+  'bridge',
+];
+/** World Heritage Site, and part of one. */
+const WORLD_HERITAGE_IDS = ['Q9259', 'Q43113623'];
+/** Capitalized words and particles. Any other name may be a foreign phrase. */
+const PERSONAL_NAME = /^(?:(?:\p{Lu}\S*|de|von|van|der|da|di)(?: |$))+$/u;
+
+/** The names of the people or events in `relation` to the place. */
+function readSubjectNames(
+  sources: PlaceSources,
+  relation: LinkedSubject['relation'],
+  propertyId: string,
+  tagKey: string,
+): SourcedValue<string>[] {
+  const localizedNames = [
+    ...readLabels(sources, propertyId),
+    ...sources.subjects
+      .filter((subject) => subject.relation === relation)
+      .map(({ name, source }) => ({
+        value: name,
+        source: sources.map?.source ?? source,
+      })),
+  ];
+  const otherNames = [
+    ...readNames(sources, propertyId),
+    ...readNameTags(sources, tagKey),
+  ];
+  return [
+    // The article of a common noun is unknown unless the noun is listed.
+    ...convertValues(localizedNames, cleanName).filter(
+      ({ value }) => /^\p{Lu}/u.test(value) || findNameNoun(value),
+    ),
+    ...otherNames.filter(({ value }) => PERSONAL_NAME.test(value)),
+  ];
+}
+
+export function describeSubject({
+  sources,
+  templates,
+  renderFact,
+}: FactContext): FactSentence[] {
+  const names = readSubjectNames(
+    sources,
+    'subject',
+    PROPERTIES.commemorates,
+    'subject',
+  );
+  if (names.length === 0) {
+    const wars = readTerms(sources, 'conflict', 'memorial:conflict');
+    return renderFact(
+      'subject',
+      templates.conflict,
+      joinValues(wars, sources.language),
+    );
+  }
+  const { category } = sources.place;
+  if (category === 'memorial' || names[0].source === sources.wikidata?.source) {
+    return renderFact('subject', templates.commemoration, names);
+  }
+  return renderFact(
+    'subject',
+    category === 'artwork' ? templates.depiction : templates.dedication,
+    names,
+  );
+}
+
+export function describeDates({
+  sources,
+  templates,
+  renderFact,
+}: FactContext): FactSentence[] {
+  const readPeriods = (propertyId: string): SourcedValue<Period>[] =>
+    convertValues(
+      readStatements(sources, propertyId, 'time').sort(
+        (first, second) => first.value.year - second.value.year,
+      ),
+      convertTimeToPeriod,
+    );
+  const origins = [
+    ...readPeriods(PROPERTIES.inception),
+    ...convertValues(
+      readTags(
+        sources,
+        'start_date',
+        'year_of_construction',
+        'construction_date',
+      ),
+      parseDateTag,
+    ),
+  ].slice(0, 1);
+  const ranges = convertValues(origins, (period) =>
+    period.unit === 'range' ? period : undefined,
+  );
+  const openingYears = convertValues(
+    readPeriods(PROPERTIES.officialOpening),
+    getExactYear,
+  ).filter(({ value }) => value !== getExactYear(origins[0]?.value));
+  return [
+    ...(ranges.length > 0 &&
+    STRUCTURE_CATEGORIES.includes(sources.place.category)
+      ? renderFact('date', templates.construction, ranges)
+      : renderFact('date', templates.origin, origins)),
+    ...renderFact('date', templates.opening, openingYears),
+  ];
+}
+
+export function describeCreators({
+  sources,
+  templates,
+  renderFact,
+}: FactContext): FactSentence[] {
+  const readCreators = (
+    propertyId: string,
+    tagKey: string,
+  ): SourcedValue<string>[] =>
+    joinValues(
+      // A lowercase value is a placeholder such as `unknown`.
+      [
+        ...readNames(sources, propertyId),
+        ...readNameTags(sources, tagKey),
+      ].filter(({ value }) => /\p{Lu}/u.test(value)),
+      sources.language,
+    );
+  const architects = readCreators(PROPERTIES.architect, 'architect');
+  const artists = readCreators(PROPERTIES.creator, 'artist_name').filter(
+    ({ value }) => value !== architects[0]?.value,
+  );
+  return [
+    ...renderFact('creator', templates.architect, architects),
+    ...renderFact('creator', templates.artist, artists),
+  ];
+}
+
+export function describeNames({
+  sources,
+  templates,
+  renderFact,
+}: FactContext): FactSentence[] {
+  const currentName = normalizeText(sources.place.name);
+  const readOtherNames = (...keys: string[]): SourcedValue<string>[] =>
+    readNameTags(
+      sources,
+      ...keys.flatMap((key) => [`${key}:${sources.language}`, key]),
+    ).filter(({ value }) => {
+      const name = normalizeText(value);
+      return !name.includes(currentName) && !currentName.includes(name);
+    });
+  return [
+    ...renderFact(
+      'nameOrigin',
+      templates.namedAfter,
+      readSubjectNames(
+        sources,
+        'namedAfter',
+        PROPERTIES.namedAfter,
+        'name:etymology',
+      ),
+    ),
+    ...renderFact(
+      'otherName',
+      templates.formerName,
+      readOtherNames('old_name'),
+    ),
+    ...renderFact(
+      'otherName',
+      templates.alternativeName,
+      readOtherNames('loc_name', 'alt_name'),
+    ),
+  ];
+}
+
+export function describeHeritage({
+  sources,
+  templates,
+  renderFact,
+}: FactContext): FactSentence[] {
+  const designationIds = convertValues(
+    readStatements(sources, PROPERTIES.heritageDesignation, 'item'),
+    ({ id }) => id,
+  );
+  const worldHeritage = [
+    ...designationIds.filter(({ value }) => WORLD_HERITAGE_IDS.includes(value)),
+    ...readMatchingTags(sources, 'heritage:operator', /^whc$/),
+  ];
+  const dateKeys = readTags(sources, 'heritage:operator').map(
+    ({ value }) => `${value}:inscription_date`,
+  );
+  const years = convertValues(readTags(sources, ...dateKeys), (date) =>
+    getExactYear(parseDateTag(date)),
+  );
+  return [
+    ...renderFact('heritage', templates.worldHeritage, worldHeritage),
+    ...renderFact('heritage', templates.heritageYear, years),
+    ...renderFact('heritage', templates.heritage, [
+      ...designationIds,
+      ...readMatchingTags(sources, 'heritage', /^(yes|\d+)$/),
+    ]),
+  ].slice(0, 1);
+}

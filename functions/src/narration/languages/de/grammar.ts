@@ -1,0 +1,113 @@
+import type { Gender, TypeNoun } from '../../../places/placeTypes';
+import type { Period, PeriodModifier, SinglePeriod } from '../../facts/period';
+import { findNameNoun } from '../../names/findNameNoun';
+import { includesType } from '../../names/includesType';
+import { createPrefixPattern } from '../../text/wordPatterns';
+
+type GrammaticalCase = 'nominative' | 'accusative' | 'dative';
+
+const ARTICLES: Record<GrammaticalCase, Record<Gender, string>> = {
+  nominative: { masculine: 'der', feminine: 'die', neuter: 'das' },
+  accusative: { masculine: 'den', feminine: 'die', neuter: 'das' },
+  dative: { masculine: 'dem', feminine: 'der', neuter: 'dem' },
+};
+/** Other foreign nouns keep their own gender: der Pont Neuf, die Plaza Mayor. */
+const NEUTER_FOREIGN_NOUN = createPrefixPattern(`musée, museo, palais, grand
+  palais, petit palais, château, castillo, hôtel, théâtre, teatro, centre,
+  centro, institut*, collège, lycée, monument*, mémorial, quartier`);
+/** Adjectives from place names, such as `Berliner`, are not inflected. */
+const INFLECTED_ADJECTIVE =
+  /^(alt|neu|groß|klein|hoh|lang|breit|ober|unter|rot|weiß|schwarz|grün|golden|erst|zweit|\p{L}+(?:isch|lich|ig)|deutsch)e[rs]?$/iu;
+
+export function getDefiniteNoun({ noun, gender }: TypeNoun): string {
+  return `${ARTICLES.nominative[gender]} ${noun}`;
+}
+
+/** Adds the article, and gives leading adjectives their weak ending. */
+export function declineName(
+  name: string,
+  grammaticalCase: GrammaticalCase,
+): string {
+  const noun = findNameNoun(name);
+  if (!noun) {
+    return name;
+  }
+  const gender = NEUTER_FOREIGN_NOUN.test(name) ? 'neuter' : noun.gender;
+  const article = ARTICLES[grammaticalCase][gender];
+  const ending = article === ARTICLES.nominative[gender] ? 'e' : 'en';
+  const words = name.split(' ');
+  const nounIndex = words.findIndex((word) => !INFLECTED_ADJECTIVE.test(word));
+  const declinedWords = words.map((word, index) =>
+    index < nounIndex ? word.replace(INFLECTED_ADJECTIVE, `$1${ending}`) : word,
+  );
+  return `${article} ${declinedWords.join(' ')}`;
+}
+
+export function describePlace(
+  name: string | undefined,
+  type: TypeNoun,
+): string {
+  const indefiniteNoun = `${type.gender === 'feminine' ? 'eine' : 'ein'} ${type.noun}`;
+  if (!name) {
+    return indefiniteNoun;
+  }
+  const noun = findNameNoun(name);
+  if (!noun) {
+    return `${getDefiniteNoun(type)} „${name}“`;
+  }
+  const definiteName = declineName(name, 'nominative');
+  return noun.language === 'de' || includesType(name, type)
+    ? definiteName
+    : `${definiteName}, ${indefiniteNoun}`;
+}
+
+export function formatStreet(street: string): string {
+  return findNameNoun(street)
+    ? `an ${declineName(street, 'dative')}`.replace(/^an dem/, 'am')
+    : `an der Straße „${street}“`;
+}
+
+export function formatDistrict(district: string): string {
+  return findNameNoun(district) &&
+    /viertel|altstadt|quartier|barrio/i.test(district)
+    ? `in ${declineName(district, 'dative')}`.replace(/^in dem/, 'im')
+    : `im Stadtteil ${district}`;
+}
+
+function declineUnit({ unit, value }: SinglePeriod): {
+  dative: string;
+  genitive: string;
+} {
+  if (unit === 'year') {
+    return { dative: `dem Jahr ${value}`, genitive: `des Jahres ${value}` };
+  }
+  if (unit === 'decade') {
+    return {
+      dative: `den ${value}er Jahren`,
+      genitive: `der ${value}er Jahre`,
+    };
+  }
+  const noun = unit === 'century' ? 'Jahrhundert' : 'Jahrtausend';
+  return {
+    dative: `dem ${value}. ${noun}`,
+    genitive: `des ${value}. ${noun}s`,
+  };
+}
+
+/** The complement of `stammt`. */
+export function formatPeriod(period: Period): string {
+  if (period.unit === 'range') {
+    return `aus den Jahren ${period.startYear} bis ${period.endYear}`;
+  }
+  const { dative, genitive } = declineUnit(period);
+  const phrases: Record<PeriodModifier, string> = {
+    around: `etwa aus ${dative}`,
+    before: `aus der Zeit vor ${dative}`,
+    after: `aus der Zeit nach ${dative}`,
+    early: `vom Anfang ${genitive}`,
+    mid: `aus der Mitte ${genitive}`,
+    late: `vom Ende ${genitive}`,
+  };
+  const phrase = period.modifier ? phrases[period.modifier] : `aus ${dative}`;
+  return period.isBce ? `${phrase} vor Christus` : phrase;
+}

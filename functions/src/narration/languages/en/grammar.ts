@@ -1,0 +1,79 @@
+import type { TypeNoun } from '../../../places/placeTypes';
+import type { Period, SinglePeriod } from '../../facts/period';
+import { findNameNoun } from '../../names/findNameNoun';
+import { includesType } from '../../names/includesType';
+import {
+  createPrefixPattern,
+  createWordPattern,
+} from '../../text/wordPatterns';
+
+const NOUN_WITH_ARTICLE =
+  createWordPattern(`museum, gallery, memorial, monument,
+  fountain, statue, column, arch, clock, tower, gate, wall, walls, theatre,
+  amphitheatre, aqueduct, baths, steps, opera, library, centre, center, basilica,
+  church of, chapel of, cathedral of, palace of, house of, temple of, garden of,
+  war, battle, revolution, uprising, siege, treaty, flood, victims, holocaust`);
+const NOUN_WITHOUT_ARTICLE = createWordPattern('park');
+const PREFIX_WITHOUT_ARTICLE = createPrefixPattern('the, st, saint, world war');
+const ORDINAL_SUFFIXES: Record<string, string> = {
+  one: 'st',
+  two: 'nd',
+  few: 'rd',
+  other: 'th',
+};
+const ordinalRules = new Intl.PluralRules('en', { type: 'ordinal' });
+
+export function addIndefiniteArticle(phrase: string): string {
+  return `${/^(?!uni)[aeiou]/i.test(phrase) ? 'an' : 'a'} ${phrase}`;
+}
+
+export function addNameArticle(name: string): string {
+  const hasArticle =
+    NOUN_WITH_ARTICLE.test(name) ||
+    (findNameNoun(name) && !NOUN_WITHOUT_ARTICLE.test(name));
+  return hasArticle && !PREFIX_WITHOUT_ARTICLE.test(name)
+    ? `the ${name}`
+    : name;
+}
+
+export function describePlace(
+  name: string | undefined,
+  type: TypeNoun,
+): string {
+  const indefiniteNoun = addIndefiniteArticle(type.noun);
+  if (!name) {
+    return indefiniteNoun;
+  }
+  const definiteName = addNameArticle(name);
+  if (includesType(name, type)) {
+    return definiteName;
+  }
+  return definiteName === name
+    ? `${indefiniteNoun} named ${name}`
+    : `${definiteName}, ${indefiniteNoun}`;
+}
+
+function formatUnit({ unit, value }: SinglePeriod): string {
+  if (unit === 'year' || unit === 'decade') {
+    return unit === 'year' ? String(value) : `${value}s`;
+  }
+  return `${value}${ORDINAL_SUFFIXES[ordinalRules.select(value)]} ${unit}`;
+}
+
+/** The complement of `dates from`. */
+export function formatPeriod(period: Period): string {
+  if (period.unit === 'range') {
+    return `between ${period.startYear} and ${period.endYear}`;
+  }
+  const { unit, modifier, isBce } = period;
+  const article = unit !== 'year' && 'the';
+  const isPart =
+    modifier === 'early' || modifier === 'mid' || modifier === 'late';
+  return [
+    ...(isPart ? [article, modifier] : [modifier, article]),
+    formatUnit(period),
+    isBce && 'BC',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

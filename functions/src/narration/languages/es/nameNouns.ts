@@ -1,0 +1,23 @@
+import type { Gender } from '../../../places/placeTypes';
+import { createPrefixPattern } from '../../text/wordPatterns';
+
+/** Includes adjectives that precede the noun and show its gender. */
+export const spanishNameNouns: [Gender, RegExp][] = [
+  [
+    'feminine',
+    createPrefixPattern(`iglesia, parroquia, capilla, ermita,
+    catedral, basílica, real basílica, colegiata, abadía, sinagoga, mezquita,
+    torre, puerta, muralla, fuente, estatua, escultura, placa, casa, galería,
+    fundación, biblioteca, escuela, real academia, estación, calle, avenida,
+    plaza, glorieta, ronda, carrera, cuesta, gran vía, guerra, batalla,
+    revolución, inundación, riada, antigua, primera, segunda`),
+  ],
+  [
+    'masculine',
+    createPrefixPattern(`museo, palacio, castillo, alcázar, templo,
+    convento, monasterio, real monasterio, teatro, anfiteatro, colegio,
+    instituto, edificio, puente, acueducto, arco, obelisco, monumento, busto,
+    molino, jardín, real jardín, parque, cementerio, mercado, centro, mirador,
+    paseo, camino, callejón, pasaje, barrio, casco, distrito, tratado, antiguo`),
+  ],
+];

@@ -1,0 +1,106 @@
+import type { Templates } from '../templates';
+import {
+  addNameArticle,
+  describePlace,
+  formatDirectObject,
+  formatDistrict,
+  formatPeriod,
+  getDefiniteNoun,
+  inflectParticiple,
+  prependA,
+} from './grammar';
+import { spanishTerms } from './terms';
+
+const DIRECTIONS = [
+  'norte',
+  'noreste',
+  'este',
+  'sureste',
+  'sur',
+  'suroeste',
+  'oeste',
+  'noroeste',
+];
+
+export const spanishTemplates: Templates = {
+  terms: spanishTerms,
+  // Spanish omits the subject pronoun of a thing.
+  pronouns: { masculine: '', feminine: '', neuter: '' },
+  genericNoun: { noun: 'lugar', gender: 'masculine' },
+  getDefiniteNoun,
+  describePlace,
+  announceArea: (name) => `Te cuento algo más sobre ${addNameArticle(name)}.`,
+
+  sentences: {
+    identity: (_, description) => `Tienes ante ti ${description}.`,
+    commemoration: ({ text }, name) =>
+      `${text} recuerda ${formatDirectObject(name)}.`,
+    depiction: ({ text }, name) =>
+      `${text} representa ${formatDirectObject(name)}.`,
+    dedication: ({ text, gender }, name) =>
+      `${text} está ${inflectParticiple('dedicado', gender)} ${prependA(addNameArticle(name))}.`,
+    namedAfter: ({ text }, name) =>
+      `${text} debe su nombre ${prependA(addNameArticle(name))}.`,
+    conflict: ({ text }, wars) => `${text} recuerda ${wars}.`,
+    museumTheme: (_, theme) => `Sus exposiciones están dedicadas ${theme}.`,
+    religion: (_, faith) => `Es un lugar de culto ${faith}.`,
+    currentUse: ({ text }, use) => `${text} alberga hoy ${use}.`,
+    origin: ({ text }, period) => `${text} data ${formatPeriod(period)}.`,
+    construction: ({ text }, { startYear, endYear }) =>
+      `${text} se construyó entre ${startYear} y ${endYear}.`,
+    opening: ({ text }, year) => `${text} se inauguró en ${year}.`,
+    architect: ({ text, gender }, names) =>
+      `${text} fue ${inflectParticiple('diseñado', gender)} por ${names}.`,
+    artist: ({ text }, names) => `${text} es una creación de ${names}.`,
+    style: ({ text }, style) => `${text} es un ejemplo de ${style}.`,
+    material: ({ text, gender }, materials) =>
+      `${text} está ${inflectParticiple('hecho', gender)} de ${materials}.`,
+    height: ({ text }, heightM) => `${text} mide ${heightM} metros de altura.`,
+    length: ({ text }, lengthM) => `${text} mide ${lengthM} metros de largo.`,
+    areaHectares: ({ text }, area) => `${text} ocupa unas ${area} hectáreas.`,
+    floorCount: (_, count) => `La construcción tiene ${count} plantas.`,
+    roofShape: (_, roof) => `Si levantas la vista, verás ${roof}.`,
+    bridgeStructure: (_, structure) => `Por su estructura, es ${structure}.`,
+    ruins: () => 'Hoy solo quedan sus ruinas.',
+    inscription: () => 'Si te acercas un poco, encontrarás una inscripción.',
+    quotedInscription: (_, quotation) => `La inscripción dice: «${quotation}».`,
+    formerName: ({ text }, name) => `${text} se llamaba antes «${name}».`,
+    alternativeName: ({ text }, name) =>
+      `${text} también se conoce como «${name}».`,
+    worldHeritage: ({ text }) =>
+      `${text} forma parte del Patrimonio Mundial de la UNESCO.`,
+    heritage: ({ text, gender }) =>
+      `${text} está ${inflectParticiple('catalogado', gender)} como patrimonio cultural.`,
+    heritageYear: ({ text, gender }, year) =>
+      `${text} está ${inflectParticiple('catalogado', gender)} como patrimonio cultural desde ${year}.`,
+    operator: (_, name) => `De su gestión se encarga «${name}».`,
+    admission: (_, hasFee) =>
+      hasFee ? 'La entrada es de pago.' : 'La entrada es gratuita.',
+    wheelchairAccess: ({ text }) => `${text} es accesible en silla de ruedas.`,
+    location: (_, { street, district, town }) => {
+      const phrases = [
+        street && `junto ${prependA(addNameArticle(street))}`,
+        district && formatDistrict(district),
+        town && `en ${town}`,
+      ];
+      return `Estás ${phrases.filter(Boolean).join(', ')}.`;
+    },
+    neighbors: [
+      (_, { description, distanceM, directionIndex }) =>
+        `A unos ${distanceM} metros al ${DIRECTIONS[directionIndex]} se encuentra ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Si caminas unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, llegarás ${prependA(description)}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `También muy cerca, a unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]}, está ${description}.`,
+    ],
+  },
+
+  closing: {
+    formatLink: (provider, languageName) =>
+      `En ${provider} puedes leer un texto en ${languageName} sobre este lugar, y encontrarás el enlace en la lista de fuentes.`,
+    apology:
+      'Por ahora, eso es todo lo que esta guía puede contarte sobre él en español.',
+    formatInvitation: (provider) =>
+      `${provider} es obra de voluntarios, así que, si descubres algo más mientras estás aquí, puedes añadirlo para quienes pasen por aquí después de ti.`,
+  },
+};

@@ -1,0 +1,102 @@
+import type { Gender, TypeNoun } from '../../../places/placeTypes';
+import {
+  formatRomanNumeral,
+  type Period,
+  type PeriodModifier,
+  type SinglePeriod,
+} from '../../facts/period';
+import { findNameNoun } from '../../names/findNameNoun';
+import { includesType } from '../../names/includesType';
+
+/** A vowel or a mute h. Other words with an h are treated as aspirated. */
+const ELIDING_START = /^([aeiouàâéèêîôœ]|h[oô](tel|pital|rloge)|henri)/i;
+
+export function getDefiniteNoun({ noun, gender }: TypeNoun): string {
+  if (ELIDING_START.test(noun)) {
+    return `l’${noun}`;
+  }
+  return `${gender === 'feminine' ? 'la' : 'le'} ${noun}`;
+}
+
+export function inflectParticiple(participle: string, gender: Gender): string {
+  return gender === 'feminine' ? `${participle}e` : participle;
+}
+
+/** A capitalized article belongs to a surname: de Le Corbusier. */
+export function prependDe(phrase: string): string {
+  return ELIDING_START.test(phrase)
+    ? `d’${phrase}`
+    : `de ${phrase}`.replace(/^de le /, 'du ').replace(/^de les /, 'des ');
+}
+
+export function prependA(phrase: string): string {
+  return `à ${phrase}`.replace(/^à le /, 'au ').replace(/^à les /, 'aux ');
+}
+
+export function addNameArticle(name: string): string {
+  const noun = findNameNoun(name);
+  if (!noun) {
+    return name;
+  }
+  // The generic noun of a French name is lowercase inside a sentence.
+  const isGeneric =
+    noun.language === 'fr' &&
+    !/^(Sainte|Grand|Petit|Première|Seconde)/.test(name);
+  return getDefiniteNoun({
+    noun: isGeneric ? name.charAt(0).toLowerCase() + name.slice(1) : name,
+    gender: noun.gender,
+  });
+}
+
+export function describePlace(
+  name: string | undefined,
+  type: TypeNoun,
+): string {
+  const indefiniteNoun = `${type.gender === 'feminine' ? 'une' : 'un'} ${type.noun}`;
+  if (!name) {
+    return indefiniteNoun;
+  }
+  const noun = findNameNoun(name);
+  if (!noun) {
+    return `${getDefiniteNoun(type)} « ${name} »`;
+  }
+  return noun.language === 'fr' || includesType(name, type)
+    ? addNameArticle(name)
+    : `${addNameArticle(name)}, ${indefiniteNoun}`;
+}
+
+export function formatDistrict(district: string): string {
+  return /^quartier/i.test(district)
+    ? `dans ${addNameArticle(district)}`
+    : `dans le quartier ${district}`;
+}
+
+export function formatTown(town: string): string {
+  return prependA(town.replace(/^Les? /, (article) => article.toLowerCase()));
+}
+
+function formatUnit({ unit, value }: SinglePeriod): string {
+  if (unit === 'year' || unit === 'decade') {
+    return unit === 'year' ? String(value) : `les années ${value}`;
+  }
+  const ordinal = value === 1 ? 'Ier' : `${formatRomanNumeral(value)}e`;
+  return `le ${ordinal} ${unit === 'century' ? 'siècle' : 'millénaire'}`;
+}
+
+/** The complement of `date`. */
+export function formatPeriod(period: Period): string {
+  if (period.unit === 'range') {
+    return `des années ${period.startYear} à ${period.endYear}`;
+  }
+  const unit = formatUnit(period);
+  const phrases: Record<PeriodModifier, string> = {
+    around: `des environs ${prependDe(unit)}`,
+    before: `d’avant ${unit}`,
+    after: `d’après ${unit}`,
+    early: `du début ${prependDe(unit)}`,
+    mid: `du milieu ${prependDe(unit)}`,
+    late: `de la fin ${prependDe(unit)}`,
+  };
+  const phrase = period.modifier ? phrases[period.modifier] : prependDe(unit);
+  return period.isBce ? `${phrase} avant Jésus-Christ` : phrase;
+}

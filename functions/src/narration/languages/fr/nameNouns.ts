@@ -1,0 +1,24 @@
+import type { Gender } from '../../../places/placeTypes';
+import { createPrefixPattern } from '../../text/wordPatterns';
+
+/** Includes adjectives that precede the noun and show its gender. */
+export const frenchNameNouns: [Gender, RegExp][] = [
+  [
+    'feminine',
+    createPrefixPattern(`église, eglise, chapelle, sainte-chapelle,
+    cathédrale, basilique, abbaye, synagogue, mosquée, crypte, tour, porte,
+    enceinte, colonne, fontaine, statue, stèle, plaque, pyramide, horloge,
+    maison, galerie, fondation, bibliothèque, école, mairie, bourse, gare, halle,
+    passerelle, île, rue, ruelle, avenue, allée, impasse, place, cour, route,
+    promenade, esplanade, rampe, guerre, bataille, révolution, libération,
+    résistance, inondation, crue, ancienne, petite, vieille, première, seconde`),
+  ],
+  [
+    'masculine',
+    createPrefixPattern(`musée, palais, château, hôtel, pavillon,
+    couvent, cloître, oratoire, théâtre, opéra, collège, lycée, institut, pont,
+    aqueduc, arc, obélisque, mémorial, monument, buste, tombeau, moulin, jardin,
+    parc, square, cimetière, marché, centre, boulevard, quai, passage, chemin,
+    cours, parvis, quartier, traité, ancien, petit, vieux, grand palais`),
+  ],
+];

@@ -1,0 +1,111 @@
+import type { Templates } from '../templates';
+import {
+  addNameArticle,
+  describePlace,
+  formatDistrict,
+  formatPeriod,
+  formatTown,
+  getDefiniteNoun,
+  inflectParticiple,
+  prependA,
+  prependDe,
+} from './grammar';
+import { frenchTerms } from './terms';
+
+const DIRECTIONS = [
+  'le nord',
+  'le nord-est',
+  'l’est',
+  'le sud-est',
+  'le sud',
+  'le sud-ouest',
+  'l’ouest',
+  'le nord-ouest',
+];
+
+export const frenchTemplates: Templates = {
+  terms: frenchTerms,
+  pronouns: { masculine: 'il', feminine: 'elle', neuter: 'il' },
+  genericNoun: { noun: 'lieu', gender: 'masculine' },
+  getDefiniteNoun,
+  describePlace,
+  announceArea: (name) => `Poursuivons la découverte des lieux : ${name}.`,
+
+  sentences: {
+    identity: (_, description) => `Vous avez devant vous ${description}.`,
+    commemoration: ({ text }, name) =>
+      `${text} perpétue le souvenir ${prependDe(addNameArticle(name))}.`,
+    depiction: ({ text }, name) =>
+      `${text} représente ${addNameArticle(name)}.`,
+    dedication: ({ text, gender }, name) =>
+      `${text} est ${inflectParticiple('dédié', gender)} ${prependA(addNameArticle(name))}.`,
+    namedAfter: ({ text }, name) =>
+      `${text} doit son nom ${prependA(addNameArticle(name))}.`,
+    conflict: ({ text }, wars) => `${text} commémore ${wars}.`,
+    museumTheme: (_, theme) => `Les expositions sont consacrées ${theme}.`,
+    religion: (_, faith) => `C’est un lieu de culte ${faith}.`,
+    currentUse: ({ text }, use) => `${text} abrite aujourd’hui ${use}.`,
+    origin: ({ text }, period) => `${text} date ${formatPeriod(period)}.`,
+    construction: ({ text, gender }, { startYear, endYear }) =>
+      `${text} a été ${inflectParticiple('construit', gender)} entre ${startYear} et ${endYear}.`,
+    opening: ({ text, gender }, year) =>
+      `${text} a été ${inflectParticiple('inauguré', gender)} en ${year}.`,
+    architect: ({ text, gender }, names) =>
+      `${text} a été ${inflectParticiple('conçu', gender)} par ${names}.`,
+    artist: ({ text }, names) =>
+      `${text} est une création ${prependDe(names)}.`,
+    style: ({ text }, style) => `${text} offre un exemple ${prependDe(style)}.`,
+    material: ({ text, gender }, materials) =>
+      `${text} est ${inflectParticiple('réalisé', gender)} en ${materials}.`,
+    height: ({ text }, heightM) => `${text} mesure ${heightM} mètres de haut.`,
+    length: ({ text }, lengthM) => `${text} mesure ${lengthM} mètres de long.`,
+    areaHectares: ({ text }, area) =>
+      `${text} s’étend sur environ ${area} hectares.`,
+    floorCount: (_, count) => `L’édifice compte ${count} niveaux.`,
+    roofShape: (_, roof) => `En levant les yeux, vous verrez ${roof}.`,
+    bridgeStructure: (_, structure) => `Par sa structure, c’est ${structure}.`,
+    ruins: () => 'Il n’en reste aujourd’hui que des ruines.',
+    inscription: () => 'En vous approchant, vous y trouverez une inscription.',
+    quotedInscription: (_, quotation) =>
+      `On y lit cette inscription : « ${quotation} ».`,
+    formerName: ({ text }, name) => `${text} s’appelait autrefois « ${name} ».`,
+    alternativeName: ({ text }, name) =>
+      `${text} porte aussi le nom « ${name} ».`,
+    worldHeritage: ({ text }) =>
+      `${text} fait partie du patrimoine mondial de l’UNESCO.`,
+    heritage: ({ text, gender }) =>
+      `${text} est ${inflectParticiple('protégé', gender)} au titre du patrimoine.`,
+    heritageYear: ({ text, gender }, year) =>
+      `${text} est ${inflectParticiple('protégé', gender)} au titre du patrimoine depuis ${year}.`,
+    operator: (_, name) => `Son gestionnaire a pour nom « ${name} ».`,
+    admission: (_, hasFee) =>
+      hasFee ? 'L’entrée est payante.' : 'L’entrée est gratuite.',
+    wheelchairAccess: ({ text }) =>
+      `${text} est accessible en fauteuil roulant.`,
+    location: (_, { street, district, town }) => {
+      const phrases = [
+        street && `près ${prependDe(addNameArticle(street))}`,
+        district && formatDistrict(district),
+        town && formatTown(town),
+      ];
+      return `Vous vous trouvez ${phrases.filter(Boolean).join(', ')}.`;
+    },
+    neighbors: [
+      (_, { description, distanceM, directionIndex }) =>
+        `À environ ${distanceM} mètres ${prependA(DIRECTIONS[directionIndex])} se situe ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `En marchant quelque ${distanceM} mètres vers ${DIRECTIONS[directionIndex]}, vous rejoindrez ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Tout près aussi, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous pourrez voir ${description}.`,
+    ],
+  },
+
+  closing: {
+    formatLink: (provider, languageName) =>
+      `Vous pouvez lire un texte en ${languageName} à propos de ce lieu sur ${provider}, et le lien figure dans les sources.`,
+    apology:
+      'Pour le moment, c’est tout ce que ce guide peut vous en dire en français.',
+    formatInvitation: (provider) =>
+      `${provider} est l’œuvre de bénévoles : si vous en apprenez davantage sur place, vous pouvez l’y ajouter pour celles et ceux qui passeront après vous.`,
+  },
+};

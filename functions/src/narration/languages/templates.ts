@@ -1,0 +1,89 @@
+import type { Gender, TypeNoun } from '../../places/placeTypes';
+import type { Period } from '../facts/period';
+import type { Terms } from './terms';
+
+/** The place as a grammatical subject: `The church` or `It`. */
+export interface Subject {
+  text: string;
+  gender: Gender;
+}
+
+export interface Address {
+  street?: string;
+  district?: string;
+  town?: string;
+}
+
+export interface Neighbor {
+  /** The result of `describePlace`. */
+  description: string;
+  distanceM: number;
+  /** 0 is north, 1 north-east, and so on clockwise up to 7. */
+  directionIndex: number;
+}
+
+export type Template<Value = string> = (
+  subject: Subject,
+  value: Value,
+) => string;
+
+/**
+ * The sentences of one language. A string value is ready to insert: lists are
+ * joined and numbers formatted. The caller capitalizes the result.
+ */
+export interface Templates {
+  terms: Terms;
+  pronouns: Record<Gender, string>;
+  /** Stands for a place of an unknown type. */
+  genericNoun: TypeNoun;
+  getDefiniteNoun: (noun: TypeNoun) => string;
+  /** A noun phrase that names a place and, unless the name does, its type. */
+  describePlace: (name: string | undefined, type: TypeNoun) => string;
+  announceArea: (name: string) => string;
+
+  sentences: {
+    identity: Template;
+    commemoration: Template;
+    depiction: Template;
+    dedication: Template;
+    namedAfter: Template;
+    conflict: Template;
+    museumTheme: Template;
+    religion: Template;
+    currentUse: Template;
+    origin: Template<Period>;
+    construction: Template<{ startYear: number; endYear: number }>;
+    opening: Template<number>;
+    architect: Template;
+    artist: Template;
+    style: Template;
+    material: Template;
+    height: Template;
+    length: Template;
+    areaHectares: Template;
+    floorCount: Template<number>;
+    roofShape: Template;
+    bridgeStructure: Template;
+    ruins: Template;
+    inscription: Template;
+    quotedInscription: Template;
+    formerName: Template;
+    alternativeName: Template;
+    worldHeritage: Template<unknown>;
+    heritage: Template<unknown>;
+    heritageYear: Template<number>;
+    operator: Template;
+    admission: Template<boolean>;
+    wheelchairAccess: Template;
+    location: Template<Address>;
+    /** Variants, which consecutive neighbors take in turn. */
+    neighbors: Template<Neighbor>[];
+  };
+
+  /** Together with any identity sentence, these have at least 60 words. */
+  closing: {
+    formatLink: (provider: string, languageName: string) => string;
+    apology: string;
+    formatInvitation: (provider: string) => string;
+  };
+}

@@ -1,0 +1,49 @@
+import type { Language } from '@hereabouts/contracts';
+import type { Gender } from '../../places/placeTypes';
+import { germanNameNouns } from '../languages/de/nameNouns';
+import { spanishNameNouns } from '../languages/es/nameNouns';
+import { frenchNameNouns } from '../languages/fr/nameNouns';
+
+/** The common noun that decides a name's article: `Pont` in `Pont Neuf`. */
+export interface NameNoun {
+  language: Language;
+  gender: Gender;
+}
+
+function matchNoun(
+  text: string,
+  language: Language,
+  nouns: readonly [Gender, RegExp][],
+): NameNoun | undefined {
+  const match = nouns.find(([, pattern]) => pattern.test(text));
+  return match && { language, gender: match[0] };
+}
+
+/** A German noun ends a compound, and precedes any lowercase preposition. */
+function findGermanNoun(name: string): NameNoun | undefined {
+  return name
+    .split(/ \p{Ll}/u)[0]
+    .split(' ')
+    .map((word) =>
+      matchNoun(word.slice(word.lastIndexOf('-') + 1), 'de', germanNameNouns),
+    )
+    .find((noun) => noun !== undefined);
+}
+
+function startsWithArticle(name: string): boolean {
+  return /^((the|der|die|das|am|an|im|zum|zur|le|la|les|el|los|las) |l['’])/i.test(
+    name,
+  );
+}
+
+/** Returns undefined for a name that takes no article, or an unknown one. */
+export function findNameNoun(name: string): NameNoun | undefined {
+  if (startsWithArticle(name)) {
+    return undefined;
+  }
+  return (
+    matchNoun(name, 'fr', frenchNameNouns) ??
+    matchNoun(name, 'es', spanishNameNouns) ??
+    findGermanNoun(name)
+  );
+}

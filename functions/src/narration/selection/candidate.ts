@@ -1,0 +1,37 @@
+import { countWords, getSum } from '@hereabouts/contracts';
+import type { SourcedSentence } from '../script';
+import type { ArticleSentence } from '../text/parseArticle';
+
+export const ROLES = ['story', 'sight', 'surprise'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** A sentence of an article or a travel guide that an episode may use. */
+export interface Candidate extends ArticleSentence, SourcedSentence {
+  /** Whether it is the sentence that says what the place is. */
+  isDefinition: boolean;
+  roles: Role[];
+  score: number;
+  /** Every sentence that must be spoken first, including indirect ones. */
+  dependencies: Candidate[];
+  terms: Set<string>;
+}
+
+export function countSentenceWords(
+  sentences: readonly { text: string }[],
+): number {
+  return getSum(sentences.map(({ text }) => countWords(text)));
+}
+
+export function isNextSentence(
+  first: ArticleSentence,
+  second: ArticleSentence,
+): boolean {
+  return (
+    first.paragraphIndex === second.paragraphIndex &&
+    first.sentenceIndex + 1 === second.sentenceIndex
+  );
+}
+
+export function isContinuation(first: Candidate, second: Candidate): boolean {
+  return first.source === second.source && isNextSentence(first, second);
+}

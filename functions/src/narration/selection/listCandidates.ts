@@ -1,0 +1,129 @@
+import type { PlaceSources, SourceDocument } from '../../places/placeSources';
+import type { Lexicon } from '../languages/lexicon';
+import { LEXICONS } from '../languages/lexicons';
+import { parseArticle, type ArticleSentence } from '../text/parseArticle';
+import { isNextSentence, type Candidate } from './candidate';
+import { findDefinition } from './findDefinition';
+import { createPlaceMasker, PLACE_TOKEN } from './placeMentions';
+import {
+  hasBackReference,
+  hasUnresolvedPronoun,
+  mapSurnameIntroductions,
+} from './references';
+import { listRoles, scoreSentence } from './scoreSentence';
+import { shortenSentence } from './shortenSentence';
+import { listTerms } from './terms';
+
+/** A longer chain of dependent sentences would fill an episode by itself. */
+const MAX_DEPENDENCY_COUNT = 6;
+
+function isOnTopic(
+  { text, headings }: ArticleSentence,
+  lexicon: Lexicon,
+): boolean {
+  return (
+    !lexicon.offTopicPhrase.test(text) &&
+    !headings.some((heading) => lexicon.offTopicHeading.test(heading))
+  );
+}
+
+/** Whether a listener understands `sentence` without the one before it. */
+function isSelfContained(
+  { text, section, sentenceIndex }: ArticleSentence,
+  maskedText: string,
+  lexicon: Lexicon,
+): boolean {
+  // Any other sentence can be about a person, a plan or a detail.
+  const isAboutPlace =
+    maskedText.includes(PLACE_TOKEN) || (section === '' && sentenceIndex === 0);
+  return (
+    isAboutPlace &&
+    (lexicon.finiteVerb.test(text) || lexicon.inflectedVerb.test(text)) &&
+    !hasBackReference(maskedText, lexicon) &&
+    !hasUnresolvedPronoun(maskedText, lexicon)
+  );
+}
+
+/** The sentence before the one at `index`, unless cleaning rejected it. */
+function findPreviousSentence(
+  sentences: readonly ArticleSentence[],
+  index: number,
+): ArticleSentence | undefined {
+  const sentence = sentences[index];
+  const previous: ArticleSentence | undefined = sentences[index - 1];
+  const isAdjacent =
+    previous?.headings === sentence.headings &&
+    (isNextSentence(previous, sentence) ||
+      (sentence.sentenceIndex === 0 &&
+        previous.paragraphIndex + 1 === sentence.paragraphIndex));
+  return isAdjacent ? previous : undefined;
+}
+
+function listSourceCandidates(
+  source: SourceDocument,
+  { place, language }: PlaceSources,
+): Candidate[] {
+  const lexicon = LEXICONS[language];
+  const allSentences = parseArticle(source.extract, language);
+  const isListing = source.kind === 'travelGuide' && place.category !== 'area';
+  const definition = isListing
+    ? undefined
+    : findDefinition(allSentences, language);
+  const sentences = allSentences.slice(
+    definition ? allSentences.indexOf(definition) : 0,
+  );
+  const maskPlace = createPlaceMasker(place, definition?.text ?? '', language);
+  const introductions = mapSurnameIntroductions(sentences, lexicon);
+
+  const candidates = new Map<ArticleSentence | undefined, Candidate>();
+  sentences.forEach((sentence, index) => {
+    const text = shortenSentence(sentence.text, language);
+    if (!text || !isOnTopic(sentence, lexicon)) {
+      return;
+    }
+    const maskedText = maskPlace(text);
+    const isOpening = sentence === definition || (isListing && index === 0);
+    const antecedents = [
+      ...(introductions.get(sentence) ?? []),
+      ...(isOpening || isSelfContained(sentence, maskedText, lexicon)
+        ? []
+        : [findPreviousSentence(sentences, index)]),
+    ].map((antecedent) => candidates.get(antecedent));
+    if (!antecedents.every((antecedent) => antecedent !== undefined)) {
+      return;
+    }
+    const dependencies = new Set(
+      antecedents.flatMap((antecedent) => [
+        ...antecedent.dependencies,
+        antecedent,
+      ]),
+    );
+    if (dependencies.size > MAX_DEPENDENCY_COUNT) {
+      return;
+    }
+    const roles = listRoles(maskedText, lexicon);
+    candidates.set(sentence, {
+      ...sentence,
+      text,
+      source,
+      isDefinition: sentence === definition,
+      roles,
+      score: scoreSentence(
+        { ...sentence, text },
+        roles,
+        maskedText.includes(PLACE_TOKEN),
+        lexicon,
+      ),
+      dependencies: [...dependencies],
+      terms: new Set(listTerms(maskedText, language)),
+    });
+  });
+  return [...candidates.values()];
+}
+
+/** The usable sentences of the article, then those of the travel guide. */
+export function listCandidates(sources: PlaceSources): Candidate[] {
+  return [sources.article, sources.guide?.source].flatMap((source) =>
+    source ? listSourceCandidates(source, sources) : [],
+  );
+}

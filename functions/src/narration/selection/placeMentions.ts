@@ -1,0 +1,65 @@
+import type { Language, Place } from '@hereabouts/contracts';
+import { LEXICONS } from '../languages/lexicons';
+import { removeBracketedText } from '../text/cleanParagraph';
+import { createWordPattern } from '../text/wordPatterns';
+import { listWords } from '../text/words';
+
+/** Replaces a mention of the place. Cleaned text has no control characters. */
+export const PLACE_TOKEN = '\u0001';
+
+/** A definition names the type of its place within this many words of its verb. */
+const TYPE_WORD_COUNT = 6;
+/** `the church of Saint Paul` is another church than `the church`. */
+const NAME_COMPLEMENT = /^ (?:(?:of|de|du|del|de la|des|von|i) |d['’])?\p{Lu}/u;
+
+function createNamePattern(names: readonly string[]): RegExp {
+  const alternatives = names
+    .map((name) => listWords(removeBracketedText(name).split(',')[0]))
+    .filter((words) => words.length > 0)
+    .map((words) => words.join(String.raw`\P{L}{1,3}`));
+  return new RegExp(
+    String.raw`(?<!\p{L})(?:${[...alternatives, PLACE_TOKEN].join('|')})s?(?!\p{L})`,
+    'giu',
+  );
+}
+
+/**
+ * Creates a function that replaces each mention of `place` with `PLACE_TOKEN`:
+ * its name, its name in `definition`, and phrases such as `the church`.
+ */
+export function createPlaceMasker(
+  place: Place,
+  definition: string,
+  language: Language,
+): (text: string) => string {
+  const lexicon = LEXICONS[language];
+  const verbIndex = Math.max(0, definition.search(lexicon.finiteVerb));
+  const subject = listWords(definition.slice(0, verbIndex).split(',')[0])
+    .filter(
+      (word, index) =>
+        index > 0 || !lexicon.determiners.includes(word.toLowerCase()),
+    )
+    .join(' ');
+  const typeWords = [
+    ...listWords(`${place.name} ${place.localizedType} ${subject}`),
+    ...listWords(definition.slice(verbIndex)).slice(0, TYPE_WORD_COUNT),
+  ].map((word) => word.toLowerCase());
+  const phrases = lexicon.placeNouns
+    .filter((noun) => typeWords.some((word) => word.endsWith(noun)))
+    .map(lexicon.listDefiniteForms);
+  // In an article about an area, `the building` is one of its buildings.
+  phrases.push(
+    place.category === 'area' ? PLACE_TOKEN : lexicon.selfReferences,
+  );
+
+  const namePattern = createNamePattern([place.name, subject]);
+  const phrasePattern = new RegExp(createWordPattern(phrases.join()), 'giu');
+  return (text) =>
+    text
+      .replace(namePattern, PLACE_TOKEN)
+      .replace(phrasePattern, (phrase, index: number, maskedText: string) =>
+        NAME_COMPLEMENT.test(maskedText.slice(index + phrase.length))
+          ? phrase
+          : PLACE_TOKEN,
+      );
+}

@@ -1,0 +1,85 @@
+import type { Lexicon } from '../languages/lexicon';
+import type { ArticleSentence } from '../text/parseArticle';
+import { PLACE_TOKEN } from './placeMentions';
+
+/** Whether a pronoun stands before the first mention of the place. */
+export function hasUnresolvedPronoun(
+  maskedText: string,
+  lexicon: Lexicon,
+): boolean {
+  return lexicon.pronoun.test(maskedText.split(PLACE_TOKEN)[0]);
+}
+
+export function hasBackReference(
+  maskedText: string,
+  lexicon: Lexicon,
+): boolean {
+  return (
+    lexicon.connectivePrefix.test(maskedText) ||
+    lexicon.backReference.test(maskedText)
+  );
+}
+
+interface NameOccurrence {
+  sentence: ArticleSentence;
+  word: string;
+  previousWord: string;
+}
+
+const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}[\p{L}-]+$/u;
+
+function listNameOccurrences(sentence: ArticleSentence): NameOccurrence[] {
+  const tokens = sentence.text.match(/[\p{L}-]+|[,;:]|\d+/gu) ?? [];
+  return tokens
+    .map((word, index) => ({
+      sentence,
+      word,
+      previousWord: tokens[index - 1] ?? '',
+    }))
+    .filter(({ word }) => CAPITALIZED_WORD.test(word));
+}
+
+/**
+ * Maps each sentence that calls people by their surnames to the sentences that
+ * gave their full names. A surname is a capitalized word that first occurs
+ * after another one and never follows an article.
+ */
+export function mapSurnameIntroductions(
+  sentences: readonly ArticleSentence[],
+  lexicon: Lexicon,
+): Map<ArticleSentence, ArticleSentence[]> {
+  const occurrences = sentences.flatMap(listNameOccurrences);
+  const commonNouns = new Set(
+    occurrences
+      .filter(({ previousWord }) =>
+        lexicon.determiners.includes(previousWord.toLowerCase()),
+      )
+      .map(({ word }) => word),
+  );
+  const isFullName = ({ previousWord }: NameOccurrence): boolean =>
+    CAPITALIZED_WORD.test(previousWord) &&
+    !lexicon.functionWords.includes(previousWord.toLowerCase());
+
+  const firstOccurrences = new Map<string, NameOccurrence>();
+  const introductions = new Map<ArticleSentence, ArticleSentence[]>();
+  for (const occurrence of occurrences) {
+    const { sentence, word } = occurrence;
+    const first =
+      firstOccurrences.get(word) ??
+      firstOccurrences.get(word.replace(/s$/, ''));
+    if (!first) {
+      firstOccurrences.set(word, occurrence);
+    } else if (
+      first.sentence !== sentence &&
+      isFullName(first) &&
+      !isFullName(occurrence) &&
+      !commonNouns.has(first.word)
+    ) {
+      introductions.set(sentence, [
+        ...(introductions.get(sentence) ?? []),
+        first.sentence,
+      ]);
+    }
+  }
+  return introductions;
+}

@@ -1,0 +1,45 @@
+import { countWords, getSum } from '@hereabouts/contracts';
+import type { Lexicon } from '../languages/lexicon';
+import type { ArticleSentence } from '../text/parseArticle';
+import { ROLES, type Role } from './candidate';
+
+/** Above these counts, a sentence is hard to follow by ear. */
+const COMFORTABLE_WORD_COUNT = 28;
+const COMFORTABLE_NUMBER_COUNT = 3;
+const COMFORTABLE_COMMA_COUNT = 4;
+
+export function listRoles(text: string, lexicon: Lexicon): Role[] {
+  const patterns: Record<Role, RegExp> = {
+    story: lexicon.storyPhrase,
+    sight: lexicon.sightPhrase,
+    surprise: lexicon.surprisePhrase,
+  };
+  return ROLES.filter((role) => patterns[role].test(text));
+}
+
+/** Estimates how much a visitor wants to hear a sentence. 0 is neutral. */
+export function scoreSentence(
+  { text, section, headings, sentenceIndex }: ArticleSentence,
+  roles: readonly Role[],
+  mentionsPlace: boolean,
+  lexicon: Lexicon,
+): number {
+  const numberCount = text.match(/\d+(?:[., ]\d+)?/g)?.length ?? 0;
+  const weights: [isApplicable: boolean, weight: number][] = [
+    // The introduction is its authors' own choice of what matters.
+    [section === '', 2],
+    [lexicon.preferredHeading.test(section), 0.75],
+    [headings.some((heading) => lexicon.preferredHeading.test(heading)), 0.25],
+    [sentenceIndex === 0, 0.5],
+    [mentionsPlace, 0.5],
+    [roles.length > 0, 1],
+    [roles.length > 1, 0.5],
+    [lexicon.administrativePhrase.test(text) || /[%€$£]/.test(text), -2.5],
+    [countWords(text) > COMFORTABLE_WORD_COUNT, -0.5],
+    [numberCount > COMFORTABLE_NUMBER_COUNT, -1.5],
+    [text.split(', ').length - 1 > COMFORTABLE_COMMA_COUNT, -1.5],
+  ];
+  return getSum(
+    weights.map(([isApplicable, weight]) => (isApplicable ? weight : 0)),
+  );
+}

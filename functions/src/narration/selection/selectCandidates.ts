@@ -1,0 +1,110 @@
+import { EPISODE_WORD_RANGE, getSum } from '@hereabouts/contracts';
+import {
+  countSentenceWords,
+  isContinuation,
+  type Candidate,
+} from './candidate';
+import { orderCandidates } from './orderCandidates';
+import { isSameFact } from './terms';
+
+/** An episode should have a story, something to look at and a surprise. */
+const NEW_ROLE_BONUS = 1.5;
+/** A travel guide is written for visitors, so it gets a say beside the article. */
+const NEW_SOURCE_BONUS = 1;
+/** Consecutive sentences of the source sound more coherent than excerpts. */
+const CONTINUATION_BONUS = 0.75;
+/** Once an episode is long enough, a sentence below this score is padding. */
+const MIN_OPTIONAL_SCORE = 1.5;
+
+export interface SelectionOptions {
+  /** Spoken first. It must be in the pool and have no dependencies. */
+  opening?: Candidate;
+  maxWordCount: number;
+}
+
+/** A candidate with those of its dependencies that are not selected yet. */
+interface Extension {
+  candidates: Candidate[];
+  score: number;
+}
+
+function createExtension(
+  candidate: Candidate,
+  selection: readonly Candidate[],
+): Extension {
+  const candidates = [...candidate.dependencies, candidate].filter(
+    (member) => !selection.includes(member),
+  );
+  const hasNewRole = candidate.roles.some((role) =>
+    selection.every(
+      ({ roles, isDefinition }) => isDefinition || !roles.includes(role),
+    ),
+  );
+  const hasNewSource = selection.every(
+    ({ source }) => source !== candidate.source,
+  );
+  const continuesSelection = selection.some((member) =>
+    isContinuation(member, candidates[0]),
+  );
+  const totalScore =
+    getSum(candidates.map(({ score }) => score)) +
+    (hasNewRole ? NEW_ROLE_BONUS : 0) +
+    (hasNewSource ? NEW_SOURCE_BONUS : 0) +
+    (continuesSelection ? CONTINUATION_BONUS : 0);
+  return { candidates, score: totalScore / candidates.length };
+}
+
+export function repeatsFact(
+  candidate: Candidate,
+  selection: readonly Candidate[],
+): boolean {
+  return selection.some(
+    (member) =>
+      member.text === candidate.text ||
+      (member.isDefinition && candidate.isDefinition) ||
+      // An author does not repeat a fact in the next sentence.
+      (!isContinuation(member, candidate) &&
+        isSameFact(member.terms, candidate.terms)),
+  );
+}
+
+function findBestExtension(
+  pool: ReadonlySet<Candidate>,
+  selection: readonly Candidate[],
+  maxWordCount: number,
+): Extension | undefined {
+  const wordCount = countSentenceWords(selection);
+  return [...pool]
+    .filter((candidate) => !selection.includes(candidate))
+    .map((candidate) => createExtension(candidate, selection))
+    .filter(
+      ({ score }) =>
+        wordCount < EPISODE_WORD_RANGE.min || score >= MIN_OPTIONAL_SCORE,
+    )
+    .sort((first, second) => second.score - first.score)
+    .find(
+      ({ candidates }) =>
+        wordCount + countSentenceWords(candidates) <= maxWordCount &&
+        candidates.every(
+          (member) => pool.has(member) && !repeatsFact(member, selection),
+        ),
+    );
+}
+
+/** Greedily selects the best of `pool`, and returns it in speaking order. */
+export function selectCandidates(
+  pool: readonly Candidate[],
+  { opening, maxWordCount }: SelectionOptions,
+): Candidate[] {
+  const poolSet = new Set(pool);
+  const selection = opening ? [opening] : [];
+  let extension = findBestExtension(poolSet, selection, maxWordCount);
+  while (extension) {
+    selection.push(...extension.candidates);
+    extension = findBestExtension(poolSet, selection, maxWordCount);
+  }
+  const body = pool.filter(
+    (candidate) => candidate !== opening && selection.includes(candidate),
+  );
+  return orderCandidates(opening ? [opening, ...body] : body);
+}

@@ -1,0 +1,34 @@
+import { normalizeText, type Language } from '@hereabouts/contracts';
+import { LEXICONS } from '../languages/lexicons';
+
+/** Truncation equates most inflected forms in all five languages. */
+const STEM_LENGTH = 6;
+const MIN_TERM_LENGTH = 4;
+const MAX_SHARED_TERM_RATIO = 0.5;
+/** A sentence that also shares a year nearly always tells the same event. */
+const MAX_SHARED_TERM_RATIO_WITH_YEAR = 0.15;
+const YEAR = /(?<![\d.,])\b(1\d{3}|20\d{2})(?!\d)/;
+
+/** The stems of the content words and the years of `text`. */
+export function listTerms(text: string, language: Language): string[] {
+  const { functionWords } = LEXICONS[language];
+  return normalizeText(text)
+    .split(' ')
+    .filter((word) => word.length >= MIN_TERM_LENGTH)
+    .filter((word) => !functionWords.includes(word))
+    .map((word) => word.slice(0, STEM_LENGTH));
+}
+
+export function findYear(text: string): number | undefined {
+  const match = YEAR.exec(text);
+  return match ? Number(match[1]) : undefined;
+}
+
+/** Whether two sentences with these terms state the same fact. */
+export function isSameFact(first: Set<string>, second: Set<string>): boolean {
+  const sharedTerms = [...first].filter((term) => second.has(term));
+  const maxRatio = sharedTerms.some((term) => YEAR.test(term))
+    ? MAX_SHARED_TERM_RATIO_WITH_YEAR
+    : MAX_SHARED_TERM_RATIO;
+  return sharedTerms.length > maxRatio * Math.min(first.size, second.size);
+}
