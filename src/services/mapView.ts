@@ -1,11 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Position } from '@hereabouts/contracts';
-
-export interface MapCamera {
-  center: Position;
-  /** A Web Mercator zoom level for 256 pt tiles; may be fractional. */
-  zoom: number;
-}
+import type { MapCamera, Position } from '@hereabouts/contracts';
 
 export interface TileSource {
   /** With `{z}`, `{x}` and `{y}`. Absent while offline. */

@@ -33,6 +33,9 @@ export type Insets = Record<'top' | 'right' | 'bottom' | 'left', number>;
 
 export interface Viewport extends MapCamera, Size {}
 
+/** Insets that cover a small map must not zoom it out to the whole world. */
+const MIN_FIT_SHARE = 0.25;
+
 export function createInsets(insetPt: number): Insets {
   return { top: insetPt, right: insetPt, bottom: insetPt, left: insetPt };
 }
@@ -41,8 +44,13 @@ export function clampZoom(zoom: number): number {
   return Math.min(TILE_ZOOM_RANGE.max, Math.max(TILE_ZOOM_RANGE.min, zoom));
 }
 
+/** The zoom level whose tiles need the least scaling at `zoom`. */
+export function getTileZoom(zoom: number): number {
+  return clampZoom(Math.round(zoom));
+}
+
 /** Takes the shorter way around the globe. */
-function getOffsetPt(from: Position, to: Position, zoom: number): Point {
+export function getOffsetPt(from: Position, to: Position, zoom: number): Point {
   const lon = from.lon + wrapDegrees(to.lon - from.lon);
   const start = projectPosition(from, zoom);
   const end = projectPosition({ lat: to.lat, lon }, zoom);
@@ -98,8 +106,10 @@ export function fitViewport(
   );
   const scale = Math.min(
     1,
-    Math.max(1, width - insets.left - insets.right) / frame.width,
-    Math.max(1, height - insets.top - insets.bottom) / frame.height,
+    Math.max(width * MIN_FIT_SHARE, width - insets.left - insets.right) /
+      frame.width,
+    Math.max(height * MIN_FIT_SHARE, height - insets.top - insets.bottom) /
+      frame.height,
   );
   const { center } = moveCamera(
     { center: origin, zoom: maxZoom },
@@ -139,7 +149,7 @@ function listTileSpans(
 /** Frames have integer edges, so that neighbouring tiles leave no seam. */
 export function listViewportTiles(
   { center, zoom, width, height }: Viewport,
-  z = clampZoom(Math.round(zoom)),
+  z = getTileZoom(zoom),
 ): { tile: TileCoordinate; frame: Frame }[] {
   const tileCount = 2 ** z;
   const sizePt = TILE_SIZE_PT * 2 ** (zoom - z);

@@ -1,0 +1,54 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRootStore, useStores } from '../../hooks/useStores';
+import { useAppColorScheme, usePalette } from '../../theme/usePalette';
+import { MapAttribution } from './MapAttribution';
+import type { MapContent } from './mapContent';
+import { useMapOverlays } from './useMapOverlays';
+import type { MapCamera, Place } from '@hereabouts/contracts';
+
+interface InteractiveMapProps extends MapContent {
+  /** The map moves whenever this prop is a different object. */
+  camera: MapCamera;
+  /** The height of whatever covers the map's bottom edge. */
+  bottomInset?: number;
+  /** Called when the map has come to rest after a movement. */
+  onCameraChange?(camera: MapCamera): void;
+  onPlacePress?(place: Place): void;
+}
+
+/** A map that fills its parent and that the user can pan and zoom. */
+export const InteractiveMap = observer(function InteractiveMap({
+  camera,
+  bottomInset = 0,
+  onCameraChange,
+  onPlacePress,
+  ...content
+}: InteractiveMapProps) {
+  const { MapView } = useRootStore().services;
+  const { tiles } = useStores();
+  const colorScheme = useAppColorScheme();
+  const backgroundColor = usePalette().mapLand;
+  const [{ center, zoom }, setRestingCamera] = useState(camera);
+  const { markers, lines } = useMapOverlays(content, zoom, onPlacePress);
+  return (
+    <View style={[styles.fill, { backgroundColor }]}>
+      <MapView
+        camera={camera}
+        tileSource={tiles.getTileSource(colorScheme, center)}
+        markers={markers}
+        lines={lines}
+        onCameraChange={(restingCamera) => {
+          setRestingCamera(restingCamera);
+          onCameraChange?.(restingCamera);
+        }}
+      />
+      <MapAttribution bottomInset={bottomInset} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

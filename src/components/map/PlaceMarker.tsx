@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { Icon } from '../Icon';
+import { PlaceThumbnail } from '../place/PlaceThumbnail';
+import { Typography } from '../Typography';
+import type { MapPlace } from './mapContent';
+import { MarkerDisc, MarkerFrame } from './markerParts';
+
+/** react-native-maps clips a marker, so its square includes badge and shadow. */
+const MARGIN_PT = 7;
+const BADGE_DIAMETER_PT = 22;
+
+function getDiameterPt({ place, isHighlighted, stopNumber }: MapPlace): number {
+  const hasPhoto = stopNumber === undefined && place.photoUrl !== undefined;
+  if (isHighlighted) {
+    return hasPhoto ? 62 : 42;
+  }
+  return hasPhoto ? 44 : 31;
+}
+
+export function getPlaceMarkerSizePt(mapPlace: MapPlace): number {
+  return Math.max(MIN_TOUCH_SIZE, getDiameterPt(mapPlace) + 2 * MARGIN_PT);
+}
+
+export function PlaceMarker(mapPlace: MapPlace): ReactElement {
+  const { place, isHighlighted, isPlayed, isSaved, stopNumber } = mapPlace;
+  const diameterPt = getDiameterPt(mapPlace);
+  const ringWidthPt = diameterPt > 40 ? 3 : 2;
+  return (
+    <MarkerFrame sizePt={getPlaceMarkerSizePt(mapPlace)}>
+      <MarkerDisc
+        diameterPt={diameterPt}
+        color={stopNumber === undefined ? 'surface' : 'text'}
+        ringColor={isHighlighted ? 'accent' : 'surface'}
+        ringWidthPt={ringWidthPt}
+      >
+        {stopNumber === undefined ? (
+          <PlaceThumbnail
+            place={place}
+            size={diameterPt - 2 * ringWidthPt}
+            isRound
+          />
+        ) : (
+          <Typography
+            variant={isHighlighted ? 'button' : 'label'}
+            color="surface"
+            maxScale={1}
+          >
+            {stopNumber}
+          </Typography>
+        )}
+      </MarkerDisc>
+      {isSaved && <Badge icon="bookmark" edge={isPlayed ? 'top' : 'bottom'} />}
+      {isPlayed && <Badge icon="check-bold" edge="bottom" />}
+    </MarkerFrame>
+  );
+}
+
+interface BadgeProps {
+  icon: 'bookmark' | 'check-bold';
+  edge: 'top' | 'bottom';
+}
+
+function Badge({ icon, edge }: BadgeProps): ReactElement {
+  return (
+    <View style={styles[edge]}>
+      <MarkerDisc diameterPt={BADGE_DIAMETER_PT} color="onSecondary">
+        <Icon name={icon} size={12} color="surface" />
+      </MarkerDisc>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { position: 'absolute', right: 1, top: 2 },
+  bottom: { position: 'absolute', right: 1, bottom: 2 },
+});

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
+import { usePalette, type ColorName } from '../../theme/usePalette';
+
+interface MarkerFrameProps {
+  sizePt: number;
+  children: ReactNode;
+}
+
+export function MarkerFrame({
+  sizePt,
+  children,
+}: MarkerFrameProps): ReactElement {
+  return (
+    <View style={[styles.centered, { width: sizePt, height: sizePt }]}>
+      {children}
+    </View>
+  );
+}
+
+interface MarkerDiscProps {
+  diameterPt: number;
+  color: ColorName;
+  ringColor?: ColorName;
+  ringWidthPt?: number;
+  children?: ReactNode;
+}
+
+export function MarkerDisc({
+  diameterPt,
+  color,
+  ringColor = 'surface',
+  ringWidthPt = 2,
+  children,
+}: MarkerDiscProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View
+      style={[
+        styles.centered,
+        {
+          width: diameterPt,
+          height: diameterPt,
+          borderRadius: RADII.pill,
+          borderWidth: ringWidthPt,
+          borderColor: palette[ringColor],
+          backgroundColor: palette[color],
+          boxShadow: `0 1px 4px 1px ${palette.shadow}`,
+        },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+export const DOT_MARKER_SIZE_PT = MIN_TOUCH_SIZE;
+
+export function CollapsedMarker(): ReactElement {
+  return (
+    <MarkerFrame sizePt={DOT_MARKER_SIZE_PT}>
+      <MarkerDisc diameterPt={12} color="onSecondary" />
+    </MarkerFrame>
+  );
+}
+
+export function UserMarker(): ReactElement {
+  const backgroundColor = usePalette().userPosition;
+  return (
+    <MarkerFrame sizePt={DOT_MARKER_SIZE_PT}>
+      <View
+        style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor }]}
+      />
+      <MarkerDisc
+        diameterPt={20}
+        color="userPosition"
+        ringColor="markerBorder"
+        ringWidthPt={3}
+      />
+    </MarkerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  halo: { borderRadius: RADII.pill, opacity: 0.2 },
+});
