@@ -64,7 +64,6 @@ export interface WikiPage {
   extract: string;
   /** Defaults to `extract`. */
   wikitext?: string;
-  description?: string;
   position?: Position;
   /** The GeoData type, such as `landmark`, `city` or `event`. */
   coordinateType?: string;

@@ -14,11 +14,6 @@ interface SearchArea {
   isInside(position: Position): boolean;
 }
 
-interface GeosearchHit {
-  page: StoredPage;
-  distanceM: number;
-}
-
 const MIN_RADIUS_M = 10;
 
 function parseBox(text: string, maxRadiusM: number): SearchArea {
@@ -59,19 +54,15 @@ function parseCircle(
   };
 }
 
-/** Returns the nearest hit first. `prefix` is `gs` for the list, `ggs` for the generator. */
-export function searchByPosition(
-  wiki: Wiki,
-  call: ApiCall,
-  prefix: string,
-): GeosearchHit[] {
+/** Returns the nearest page first. */
+export function searchByPosition(wiki: Wiki, call: ApiCall): StoredPage[] {
   const maxRadiusM = wiki.site === 'wikivoyage' ? 20_000 : 10_000;
-  const box = call.getText(`${prefix}bbox`);
+  const box = call.getText('ggsbbox');
   const area = box
     ? parseBox(box, maxRadiusM)
     : parseCircle(
-        call.getRequiredText(`${prefix}coord`),
-        call.getInteger(`${prefix}radius`, 500),
+        call.getRequiredText('ggscoord'),
+        call.getInteger('ggsradius', 500),
         maxRadiusM,
       );
   return wiki.pages
@@ -81,18 +72,6 @@ export function searchByPosition(
         : [],
     )
     .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(0, call.getLimit(`${prefix}limit`, 10, 500));
-}
-
-export function listGeosearchHits(wiki: Wiki, call: ApiCall): object[] {
-  const hasType = call.getList('gsprop')?.includes('type');
-  return searchByPosition(wiki, call, 'gs').map(({ page, distanceM }) => ({
-    pageid: page.pageId,
-    ns: 0,
-    title: page.title,
-    ...page.position,
-    dist: Number(distanceM.toFixed(1)),
-    primary: true,
-    type: hasType ? page.coordinateType : undefined,
-  }));
+    .slice(0, call.getLimit('ggslimit', 10, 500))
+    .map(({ page }) => page);
 }

@@ -75,7 +75,7 @@ export function resolvePageSet(wiki: Wiki, call: ApiCall): PageSet {
       );
     case 'geosearch': {
       // This generator's `index` follows the page id, not the distance.
-      const pages = searchByPosition(wiki, call, 'ggs').map(({ page }) => page);
+      const pages = searchByPosition(wiki, call);
       return createGeneratedSet(pages.sort(comparePageIds), -1);
     }
     case 'search':

@@ -1,15 +1,7 @@
 import type { ApiCall } from './ApiCall';
-import { listGeosearchHits } from './geosearch';
-import {
-  addImageInfo,
-  addImages,
-  addPageImages,
-  FILE_NAMESPACE,
-  FILE_PREFIX,
-} from './imageProperties';
+import { addImageInfo, FILE_PREFIX } from './imageInfo';
 import {
   addCoordinates,
-  addDescriptions,
   addExtracts,
   addInfo,
   addPageProps,
@@ -24,14 +16,12 @@ type PropertyModule = (
   wiki: Wiki,
 ) => void | Promise<void>;
 
+const FILE_NAMESPACE = 6;
 const PROPERTY_MODULES = new Map<string, PropertyModule>([
   ['coordinates', addCoordinates],
-  ['description', addDescriptions],
   ['extracts', addExtracts],
   ['imageinfo', addImageInfo],
-  ['images', addImages],
   ['info', addInfo],
-  ['pageimages', addPageImages],
   ['pageprops', addPageProps],
   ['revisions', addRevisions],
 ]);
@@ -51,12 +41,6 @@ function omitIfEmpty<Item>(items: Item[]): Item[] | undefined {
 
 /** Answers `action=query`. */
 export async function queryPages(wiki: Wiki, call: ApiCall): Promise<object> {
-  if (call.getText('list') === 'geosearch') {
-    return {
-      batchcomplete: true,
-      query: { geosearch: listGeosearchHits(wiki, call) },
-    };
-  }
   const { results, normalized, redirects } = resolvePageSet(wiki, call);
   for (const name of call.getList('prop') ?? []) {
     const addProperty = PROPERTY_MODULES.get(name);

@@ -1,32 +1,15 @@
 import type { ApiCall } from './ApiCall';
 import type { StoredPage, Wiki } from './wiki';
-import { getDistanceM, normalizeText } from '@hereabouts/contracts';
-
-const NEAR_FILTER_PATTERN = /nearcoord:(\d+)km,([-\d.]+),([-\d.]+)/;
-
-function isInSearchArea({ position }: StoredPage, query: string): boolean {
-  const match = NEAR_FILTER_PATTERN.exec(query);
-  if (!match) {
-    return true;
-  }
-  const [radiusKm, lat, lon] = match.slice(1).map(Number);
-  return (
-    position !== undefined &&
-    getDistanceM({ lat, lon }, position) <= radiusKm * 1000
-  );
-}
+import { normalizeText } from '@hereabouts/contracts';
 
 /** Matches whole words, and ranks title matches first, shortest title first. */
-export function searchFullText(wiki: Wiki, call: ApiCall): StoredPage[] {
+export function searchFullText({ pages }: Wiki, call: ApiCall): StoredPage[] {
   const query = call.getRequiredText('gsrsearch');
-  const terms = normalizeText(query.replace(NEAR_FILTER_PATTERN, '')).split(
-    ' ',
-  );
+  const terms = normalizeText(query).split(' ');
   const hasAllTerms = (text: string): boolean => {
     const words = new Set(normalizeText(text).split(' '));
     return terms.every((term) => words.has(term));
   };
-  const pages = wiki.pages.filter((page) => isInSearchArea(page, query));
   const titleMatches = pages
     .filter(({ title }) => hasAllTerms(title))
     .sort((first, second) => first.title.length - second.title.length);

@@ -32,11 +32,11 @@ function readTagFilter(scanner: QueryScanner): Filter {
 /** Reads comma-separated numbers and the closing parenthesis. */
 export function readArguments(
   scanner: QueryScanner,
-  expectedCount?: number,
+  expectedCount: number,
 ): number[] {
   const [list] = scanner.expectToken(/([-\d.e,\s]+)\)/);
   const values = list.split(',').map(Number);
-  if (expectedCount !== undefined && values.length !== expectedCount) {
+  if (values.length !== expectedCount) {
     throw new QuerySyntaxError(
       `${expectedCount} numbers expected - '${list}' found.`,
     );
@@ -52,10 +52,6 @@ function readParenthesizedFilter(scanner: QueryScanner): ElementPredicate {
   if (scanner.acceptToken(/if:\s*length\(\)\s*</)) {
     const [maxLengthM] = readArguments(scanner, 1);
     return ({ paths }) => getSum(paths.map(getPathLengthM)) < maxLengthM;
-  }
-  if (scanner.acceptToken(/id:|(?=\d+\))/)) {
-    const ids = new Set(readArguments(scanner));
-    return ({ element }) => ids.has(element.id);
   }
   const [south, west, north, east] = readArguments(scanner, 4);
   if (north < south) {

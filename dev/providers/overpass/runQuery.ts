@@ -101,10 +101,8 @@ function compareOutputOrder(
 }
 
 function formatSet(entries: IndexedElement[], modes: string[]): object[] {
-  const limit = modes.map(Number).find((value) => value > 0);
   return [...entries]
     .sort(compareOutputOrder)
-    .slice(0, limit)
     .map((entry) => formatElement(entry, modes));
 }
 
@@ -118,7 +116,7 @@ function runStatement(execution: Execution): object[] {
     return [{ type, id: 1, tags: { name } }];
   }
   const output = scanner.acceptToken(
-    /(?:\.(\w+)\s+)?out((?: (?:body|tags|center|bb|geom|qt|\d+))*);/,
+    /(?:\.(\w+)\s+)?out((?: (?:body|tags|center|bb|geom))*);/,
   );
   if (output) {
     const [setName, modes] = output;

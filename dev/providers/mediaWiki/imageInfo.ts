@@ -4,45 +4,6 @@ import type { ApiCall } from './ApiCall';
 import { filterByKeys, type PageResult, type Wiki } from './wiki';
 
 export const FILE_PREFIX = 'File:';
-export const FILE_NAMESPACE = 6;
-
-export async function addPageImages(
-  results: PageResult[],
-  call: ApiCall,
-  wiki: Wiki,
-): Promise<void> {
-  const properties = call.getList('piprop') ?? ['thumbnail', 'name'];
-  const width = call.getInteger('pithumbsize', 50);
-  // Every file of a dataset is free, so each `pilicense` value admits it.
-  call.getText('pilicense');
-  for (const { page, fields } of call.selectBatch(
-    'pi',
-    results,
-    call.getLimit('pilimit', 50, 50),
-  )) {
-    const file = wiki.imageFiles.find(({ name }) => name === page?.imageName);
-    if (file && properties.includes('name')) {
-      fields.pageimage = file.name.replaceAll(' ', '_');
-    }
-    if (file && properties.includes('thumbnail')) {
-      fields.thumbnail = await getThumbnailLink(call.url.origin, file, width);
-    }
-  }
-}
-
-export function addImages(results: PageResult[], call: ApiCall): void {
-  const illustratedResults = results.filter(({ page }) => page?.imageName);
-  const limit = call.getLimit('imlimit', 10, 500);
-  for (const { page, fields } of call.selectBatch(
-    'im',
-    illustratedResults,
-    limit,
-  )) {
-    fields.images = [
-      { ns: FILE_NAMESPACE, title: FILE_PREFIX + page?.imageName },
-    ];
-  }
-}
 
 async function getUrlFields(
   serverUrl: string,
