@@ -18,6 +18,8 @@ import {
 
 /** Inside the 40 m trigger radius, with a margin for simplified outlines. */
 const VIEWING_DISTANCE_RANGE_M = { min: 26, max: 29 };
+/** Routing over the whole town would slow every provider server's start. */
+const MAX_DETOUR_M = 100;
 const OPEN_FIELDS_POINT: Point = [1050, 1050];
 
 /** The street position at viewing distance that is nearest the town centre. */
@@ -34,6 +36,21 @@ function findViewpoint(
       return distanceM >= min && distanceM <= max;
     });
   return findNearestPosition(projectPoint([0, 0]), viewpoints);
+}
+
+function routeOverNearbyStreets(
+  osmElements: OsmElement[],
+  stops: Position[],
+): Position[] {
+  const bounds = padBounds(getBounds(stops), MAX_DETOUR_M);
+  const nearbyStreets = osmElements.filter(
+    (element) =>
+      element.tags?.highway &&
+      listElementPaths(element)
+        .flat()
+        .some((vertex) => isInsideBounds(vertex, bounds)),
+  );
+  return routeTour(buildStreetGraph(nearbyStreets), stops);
 }
 
 export function createSampleTour(
@@ -68,8 +85,8 @@ export function createSampleTour(
         ),
       },
     ],
-    path: routeTour(
-      buildStreetGraph(osmElements),
+    path: routeOverNearbyStreets(
+      osmElements,
       stops.map(({ position }) => position),
     ),
   };

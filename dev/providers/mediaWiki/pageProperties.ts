@@ -1,5 +1,5 @@
 import type { ApiCall } from './ApiCall';
-import { filterByKeys, type PageResult, type Wiki } from './wiki';
+import { filterByKeys, type PageResult } from './wiki';
 
 const MAX_EXTRACT_COUNT = 20;
 
