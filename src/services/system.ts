@@ -39,4 +39,6 @@ export interface ShareSheet {
 export interface AuthService {
   signIn(customToken: string): Promise<void>;
   signOut(): Promise<void>;
+  /** True only when the credentials are gone or revoked, never for a bad network. */
+  isSessionLost(): Promise<boolean>;
 }

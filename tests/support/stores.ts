@@ -21,7 +21,11 @@ export function createTestServices(handlers: FakeHandlers = {}) {
       verifyLoginCode: () => ({ customToken: 'token', user: TEST_USER }),
       ...handlers,
     }),
-    auth: { signIn: async () => undefined, signOut: async () => undefined },
+    auth: {
+      signIn: async () => undefined,
+      signOut: async () => undefined,
+      isSessionLost: async () => false,
+    },
     CameraView: () => null,
     MapView: () => null,
   };
