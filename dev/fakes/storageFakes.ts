@@ -35,6 +35,7 @@ export async function fetchBlob(url: string): Promise<Blob> {
 
 export class FakeFileStorage implements FileStorage {
   readonly files = new Map<string, Blob>();
+  documentsUri = 'file:///documents';
   freeBytes = 10_000_000_000;
   /** Replace it to download without a server, slowly or with failures. */
   fetchBlob = fetchBlob;
@@ -70,7 +71,7 @@ export class FakeFileStorage implements FileStorage {
   }
 
   getUri(path: string): string {
-    return `file:///documents/${path}`;
+    return `${this.documentsUri}/${path}`;
   }
 
   async getFreeBytes(): Promise<number> {

@@ -2,14 +2,16 @@ import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 import { createI18n } from '../i18n/createI18n';
 import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/system';
-import { SessionStore } from './account/SessionStore';
+import { SessionStore, USERS_NAMESPACE } from './account/SessionStore';
+import { UserServices } from './account/UserServices';
+import { runInBackground } from './backgroundTask';
 import { createStores, type Stores } from './createStores';
 import { NetworkStore } from './NetworkStore';
 import { RecordStorage } from './storage/RecordStorage';
 import { ToastStore } from './ToastStore';
 import {
-  ApiError,
   getErrorCode,
+  type ApiErrorCode,
   type Language,
   type User,
 } from '@hereabouts/contracts';
@@ -26,11 +28,14 @@ export class RootStore {
   /** The signed-in user's stores. */
   stores: Stores | undefined = undefined;
   isReady = false;
+  private userServices?: UserServices;
   private subscriptions: Unsubscribe[] = [];
 
   constructor(readonly services: Services) {
     this.network = new NetworkStore(services.connectivity);
-    this.session = new SessionStore(services, this.createStorage('device'));
+    this.session = new SessionStore(services, (namespace) =>
+      this.createStorage(namespace),
+    );
     makeAutoObservable(this, {
       i18n: false,
       services: false,
@@ -47,7 +52,7 @@ export class RootStore {
   async start(): Promise<void> {
     await Promise.all([this.network.start(), this.session.start()]);
     if (this.session.user) {
-      await this.startUserStores(this.session.user);
+      this.setStores(await this.startUserStores(this.session.user));
     }
     runInAction(() => {
       this.subscriptions = [
@@ -57,7 +62,8 @@ export class RootStore {
           { fireImmediately: true },
         ),
         reaction(
-          () => this.network.isOnline && this.stores,
+          // After a refusal, the refresh restores the server's version.
+          () => [this.network.isOnline, this.stores?.outbox.refusalCount],
           () => this.refreshFromServer(),
           { fireImmediately: true },
         ),
@@ -72,29 +78,29 @@ export class RootStore {
   stop(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.stopUserStores();
+    this.network.stop();
   }
 
-  /** Rejects with an `ApiError`. The language of the sign-in screen is kept. */
+  /**
+   * A language that was picked on the sign-in screen replaces the account's.
+   * Rejects with an `ApiError`.
+   */
   async signIn(email: string, code: string): Promise<void> {
-    const language = this.session.signInLanguage;
+    const language = this.session.pickedLanguage;
     const user = await this.session.verifyLoginCode(email, code);
-    const { preferences } = await this.startUserStores({ ...user, language });
-    if (language !== user.language) {
-      await preferences.updatePreferences({ language });
+    const stores = await this.startUserStores(user);
+    const knownLanguages = [user.language, stores.preferences.values.language];
+    if (language && knownLanguages.some((known) => known !== language)) {
+      await stores.preferences.updatePreferences({ language });
     }
+    this.setStores(stores);
   }
 
   /** Deletes everything of this user from the phone, unsent changes included. */
   async signOut(): Promise<void> {
-    const { stores } = this;
-    if (!stores) {
-      return;
-    }
-    this.session.setSignInLanguage(this.language);
+    const { language } = this;
     this.stopUserStores();
-    await this.createStorage(stores.fileDirectory).deleteAllRecords();
-    await this.services.fileStorage.deletePath(stores.fileDirectory);
-    await this.session.clearSession();
+    await this.session.clearSession(language);
   }
 
   /** Rejects with an `ApiError`. */
@@ -117,19 +123,29 @@ export class RootStore {
     }
     await Promise.all(
       this.stores.startOrder.map((store) =>
-        store
-          .refreshFromServer?.()
-          .catch((error) => this.handleRefreshError(error)),
+        runInBackground(store.refreshFromServer?.(), this.services),
       ),
     );
   }
 
-  private async handleRefreshError(error: unknown): Promise<void> {
-    if (!(error instanceof ApiError)) {
-      this.services.crashReporter.reportError(error);
-    } else if (error.code === 'accountDeleted') {
+  private async handleCallError(errorCode: ApiErrorCode): Promise<void> {
+    if (errorCode === 'accountDeleted') {
       await this.signOut();
+    } else if (errorCode === 'unauthenticated') {
+      // A token refresh that fails on a bad network gives this code too.
+      const { userServices } = this;
+      const isLost = await this.services.auth.isSessionLost();
+      if (isLost && userServices === this.userServices) {
+        await this.expireSession();
+      }
     }
+  }
+
+  private expireSession(): Promise<void> {
+    const { language } = this;
+    this.stopUserStores();
+    this.toasts.showToast({ message: this.i18n.t('sync.sessionExpired') });
+    return this.session.expireSession(language);
   }
 
   private createStorage(namespace: string): RecordStorage {
@@ -143,30 +159,41 @@ export class RootStore {
 
   private async startUserStores(user: User): Promise<Stores> {
     const { i18n, network, services, toasts } = this;
-    const namespace = `users/${user.id}`;
+    const namespace = `${USERS_NAMESPACE}/${user.id}`;
+    this.userServices = new UserServices(services, (errorCode) =>
+      runInBackground(this.handleCallError(errorCode), services),
+    );
     const stores = createStores({
       i18n,
       network,
-      services,
+      services: this.userServices.services,
       toasts,
       user,
       storage: this.createStorage(namespace),
       fileDirectory: namespace,
     });
     for (const store of stores.startOrder) {
-      await store.start?.();
+      // One store's unreadable state must not keep the app from opening.
+      await store.start?.()?.catch(services.crashReporter.reportError);
     }
-    runInAction(() => {
-      this.stores = stores;
-    });
     return stores;
   }
 
+  private setStores(stores: Stores): void {
+    this.stores = stores;
+    // A reply to the outbox can end the session while later stores start.
+    if (!this.session.user) {
+      this.stopUserStores();
+    }
+  }
+
   private stopUserStores(): void {
+    this.userServices?.close();
     this.stores?.storage.close();
     [...(this.stores?.startOrder ?? [])]
       .reverse()
       .forEach((store) => store.stop?.());
+    this.userServices = undefined;
     this.stores = undefined;
     this.toasts.dismissToast();
   }

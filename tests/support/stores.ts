@@ -1,8 +1,14 @@
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { FakeApi, type FakeHandlers } from '../../dev/fakes/FakeApi';
 import { FakeClock } from '../../dev/fakes/FakeClock';
+import type { NetworkState } from '../../src/services/system';
 import { RootStore } from '../../src/stores/RootStore';
-import { DEFAULT_PREFERENCES } from '@hereabouts/contracts';
+import {
+  ApiError,
+  DEFAULT_PREFERENCES,
+  type ApiErrorCode,
+  type CallableName,
+} from '@hereabouts/contracts';
 
 export const TEST_USER = {
   ...DEFAULT_PREFERENCES,
@@ -40,4 +46,79 @@ export async function launchStores(services = createTestServices()) {
   }
   await services.clock.advanceTime(0);
   return { rootStore, services, stores: rootStore.stores! };
+}
+
+type Launch = Awaited<ReturnType<typeof launchStores>>;
+
+/** Kills the app and starts it with what the phone has stored. */
+export function restartStores({ rootStore, services }: Launch) {
+  rootStore.stop();
+  return launchStores(services);
+}
+
+/** Resolves when all work that needs no timer has finished. */
+export function waitUntilIdle({ services }: Launch) {
+  return services.clock.advanceTime(0);
+}
+
+export async function setNetwork(launch: Launch, state: Partial<NetworkState>) {
+  launch.services.connectivity.setState(state);
+  await waitUntilIdle(launch);
+}
+
+export async function restartOffline(launch: Launch) {
+  await waitUntilIdle(launch);
+  await setNetwork(launch, { isOnline: false });
+  return restartStores(launch);
+}
+
+function createDeferred() {
+  let resolve: () => void;
+  const promise = new Promise<void>((resolvePromise) => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
+
+/** Holds back the replies to `name` until the returned function is called. */
+export function delayReplies(launch: Launch, name: CallableName) {
+  const { handlers } = launch.services.api;
+  const handleRequest = handlers[name];
+  const { promise, resolve } = createDeferred();
+  handlers[name] = async (request) => {
+    const response = await handleRequest(request);
+    await promise;
+    return response;
+  };
+  return () => {
+    resolve();
+    return waitUntilIdle(launch);
+  };
+}
+
+/** Holds back matching files until the returned function is called. */
+export function delayFiles(launch: Launch, urlPattern = /./) {
+  const { fileStorage } = launch.services;
+  const { fetchBlob } = fileStorage;
+  const { promise, resolve } = createDeferred();
+  fileStorage.fetchBlob = async (url) => {
+    if (urlPattern.test(url)) {
+      await promise;
+    }
+    return fetchBlob(url);
+  };
+  return () => {
+    resolve();
+    return waitUntilIdle(launch);
+  };
+}
+
+export function failCalls(
+  { services }: Pick<Launch, 'services'>,
+  name: CallableName,
+  errorCode: ApiErrorCode,
+) {
+  services.api.handlers[name] = () => {
+    throw new ApiError(errorCode, `${name} failed`);
+  };
 }

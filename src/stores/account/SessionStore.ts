@@ -1,9 +1,10 @@
-import { makeAutoObservable, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { selectLanguage } from '../../i18n/selectLanguage';
 import type { Services } from '../../services/services';
 import { applyTimeout } from '../../utils/timeout';
+import { runInBackground } from '../backgroundTask';
 import type { Collection, RecordStorage } from '../storage/RecordStorage';
 import {
   CALL_TIMEOUT_MS,
@@ -13,42 +14,77 @@ import {
   type User,
 } from '@hereabouts/contracts';
 
+/** The key prefix and the directory under which each user's data lies. */
+export const USERS_NAMESPACE = 'users';
+
 const sessionSchema = z.object({
-  signInLanguage: languageSchema,
+  status: z.enum(['signedOut', 'signedIn', 'expired', 'signingOut']),
+  /** Whose data is on the phone, while `signedIn` or `expired`. */
   user: userSchema.optional(),
+  signInLanguage: languageSchema,
+  isLanguagePicked: z.boolean(),
 });
+type Session = z.infer<typeof sessionSchema>;
 
 /** Who is signed in. The cached profile opens Home without waiting for Auth. */
 export class SessionStore {
-  user: User | undefined = undefined;
-  /** The interface language while nobody is signed in. */
-  signInLanguage: Language = 'en';
-  private readonly collection: Collection<z.infer<typeof sessionSchema>>;
+  private session: Session = {
+    status: 'signedOut',
+    signInLanguage: 'en',
+    isLanguagePicked: false,
+  };
+  private signOutCompletion = Promise.resolve();
+  private readonly collection: Collection<Session>;
 
   constructor(
     private readonly services: Services,
-    storage: RecordStorage,
+    private readonly createStorage: (namespace: string) => RecordStorage,
   ) {
+    const storage = createStorage('device');
     this.collection = storage.openCollection('session', sessionSchema);
-    makeAutoObservable<this, 'collection' | 'services'>(this, {
+    makeAutoObservable<this, 'collection' | 'services' | 'session'>(this, {
       collection: false,
       services: false,
+      session: observableRef,
     });
+  }
+
+  get user(): User | undefined {
+    const { status, user } = this.session;
+    return status === 'signedIn' ? user : undefined;
+  }
+
+  /** The address to offer on the sign-in screen after Auth lost the session. */
+  get expiredEmail(): string | undefined {
+    const { status, user } = this.session;
+    return status === 'expired' ? user?.email : undefined;
+  }
+
+  /** The interface language while nobody is signed in. */
+  get signInLanguage(): Language {
+    return this.session.signInLanguage;
+  }
+
+  /** Absent unless the user has chosen a language on the sign-in screen. */
+  get pickedLanguage(): Language | undefined {
+    return this.session.isLanguagePicked ? this.signInLanguage : undefined;
   }
 
   async start(): Promise<void> {
     const stored = await this.collection.readRecord('current');
     runInAction(() => {
-      this.user = stored?.user;
-      this.signInLanguage =
-        stored?.signInLanguage ??
-        selectLanguage(this.services.locale.getLanguageCodes());
+      this.session = stored ?? {
+        ...this.session,
+        signInLanguage: selectLanguage(this.services.locale.getLanguageCodes()),
+      };
     });
+    if (stored?.status === 'signingOut') {
+      await this.clearSession(stored.signInLanguage);
+    }
   }
 
-  setSignInLanguage(language: Language): Promise<void> {
-    this.signInLanguage = language;
-    return this.saveSession(this.user);
+  setSignInLanguage(signInLanguage: Language): Promise<void> {
+    return this.saveSession({ signInLanguage, isLanguagePicked: true });
   }
 
   /** Rejects with an `ApiError`. */
@@ -60,7 +96,7 @@ export class SessionStore {
     });
   }
 
-  /** Rejects with an `ApiError`. */
+  /** Deletes the data of any other user. Rejects with an `ApiError`. */
   async verifyLoginCode(email: string, code: string): Promise<User> {
     const { api, auth, clock } = this.services;
     const { customToken, user } = await api.callFunction('verifyLoginCode', {
@@ -69,22 +105,53 @@ export class SessionStore {
       code,
       language: this.signInLanguage,
     });
+    await this.signOutCompletion;
     await applyTimeout(auth.signIn(customToken), 2 * CALL_TIMEOUT_MS, clock);
-    await this.saveSession(user);
+    const ownStorage = this.createStorage(`${USERS_NAMESPACE}/${user.id}`);
+    if (!(await ownStorage.hasRecords())) {
+      await this.deleteUserData();
+    }
+    await this.saveSession({
+      status: 'signedIn',
+      user,
+      isLanguagePicked: false,
+    });
     return user;
   }
 
-  async clearSession(): Promise<void> {
-    await this.saveSession(undefined);
-    // Not awaited: Auth can block for 60 s on a stalled token refresh.
-    this.services.auth.signOut().catch(this.services.crashReporter.reportError);
+  /** Keeps the user's data, unsent changes included, for the next sign-in. */
+  expireSession(signInLanguage: Language): Promise<void> {
+    return this.saveSession({ status: 'expired', signInLanguage });
   }
 
-  private saveSession(user: User | undefined): Promise<void> {
-    this.user = user;
-    return this.collection.writeRecord('current', {
-      signInLanguage: this.signInLanguage,
-      user,
+  /** Deletes the user's data. After a kill or a failure, `start` finishes it. */
+  clearSession(signInLanguage: Language): Promise<void> {
+    this.signOutCompletion = runInBackground(
+      this.runSignOut(signInLanguage),
+      this.services,
+    );
+    return this.signOutCompletion;
+  }
+
+  private async runSignOut(signInLanguage: Language): Promise<void> {
+    await this.saveSession({
+      status: 'signingOut',
+      user: undefined,
+      signInLanguage,
     });
+    // Not awaited: Auth can block for 60 s on a stalled token refresh.
+    runInBackground(this.services.auth.signOut(), this.services);
+    await this.deleteUserData();
+    await this.saveSession({ status: 'signedOut' });
+  }
+
+  private async deleteUserData(): Promise<void> {
+    await this.createStorage(USERS_NAMESPACE).deleteAllRecords();
+    await this.services.fileStorage.deletePath(USERS_NAMESPACE);
+  }
+
+  private saveSession(changes: Partial<Session>): Promise<void> {
+    this.session = { ...this.session, ...changes };
+    return this.collection.writeRecord('current', this.session);
   }
 }

@@ -85,6 +85,10 @@ export class RecordStorage {
     this.isClosed = true;
   }
 
+  async hasRecords(): Promise<boolean> {
+    return (await this.listKeys(`${this.namespace}/`)).length > 0;
+  }
+
   async deleteAllRecords(): Promise<void> {
     await this.removeItems(await this.listKeys(`${this.namespace}/`));
   }

@@ -157,7 +157,9 @@ export class DownloadQueue {
       ? transfer.downloadManifest(request, oldManifest)
       : transfer.downloadManifest(getCurrentRequest(this.context, request)));
     await manifests.saveManifest(manifest);
-    await this.deleteJob(target);
+    if (!transfer.isCancelled) {
+      await this.deleteJob(target);
+    }
     if (oldManifest) {
       this.deleteUnusedFiles(oldManifest);
     }

@@ -1,0 +1,71 @@
+import type { Services } from '../../services/services';
+import type { FileStorage } from '../../services/storage';
+import {
+  ApiError,
+  getErrorCode,
+  type ApiClient,
+  type ApiErrorCode,
+} from '@hereabouts/contracts';
+
+/** The services of one sign-in, which stop having effects when it ends. */
+export class UserServices {
+  readonly services: Services;
+  private isClosed = false;
+
+  constructor(
+    services: Services,
+    private readonly onCallError: (errorCode: ApiErrorCode) => void,
+  ) {
+    this.services = {
+      ...services,
+      api: this.wrapApi(services.api),
+      fileStorage: this.wrapFileStorage(services.fileStorage),
+    };
+  }
+
+  close(): void {
+    this.isClosed = true;
+  }
+
+  /** A call after `close` would carry the next user's token. */
+  private wrapApi(api: ApiClient): ApiClient {
+    return {
+      callFunction: async (name, request) => {
+        if (this.isClosed) {
+          throw new ApiError(
+            'unauthenticated',
+            `${name} called after sign-out`,
+          );
+        }
+        try {
+          return await api.callFunction(name, request);
+        } catch (error) {
+          if (!this.isClosed) {
+            this.onCallError(getErrorCode(error));
+          }
+          throw error;
+        }
+      },
+    };
+  }
+
+  /** A download that ends after `close` would outlive the sign-out's deletion. */
+  private wrapFileStorage(fileStorage: FileStorage): FileStorage {
+    return {
+      downloadFile: async (url, path) => {
+        if (!this.isClosed) {
+          const sizeBytes = await fileStorage.downloadFile(url, path);
+          if (!this.isClosed) {
+            return sizeBytes;
+          }
+          await fileStorage.deletePath(path);
+        }
+        throw new ApiError('unauthenticated', 'download ended by sign-out');
+      },
+      listFiles: (directory) => fileStorage.listFiles(directory),
+      deletePath: (path) => fileStorage.deletePath(path),
+      getUri: (path) => fileStorage.getUri(path),
+      getFreeBytes: () => fileStorage.getFreeBytes(),
+    };
+  }
+}
