@@ -4,6 +4,7 @@ import { runInBackground } from '../backgroundTask';
 import { EpisodeArchive } from './EpisodeArchive';
 import type { EpisodeLookup } from './manifest';
 import type { ManifestContext } from './manifestContext';
+import type { MediaFileStore } from './MediaFileStore';
 import { ReferenceSet } from './ReferenceSet';
 import { RequestDeduplicator } from './RequestDeduplicator';
 import {
@@ -40,7 +41,9 @@ export class EpisodeStore {
   private readonly requests = new RequestDeduplicator<EpisodeLookup>();
   private stopWatchingReferences?: Unsubscribe;
 
-  constructor(private readonly context: ManifestContext) {
+  constructor(
+    private readonly context: ManifestContext & { media: MediaFileStore },
+  ) {
     this.archive = new EpisodeArchive(context, this.references);
   }
 
@@ -92,18 +95,17 @@ export class EpisodeStore {
     language: Language,
     partIndex = 0,
   ): Promise<EpisodeLookup> {
-    try {
-      return (
-        this.getLookup(placeId, language, partIndex) ??
-        (await this.fetchEpisode(placeId, language, partIndex))
-      );
-    } catch (error) {
-      const lookup = this.context.manifests.findLookup(placeId, partIndex);
-      if (!lookup) {
-        throw error;
-      }
-      return lookup;
+    const { manifests } = this.context;
+    const known = this.getLookup(placeId, language, partIndex);
+    const downloaded =
+      manifests.findLookup(placeId, partIndex, language) ??
+      manifests.findLookup(placeId, partIndex);
+    if (known) {
+      return this.isAudioUnreachable(known) ? (downloaded ?? known) : known;
     }
+    return this.fetchEpisode(placeId, language, partIndex).catch(
+      (error) => downloaded ?? Promise.reject(error),
+    );
   }
 
   /** Always asks the server, and caches the result. Rejects with an `ApiError`. */
@@ -153,6 +155,13 @@ export class EpisodeStore {
     await this.archive.loadEpisodes(episodeIds);
     runInBackground(this.applyCorrections(episodeIds), this.context.services);
     return this.getEpisodesById(episodeIds);
+  }
+
+  private isAudioUnreachable({ episode }: EpisodeLookup): boolean {
+    const { media, network } = this.context;
+    return (
+      !network.isOnline && episode !== null && !media.hasFile(episode.audioUrl)
+    );
   }
 
   private isExpired({ expiresAtMs }: CachedLookup): boolean {

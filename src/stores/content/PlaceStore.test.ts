@@ -93,3 +93,14 @@ test('ignores a late reply in the previous language', async () => {
 
   expect(places.getPlace(place.id).name).toBe('way/1 in de');
 });
+
+test('a download in the previous language does not replace a stored place', async () => {
+  await phone.stores.savedPlaces.savePlace(place);
+  await phone.stores.downloads.downloadPlace(place, 'light');
+  await waitUntilIdle(phone);
+  await changeLanguage('de');
+
+  const { stores } = await restartOffline(phone);
+
+  expect(stores.places.getPlace(place.id).name).toBe('way/1 in de');
+});

@@ -1,4 +1,5 @@
 import { compareStructural, observable, reaction, runInAction } from 'mobx';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Unsubscribe } from '../../services/system';
 import { runInBackground } from '../backgroundTask';
@@ -31,6 +32,8 @@ export class PlaceStore {
   /** The entries that are known to equal their stored record. */
   private readonly storedEntries = new Map<string, Entry>();
   private readonly requests = new RequestDeduplicator<void>();
+  /** Concurrent loads would each read the same records. */
+  private readonly runExclusively = pLimit(1);
   private readonly collection: Collection<Entry>;
   private stopWatchingReferences?: Unsubscribe;
 
@@ -88,13 +91,10 @@ export class PlaceStore {
    */
   async loadPlaces(placeIds: readonly string[]): Promise<Place[]> {
     await this.readStoredPlaces(placeIds);
-    const missingIds = this.listMissingIds(placeIds);
     try {
-      for (const batch of splitIntoChunks(missingIds, MAX_BATCH_SIZE)) {
-        await this.fetchPlaces(batch, this.language);
-      }
+      await this.fetchMissingPlaces(placeIds);
     } catch (error) {
-      if (missingIds.some((placeId) => !this.getPlace(placeId))) {
+      if (placeIds.some((placeId) => !this.getPlace(placeId))) {
         throw error;
       }
     }
@@ -137,36 +137,44 @@ export class PlaceStore {
       .forEach((placeId) => this.entries.delete(placeId));
   }
 
-  private fetchPlaces(placeIds: string[], language: Language): Promise<void> {
-    const request = { placeIds, language };
-    return this.requests.runRequest(JSON.stringify(request), async () => {
-      const { api } = this.context.services;
-      const { places } = await api.callFunction('getPlaces', request);
-      this.rememberPlaces(places, language);
-    });
+  private async fetchMissingPlaces(placeIds: readonly string[]): Promise<void> {
+    const { api } = this.context.services;
+    const missingIds = this.listMissingIds(placeIds);
+    for (const batch of splitIntoChunks(missingIds, MAX_BATCH_SIZE)) {
+      const request = { placeIds: batch, language: this.language };
+      await this.requests.runRequest(JSON.stringify(request), async () => {
+        const { places } = await api.callFunction('getPlaces', request);
+        this.rememberPlaces(places, request.language);
+      });
+    }
   }
 
   /** Reads in batches, so that a large library does not block rendering. */
   private async readStoredPlaces(placeIds: readonly string[]): Promise<void> {
     for (const batch of splitIntoChunks(placeIds, MAX_BATCH_SIZE)) {
-      const entries = await this.collection.readRecords(
-        this.listMissingIds(batch).filter((id) => !this.entries.has(id)),
-      );
-      runInAction(() =>
-        entries
-          .filter(({ place }) => !this.entries.has(place.id))
-          .forEach((entry) => {
-            this.entries.set(entry.place.id, entry);
-            this.storedEntries.set(entry.place.id, entry);
-          }),
-      );
+      await this.runExclusively(() => this.readStoredBatch(batch));
     }
+  }
+
+  private async readStoredBatch(placeIds: readonly string[]): Promise<void> {
+    const entries = await this.collection.readRecords(
+      this.listMissingIds(placeIds.filter((id) => !this.entries.has(id))),
+    );
+    runInAction(() =>
+      entries
+        .filter(({ place }) => !this.entries.has(place.id))
+        .forEach((entry) => {
+          this.entries.set(entry.place.id, entry);
+          this.storedEntries.set(entry.place.id, entry);
+        }),
+    );
   }
 
   private async loadReferencedPlaces(): Promise<void> {
     const placeIds = [...this.references.ids];
+    await this.readStoredPlaces(placeIds);
     this.storeReferencedPlaces(placeIds);
-    await this.loadPlaces(placeIds);
+    await this.fetchMissingPlaces(placeIds);
   }
 
   private storeReferencedPlaces(placeIds: readonly string[]): void {

@@ -18,11 +18,12 @@ export type ContentContext = AccountContext & ContentStores;
 export function createContentStores(context: AccountContext): ContentStores {
   const manifests = new ManifestStore(context);
   const manifestContext = { ...context, manifests };
+  const media = new MediaFileStore(manifestContext);
   return {
     manifests,
     places: new PlaceStore(manifestContext),
-    episodes: new EpisodeStore(manifestContext),
-    media: new MediaFileStore(manifestContext),
+    episodes: new EpisodeStore({ ...manifestContext, media }),
+    media,
     tiles: new TileStore(manifestContext),
   };
 }
