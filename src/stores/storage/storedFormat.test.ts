@@ -4,7 +4,6 @@ import {
   setNetwork,
 } from '../../../tests/support/stores';
 import formatVersion1 from './formatVersion1.json';
-import { getBounds, listTiles } from '@hereabouts/contracts';
 
 // The fixture is what released phones hold. Never edit it to make a test pass.
 describe('a phone with format version 1', () => {
@@ -58,7 +57,7 @@ describe('a phone with format version 1', () => {
   test('finds its downloaded files', async () => {
     const place = stores.places.getPlace('way/1');
     const { episode } = await stores.episodes.loadEpisode(place.id, 'en');
-    const [tile] = listTiles(getBounds([place]), 17);
+    const tile = { z: 12, x: 2138, y: 1389 };
 
     expect([
       stores.media.getUri(episode.audioUrl),
