@@ -7,7 +7,7 @@ import {
 import type { PlaceSources } from '../places/placeSources';
 import { createScript } from './createScript';
 import { TEMPLATES } from './languages/templatesByLanguage';
-import { findSpeakableName } from './names/findSpeakableName';
+import { cleanName } from './names/cleanName';
 import type { Script, SourcedSentence } from './script';
 import { countSentenceWords, type Candidate } from './selection/candidate';
 import { listCandidates } from './selection/listCandidates';
@@ -26,7 +26,7 @@ function listAnnouncements(
   opening: Candidate,
   sources: PlaceSources,
 ): SourcedSentence[] {
-  const name = findSpeakableName(sources);
+  const name = cleanName(sources.place.name);
   return !name ||
     opening.isDefinition ||
     normalizeText(opening.text).includes(normalizeText(name))

@@ -1,7 +1,7 @@
 import { normalizeText } from '@hereabouts/contracts';
 import type { MapFacts } from '../../places/placeSources';
 import { TEMPLATES } from '../languages/templatesByLanguage';
-import { cleanName } from '../names/findSpeakableName';
+import { cleanName } from '../names/cleanName';
 import type { FactSentence } from './factSentence';
 import { getTypeNoun, type FactContext } from './renderFact';
 

@@ -4,6 +4,7 @@ export type FactTopic =
   | 'identity'
   | 'subject'
   | 'date'
+  | 'founder'
   | 'creator'
   | 'style'
   | 'material'

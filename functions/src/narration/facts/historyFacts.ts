@@ -1,11 +1,11 @@
 import { normalizeText, type PlaceCategory } from '@hereabouts/contracts';
+import { PROPERTIES } from '../../places/itemProperties';
 import type { LinkedSubject, PlaceSources } from '../../places/placeSources';
+import { cleanName } from '../names/cleanName';
 import { findNameNoun } from '../names/findNameNoun';
-import { cleanName } from '../names/findSpeakableName';
 import type { FactSentence } from './factSentence';
 import { convertTimeToPeriod, parseDateTag } from './parsePeriod';
 import { getExactYear, type Period } from './period';
-import { PROPERTIES } from './properties';
 import {
   convertValues,
   joinValues,
@@ -30,7 +30,7 @@ const STRUCTURE_CATEGORIES: PlaceCategory[] = [
 /** World Heritage Site, and part of one. */
 const WORLD_HERITAGE_IDS = ['Q9259', 'Q43113623'];
 /** Capitalized words and particles. Any other name may be a foreign phrase. */
-const PERSONAL_NAME = /^(?:(?:\p{Lu}\S*|de|von|van|der|da|di)(?: |$))+$/u;
+const PERSONAL_NAME = /^(?:(?:\p{Lu}\S*|de|von|van|der|da|di|of|av)(?: |$))+$/u;
 
 /** The names of the people or events in `relation` to the place. */
 function readSubjectNames(
@@ -152,7 +152,25 @@ export function describeCreators({
   const artists = readCreators(PROPERTIES.creator, 'artist_name').filter(
     ({ value }) => value !== architects[0]?.value,
   );
+  // An institution would need an article, so only people are named.
+  const readPeople = (propertyId: string): SourcedValue<string>[] =>
+    joinValues(
+      readNames(sources, propertyId).filter(({ value }) =>
+        PERSONAL_NAME.test(value),
+      ),
+      sources.language,
+    );
   return [
+    ...renderFact(
+      'founder',
+      templates.founder,
+      readPeople(PROPERTIES.foundedBy),
+    ),
+    ...renderFact(
+      'founder',
+      templates.commissioner,
+      readPeople(PROPERTIES.commissionedBy),
+    ),
     ...renderFact('creator', templates.architect, architects),
     ...renderFact('creator', templates.artist, artists),
   ];
@@ -163,16 +181,7 @@ export function describeNames({
   templates,
   renderFact,
 }: FactContext): FactSentence[] {
-  const currentName = normalizeText(sources.place.name);
-  const readOtherNames = (...keys: string[]): SourcedValue<string>[] =>
-    readNameTags(
-      sources,
-      ...keys.flatMap((key) => [`${key}:${sources.language}`, key]),
-    ).filter(({ value }) => {
-      const name = normalizeText(value);
-      return !name.includes(currentName) && !currentName.includes(name);
-    });
-  return [
+  const nameOrigins = [
     ...renderFact(
       'nameOrigin',
       templates.namedAfter,
@@ -183,6 +192,23 @@ export function describeNames({
         'name:etymology',
       ),
     ),
+    ...renderFact(
+      'nameOrigin',
+      templates.dedication,
+      readLabels(sources, PROPERTIES.dedicatedTo),
+    ),
+  ];
+  const currentName = normalizeText(sources.place.name);
+  const readOtherNames = (...keys: string[]): SourcedValue<string>[] =>
+    readNameTags(
+      sources,
+      ...keys.flatMap((key) => [`${key}:${sources.language}`, key]),
+    ).filter(({ value }) => {
+      const name = normalizeText(value);
+      return !name.includes(currentName) && !currentName.includes(name);
+    });
+  return [
+    ...nameOrigins.slice(0, 1),
     ...renderFact(
       'otherName',
       templates.formerName,

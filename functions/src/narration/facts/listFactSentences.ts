@@ -1,7 +1,7 @@
 import type { PlaceSources } from '../../places/placeSources';
 import { listSourceDocuments } from '../createScript';
 import { TEMPLATES } from '../languages/templatesByLanguage';
-import { findSpeakableName } from '../names/findSpeakableName';
+import { cleanName } from '../names/cleanName';
 import { describeLocation, describeNeighbors } from './contextFacts';
 import type { FactSentence } from './factSentence';
 import {
@@ -27,7 +27,7 @@ function describeIdentity({
 }: FactContext): FactSentence[] {
   const { place, language } = sources;
   const value = TEMPLATES[language].describePlace(
-    findSpeakableName(sources),
+    cleanName(sources.place.name),
     getTypeNoun(place, language),
   );
   return renderFact(

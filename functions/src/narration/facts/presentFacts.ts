@@ -1,10 +1,10 @@
 import { countWords, LOCALE_TAGS } from '@hereabouts/contracts';
+import { PROPERTIES } from '../../places/itemProperties';
 import type { PlaceSources } from '../../places/placeSources';
 import { includesType } from '../names/includesType';
 import { cleanParagraph } from '../text/cleanParagraph';
 import { isSpeakableSentence } from '../text/isSpeakableSentence';
 import type { FactSentence } from './factSentence';
-import { PROPERTIES } from './properties';
 import {
   convertValues,
   joinValues,
@@ -63,7 +63,7 @@ export function describeDesign({
   renderFact,
 }: FactContext): FactSentence[] {
   const styles = [
-    ...readLabels(sources, PROPERTIES.style),
+    ...readLabels(sources, PROPERTIES.architecturalStyle),
     ...readTerms(sources, 'style', 'building:architecture'),
   ];
   const materials = [
@@ -116,6 +116,10 @@ export function describeSize({
     map && place.category === 'park'
       ? [{ value: Math.round(place.areaM2 / HECTARE_M2), source: map.source }]
       : [];
+  const capacities = convertValues(
+    readStatements(sources, PROPERTIES.capacity, 'quantity'),
+    ({ amount }) => amount,
+  );
   const floorCounts = convertValues(
     readMatchingTags(sources, 'building:levels', /^\d{1,3}$/),
     Number,
@@ -136,6 +140,7 @@ export function describeSize({
       templates.length,
       formatMeasurements(readMetres(sources, PROPERTIES.length)),
     ),
+    ...renderFact('size', templates.capacity, formatMeasurements(capacities)),
     ...renderFact('size', templates.areaHectares, formatMeasurements(areas)),
     ...renderFact('size', templates.floorCount, floorCounts),
   ];

@@ -6,7 +6,7 @@ import type {
 } from '../../places/placeSources';
 import { TEMPLATES } from '../languages/templatesByLanguage';
 import type { TermGroup } from '../languages/terms';
-import { cleanName } from '../names/findSpeakableName';
+import { cleanName } from '../names/cleanName';
 
 export interface SourcedValue<Value> {
   value: Value;

@@ -10,6 +10,7 @@ export interface Lexicon {
   finiteVerb: RegExp;
   /** Regular verb endings. They also match participles and some nouns. */
   inflectedVerb: RegExp;
+  relativePronoun: RegExp;
   /** Starts a trailing clause that a sentence is complete without. */
   optionalClausePrefix: RegExp;
   /** Starts a sentence whose first clause is not its main clause. */
@@ -24,12 +25,17 @@ export interface Lexicon {
   /** Addresses, opening hours, prices, transport and remarks on the page. */
   offTopicPhrase: RegExp;
 
+  /** The part of an address that a sentence stays grammatical without. */
+  houseNumber: RegExp;
+
   /** Connectives that continue the previous sentence. */
   connectivePrefix: RegExp;
   /** Refers to an earlier sentence wherever it stands. */
   backReference: RegExp;
   /** Refers to an earlier sentence unless the place is mentioned before it. */
   pronoun: RegExp;
+  /** The pronouns that can stand for a place as the subject. */
+  subjectPronouns: readonly string[];
   /** Articles and their contractions, which never precede a surname. */
   determiners: readonly string[];
   /** Nouns by which an article can refer to its place. */

@@ -54,12 +54,15 @@ export interface Templates {
     origin: Template<Period>;
     construction: Template<{ startYear: number; endYear: number }>;
     opening: Template<number>;
+    founder: Template;
+    commissioner: Template;
     architect: Template;
     artist: Template;
     style: Template;
     material: Template;
     height: Template;
     length: Template;
+    capacity: Template;
     areaHectares: Template;
     floorCount: Template<number>;
     roofShape: Template;

@@ -3,19 +3,21 @@ import { LEXICONS } from '../languages/lexicons';
 import type { ArticleSentence } from '../text/parseArticle';
 
 /**
- * Finds the sentence that says what an article's subject is: the first one of
- * the introduction with a verb. Captions and notices can precede it.
+ * Finds the sentence that says what an article's subject is: the first one with
+ * a verb that opens a paragraph of the introduction. Captions can precede it.
  */
 export function findDefinition(
   sentences: readonly ArticleSentence[],
   language: Language,
 ): ArticleSentence | undefined {
-  const { finiteVerb, offTopicPhrase, connectivePrefix } = LEXICONS[language];
+  if (sentences[0]?.sentenceIndex !== 0) {
+    // Cleaning has rejected the definition.
+    return undefined;
+  }
+  const { finiteVerb, pronoun } = LEXICONS[language];
   const sentence = sentences.find(
-    ({ text, section }) =>
-      section === '' && finiteVerb.test(text) && !offTopicPhrase.test(text),
+    ({ text, section, sentenceIndex }) =>
+      section === '' && sentenceIndex === 0 && finiteVerb.test(text),
   );
-  return sentence?.sentenceIndex === 0 && !connectivePrefix.test(sentence.text)
-    ? sentence
-    : undefined;
+  return sentence?.text.search(pronoun) === 0 ? undefined : sentence;
 }

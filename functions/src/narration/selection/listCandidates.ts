@@ -59,6 +59,30 @@ function findPreviousSentence(
   return isAdjacent ? previous : undefined;
 }
 
+function getFirstWord({ text }: ArticleSentence): string {
+  return text.split(' ')[0];
+}
+
+/** In `X is… It was… It has…`, the third sentence needs only the first. */
+function findAntecedent(
+  sentences: readonly ArticleSentence[],
+  index: number,
+  lexicon: Lexicon,
+): ArticleSentence | undefined {
+  const sentence = sentences[index];
+  const firstWord = getFirstWord(sentence);
+  const isPronounOnly =
+    lexicon.subjectPronouns.includes(firstWord.toLowerCase()) &&
+    !hasBackReference(sentence.text, lexicon);
+  let antecedent = findPreviousSentence(sentences, index);
+  for (let distance = 1; distance <= MAX_DEPENDENCY_COUNT; distance++) {
+    if (isPronounOnly && antecedent && getFirstWord(antecedent) === firstWord) {
+      antecedent = findPreviousSentence(sentences, index - distance);
+    }
+  }
+  return antecedent;
+}
+
 function listSourceCandidates(
   source: SourceDocument,
   { place, language }: PlaceSources,
@@ -78,7 +102,7 @@ function listSourceCandidates(
   const candidates = new Map<ArticleSentence | undefined, Candidate>();
   sentences.forEach((sentence, index) => {
     const text = shortenSentence(sentence.text, language);
-    if (!text || !isOnTopic(sentence, lexicon)) {
+    if (!text || !isOnTopic({ ...sentence, text }, lexicon)) {
       return;
     }
     const maskedText = maskPlace(text);
@@ -87,7 +111,7 @@ function listSourceCandidates(
       ...(introductions.get(sentence) ?? []),
       ...(isOpening || isSelfContained(sentence, maskedText, lexicon)
         ? []
-        : [findPreviousSentence(sentences, index)]),
+        : [findAntecedent(sentences, index, lexicon)]),
     ].map((antecedent) => candidates.get(antecedent));
     if (!antecedents.every((antecedent) => antecedent !== undefined)) {
       return;

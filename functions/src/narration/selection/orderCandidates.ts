@@ -15,7 +15,7 @@ function listPassages(candidates: readonly Candidate[]): Passage[] {
     const year = findYear(candidate.text);
     const movableCandidates = candidates.slice(1, index);
     const isAttached =
-      candidate.dependencies.includes(candidates[index - 1]) ||
+      candidate.dependencies.length > 0 ||
       candidates
         .slice(index)
         .flatMap(({ dependencies }) => dependencies)

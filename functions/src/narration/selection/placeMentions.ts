@@ -1,4 +1,4 @@
-import type { Language, Place } from '@hereabouts/contracts';
+import type { Language, Place, PlaceCategory } from '@hereabouts/contracts';
 import { LEXICONS } from '../languages/lexicons';
 import { removeBracketedText } from '../text/cleanParagraph';
 import { createWordPattern } from '../text/wordPatterns';
@@ -7,6 +7,8 @@ import { listWords } from '../text/words';
 /** Replaces a mention of the place. Cleaned text has no control characters. */
 export const PLACE_TOKEN = '\u0001';
 
+/** In an article about one of these, `the building` is just one building there. */
+const OPEN_CATEGORIES: PlaceCategory[] = ['area', 'street', 'park'];
 /** A definition names the type of its place within this many words of its verb. */
 const TYPE_WORD_COUNT = 6;
 /** `the church of Saint Paul` is another church than `the church`. */
@@ -47,9 +49,10 @@ export function createPlaceMasker(
   const phrases = lexicon.placeNouns
     .filter((noun) => typeWords.some((word) => word.endsWith(noun)))
     .map(lexicon.listDefiniteForms);
-  // In an article about an area, `the building` is one of its buildings.
   phrases.push(
-    place.category === 'area' ? PLACE_TOKEN : lexicon.selfReferences,
+    OPEN_CATEGORIES.includes(place.category)
+      ? PLACE_TOKEN
+      : lexicon.selfReferences,
   );
 
   const namePattern = createNamePattern([place.name, subject]);

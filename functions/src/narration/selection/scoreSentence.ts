@@ -2,6 +2,7 @@ import { countWords, getSum } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import type { ArticleSentence } from '../text/parseArticle';
 import { ROLES, type Role } from './candidate';
+import { LONG_SENTENCE_WORD_COUNT } from './shortenSentence';
 
 /** Above these counts, a sentence is hard to follow by ear. */
 const COMFORTABLE_WORD_COUNT = 28;
@@ -36,6 +37,7 @@ export function scoreSentence(
     [roles.length > 1, 0.5],
     [lexicon.administrativePhrase.test(text) || /[%€$£]/.test(text), -2.5],
     [countWords(text) > COMFORTABLE_WORD_COUNT, -0.5],
+    [countWords(text) > LONG_SENTENCE_WORD_COUNT, -4],
     [numberCount > COMFORTABLE_NUMBER_COUNT, -1.5],
     [text.split(', ').length - 1 > COMFORTABLE_COMMA_COUNT, -1.5],
   ];

@@ -1,58 +1,94 @@
 import { countWords, type Language } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import { LEXICONS } from '../languages/lexicons';
+import { hasMainVerb } from '../text/hasMainVerb';
 import { hasBalancedQuotes } from '../text/isSpeakableSentence';
 
 /** About 15 seconds of speech, beyond which a listener loses the subject. */
-const MAX_WORD_COUNT = 40;
-/** A shorter remainder is often only the subject of the sentence. */
+export const LONG_SENTENCE_WORD_COUNT = 38;
+/** A sentence that cannot be cut below this length is never spoken. */
+const MAX_WORD_COUNT = 48;
+/** A shorter remainder has lost what the sentence was meant to say. */
 const MIN_REMAINING_WORD_COUNT = 8;
-const CLAUSE_SEPARATOR = / ?[;,] /g;
+const CLAUSE_SEPARATOR = / ?[;,] | [–—] /g;
+const DASHED_ASIDE = / ?—[^—]{1,200}— ?| – [^–]{1,200} – ?/;
 
-function isMainClause(text: string, lexicon: Lexicon): boolean {
+/** Removes other names and similar asides between the subject and its verb. */
+function removeApposition(text: string, lexicon: Lexicon): string {
+  const [subject, ...clauses] = text.split(', ');
+  const verbIndex = clauses.findIndex((clause) =>
+    lexicon.finiteVerb.test(clause),
+  );
+  const isApposition =
+    verbIndex > 0 &&
+    clauses[verbIndex].search(lexicon.finiteVerb) === 0 &&
+    lexicon.determiners.includes(subject.split(/[ '’]/)[0].toLowerCase()) &&
+    !lexicon.finiteVerb.test(subject);
+  return isApposition
+    ? `${subject} ${clauses.slice(verbIndex).join(', ')}`
+    : text;
+}
+
+function isCompleteStatement(text: string, lexicon: Lexicon): boolean {
   const clauses = text.split(', ');
+  const lastClause = clauses[clauses.length - 1];
+  // In `the dome, which, according to legend, fell`, a clause is left open.
+  const isClauseOpen =
+    lexicon.functionWords.includes(
+      lastClause.slice(lastClause.lastIndexOf(' ') + 1),
+    ) ||
+    (lexicon.optionalClausePrefix.test(lastClause) &&
+      countWords(lastClause) < 4);
   return (
+    countWords(text) >= MIN_REMAINING_WORD_COUNT &&
     hasBalancedQuotes(text) &&
+    // What follows a colon or a semicolon needs a verb of its own.
+    !/[:;]/.test(text) &&
+    !isClauseOpen &&
     !lexicon.subordinatorPrefix.test(text) &&
-    clauses.some(
-      (clause) =>
-        lexicon.finiteVerb.test(clause) &&
-        !lexicon.optionalClausePrefix.test(clause),
-    )
+    hasMainVerb(text, lexicon)
   );
 }
 
+function removeTrailingClauses(text: string, lexicon: Lexicon): string {
+  let shortText = text;
+  for (const { 0: separator, index } of text.matchAll(CLAUSE_SEPARATOR)) {
+    const prefix = text.slice(0, index);
+    if (countWords(prefix) > LONG_SENTENCE_WORD_COUNT) {
+      break;
+    }
+    const isSuffixOptional =
+      !separator.includes(',') ||
+      lexicon.optionalClausePrefix.test(text.slice(index + separator.length));
+    if (isSuffixOptional && isCompleteStatement(prefix, lexicon)) {
+      shortText = prefix.endsWith('.') ? prefix : `${prefix}.`;
+    }
+  }
+  return shortText;
+}
+
+function removeDashedAside(text: string): string {
+  return text.replace(DASHED_ASIDE, ' ').replace(/ (?=[,.])/, '');
+}
+
 /**
- * Drops trailing clauses until `text` is short enough to follow by ear.
- * Returns undefined when no cut leaves a complete sentence.
+ * Removes house numbers, and from a long sentence its asides and trailing
+ * clauses. Returns undefined when the result is still too long.
  */
 export function shortenSentence(
   text: string,
   language: Language,
 ): string | undefined {
-  if (countWords(text) <= MAX_WORD_COUNT) {
-    return text;
-  }
   const lexicon = LEXICONS[language];
-  let shortText: string | undefined;
-  for (const { 0: separator, index } of text.matchAll(CLAUSE_SEPARATOR)) {
-    const prefix = text.slice(0, index);
-    const wordCount = countWords(prefix);
-    if (wordCount > MAX_WORD_COUNT) {
-      break;
-    }
-    const isSuffixOptional =
-      separator.includes(';') ||
-      lexicon.optionalClausePrefix.test(text.slice(index + separator.length));
-    if (
-      isSuffixOptional &&
-      wordCount >= MIN_REMAINING_WORD_COUNT &&
-      // After a colon, a semicolon separates the items of an enumeration.
-      !prefix.includes(':') &&
-      isMainClause(prefix, lexicon)
-    ) {
-      shortText = prefix.endsWith('.') ? prefix : `${prefix}.`;
+  let shortText = text.replace(lexicon.houseNumber, '');
+  for (const removePart of [
+    removeDashedAside,
+    removeApposition,
+    removeTrailingClauses,
+  ]) {
+    if (countWords(shortText) > LONG_SENTENCE_WORD_COUNT) {
+      shortText = removePart(shortText, lexicon);
     }
   }
-  return shortText;
+  return countWords(shortText) <= MAX_WORD_COUNT ? shortText : undefined;
 }

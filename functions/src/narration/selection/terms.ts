@@ -4,7 +4,7 @@ import { LEXICONS } from '../languages/lexicons';
 /** Truncation equates most inflected forms in all five languages. */
 const STEM_LENGTH = 6;
 const MIN_TERM_LENGTH = 4;
-const MAX_SHARED_TERM_RATIO = 0.5;
+const MAX_SHARED_TERM_RATIO = 0.4;
 /** A sentence that also shares a year nearly always tells the same event. */
 const MAX_SHARED_TERM_RATIO_WITH_YEAR = 0.15;
 const YEAR = /(?<![\d.,])\b(1\d{3}|20\d{2})(?!\d)/;
@@ -30,5 +30,8 @@ export function isSameFact(first: Set<string>, second: Set<string>): boolean {
   const maxRatio = sharedTerms.some((term) => YEAR.test(term))
     ? MAX_SHARED_TERM_RATIO_WITH_YEAR
     : MAX_SHARED_TERM_RATIO;
-  return sharedTerms.length > maxRatio * Math.min(first.size, second.size);
+  return (
+    sharedTerms.length >
+    Math.max(1, maxRatio * Math.min(first.size, second.size))
+  );
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@hereabouts/contracts';
 import { LEXICONS } from '../languages/lexicons';
 import { cleanParagraph } from './cleanParagraph';
+import { hasMainVerb } from './hasMainVerb';
 import { hasBalancedQuotes, isSpeakableSentence } from './isSpeakableSentence';
 import { splitSentences } from './splitSentences';
 
@@ -59,7 +60,7 @@ function listParagraphs(extract: string, language: Language): Paragraph[] {
       const sentences = joinQuotedSentences(splitSentences(line, language));
       const isListItem: boolean =
         /^[-–:*•]/.test(line) ||
-        (isInList && !LEXICONS[language].finiteVerb.test(sentences[0]));
+        (isInList && !hasMainVerb(sentences[0], LEXICONS[language]));
       if (!isListItem) {
         paragraphs.push({ sentences, headings });
       }

@@ -25,8 +25,11 @@ export const germanLexicon: Lexicon = {
   inflectedVerb: createWordPattern(
     '*te, *ten, *t sich, *t man, *t die, *t den, *t ein*',
   ),
+  relativePronoun: /^(?:der|die|das|dessen|deren|welche[rs]?|wo) (?=\p{Ll})/u,
   optionalClausePrefix: createPrefixPattern(`wobei, wo, wodurch, weshalb,
-    während, obwohl, nachdem, sodass, aber, darunter, was, welche*`),
+    während, obwohl, nachdem, sodass, aber, darunter, was, welche*, um, ohne,
+    bevor, weil, da, in dem, in der, auf dem, an dem, bei dem, von dem,
+    von denen, dessen, deren, sowie`),
   subordinatorPrefix: createPrefixPattern(
     'als, da, weil, wenn, obwohl, während, nachdem, bevor',
   ),
@@ -41,28 +44,33 @@ export const germanLexicon: Lexicon = {
     vorgeschichte, anreise, mobilität, einkaufen, küche, nachtleben, unterkunft,
     sicherheit, gesundheit, praktische hinweise, ausflüge`),
   preferredHeading: createWordPattern(`*geschichte, entstehung, bau, name*,
-    etymologie, architektur, *beschreibung, äußeres, fassade*, gestaltung, sage*,
-    legende*, trivia, kultur, stadtbild, sehenswürdigkeiten, hintergrund`),
-  offTopicPhrase: createWordPattern(`dieser artikel, siehe, wie folgt, nicht zu
-    verwechseln, öffnungszeit*, täglich geöffnet, montags, dienstags, montag
-    bis, dienstag bis, bis # uhr, eintrittspreis*, eintritt kostet, tickets,
-    adresse, hausnummer*, postleitzahl, website, buslinie*, bushaltestelle*,
-    straßenbahnlinie*, streckenkilometer, koordinaten`),
+    etymologie, architektur, *beschreibung, äußeres, fassade*, gestaltung,
+    sage*, legende*, trivia, kultur, stadtbild, sehenswürdigkeiten,
+    hintergrund`),
+  offTopicPhrase: createWordPattern(`dieser artikel, siehe, wie folgt,
+    nicht zu verwechseln, öffnungszeit*, täglich geöffnet, montags, dienstags,
+    montag bis, dienstag bis, bis # uhr, eintrittspreis*, eintritt kostet,
+    tickets, adresse, hausnummer*, postleitzahl, website, buslinie*,
+    bushaltestelle*, straßenbahnlinie*, streckenkilometer, koordinaten`),
+
+  houseNumber:
+    /(?<=(?:[Ss]traße|[Pp]latz|[Aa]llee|gasse|weg|damm|ufer)) \d{1,3}[a-z]?(?:[–/-]\d{1,3})?(?=, |\.$| i[mn] )/g,
 
   connectivePrefix: createPrefixPattern(`aber, und, oder, doch, denn, so, dann,
     da, dazu, dafür, davon, darin, darauf, daran, darunter, daneben, davor,
     dahinter, darüber, hinzu, hierzu, hierfür, schließlich, ferner, weitere*,
-    andere*, beide*, zum beispiel, zusätzlich, ebenso, er, sie`),
+    andere*, beide*, zum beispiel, zusätzlich, ebenso`),
   backReference: createWordPattern(`dies, diese*, jene*, solche*, jedoch,
     allerdings, dennoch, trotzdem, deshalb, daher, deswegen, somit, damit,
     dadurch, dabei, danach, daraufhin, dagegen, hingegen, außerdem, zudem,
     ebenfalls, stattdessen, anschließend, gleichzeitig, zuvor, erneut, dort,
     dahin, damals, seitdem, seither, nun, letztere*, selben, gleichen, *selbe,
-    *selben, folgenden, folgejahr*, jahre später, jahr später, das projekt, des
-    projekts, der plan, die pläne, der wettbewerb, der könig, der kaiser, des
-    königs`),
+    *selben, folgenden, folgejahr*, jahre später, jahr später, das projekt,
+    des projekts, der plan, die pläne, der wettbewerb, der könig, der kaiser,
+    des königs`),
   pronoun: createWordPattern(`er, sie, es, ihm, ihn, ihnen, sein, seine*, ihr,
     ihre*, dessen, deren, auch, später`),
+  subjectPronouns: ['er', 'sie', 'es'],
   determiners: parseWordList(`der, die, das, den, dem, des, ein, eine, einen,
     einem, einer, eines, im, am, zum, zur, vom, beim, ins`),
   placeNouns: parseWordList(`kirche, dom, kathedrale, münster, basilika,
@@ -77,10 +85,10 @@ export const germanLexicon: Lexicon = {
       .map((determiner) => `${determiner} ${noun}`)
       .concat(`des ${noun}s`, `des ${noun}es`)
       .join(', '),
-  selfReferences: `das gebäude, des gebäudes, dem gebäude, das bauwerk, des
-    bauwerks, die anlage, der anlage, das gotteshaus, die fassade, die
-    hauptfassade, das innere, im inneren, der innenraum, das hauptportal, das
-    langhaus, die kuppel, das dach, die sammlung, besucher`,
+  selfReferences: `das gebäude, des gebäudes, dem gebäude, das bauwerk,
+    des bauwerks, die anlage, der anlage, das gotteshaus, die fassade,
+    die hauptfassade, das innere, im inneren, der innenraum, das hauptportal,
+    das langhaus, die kuppel, das dach, die sammlung, besucher`,
 
   storyPhrase: createWordPattern(`erbau*, gebaut, erricht*, gegründet, angelegt,
     entworfen, entstand*, geschaffen, vollendet, eröffnet, *geweiht, enthüllt,
@@ -89,13 +97,14 @@ export const germanLexicon: Lexicon = {
   sightPhrase: createWordPattern(`*fassade*, *kuppel*, *turm, *türme*, *portal*,
     *fenster*, *säulen*, bögen, *statue*, *skulptur*, *figur*, *relief*,
     mosaik*, fresk*, *gemälde*, *dach, *treppe*, glocke*, marmor*, bronze*,
-    backstein*, sandstein*, granit*, vergoldet*, verziert*, geschmückt, sichtbar*,
-    zu sehen, aussicht*, blick`),
+    backstein*, sandstein*, granit*, vergoldet*, verziert*, geschmückt,
+    sichtbar*, zu sehen, aussicht*, blick`),
   surprisePhrase: createWordPattern(`älteste*, größte*, höchste*, längste*,
     kleinste*, einzige*, erste, erstmals, einzigartig*, ungewöhnlich*, selten*,
     berühmt*, bekannteste*, sage, legende, volksmund, spitzname*, namen,
     wahrzeichen, geheim*, der welt, weltweit, welterbe*, weltkulturerbe*`),
   administrativePhrase: createWordPattern(`*verwaltung*, prozent, haushalt*,
     euro, betreiber*, träger*, gmbh, *vertrag, beschluss, mitarbeiter*,
-    öffentlichen rechts, mitglied, *direktor*, betrieblich`),
+    öffentlichen rechts, mitglied, *direktor*, betrieblich, besucherzahl*,
+    # besucher*, fahrgäste*`),
 };

@@ -46,12 +46,17 @@ export const germanTemplates: Templates = {
     construction: ({ text }, { startYear, endYear }) =>
       `${text} wurde zwischen ${startYear} und ${endYear} erbaut.`,
     opening: ({ text }, year) => `${text} wurde im Jahr ${year} eingeweiht.`,
+    founder: ({ text }, names) => `${text} wurde von ${names} gegründet.`,
+    commissioner: ({ text }, names) =>
+      `${text} entstand im Auftrag von ${names}.`,
     architect: ({ text }, names) => `${text} wurde von ${names} entworfen.`,
     artist: ({ text }, names) => `${text} ist ein Werk von ${names}.`,
     style: ({ text }, style) => `${text} ist ein Beispiel für ${style}.`,
     material: ({ text }, materials) => `${text} besteht aus ${materials}.`,
     height: ({ text }, heightM) => `${text} ist ${heightM} Meter hoch.`,
     length: ({ text }, lengthM) => `${text} ist ${lengthM} Meter lang.`,
+    capacity: ({ text }, count) =>
+      `${text} bietet Platz für ${count} Menschen.`,
     areaHectares: ({ text }, area) => `${text} ist rund ${area} Hektar groß.`,
     floorCount: (_, count) => `Der Bau hat ${count} oberirdische Geschosse.`,
     roofShape: (_, roof) => `Wenn du nach oben schaust, siehst du ${roof}.`,

@@ -17,14 +17,20 @@ export const spanishLexicon: Lexicon = {
     está, están, estaba, estuvo, ha, han, había, hay, hubo, puede, pueden,
     tiene, tienen, tenía, tuvo, hizo, encuentra, encuentran, halla, sitúa,
     ubica, alza, levanta, alberga, acoge, cuenta, consta, constituye, forma,
-    ocupa, conserva, posee, presenta, ofrece, data, debe, trata, lleva, llevan`),
+    ocupa, conserva, posee, presenta, ofrece, data, debe, trata, lleva,
+    llevan`),
   inflectedVerb: createWordPattern(
     '*ó, *ron, *aba, *ía, *an, *en, se *a, se *e, *a el, *a un*',
   ),
+  relativePronoun: createWordPattern('que, cuyo, cuya, donde'),
   optionalClausePrefix: createPrefixPattern(`pero, aunque, si bien, donde, que,
-    lo que, por lo que, mientras, ya que, cuyo, cuya, siendo, así como, entre
-    ellos, entre ellas, incluyendo, además de, junto con, quien, y que, y se, y
-    es, y fue`),
+    lo que, por lo que, mientras, ya que, cuyo, cuya, siendo, así como,
+    entre ellos, entre ellas, incluyendo, además de, junto con, quien, y que,
+    y se, y es, y fue, situad*, ubicad*, construid*, fundad*, diseñad*,
+    dedicad*, enmarcad*, iniciad*, conocid*, obra de, *ando, *iendo, junto a,
+    frente a, en el barrio, en el distrito, con el fin, con motivo, el cual,
+    la cual, en el que, en la que, y está, y *ada, y *ado, debido a,
+    especialmente`),
   subordinatorPrefix: createPrefixPattern(
     'aunque, cuando, si, mientras, como, ya que, dado que, a pesar, una vez',
   ),
@@ -37,15 +43,18 @@ export const spanishLexicon: Lexicon = {
     clima, educación, deporte*, hermana*, personalidades, infraestructura*,
     antecedentes, contexto, llegar, desplazarse, circular, comprar, comer,
     beber, dormir, seguridad, siguiente destino`),
-  preferredHeading: createWordPattern(`historia, origen, orígenes,
-    construcción, nombre, toponimia, etimología, arquitectura, descripción,
-    características, exterior, fachada*, leyenda*, curiosidades, cultura,
-    patrimonio, monumentos, entender, comprender, ver`),
-  offTopicPhrase: createWordPattern(`este artículo, esta página, véase, no debe
-    confundirse, puede referirse, en la imagen, horario*, abre todos los días,
-    de lunes a, de martes a, los lunes, la entrada cuesta, tarifa*, en el número
-    #, código postal, sitio web, página web, línea* de autobús, línea* de
-    autobuses, estación de metro, estaciones de metro, coordenadas`),
+  preferredHeading: createWordPattern(`historia, origen, orígenes, construcción,
+    nombre, toponimia, etimología, arquitectura, descripción, características,
+    exterior, fachada*, leyenda*, curiosidades, cultura, patrimonio, monumentos,
+    entender, comprender, ver`),
+  offTopicPhrase: createWordPattern(`este artículo, esta página, véase,
+    no debe confundirse, puede referirse, en la imagen, horario*,
+    abre todos los días, de lunes a, de martes a, los lunes, la entrada cuesta,
+    tarifa*, en el número #, código postal, sitio web, línea* de autobús,
+    línea* de autobuses, estación de metro, estaciones de metro, coordenadas`),
+
+  houseNumber:
+    /(?<=\ben )el (?:número|n\.?º) \d{1,3} de (?=la (?:calle|avenida|plaza) )/g,
 
   connectivePrefix: createPrefixPattern(`pero, y, o, así, luego, finalmente,
     por último, por ejemplo, de hecho, es decir, ambos, ambas, otro*, otra*,
@@ -56,11 +65,13 @@ export const spanishLexicon: Lexicon = {
     por otra parte, por otro lado, asimismo, igualmente, a su vez, entonces,
     posteriormente, de nuevo, nuevamente, el mismo, la misma, siguiente*,
     anterior, años después, año después, poco después, más tarde, citad*,
-    mencionad*, el proyecto, del proyecto, el concurso, la decisión, el
-    incendio, el monarca`),
+    mencionad*, el proyecto, del proyecto, el concurso, la decisión,
+    el incendio, el monarca`),
   pronoun: createWordPattern(
     'él, ella, ellos, ellas, le, les, su, sus, también, además',
   ),
+  // Spanish omits the pronoun, so the sentence starts with the verb.
+  subjectPronouns: ['es', 'fue', 'está', 'se', 'su'],
   determiners: parseWordList('el, la, los, las, un, una, del, al'),
   placeNouns: parseWordList(`iglesia, catedral, basílica, colegiata, capilla,
     ermita, abadía, convento, monasterio, templo, mezquita, sinagoga, castillo,
@@ -72,10 +83,10 @@ export const spanishLexicon: Lexicon = {
     ['el', 'la', 'del', 'al', 'este', 'esta']
       .map((determiner) => `${determiner} ${noun}`)
       .join(', '),
-  selfReferences: `el edificio, del edificio, este edificio, el inmueble, el
-    monumento, del monumento, este monumento, el recinto, el conjunto, este
-    lugar, la fachada, las fachadas, el interior, la portada, la nave, la
-    cúpula, la colección, los visitantes`,
+  selfReferences: `el edificio, del edificio, este edificio, el inmueble,
+    el monumento, del monumento, este monumento, el recinto, el conjunto,
+    este lugar, la fachada, las fachadas, el interior, la portada, la nave,
+    la cúpula, la colección, los visitantes`,
 
   storyPhrase: createWordPattern(`constru*, reconstru*, edificad*, erigi*,
     levantad*, fundad*, fundó, cread*, diseñ*, proyectad*, encarg*, inaugur*,
@@ -85,11 +96,12 @@ export const spanishLexicon: Lexicon = {
     *relieve*, mosaico*, fresco*, bóveda*, tejado*, patio*, escalera*, reloj,
     campana*, mármol, bronce, ladrillo*, granito, dorad*, decora*, adorna*,
     visible*, verse, vistas`),
-  surprisePhrase: createWordPattern(`más antigu*, más grande*, más alt*, más
-    larg*, más pequeñ*, el mayor, la mayor, únic*, el primer, la primera,
-    insólit*, curios*, famos*, célebre*, leyenda*, apod*, popularmente, su
-    nombre, secret*, del mundo, patrimonio de la humanidad`),
+  surprisePhrase: createWordPattern(`más antigu*, más grande*, más alt*,
+    más larg*, más pequeñ*, el mayor, la mayor, únic*, el primer, la primera,
+    insólit*, curios*, famos*, célebre*, leyenda*, apod*, popularmente,
+    su nombre, secret*, del mundo, patrimonio de la humanidad`),
   administrativePhrase: createWordPattern(`administra*, censo, por ciento,
     presupuesto, euros, gestion*, gestión, titularidad, organismo, dependiente,
-    adscrit*, contrato, decreto, empleados, dirección general`),
+    adscrit*, contrato, decreto, empleados, dirección general, # visitantes,
+    ministerio de cultura`),
 };

@@ -5,19 +5,19 @@ import { createPrefixPattern } from '../../text/wordPatterns';
 export const spanishNameNouns: [Gender, RegExp][] = [
   [
     'feminine',
-    createPrefixPattern(`iglesia, parroquia, capilla, ermita,
-    catedral, basílica, real basílica, colegiata, abadía, sinagoga, mezquita,
-    torre, puerta, muralla, fuente, estatua, escultura, placa, casa, galería,
+    createPrefixPattern(`iglesia, parroquia, capilla, ermita, catedral,
+    basílica, real basílica, colegiata, abadía, sinagoga, mezquita, torre,
+    puerta, muralla, fuente, estatua, escultura, placa, casa, galería,
     fundación, biblioteca, escuela, real academia, estación, calle, avenida,
     plaza, glorieta, ronda, carrera, cuesta, gran vía, guerra, batalla,
     revolución, inundación, riada, antigua, primera, segunda`),
   ],
   [
     'masculine',
-    createPrefixPattern(`museo, palacio, castillo, alcázar, templo,
-    convento, monasterio, real monasterio, teatro, anfiteatro, colegio,
-    instituto, edificio, puente, acueducto, arco, obelisco, monumento, busto,
-    molino, jardín, real jardín, parque, cementerio, mercado, centro, mirador,
-    paseo, camino, callejón, pasaje, barrio, casco, distrito, tratado, antiguo`),
+    createPrefixPattern(`museo, palacio, castillo, alcázar, templo, convento,
+    monasterio, real monasterio, teatro, anfiteatro, colegio, instituto,
+    edificio, puente, acueducto, arco, obelisco, monumento, busto, molino,
+    jardín, real jardín, parque, cementerio, mercado, centro, mirador, paseo,
+    camino, callejón, pasaje, barrio, casco, distrito, tratado, antiguo`),
   ],
 ];

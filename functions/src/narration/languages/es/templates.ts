@@ -49,6 +49,9 @@ export const spanishTemplates: Templates = {
     construction: ({ text }, { startYear, endYear }) =>
       `${text} se construyó entre ${startYear} y ${endYear}.`,
     opening: ({ text }, year) => `${text} se inauguró en ${year}.`,
+    founder: ({ text, gender }, names) =>
+      `${text} fue ${inflectParticiple('fundado', gender)} por ${names}.`,
+    commissioner: ({ text }, names) => `${text} fue un encargo de ${names}.`,
     architect: ({ text, gender }, names) =>
       `${text} fue ${inflectParticiple('diseñado', gender)} por ${names}.`,
     artist: ({ text }, names) => `${text} es una creación de ${names}.`,
@@ -57,6 +60,8 @@ export const spanishTemplates: Templates = {
       `${text} está ${inflectParticiple('hecho', gender)} de ${materials}.`,
     height: ({ text }, heightM) => `${text} mide ${heightM} metros de altura.`,
     length: ({ text }, lengthM) => `${text} mide ${lengthM} metros de largo.`,
+    capacity: ({ text }, count) =>
+      `${text} tiene capacidad para ${count} personas.`,
     areaHectares: ({ text }, area) => `${text} ocupa unas ${area} hectáreas.`,
     floorCount: (_, count) => `La construcción tiene ${count} plantas.`,
     roofShape: (_, roof) => `Si levantas la vista, verás ${roof}.`,

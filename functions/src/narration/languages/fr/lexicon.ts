@@ -21,8 +21,12 @@ export const frenchLexicon: Lexicon = {
   inflectedVerb: createWordPattern(
     '*ait, *ent, *it, *e le, *e la, *e les, *e un*, *a le, *a la, *a un*',
   ),
-  optionalClausePrefix: createPrefixPattern(`mais, où, dont, qui, ce qui, tandis
-    qu*, alors qu*, bien qu*, notamment, ainsi qu*, puis, avant de, afin, car`),
+  relativePronoun: createWordPattern('qui, dont, où'),
+  optionalClausePrefix: createPrefixPattern(`mais, où, dont, qui, ce qui,
+    tandis qu*, alors qu*, bien qu*, notamment, ainsi qu*, puis, avant de, afin,
+    car, situé*, construit*, édifié*, conçu*, réalisé*, fondé*, dans le,
+    dans la, le long, à proximité, près de, au pied, avec, et il, et elle,
+    et qui, et est, et a, c'est-à-dire, soit`),
   subordinatorPrefix: createPrefixPattern(
     "lorsqu*, quand, si, s'il, bien qu*, alors qu*, comme, puisqu*, après qu*",
   ),
@@ -41,26 +45,31 @@ export const frenchLexicon: Lexicon = {
     description, extérieur, façade*, légende*, anecdote*, culture, patrimoine,
     monuments, comprendre, voir`),
   offTopicPhrase: createWordPattern(`cet article, cette page, voir aussi,
-    ci-dessous, ci-dessus, ci-contre, comme suit, ne pas confondre, peut
-    désigner, horaires, ouvert* tous les jours, du lundi au, du mardi au, le
-    lundi, le mardi, # h à, tarif*, billets, adresse postale, situé* au #, situé*
-    au no, situé* aux #, sis* au, code postal, site web, site internet,
+    ci-dessous, ci-dessus, ci-contre, comme suit, ne pas confondre,
+    peut désigner, horaires, ouvert* tous les jours, du lundi au, du mardi au,
+    le lundi, le mardi, # h à, tarif*, billets, adresse postale, situé* au #,
+    situé* au no, situé* aux #, sis* au, code postal, site web, site internet,
     desservi*, ligne* de bus, ligne* de métro, station* de métro, coordonnées`),
 
+  houseNumber:
+    /(?<=situ(?:e|ée?) |trouve |, )(?:aux? )?(?:n[o°]s? ?)?\d{1,3}(?: bis)?,? (?:de la |du )?(?=(?:rue|avenue|boulevard|place|quai|impasse|allée|chemin) )/g,
+
   connectivePrefix: createPrefixPattern(`mais, et, ou, or, car, puis, ainsi,
-    enfin, finalement, de plus, de même, par exemple, d'autres, les deux, tous
-    deux, chacun*, certain*, quant, il, elle, ils, elles, c'est, c'était, ce
-    sont, ce fut, on y, s'y, y`),
-  backReference: createWordPattern(`cet, cette, ces, cela, ceci, ce dernier, ce
-    projet, ce moment, ce temps, ce nom, ce fait, ce titre, ce type, celui-ci,
-    celle-ci, ceux-ci, celles-ci, cependant, toutefois, néanmoins, pourtant,
-    donc, en effet, en revanche, en outre, par ailleurs, d'ailleurs, ensuite,
-    alors, dès lors, à nouveau, de nouveau, un autre, une autre, les autres, la
-    même, le même, suivant*, précédent*, plus tard, à l'époque, le projet, du
-    projet, le concours, la décision, l'incendie, la famille, la société`),
+    enfin, finalement, de plus, de même, par exemple, d'autres, les deux,
+    tous deux, chacun*, certain*, quant, c'est, c'était, ce sont, ce fut, on y,
+    s'y, y`),
+  backReference: createWordPattern(`cet, cette, ces, cela, ceci, ce dernier,
+    ce projet, ce moment, ce temps, ce nom, ce fait, ce titre, ce type,
+    celui-ci, celle-ci, ceux-ci, celles-ci, cependant, toutefois, néanmoins,
+    pourtant, donc, en effet, en revanche, en outre, par ailleurs, d'ailleurs,
+    ensuite, alors, dès lors, à nouveau, de nouveau, un autre, une autre,
+    les autres, la même, le même, suivant*, précédent*, plus tard, à l'époque,
+    le projet, du projet, le concours, la décision, l'incendie, la famille,
+    la société`),
   pronoun:
     createWordPattern(`il, elle, ils, elles, lui, eux, son, sa, ses, leur,
     leurs, ce, aussi, également`),
+  subjectPronouns: ['il', 'elle'],
   determiners: parseWordList('le, la, les, l, un, une, du, des, au, aux'),
   placeNouns: parseWordList(`église, cathédrale, basilique, chapelle, abbaye,
     couvent, monastère, temple, mosquée, synagogue, château, palais, hôtel,
@@ -72,10 +81,10 @@ export const frenchLexicon: Lexicon = {
     ['le ', 'la ', "l'", 'du ', 'au ', 'ce ', 'cet ', 'cette ']
       .map((determiner) => determiner + noun)
       .join(', '),
-  selfReferences: `l'édifice, cet édifice, le bâtiment, du bâtiment, ce
-    bâtiment, le monument, du monument, ce monument, le site, ce lieu, la
-    façade, les façades, l'intérieur, le portail, la nef, le clocher, la
-    coupole, les collections, les visiteurs, vous`,
+  selfReferences: `l'édifice, cet édifice, le bâtiment, du bâtiment,
+    ce bâtiment, le monument, du monument, ce monument, le site, ce lieu,
+    la façade, les façades, l'intérieur, le portail, la nef, le clocher,
+    la coupole, les collections, les visiteurs, vous`,
 
   storyPhrase: createWordPattern(`construit*, reconstruit*, construction, bâti,
     bâtie, édifié*, érigé*, élevé*, fondé*, créé*, conçu*, aménagé*, achevé*,
@@ -84,12 +93,14 @@ export const frenchLexicon: Lexicon = {
   sightPhrase: createWordPattern(`façade*, dôme*, coupole*, flèche*, clocher*,
     tours, portail*, fenêtre*, vitra*, colonne*, arcade*, arches, statue*,
     sculpt*, *relief*, mosaïque*, fresque*, plafond*, toit*, escalier*, horloge,
-    cloche*, marbre, bronze, brique*, doré*, décor*, orné*, visible*, voir, vue`),
-  surprisePhrase: createWordPattern(`plus ancien*, plus vie*, plus grand*, plus
-    haut*, plus long*, plus petit*, le seul, la seule, le premier, la première,
-    unique, insolite, rare*, célèbre*, légende*, surnom*, son nom, secret*,
-    caché*, au monde, du monde, patrimoine mondial`),
-  administrativePhrase: createWordPattern(`administrati*, recensement, pour
-    cent, budget, euros, géré*, établissement public, filiale, contrat, décret,
-    arrêté, salariés, chef-lieu, secteur, voie publique`),
+    cloche*, marbre, bronze, brique*, doré*, décor*, orné*, visible*, voir,
+    vue`),
+  surprisePhrase: createWordPattern(`plus ancien*, plus vie*, plus grand*,
+    plus haut*, plus long*, plus petit*, le seul, la seule, le premier,
+    la première, unique, insolite, rare*, célèbre*, légende*, surnom*, son nom,
+    secret*, caché*, au monde, du monde, patrimoine mondial`),
+  administrativePhrase: createWordPattern(`administrati*, recensement,
+    pour cent, budget, euros, géré*, établissement public, filiale, contrat,
+    décret, arrêté, salariés, chef-lieu, secteur, voie publique, fréquentation,
+    # visiteurs`),
 };

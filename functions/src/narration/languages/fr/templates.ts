@@ -50,6 +50,10 @@ export const frenchTemplates: Templates = {
       `${text} a été ${inflectParticiple('construit', gender)} entre ${startYear} et ${endYear}.`,
     opening: ({ text, gender }, year) =>
       `${text} a été ${inflectParticiple('inauguré', gender)} en ${year}.`,
+    founder: ({ text, gender }, names) =>
+      `${text} a été ${inflectParticiple('fondé', gender)} par ${names}.`,
+    commissioner: ({ text }, names) =>
+      `${text} répond à une commande ${prependDe(names)}.`,
     architect: ({ text, gender }, names) =>
       `${text} a été ${inflectParticiple('conçu', gender)} par ${names}.`,
     artist: ({ text }, names) =>
@@ -59,6 +63,8 @@ export const frenchTemplates: Templates = {
       `${text} est ${inflectParticiple('réalisé', gender)} en ${materials}.`,
     height: ({ text }, heightM) => `${text} mesure ${heightM} mètres de haut.`,
     length: ({ text }, lengthM) => `${text} mesure ${lengthM} mètres de long.`,
+    capacity: ({ text }, count) =>
+      `${text} peut accueillir ${count} personnes.`,
     areaHectares: ({ text }, area) =>
       `${text} s’étend sur environ ${area} hectares.`,
     floorCount: (_, count) => `L’édifice compte ${count} niveaux.`,

@@ -6,8 +6,8 @@ import {
 import type { Lexicon } from '../lexicon';
 
 export const norwegianLexicon: Lexicon = {
-  abbreviations: parseWordList(`st, dr, prof, ca, kl, nr, f.eks, bl.a, dvs,
-    pga, jf, evt, ev, inkl, iht, ifm, hhv, tidl, oppr, pr, gnr, bnr, mht`),
+  abbreviations: parseWordList(`st, dr, prof, ca, kl, nr, f.eks, bl.a, dvs, pga,
+    jf, evt, ev, inkl, iht, ifm, hhv, tidl, oppr, pr, gnr, bnr, mht`),
   hasDottedOrdinals: true,
   functionWords: parseWordList(`den, det, de, denne, dette, disse, en, et, ei,
     han, hun, jeg, vi, du, man, her, der, i, på, av, til, fra, for, med, mot,
@@ -18,9 +18,12 @@ export const norwegianLexicon: Lexicon = {
     bestod, besto, utgjør, finnes, fikk, får, går, gikk, kom, kommer, tok, ga,
     gir, gjør, gjorde, viser, huser, rommer, brukes, regnes, kalles, omfatter,
     fører, stammer, strekker, renner, binder`),
-  inflectedVerb: createWordPattern('*te, *de, *et, *er, *es'),
-  optionalClausePrefix: createPrefixPattern(`men, mens, og, hvor, noe som,
-    selv om, blant annet, deriblant, samt`),
+  // The verb is the second constituent; elsewhere these are endings of nouns.
+  inflectedVerb: /^(?:\S+ ){1,3}\p{Ll}+(?:te|de|et|er|es|tok) /u,
+  relativePronoun: createWordPattern('som, hvor'),
+  optionalClausePrefix: createPrefixPattern(`men, mens, hvor, noe som, selv om,
+    blant annet, deriblant, samt, som, der, beliggende, med, tegnet av, oppført,
+    like ved, og er, og var, og ble, og har, og det, og i`),
   subordinatorPrefix: createPrefixPattern(
     'da, når, selv om, mens, fordi, hvis, etter at, siden, ettersom',
   ),
@@ -37,23 +40,28 @@ export const norwegianLexicon: Lexicon = {
     bygging*, navn*, etymologi, arkitektur, beskrivelse, eksteriør, utforming,
     bygning*, sagn, kultur, severdigheter`),
   offTopicPhrase: createWordPattern(`denne artikkelen, se også, se nedenfor,
-    andre betydninger, pekerside, kan vise til, i bildet, på bildet, i
-    bakgrunnen, i forgrunnen, kart over, åpningstid*, åpent daglig, åpen daglig,
-    mandager, mandag til, tirsdag til, kl. #, inngangspenger, billett*,
-    adresse*, postnummer, nettside*, nærmeste holdeplass, nærmeste stasjon,
-    busslinje*, bussrute*, betjenes av, koordinat*`),
+    andre betydninger, pekerside, kan vise til, i bildet, på bildet,
+    i bakgrunnen, i forgrunnen, kart over, åpningstid*, åpent daglig,
+    åpen daglig, mandager, mandag til, tirsdag til, kl. #, inngangspenger,
+    billett*, adresse*, postnummer, nettside*, nærmeste holdeplass,
+    nærmeste stasjon, busslinje*, bussrute*, betjenes av, koordinat*, avbildet,
+    sett fra, fotografert`),
 
-  connectivePrefix: createPrefixPattern(`men, og, eller, så, slik, til slutt, i
-    tillegg, for eksempel, til gjengjeld, på den annen side, begge, andre,
-    ellers, videre, der, da ble, da var, siden har, resten`),
+  houseNumber:
+    /(?<=(?:gate|gata|gaten|vei|veien|plass)) \d{1,3}[A-Fa-f]?(?=[,.] |\.$| i | på )/g,
+
+  connectivePrefix: createPrefixPattern(`men, og, eller, så, slik, til slutt,
+    i tillegg, for eksempel, til gjengjeld, på den annen side, begge, andre,
+    ellers, videre, der, da ble, da var, siden har, resten, tilsvarende`),
   backReference: createWordPattern(`han, ham, hans, hun, henne, hennes, denne,
     dette, disse, slike, imidlertid, likevel, derfor, dermed, derimot, dessuten,
     deretter, derved, således, samtidig, etterpå, i stedet, igjen, sistnevnte,
     førstnevnte, samme, året etter, året før, år senere, dagen etter, den gang,
     en annen, et annet, de andre, de øvrige, prosjektet, planen, planene,
     forslaget, vedtaket, konkurransen, brannen, angrepet, kongen, familien`),
-  pronoun: createWordPattern(`den er, den ble, den var, den har, den ligger, de
-    er, de ble, de var, de har, dem, dens, dets, deres, også, senere`),
+  pronoun: createWordPattern(`den er, den ble, den var, den har, den ligger,
+    de er, de ble, de var, de har, dem, dens, dets, deres, også, senere`),
+  subjectPronouns: ['den'],
   determiners: parseWordList('den, det, en, et, ei'),
   placeNouns: parseWordList(`kirke, katedral, kapell, kloster, tempel, moské,
     synagoge, slott, borg, palass, festning, tårn, port, mur, bro, bru, museum,
@@ -83,5 +91,6 @@ export const norwegianLexicon: Lexicon = {
     legende*, kallenavn*, folkemunne, navnet, hemmelig*, skjult, verdens*`),
   administrativePhrase: createWordPattern(`administra*, prosent, budsjett*,
     kroner, forvalt*, drives av, datterselskap*, vedtak, vedtatt, resolusjon,
-    per #, ansatte, sammenslå*, slått sammen, grenser, registrert, valgkrets`),
+    per #, ansatte, sammenslå*, slått sammen, grenser, registrert, valgkrets,
+    # besøkende, besøkstall*, næringsliv*, regionale`),
 };

@@ -36,12 +36,16 @@ export const norwegianTemplates: Templates = {
     construction: ({ text }, { startYear, endYear }) =>
       `${text} ble bygd mellom ${startYear} og ${endYear}.`,
     opening: ({ text }, year) => `${text} ble innviet i ${year}.`,
+    founder: ({ text }, names) => `${text} ble grunnlagt av ${names}.`,
+    commissioner: ({ text }, names) =>
+      `${text} ble til på oppdrag fra ${names}.`,
     architect: ({ text }, names) => `${text} ble tegnet av ${names}.`,
     artist: ({ text }, names) => `${text} er et verk av ${names}.`,
     style: ({ text }, style) => `${text} er et eksempel på ${style}.`,
     material: ({ text }, materials) => `${text} er utført i ${materials}.`,
     height: ({ text }, heightM) => `${text} har en høyde på ${heightM} meter.`,
     length: ({ text }, lengthM) => `${text} har en lengde på ${lengthM} meter.`,
+    capacity: ({ text }, count) => `${text} har plass til ${count} mennesker.`,
     areaHectares: ({ text }, area) => `${text} dekker omtrent ${area} hektar.`,
     floorCount: (_, count) => `Bygget har ${count} etasjer over bakken.`,
     roofShape: (_, roof) => `Løfter du blikket, ser du at bygget har ${roof}.`,

@@ -1,0 +1,20 @@
+import { cleanParagraph } from '../text/cleanParagraph';
+import { isSpeakableText } from '../text/isSpeakableSentence';
+
+/** A longer name is the text of a plaque, in an unknown language. */
+const MAX_NAME_WORD_COUNT = 12;
+
+/** Cleans a proper name. Returns undefined when the voice cannot read it. */
+export function cleanName(name: string): string | undefined {
+  const text = cleanParagraph(name.replaceAll('_', ' '))
+    .split(/;| \/ /)[0]
+    .replace(/["“”„]|« ?| ?»/g, '')
+    .trim();
+  const isIdentifier = /^Q\d+$/.test(text);
+  return /\p{L}/u.test(text) &&
+    !isIdentifier &&
+    text.split(' ').length <= MAX_NAME_WORD_COUNT &&
+    isSpeakableText(text)
+    ? text
+    : undefined;
+}
