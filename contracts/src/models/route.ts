@@ -5,6 +5,7 @@ import { getDistanceM, type Position } from '../geometry/position';
 import {
   MAX_POLYLINE_LENGTH,
   MAX_ROUTE_NAME_LENGTH,
+  MINUTES_PER_SUGGESTED_STOP,
   ROUTE_STOP_RANGE,
 } from '../limits';
 import { placeIdSchema } from './place';
@@ -77,4 +78,8 @@ export function estimateRouteMinutes(
     distanceM / WALKING_METERS_PER_MINUTE +
     stopCount * LISTENING_MINUTES_PER_STOP
   );
+}
+
+export function getSuggestedStopCount(durationMinutes: number): number {
+  return Math.round(durationMinutes / MINUTES_PER_SUGGESTED_STOP);
 }
