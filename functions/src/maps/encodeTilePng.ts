@@ -33,8 +33,9 @@ function listTileColors(palette: Palette): Color[] {
 }
 
 function findNearestColorIndex(colors: Color[], rgb: Uint8Array): number {
-  const distances = colors.map((color) =>
-    Math.hypot(...color.map((value, channel) => value - rgb[channel])),
+  const distances = colors.map(
+    ([red, green, blue]) =>
+      (red - rgb[0]) ** 2 + (green - rgb[1]) ** 2 + (blue - rgb[2]) ** 2,
   );
   return distances.indexOf(Math.min(...distances));
 }

@@ -1,0 +1,37 @@
+import {
+  decodePath,
+  getBounds,
+  getDistanceToPlaceM,
+  getNearestPathPoint,
+  padBounds,
+  type ApiResponse,
+  type ParsedRequest,
+} from '@hereabouts/contracts';
+import type { Dependencies } from '../core/dependencies';
+import { listNarratedSights } from './listNarratedSights';
+import { readStopPositions } from './readStopPositions';
+
+/** Covers the detours that the line makes outside the bounds of its stops. */
+const SEARCH_PADDING_M = 300;
+/** The largest trigger radius: a sight farther from the line never plays. */
+const MAX_LINE_DISTANCE_M = 80;
+
+export async function listRouteSights(
+  dependencies: Dependencies,
+  { stopPlaceIds, pathPolyline, language }: ParsedRequest<'listRouteSights'>,
+): Promise<ApiResponse<'listRouteSights'>> {
+  const stops = await readStopPositions(dependencies, stopPlaceIds);
+  const path = pathPolyline ? decodePath(pathPolyline) : stops;
+  const { places, areas } = await listNarratedSights(
+    dependencies,
+    padBounds(getBounds(stops), SEARCH_PADDING_M),
+    language,
+  );
+  const sights = places.filter(
+    (place) =>
+      !stopPlaceIds.includes(place.id) &&
+      getDistanceToPlaceM(getNearestPathPoint(place, path), place) <=
+        MAX_LINE_DISTANCE_M,
+  );
+  return { sights: sights.slice(0, stops.length), areas };
+}
