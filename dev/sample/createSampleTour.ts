@@ -1,4 +1,5 @@
 import type { OsmElement, Tour } from '../providers/dataset';
+import { listElementPaths } from '../providers/osmElements';
 import { buildStreetGraph } from '../providers/osrm/streetGraph';
 import { findNearestPosition, routeTour } from '../providers/routeTour';
 import { getSiteOutline } from './plan/getSiteOutline';
