@@ -1,0 +1,202 @@
+import {
+  computedStruct,
+  makeAutoObservable,
+  reaction,
+  runInAction,
+} from 'mobx';
+import { z } from 'zod';
+import type { Unsubscribe } from '../../../services/system';
+import { selectAreaPart, type AreaPart } from '../../../walk/areaSelection';
+import type { LibraryContext } from '../../library/libraryStores';
+import type { Collection } from '../../storage/RecordStorage';
+import type { AudioOutputStore } from '../audio/AudioOutputStore';
+import type { NarrationLoader } from '../audio/NarrationLoader';
+import type { Narration, PlayerStore } from '../audio/PlayerStore';
+import type { DeadlineClock } from '../DeadlineClock';
+import type { LocationStore } from '../location/LocationStore';
+import type { NearbyStore } from '../location/NearbyStore';
+import { combineSubscriptions, runEffectWhile } from '../subscriptions';
+import type { GuideStore } from './GuideStore';
+import type { WalkStore } from './WalkStore';
+import {
+  MAX_AREA_PART_COUNT,
+  SECOND_MS,
+  type Place,
+} from '@hereabouts/contracts';
+
+const AREA_DELAY_MS = 60 * SECOND_MS;
+/** Leaves time for a slow call and its retry. */
+const PREFETCH_DELAY_MS = 40 * SECOND_MS;
+const PART_INDEXES = [...Array(MAX_AREA_PART_COUNT).keys()];
+
+const heardPartSchema = z.object({ key: z.string(), heardAtMs: z.number() });
+
+type Context = LibraryContext & {
+  audioOutput: AudioOutputStore;
+  deadlineClock: DeadlineClock;
+  guide: GuideStore;
+  location: LocationStore;
+  narrationLoader: NarrationLoader;
+  nearby: NearbyStore;
+  player: PlayerStore;
+  walk: WalkStore;
+};
+
+/** Fills long silences with episodes about the neighbourhood and the town. */
+export class AreaEpisodeStore {
+  private phase: 'waiting' | 'prefetching' | 'due' = 'waiting';
+  private readonly heardAtMsByKey = new Map<string, number>();
+  private readonly collection: Collection<z.infer<typeof heardPartSchema>>;
+  private unsubscribe?: Unsubscribe;
+
+  constructor(private readonly context: Context) {
+    this.collection = context.storage.openCollection(
+      'heardAreaParts',
+      heardPartSchema,
+    );
+    makeAutoObservable<this, 'collection' | 'context' | 'nextPart'>(this, {
+      collection: false,
+      context: false,
+      nextPart: computedStruct,
+    });
+  }
+
+  /** Nothing plays, and no place in range is left to narrate. */
+  private get isSilent(): boolean {
+    const { guide, location, preferences, walk } = this.context;
+    return (
+      walk.isActive &&
+      preferences.values.betweenMode === 'episodes' &&
+      guide.isPlayerFree &&
+      location.isOnFoot &&
+      (location.signal === 'good' || location.signal === 'weak')
+    );
+  }
+
+  /** Absent until the silence is long enough for a prefetch. */
+  private get nextPart(): AreaPart | undefined {
+    return this.phase === 'waiting'
+      ? undefined
+      : selectAreaPart(
+          this.context.nearby.areas.flatMap((area) => this.listParts(area)),
+        );
+  }
+
+  private get mustYield(): boolean {
+    const { guide, player, preferences } = this.context;
+    return (
+      player.narration?.trigger === 'silence' &&
+      (guide.pendingPlace !== undefined ||
+        preferences.values.betweenMode === 'music')
+    );
+  }
+
+  async start(): Promise<void> {
+    const heardParts = await this.collection.readAllRecords();
+    runInAction(() => {
+      heardParts.forEach(({ key, heardAtMs }) =>
+        this.heardAtMsByKey.set(key, heardAtMs),
+      );
+      this.unsubscribe = combineSubscriptions(
+        this.fillSilences(),
+        this.yieldToPlaces(),
+        this.context.player.completions.addListener((narration) =>
+          this.markHeard(narration),
+        ),
+      );
+    });
+  }
+
+  stop(): void {
+    this.unsubscribe?.();
+  }
+
+  private fillSilences(): Unsubscribe {
+    const { narrationLoader, player } = this.context;
+    return combineSubscriptions(
+      runEffectWhile(
+        () => this.isSilent,
+        () => this.startSilenceTimers(),
+      ),
+      reaction(
+        () => this.nextPart,
+        (part) =>
+          part && narrationLoader.prefetchNarration(part.area, part.partIndex),
+      ),
+      reaction(
+        () => this.isSilent && this.phase === 'due' && this.nextPart,
+        (part) =>
+          part &&
+          player.startNarration({
+            place: part.area,
+            partIndex: part.partIndex,
+            trigger: 'silence',
+          }),
+      ),
+    );
+  }
+
+  /** An area episode ends after its current sentence, or before its first. */
+  private yieldToPlaces(): Unsubscribe {
+    const { audioOutput, player } = this.context;
+    return combineSubscriptions(
+      runEffectWhile(
+        () => this.mustYield && audioOutput.channels.narration,
+        (playback) => playback.onSentenceGap(() => player.cancelNarration()),
+      ),
+      reaction(
+        () => this.mustYield && player.status === 'preparing',
+        (isCancellable) => isCancellable && player.cancelNarration(),
+      ),
+    );
+  }
+
+  private startSilenceTimers(): Unsubscribe {
+    const { deadlineClock } = this.context;
+    return combineSubscriptions(
+      deadlineClock.startTimer(
+        () => this.setPhase('prefetching'),
+        PREFETCH_DELAY_MS,
+      ),
+      deadlineClock.startTimer(() => this.setPhase('due'), AREA_DELAY_MS),
+      () => this.setPhase('waiting'),
+    );
+  }
+
+  private setPhase(phase: typeof this.phase): void {
+    this.phase = phase;
+  }
+
+  /** Until a reply gives the area's part count, every part may exist. */
+  private listParts(area: Place): AreaPart[] {
+    const { episodes, network, preferences, walk } = this.context;
+    const lookups = PART_INDEXES.map((partIndex) =>
+      episodes.getLookup(area.id, preferences.values.language, partIndex),
+    );
+    const partCount = lookups.find((lookup) => lookup)?.partCount;
+    return PART_INDEXES.slice(0, partCount)
+      .filter((partIndex) =>
+        lookups[partIndex] ? lookups[partIndex].episode : network.isOnline,
+      )
+      .map((partIndex) => ({
+        area,
+        partIndex,
+        isPlayedInWalk: walk.hasPlayed(area, partIndex),
+        heardAtMs: this.heardAtMsByKey.get(this.getPartKey(area, partIndex)),
+      }));
+  }
+
+  /** Each language has its own article, and so its own parts. */
+  private getPartKey(area: Place, partIndex: number): string {
+    return `${this.context.preferences.values.language}/${partIndex}/${area.id}`;
+  }
+
+  private markHeard({ place, partIndex = 0 }: Narration): void {
+    if (place.category === 'area') {
+      const key = this.getPartKey(place, partIndex);
+      const heardAtMs = this.context.deadlineClock.getTimeMs();
+      this.heardAtMsByKey.set(key, heardAtMs);
+      this.collection.writeRecord(key, { key, heardAtMs });
+    }
+  }
+}

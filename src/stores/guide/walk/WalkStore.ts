@@ -1,0 +1,102 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import { getPlaceIdentity } from '../../../walk/candidates';
+import type { Track } from '../../../walk/fixFilter';
+import { extendPath, type RecordedPath } from '../../../walk/pathRecording';
+import type { AccountContext } from '../../account/accountStores';
+import {
+  addPlayedEpisode,
+  createWalkSession,
+  type WalkRecord,
+} from './walkRecord';
+import {
+  decodePath,
+  encodePath,
+  type Episode,
+  type Place,
+  type Position,
+  type WalkSession,
+} from '@hereabouts/contracts';
+
+/** What has happened on the walk in progress. */
+export class WalkStore {
+  record: WalkRecord | undefined = undefined;
+  private recordedPath: RecordedPath = { positions: [], distanceM: 0 };
+
+  constructor(private readonly context: AccountContext) {
+    makeAutoObservable<this, 'context' | 'recordedPath'>(this, {
+      context: false,
+      record: observableRef,
+      recordedPath: observableRef,
+    });
+  }
+
+  get isActive(): boolean {
+    return this.record !== undefined;
+  }
+
+  /** The walk so far, with its id, distance and played places. */
+  get session(): WalkSession | undefined {
+    const { language } = this.context.preferences.values;
+    return this.record && createWalkSession(this.record, language);
+  }
+
+  get path(): readonly Position[] {
+    return this.recordedPath.positions;
+  }
+
+  get durationMs(): number {
+    return this.record ? this.record.updatedAtMs - this.record.startedAtMs : 0;
+  }
+
+  hasPlayed(place: Place, partIndex = 0): boolean {
+    return (this.record?.playedEpisodes ?? []).some(
+      (played) =>
+        played.partIndex === partIndex &&
+        (played.placeId === place.id ||
+          played.placeIdentity === getPlaceIdentity(place)),
+    );
+  }
+
+  /** Screens start and end a walk through `WalkLifecycleStore`. */
+  setRecord(record: WalkRecord | undefined): void {
+    this.record = record;
+    this.recordedPath = {
+      positions: decodePath(record?.pathPolyline ?? ''),
+      distanceM: record?.distanceM ?? 0,
+    };
+  }
+
+  /** Also advances `updatedAtMs`. Does nothing outside a walk. */
+  updateRecord(changes: Partial<WalkRecord> = {}): void {
+    if (this.record) {
+      const updatedAtMs = Math.max(
+        this.record.updatedAtMs,
+        this.context.services.clock.getTimeMs(),
+      );
+      this.record = { ...this.record, ...changes, updatedAtMs };
+    }
+  }
+
+  recordTrack(track: Track): void {
+    const path = extendPath(this.recordedPath, track);
+    if (this.isActive && path !== this.recordedPath) {
+      this.recordedPath = path;
+      this.updateRecord({
+        pathPolyline: encodePath(path.positions),
+        distanceM: path.distanceM,
+      });
+    }
+  }
+
+  recordEpisode({ id, kind, placeId, partIndex }: Episode, place: Place): void {
+    this.updateRecord({
+      playedEpisodes: addPlayedEpisode(this.record?.playedEpisodes ?? [], {
+        id,
+        kind,
+        placeId,
+        partIndex,
+        placeIdentity: getPlaceIdentity(place),
+      }),
+    });
+  }
+}
