@@ -10,6 +10,7 @@ import { listWikiCodes } from './candidates/discoverCandidates';
 import { getCellBounds, REGION_SIZE_M } from './cells';
 import { convertArticlesToPlaces } from './convertArticlesToPlaces';
 import { listPlacesInRange, loadCell, sortByDistance } from './loadCell';
+import { listAreasAt } from './map/surroundingAreas';
 import { getCollectedResult, INTERACTIVE_TIMEOUT_MS } from './partialResults';
 
 type NearbyRequest = ParsedRequest<'listNearbyPlaces'>;
@@ -60,7 +61,7 @@ export async function listNearbyPlaces(
   const places = listPlacesInRange(cell, position).map(({ place }) => place);
   const response = {
     places,
-    areas: cell.areas,
+    areas: listAreasAt(cell.areas, position),
     isPartial: missingSources.length > 0,
   };
   if (places.length > 0) {

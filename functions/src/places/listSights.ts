@@ -9,16 +9,15 @@ import {
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import { buildSightsQuery } from '../providers/overpassQueries';
+import { buildCell } from './buildCell';
 import type { Candidate } from './candidates/candidate';
 import { discoverCandidates } from './candidates/discoverCandidates';
 import { computeImportance } from './candidates/importance';
 import { mergeCandidates } from './candidates/mergeCandidates';
-import { resolveCandidates } from './candidates/resolveCandidates';
 import { alignBoundsToCells } from './cells';
-import { localizePlaces } from './localizePlace';
 import { isAreaElement } from './map/elementTypes';
+import { listAreasAt } from './map/surroundingAreas';
 import { getCollectedResult } from './partialResults';
-import { storeCandidates } from './storeCandidates';
 
 /** A wide query is slow, but must end before the app's second timeout at 16 s. */
 const TIMEOUT_MS = 12 * SECOND_MS;
@@ -29,6 +28,7 @@ const MAX_RADIUS_M = 9000;
 
 export interface Sights {
   places: Place[];
+  /** The neighbourhood and town at the centre of the bounds, smallest first. */
   areas: Place[];
 }
 
@@ -57,8 +57,8 @@ function selectShortlist(candidates: Candidate[]): Candidate[] {
 }
 
 /**
- * Lists the best-known places and the areas in the cells that `requestedBounds`
- * touches, most important first, with one query per provider.
+ * Lists the best-known places in the cells that `requestedBounds` touches, most
+ * important first, with one query per provider.
  */
 export async function listSights(
   dependencies: Dependencies,
@@ -67,7 +67,7 @@ export async function listSights(
 ): Promise<Sights> {
   const bounds = alignBoundsToCells(clampBounds(requestedBounds));
   const key = `sights/${language}/${JSON.stringify(bounds)}`;
-  const { value: places } = await getCollectedResult(
+  const { value: cell } = await getCollectedResult(
     dependencies,
     key,
     TIMEOUT_MS,
@@ -79,23 +79,19 @@ export async function listSights(
         language,
         buildSightsQuery,
       );
-      const candidates = await resolveCandidates(
+      const candidates = selectShortlist(discovery.candidates);
+      return buildCell(
         dependencies,
         collector,
-        selectShortlist(discovery.candidates),
-      );
-      return localizePlaces(
-        dependencies,
-        await storeCandidates(dependencies, candidates),
+        { ...discovery, candidates },
         language,
       );
     },
   );
-  const sortedPlaces = places.toSorted(
-    (first, second) => second.importance - first.importance,
-  );
   return {
-    places: sortedPlaces.filter(({ category }) => category !== 'area'),
-    areas: sortedPlaces.filter(({ category }) => category === 'area'),
+    places: cell.places.toSorted(
+      (first, second) => second.importance - first.importance,
+    ),
+    areas: listAreasAt(cell.areas, getBoundsCenter(requestedBounds)),
   };
 }

@@ -11,34 +11,26 @@ import {
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import { buildCellQuery } from '../providers/overpassQueries';
+import { buildCell, type Cell } from './buildCell';
 import { discoverCandidates } from './candidates/discoverCandidates';
-import { resolveCandidates } from './candidates/resolveCandidates';
 import type { SourceCollector, SourceName } from './candidates/SourceCollector';
 import { CELL_SIZE_M, getCellBounds } from './cells';
-import { localizePlaces } from './localizePlace';
 import {
   getCollectedResult,
   INTERACTIVE_TIMEOUT_MS,
   type CollectedResult,
 } from './partialResults';
-import { storeCandidates } from './storeCandidates';
 
 /** Covers a provider timeout and its retry, and ends before the lease does. */
 const COMPLETE_TIMEOUT_MS = 22 * SECOND_MS;
-
-/** Every place within `CANDIDATE_RADIUS_M` of any position in a cell. */
-export interface Cell {
-  places: Place[];
-  /** Smallest first. */
-  areas: Place[];
-}
 
 export interface PlaceDistance {
   place: Place;
   distanceM: number;
 }
 
-async function buildCell(
+/** Includes every place within `CANDIDATE_RADIUS_M` of any position in the cell. */
+async function buildPaddedCell(
   dependencies: Dependencies,
   collector: SourceCollector,
   cellBounds: Bounds,
@@ -52,20 +44,7 @@ async function buildCell(
     language,
     buildCellQuery,
   );
-  const candidates = await resolveCandidates(
-    dependencies,
-    collector,
-    discovery.candidates,
-  );
-  const records = await storeCandidates(dependencies, candidates);
-  const places = await localizePlaces(dependencies, records, language);
-  const areas = discovery.areaElementIds.flatMap((elementId) =>
-    places.filter((_, index) => records[index].feature?.id === elementId),
-  );
-  return {
-    places: places.filter(({ category }) => category !== 'area'),
-    areas: areas.filter(({ category }) => category === 'area'),
-  };
+  return buildCell(dependencies, collector, discovery, language);
 }
 
 /** Returns what the providers have delivered within `INTERACTIVE_TIMEOUT_MS`. */
@@ -79,7 +58,7 @@ export function loadCell(
     dependencies,
     `cell/${language}/${JSON.stringify(bounds)}`,
     INTERACTIVE_TIMEOUT_MS,
-    (collector) => buildCell(dependencies, collector, bounds, language),
+    (collector) => buildPaddedCell(dependencies, collector, bounds, language),
   );
 }
 
@@ -104,7 +83,12 @@ export async function loadCompleteCell(
     key,
     COMPLETE_TIMEOUT_MS,
     async (collector) => {
-      const cell = await buildCell(dependencies, collector, bounds, language);
+      const cell = await buildPaddedCell(
+        dependencies,
+        collector,
+        bounds,
+        language,
+      );
       if (!hasAllText(collector.missingSources)) {
         throw new ApiError(
           'sourcesUnavailable',

@@ -1,6 +1,8 @@
 import type { Language } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import { getCachedValue } from '../core/sharedCache';
+import { isVisitable } from './candidates/classifyCandidate';
+import { getDirectKind } from './candidates/itemKinds';
 import { getPlace } from './getPlaces';
 import { loadCompleteCell } from './loadCell';
 import { localizePlace } from './localizePlace';
@@ -32,9 +34,17 @@ async function buildPlaceSources(
   const item = wikidataId
     ? (await getItems(dependencies, [wikidataId])).get(wikidataId)
     : undefined;
-  const record = { ...storedRecord, item };
-  const [place, article, guide, wikidata] = await Promise.all([
-    localizePlace(dependencies, record, language),
+  const record = {
+    ...storedRecord,
+    item,
+    itemKind: storedRecord.itemKind ?? (item && getDirectKind(item)),
+  };
+  const place = await localizePlace(dependencies, storedRecord, language);
+  // A partial result can list an event that only its item reveals as one.
+  if (!isVisitable(record)) {
+    return { place, language, subjects: [], foreignSources: [] };
+  }
+  const [article, guide, wikidata] = await Promise.all([
     loadArticle(dependencies, record, language),
     loadGuideEntry(dependencies, record, language),
     item && loadWikidataFacts(dependencies, item, language),

@@ -24,6 +24,7 @@ export interface OverpassResult {
   matches: OsmElement[];
   enclosing: OsmElement[];
   settlements: OsmElement[];
+  borders: OsmElement[];
 }
 
 /** A vertex that the server's database lacks is `null`. */
@@ -100,15 +101,13 @@ export async function fetchElements(
     matches: [],
     enclosing: [],
     settlements: [],
+    borders: [],
   };
   let section = result.matches;
   for (const element of elements) {
     const convertedElement = convertElement(element);
     if (element.type === 'section') {
-      section =
-        element.tags.name === 'enclosing'
-          ? result.enclosing
-          : result.settlements;
+      section = result[element.tags.name as keyof OverpassResult];
     } else if (convertedElement) {
       section.push(convertedElement);
     }

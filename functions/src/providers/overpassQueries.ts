@@ -32,11 +32,12 @@ function formatCoordinates(...degrees: number[]): string {
   return degrees.map((value) => value.toFixed(5)).join(',');
 }
 
-function formatSelectors(
-  filters: string[],
-  { south, west, north, east }: Bounds,
-): string {
-  const box = formatCoordinates(south, west, north, east);
+function formatBox({ south, west, north, east }: Bounds): string {
+  return formatCoordinates(south, west, north, east);
+}
+
+function formatSelectors(filters: string[], bounds: Bounds): string {
+  const box = formatBox(bounds);
   return filters.map((filter) => `nwr${filter}(${box});`).join('\n');
 }
 
@@ -67,12 +68,21 @@ node(around:10000,${center})[place~"^(city|town|village)$"];
 out body;`;
 }
 
-/** Named highways provide each place's street. */
+/**
+ * Named highways provide each place's street. The boundaries that cross the box
+ * come with geometry, because they differ between positions in one cell.
+ */
 export function buildCellQuery(bounds: Bounds): string {
-  return buildQuery(
-    [...NOTABLE_FILTERS, '[wikipedia]', '[wikidata]', '[highway][name]'],
-    bounds,
-  );
+  const filters = [
+    ...NOTABLE_FILTERS,
+    '[wikipedia]',
+    '[wikidata]',
+    '[highway][name]',
+  ];
+  return `${buildQuery(filters, bounds)}
+make section name="borders"; out;
+rel[boundary=administrative][admin_level~"^(8|9|10|11)$"][name](${formatBox(bounds)});
+out body geom;`;
 }
 
 /** Omits streets and plaques, so that the reply stays small for a whole city centre. */

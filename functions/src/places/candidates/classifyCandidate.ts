@@ -12,20 +12,26 @@ const GENERAL_TYPES: PlaceType[] = [
   'historicBuilding',
   'historicSite',
   'placeOfWorship',
+  'lake',
   'sight',
 ];
 
-/** The ways across bridges and squares are tagged like any other street. */
-const STREET_NAME_TYPES: [RegExp, PlaceType][] = [
-  [
-    /^(pont|ponte|puente|passerelle)\b|(\bpont|bridge|brücke|\bbr[ou])$/i,
-    'bridge',
+/** Bridges and squares are often tagged as streets, and fountains as water. */
+const NAME_PATTERNS: Partial<Record<PlaceType, [RegExp, PlaceType][]>> = {
+  street: [
+    [
+      /^(\S+-)?(pont|ponte|puente|passerelle)\b|(bridge|brücke|\bbr[ou])$/i,
+      'bridge',
+    ],
+    [
+      /^(place|plaza|piazza|parvis)\b|(square|platz|plass|torg|torget)$/i,
+      'square',
+    ],
   ],
-  [
-    /^(place|plaza|piazza|parvis)\b|(square|platz|plass|torg|torget)$/i,
-    'square',
+  lake: [
+    [/^(fontaine|fontana|fuente)\b|(fountain|brunnen|fontenen?)$/i, 'fountain'],
   ],
-];
+};
 
 const COORDINATE_TYPES: [RegExp, PlaceType][] = [
   [/^city/, 'town'],
@@ -71,9 +77,7 @@ export function getPlaceType(candidate: Candidate): PlaceType {
   ) {
     return itemType;
   }
-  return mapType === 'street'
-    ? (matchType(STREET_NAME_TYPES, feature.tags.name) ?? mapType)
-    : mapType;
+  return matchType(NAME_PATTERNS[mapType] ?? [], feature.tags.name) ?? mapType;
 }
 
 export function isEvent(candidate: Candidate): boolean {

@@ -8,7 +8,7 @@ import {
 import type { Dependencies } from '../../core/dependencies';
 import { getWikiCode } from '../../providers/mediaWiki';
 import { getCellBounds, REGION_SIZE_M } from '../cells';
-import { getMapFeatures } from '../map/mapFeatures';
+import { getMapFeatures, type MapFeatures } from '../map/mapFeatures';
 import { getArticlesInBounds, getListingsAround } from '../wikimediaCache';
 import {
   convertArticle,
@@ -23,8 +23,7 @@ import type { SourceCollector } from './SourceCollector';
 export interface Discovery {
   /** Unmerged and unverified. Includes the areas. */
   candidates: Candidate[];
-  /** The element ids of the surrounding areas, smallest first. */
-  areaElementIds: string[];
+  areas: MapFeatures['areas'];
 }
 
 /** English has the widest coverage, so it complements every language. */
@@ -92,7 +91,7 @@ export async function discoverCandidates(
   }
   const { sights = [], areas = [] } = features ?? {};
   const candidates = [
-    ...[...sights, ...areas].map(convertFeature),
+    ...[...sights, ...areas.map(({ area }) => area)].map(convertFeature),
     ...articleLists.flatMap((articles) => articles ?? []).map(convertArticle),
   ];
   const listings = listingLists
@@ -103,6 +102,6 @@ export async function discoverCandidates(
       ...candidates,
       ...selectListings(listings, candidates, bounds),
     ],
-    areaElementIds: areas.map(({ id }) => id),
+    areas,
   };
 }

@@ -58,6 +58,8 @@ const KIND_CLASSES: [ItemKind, ...classIds: string[]][] = [
   ['fountain', 'Q483453'],
   ['warMemorial', 'Q575759'],
   ['plaque', 'Q721747'],
+  ['tomb', 'Q381885'],
+  ['ship', 'Q11446'],
   ['statue', 'Q179700'],
   ['sculpture', 'Q860861'],
   ['zoo', 'Q43501'],

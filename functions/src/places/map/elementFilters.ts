@@ -1,3 +1,4 @@
+import { countWords } from '@hereabouts/contracts';
 import type { Tags } from '../../providers/overpass';
 import { NOTABLE_TOURISM_VALUES } from '../../providers/overpassQueries';
 import { getOwnLinks } from './elementLinks';
@@ -30,15 +31,8 @@ const HIDDEN_SELECTORS = [
 const DEMOLISHED_KEY_PATTERN =
   /^(demolished|razed|destroyed|removed)(:(building|man_made|historic))?$/;
 
-/** An unnamed element with one of these tags still has something to tell. */
-const DESCRIPTIVE_SELECTORS = [
-  'name',
-  'inscription',
-  'description',
-  'artist_name',
-  'subject:wikidata',
-  'subject:wikipedia',
-];
+/** Cities have thousands of unnamed plaques and graffiti with nothing to tell. */
+const MIN_UNNAMED_INSCRIPTION_WORD_COUNT = 20;
 
 export function hasNotableTag(tags: Tags): boolean {
   return matchesAnySelector(tags, NOTABLE_SELECTORS);
@@ -71,14 +65,27 @@ function isDemolished(tags: Tags): boolean {
   );
 }
 
+function isDescribed(tags: Tags): boolean {
+  const { wikidataId, article } = getOwnLinks(tags);
+  const hasContent =
+    matchesAnySelector(tags, [
+      'name',
+      'subject:wikidata',
+      'subject:wikipedia',
+    ]) ||
+    countWords(tags.inscription ?? '') >= MIN_UNNAMED_INSCRIPTION_WORD_COUNT;
+  const isBuildingPart =
+    matchesAnySelector(tags, ['building:part']) && !tags.building;
+  return (
+    Boolean(wikidataId ?? article) ||
+    (hasNotableTag(tags) && hasContent && !isBuildingPart)
+  );
+}
+
 /** Whether a walker can see the element and a source may describe it. */
 export function isPossibleSight(tags: Tags): boolean {
-  const { wikidataId, article } = getOwnLinks(tags);
-  const isDescribed =
-    Boolean(wikidataId ?? article) ||
-    (hasNotableTag(tags) && matchesAnySelector(tags, DESCRIPTIVE_SELECTORS));
   return (
-    isDescribed &&
+    isDescribed(tags) &&
     !isAreaElement(tags) &&
     !isInfrastructure(tags) &&
     !isHidden(tags) &&

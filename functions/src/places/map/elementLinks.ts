@@ -8,14 +8,7 @@ export interface ElementLinks {
 }
 
 /** Mappers sometimes repeat the link of one of these in the element's own tag. */
-const RELATED_PREFIXES = [
-  'brand:',
-  'network:',
-  'subject:',
-  'artist:',
-  'architect:',
-  'name:etymology:',
-];
+const RELATED_PREFIXES = ['brand:', 'network:', 'subject:'];
 
 /** The wiki code becomes a host name. A `#section` link is to a broader article. */
 const WIKIPEDIA_TAG_PATTERN = /^([a-z]{2,3}):([^#|<>[\]{}]+)$/;

@@ -59,7 +59,12 @@ const TYPE_SELECTORS: [PlaceType, ...TagSelector[]][] = [
   ['bridge', 'man_made=bridge', 'historic=bridge'],
   ['lighthouse', 'man_made=lighthouse'],
   ['mill', 'man_made=windmill|watermill', 'historic=mill'],
-  ['tower', 'man_made=tower|water_tower', 'historic=tower', 'building=tower'],
+  [
+    'tower',
+    'man_made=tower|water_tower|communications_tower',
+    'historic=tower',
+    'building=tower',
+  ],
   ['operaHouse', 'theatre:genre=opera'],
   ['theatre', 'amenity=theatre'],
   ['cinema', 'amenity=cinema'],
@@ -106,7 +111,7 @@ const TYPE_SELECTORS: [PlaceType, ...TagSelector[]][] = [
   ['street', 'highway'],
   ['house', 'historic=house', 'building=house'],
   ['historicBuilding', 'historic=building'],
-  ['building', 'building'],
+  ['building', 'building', 'building:part', 'type=building'],
   ['historicSite', 'historic'],
   ['sight', 'tourism=attraction'],
 ];

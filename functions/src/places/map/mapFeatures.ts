@@ -18,7 +18,7 @@ import {
 } from '../../providers/overpass';
 import { isPossibleSight } from './elementFilters';
 import { getElementGeometry, type Geometry } from './elementGeometry';
-import { listSurroundingAreas } from './surroundingAreas';
+import { listSurroundingAreas, type SurroundingArea } from './surroundingAreas';
 
 /** Further from a street's centre line, a place is not on that street. */
 const MAX_STREET_DISTANCE_M = 50;
@@ -33,8 +33,7 @@ export interface MapFeature extends Geometry {
 
 export interface MapFeatures {
   sights: MapFeature[];
-  /** Smallest first, without outlines. */
-  areas: MapFeature[];
+  areas: SurroundingArea<MapFeature>[];
 }
 
 interface Street {
@@ -86,6 +85,14 @@ function convertSight(element: OsmElement, streets: Street[]): MapFeature {
   };
 }
 
+/** An area has no outline, so that it never triggers like a place. */
+function convertArea({
+  area: { id, tags, center },
+  ...coverage
+}: SurroundingArea<OsmElement>): SurroundingArea<MapFeature> {
+  return { ...coverage, area: { id, tags, ...center, outline: [], areaM2: 0 } };
+}
+
 /** `buildQuery` is one of the builders in overpassQueries.ts. */
 export function getMapFeatures(
   dependencies: Dependencies,
@@ -108,13 +115,7 @@ export function getMapFeatures(
               tags.place !== 'island' || areaM2 <= MAX_ISLAND_AREA_M2,
           ),
         areas: listSurroundingAreas(result, getBoundsCenter(bounds)).map(
-          ({ id, tags, center }) => ({
-            id,
-            tags,
-            ...center,
-            outline: [],
-            areaM2: 0,
-          }),
+          convertArea,
         ),
       };
     },

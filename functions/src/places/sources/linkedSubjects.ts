@@ -3,7 +3,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { getCachedValues } from '../../core/sharedCache';
 import { getWikiCode } from '../../providers/mediaWiki';
 import { fetchExtracts } from '../../providers/wikiExtracts';
-import type { Candidate } from '../candidates/candidate';
+import { getArticleTitles, type Candidate } from '../candidates/candidate';
 import { removeQualifier } from '../candidates/candidateNames';
 import { getPlaceType } from '../candidates/classifyCandidate';
 import { listClaimedIds, type PropertyName } from '../itemProperties';
@@ -81,13 +81,15 @@ export async function loadLinkedSubjects(
     dependencies,
     links.flatMap(({ wikidataId }) => wikidataId ?? []),
   );
+  // Mappers sometimes enter a street's own item as its etymology.
+  const ownTitle = getArticleTitles(candidate)[code];
   const subjectsByTitle = new Map<string, Omit<LinkedSubject, 'source'>>();
   for (const { relation, wikidataId = '', article } of links) {
     const item = items.get(wikidataId);
     const title =
       item?.articleTitles[code] ??
       (article?.wikiCode === code ? article.title : undefined);
-    if (title && !subjectsByTitle.has(title)) {
+    if (title && title !== ownTitle && !subjectsByTitle.has(title)) {
       subjectsByTitle.set(title, {
         relation,
         name: item?.labels[language] ?? removeQualifier(title),

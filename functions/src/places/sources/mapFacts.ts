@@ -3,12 +3,16 @@ import {
   getNearestPlacePoint,
   type Place,
 } from '@hereabouts/contracts';
-import { listPlacesInRange, type Cell } from '../loadCell';
+import type { Cell } from '../buildCell';
+import { listPlacesInRange } from '../loadCell';
 import type { MapFeature } from '../map/mapFeatures';
+import { findArea } from '../map/surroundingAreas';
 import type { MapFacts } from '../placeSources';
 
 /** A dense city has over a hundred candidates within range. */
 const MAX_NEIGHBOR_COUNT = 40;
+/** Narration states the area as a fact, so one without a boundary must be close. */
+const MAX_STATED_RELATIVE_DISTANCE = 0.5;
 
 function listNeighbors(place: Place, cell: Cell): MapFacts['neighbors'] {
   return listPlacesInRange(cell, place)
@@ -41,13 +45,31 @@ function formatExtract({
     .join('\n');
 }
 
-/** An area is located only by the larger areas that follow it in the cell's list. */
-function listParentAreas(place: Place, { areas }: Cell): Place[] {
+function getAreaNames(
+  place: Place,
+  { areas }: Cell,
+): Pick<MapFacts, 'district' | 'town'> {
+  const town = findArea(
+    areas,
+    'town',
+    place,
+    MAX_STATED_RELATIVE_DISTANCE,
+  )?.name;
   if (place.category !== 'area') {
-    return areas;
+    return {
+      district: findArea(
+        areas,
+        'neighbourhood',
+        place,
+        MAX_STATED_RELATIVE_DISTANCE,
+      )?.name,
+      town,
+    };
   }
-  const index = areas.findIndex(({ id }) => id === place.id);
-  return index === -1 ? [] : areas.slice(index + 1);
+  const isNeighbourhood = areas.some(
+    ({ area, level }) => area.id === place.id && level === 'neighbourhood',
+  );
+  return isNeighbourhood ? { town } : {};
 }
 
 export function buildMapFacts(
@@ -55,12 +77,10 @@ export function buildMapFacts(
   feature: MapFeature | undefined,
   cell: Cell,
 ): MapFacts {
-  const parentAreas = listParentAreas(place, cell);
   const facts = {
     tags: feature?.tags ?? {},
     street: feature?.street,
-    district: parentAreas.at(-2)?.name,
-    town: parentAreas.at(-1)?.name,
+    ...getAreaNames(place, cell),
     neighbors: listNeighbors(place, cell),
   };
   const path =
