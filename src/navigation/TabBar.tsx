@@ -7,7 +7,7 @@ import { Icon } from '../components/Icon';
 import { BottomBar } from '../components/layout/BottomBar';
 import { MiniPlayer } from '../components/player/MiniPlayer';
 import { Typography } from '../components/Typography';
-import { RADII, SPACING } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import type { TabParamList } from './types';
 
@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: 2,
     paddingTop: SPACING.sm,
@@ -121,6 +122,8 @@ const styles = StyleSheet.create({
   indicator: {
     width: 56,
     height: 30,
+    // Leaves more width to the tabs with long labels.
+    marginHorizontal: -SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

@@ -62,7 +62,6 @@ export function Button({
         styles.button,
         styles[size],
         tone ? { backgroundColor: palette[tone.background] } : styles.text,
-        isBusy && styles.busy,
         style,
       ]}
     >
@@ -94,6 +93,5 @@ const styles = StyleSheet.create({
   regular: { minHeight: MIN_BUTTON_HEIGHT, paddingHorizontal: SPACING.lg },
   large: { minHeight: 64, paddingHorizontal: SPACING.lg },
   text: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 0, gap: SPACING.xs },
-  busy: { opacity: 0.8 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { getFloatingStyle, TONES, type Tone } from '../../theme/surfaces';
+import { useIsStacked } from '../../theme/textScale';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Icon, type IconName } from '../Icon';
@@ -69,9 +70,10 @@ export function Chip({
   );
 }
 
-/** A button that floats above a photo or a map. */
-export function PillButton(props: PillButtonProps): ReactElement {
-  return <Chip tone="surface" {...props} />;
+/** Floats above a photo or a map. A stacked layout omits the icon to save width. */
+export function PillButton({ icon, ...props }: PillButtonProps): ReactElement {
+  const isStacked = useIsStacked();
+  return <Chip tone="surface" icon={isStacked ? undefined : icon} {...props} />;
 }
 
 export function ChipGroup({ style, ...viewProps }: ViewProps): ReactElement {

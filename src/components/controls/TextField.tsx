@@ -39,7 +39,7 @@ export function TextField({
   // A line height misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } = getFontStyle('body', useTextScale());
   const characterCount = inputProps.value.length;
-  const validBorderColor = isFocused ? palette.accentText : palette.border;
+  const validBorderColor = isFocused ? palette.text : palette.border;
   useAnnouncement(errorMessage);
 
   return (

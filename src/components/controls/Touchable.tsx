@@ -22,6 +22,7 @@ export function Touchable({
       style={({ pressed }) => [
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
+        pressableProps['aria-busy'] && styles.busy,
         style,
       ]}
       {...pressableProps}
@@ -32,4 +33,5 @@ export function Touchable({
 const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
+  busy: { opacity: 0.8 },
 });

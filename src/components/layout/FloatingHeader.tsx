@@ -40,7 +40,7 @@ export function FloatingHeader({
         />
       )}
       <View style={styles.actions}>
-        {leftAction || <View />}
+        <View>{leftAction}</View>
         {rightAction}
       </View>
     </View>

@@ -101,6 +101,8 @@ export function SheetPanel({
           styles.panel,
           {
             backgroundColor: palette.background,
+            // In the dark scheme, the scrim alone does not show the edge.
+            boxShadow: `0 0 0 1px ${palette.border}`,
             paddingBottom: insets.bottom + SPACING.md,
             transform: [{ translateY: slideY }, { translateY: dragY }],
           },

@@ -22,7 +22,7 @@ export function SourcesChip({
     <>
       <Chip
         tone={tone}
-        icon="book-open-outline"
+        icon="book-open-variant"
         label={joinDetails(t('common.sources'), String(sources.length))}
         onPress={() => setIsSheetVisible(true)}
       />

@@ -37,7 +37,7 @@ export function CodeField({
               isFocused &&
                 index === code.length && [
                   styles.activeCell,
-                  { borderColor: palette.accentText },
+                  { borderColor: palette.text },
                 ],
             ]}
           >
