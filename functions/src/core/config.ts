@@ -33,7 +33,7 @@ export interface Config {
   providerUrls: ProviderUrls;
   /** The key of every HMAC: login codes, tile tokens and counter ids. */
   serverSecret: string;
-  /** Contains `fonts/`, `logo.svg` and the console's bundle. */
+  /** Contains `fonts/`, and `web/` with the assets of the two web pages. */
   assetDirectory: string;
   /** What the reviewer console needs for Firebase Auth in a browser. */
   webApp: { apiKey: string; projectId: string; authEmulatorUrl?: string };

@@ -1,9 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@hereabouts/contracts';
 import { SYNC_RATE_LIMIT } from '../accounts/syncRateLimit';
-import { defineCallable } from '../core/endpoints';
+import { defineCallable, defineHttpEndpoint } from '../core/endpoints';
 import { getReportReview } from './getReportReview';
 import { listReportQueue, listReports } from './listReports';
 import { resolveReport } from './resolveReport';
+import { serveConsole } from './serveConsole';
 import { submitReport } from './submitReport';
 
 const reviewerOptions = {
@@ -37,4 +38,5 @@ export const reportEndpoints = {
     { ...reviewerOptions, memory: '1GiB' },
     resolveReport,
   ),
+  reviewConsole: defineHttpEndpoint({ cors: true }, serveConsole),
 };

@@ -1,0 +1,121 @@
+import {
+  getMaxWordCount,
+  type ReportReview,
+  type Resolution,
+} from '@hereabouts/contracts';
+import { useEffect, type ReactElement } from 'react';
+import { useBackend } from '../backend';
+import { ErrorNotice } from '../components/ErrorNotice';
+import { getErrorMessage } from '../labels';
+import { useAction } from '../useAction';
+import {
+  countDraftWords,
+  findDraftError,
+  isDraftChanged,
+  listKeptSentences,
+  type DraftSentence,
+} from './draft';
+import { RejectButton } from './RejectButton';
+import { WithdrawButton } from './WithdrawButton';
+
+interface Props {
+  review: ReportReview;
+  draft: DraftSentence[];
+  onReload(): void;
+}
+
+function useUnloadWarning(isEnabled: boolean): void {
+  useEffect(() => {
+    const requestConfirmation = (event: Event): void => event.preventDefault();
+    if (isEnabled) {
+      window.addEventListener('beforeunload', requestConfirmation);
+    }
+    return () =>
+      window.removeEventListener('beforeunload', requestConfirmation);
+  }, [isEnabled]);
+}
+
+export function DecisionBar({ review, draft, onReload }: Props): ReactElement {
+  const { api } = useBackend();
+  const { isPending, errorCode, runAction } = useAction();
+  const { report, currentEpisodeId } = review;
+  const [newest] = review.versions;
+  const isChanged = isDraftChanged(draft, newest);
+  const canConfirmFixed = !isChanged && report.episodeId !== currentEpisodeId;
+  const draftError = findDraftError(draft, newest);
+  const errorMessage = draftError ?? (errorCode && getErrorMessage(errorCode));
+  useUnloadWarning(isChanged);
+
+  function resolveReport(resolution: Resolution): void {
+    runAction(async () => {
+      await api.callFunction('resolveReport', {
+        changeId: crypto.randomUUID(),
+        reportId: report.id,
+        currentEpisodeId,
+        resolution,
+      });
+      onReload();
+    });
+  }
+
+  function getHint(): string {
+    if (isPending) {
+      return 'Saving your decision…';
+    }
+    return isChanged
+      ? `Version ${newest.version + 1} gets new audio. ${countDraftWords(draft)} of at most ${getMaxWordCount(newest.kind)} words.`
+      : 'To correct the episode, edit or remove a sentence.';
+  }
+
+  if (errorCode === 'conflict') {
+    return (
+      <section className="card toolbar decision-bar" aria-label="Decision">
+        <ErrorNotice>{getErrorMessage(errorCode)}</ErrorNotice>
+        <button className="button primary" autoFocus onClick={onReload}>
+          Show the latest state
+        </button>
+      </section>
+    );
+  }
+  return (
+    <section className="card toolbar decision-bar" aria-label="Decision">
+      {errorMessage ? (
+        <ErrorNotice>{errorMessage}</ErrorNotice>
+      ) : (
+        <p className="muted">{getHint()}</p>
+      )}
+      <RejectButton
+        isDisabled={isPending}
+        onReject={(reason) => resolveReport({ action: 'reject', reason })}
+      />
+      {currentEpisodeId && (
+        <WithdrawButton
+          isDisabled={isPending}
+          onWithdraw={() => resolveReport({ action: 'withdraw' })}
+        />
+      )}
+      {canConfirmFixed ? (
+        <button
+          className="button primary"
+          disabled={isPending}
+          onClick={() => resolveReport({ action: 'confirmFixed' })}
+        >
+          Confirm as already fixed
+        </button>
+      ) : (
+        <button
+          className="button primary"
+          disabled={isPending || !isChanged || draftError !== undefined}
+          onClick={() =>
+            resolveReport({
+              action: 'correct',
+              sentences: listKeptSentences(draft),
+            })
+          }
+        >
+          Confirm correction
+        </button>
+      )}
+    </section>
+  );
+}

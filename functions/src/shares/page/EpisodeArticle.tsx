@@ -1,0 +1,75 @@
+import { joinSentences, type Language } from '@hereabouts/contracts';
+import type { ReactElement } from 'react';
+import { Icon } from '../../web/Icon';
+import { SourceLabel } from '../../web/SourceLabel';
+import type { SharedEpisode } from '../loadSharedWalk';
+import { MESSAGES } from './messages';
+
+interface Props extends SharedEpisode {
+  language: Language;
+}
+
+export function EpisodeArticle({
+  episode,
+  place,
+  language,
+}: Props): ReactElement {
+  const messages = MESSAGES[language];
+  const credit = place?.photoCredit;
+  return (
+    <article className="card">
+      {place?.photoUrl && (
+        <figure>
+          <img
+            className="photo"
+            src={place.photoUrl}
+            alt={episode.title}
+            loading="lazy"
+          />
+          {credit && (
+            <figcaption>
+              <a href={credit.url}>
+                {[messages.photo, credit.author, credit.license]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </a>
+            </figcaption>
+          )}
+        </figure>
+      )}
+      <header className="row">
+        {place ? (
+          <span className="marker">{place.markerNumber}</span>
+        ) : (
+          <span className="icon-tile secondary">
+            <Icon name="compass" />
+          </span>
+        )}
+        <div className="row-text">
+          <h3 lang={episode.language}>{episode.title}</h3>
+          <p className="caption">
+            {place?.localizedType ?? messages.aboutArea}
+          </p>
+        </div>
+        {episode.status === 'corrected' && (
+          <span className="badge secondary">{messages.corrected}</span>
+        )}
+      </header>
+      <p className="transcript" lang={episode.language}>
+        {joinSentences(episode.sentences)}
+      </p>
+      <details className="sources divided">
+        <summary className="row">
+          <Icon name="book" />
+          <strong className="row-text">{`${messages.sources} · ${episode.sources.length}`}</strong>
+          <Icon name="chevronDown" />
+        </summary>
+        {episode.sources.map((source, index) => (
+          <a key={index} className="row" href={source.url}>
+            <SourceLabel source={source} />
+          </a>
+        ))}
+      </details>
+    </article>
+  );
+}

@@ -1,0 +1,132 @@
+import type { Language } from '@hereabouts/contracts';
+
+const en = {
+  sharedWalk: 'Shared walk',
+  defaultTitle: 'A walk with Hereabouts',
+  tagline: 'The audio guide that tells you about each place as you walk past.',
+  mapDescription: 'Map of the route and its places',
+  distance: 'Distance',
+  listening: 'Listening',
+  places: 'Places',
+  privacyNote:
+    'The start and end of this walk are hidden for privacy, along with the places near them.',
+  episodes: 'Along the way',
+  aboutArea: 'About the area',
+  corrected: 'Corrected',
+  photo: 'Photo',
+  sources: 'Sources',
+  shortWalkTitle: 'A short stroll',
+  shortWalkDescription:
+    'This walk stayed close to its start and end. We keep those private, so there’s no route to show.',
+  noEpisodes: 'No stories were told on this part of the walk.',
+  licenseNotice:
+    'Texts are adapted from Wikipedia, Wikivoyage, Wikidata and OpenStreetMap, and may be reused under CC BY-SA 4.0. Map data © OpenStreetMap contributors. Photos are credited individually.',
+  missingTitle: 'This walk isn’t shared',
+  missingDescription:
+    'The link may be incomplete, or the person who sent it has stopped sharing the walk.',
+};
+
+export const MESSAGES: Record<Language, typeof en> = {
+  en,
+  nb: {
+    sharedWalk: 'Delt tur',
+    defaultTitle: 'En tur med Hereabouts',
+    tagline: 'Lydguiden som forteller om stedene mens du går forbi.',
+    mapDescription: 'Kart over ruten og stedene',
+    distance: 'Distanse',
+    listening: 'Lyttetid',
+    places: 'Steder',
+    privacyNote:
+      'Av hensyn til personvernet er starten og slutten av turen skjult, sammen med stedene i nærheten.',
+    episodes: 'Langs veien',
+    aboutArea: 'Om området',
+    corrected: 'Rettet',
+    photo: 'Foto',
+    sources: 'Kilder',
+    shortWalkTitle: 'En liten rusletur',
+    shortWalkDescription:
+      'Denne turen holdt seg nær start og slutt. Dem holder vi private, så det er ingen rute å vise.',
+    noEpisodes: 'Ingen historier ble fortalt på denne delen av turen.',
+    licenseNotice:
+      'Tekstene er bearbeidet fra Wikipedia, Wikivoyage, Wikidata og OpenStreetMap og kan gjenbrukes under CC BY-SA 4.0. Kartdata © OpenStreetMap-bidragsytere. Bildene er kreditert hver for seg.',
+    missingTitle: 'Denne turen er ikke delt',
+    missingDescription:
+      'Lenken kan være ufullstendig, eller avsenderen har sluttet å dele turen.',
+  },
+  de: {
+    sharedWalk: 'Geteilter Spaziergang',
+    defaultTitle: 'Unterwegs mit Hereabouts',
+    tagline: 'Der Audioguide, der dir im Vorbeigehen von jedem Ort erzählt.',
+    mapDescription: 'Karte der Strecke und ihrer Orte',
+    distance: 'Strecke',
+    listening: 'Hörzeit',
+    places: 'Orte',
+    privacyNote:
+      'Start und Ziel sowie die Orte in ihrer Nähe sind zum Schutz der Privatsphäre ausgeblendet.',
+    episodes: 'Entlang des Weges',
+    aboutArea: 'Über die Gegend',
+    corrected: 'Korrigiert',
+    photo: 'Foto',
+    sources: 'Quellen',
+    shortWalkTitle: 'Eine kleine Runde',
+    shortWalkDescription:
+      'Dieser Spaziergang verlief nah an Start und Ziel. Beides bleibt privat, deshalb ist keine Strecke zu sehen.',
+    noEpisodes: 'Auf diesem Teil des Weges wurde keine Geschichte erzählt.',
+    licenseNotice:
+      'Die Texte beruhen auf Wikipedia, Wikivoyage, Wikidata und OpenStreetMap und dürfen unter CC BY-SA 4.0 weiterverwendet werden. Kartendaten © OpenStreetMap-Mitwirkende. Bildnachweise stehen bei den Fotos.',
+    missingTitle: 'Dieser Spaziergang wird nicht geteilt',
+    missingDescription:
+      'Vielleicht ist der Link unvollständig, oder das Teilen wurde beendet.',
+  },
+  fr: {
+    sharedWalk: 'Balade partagée',
+    defaultTitle: 'Une balade avec Hereabouts',
+    tagline: 'L’audioguide qui vous raconte chaque lieu sur votre passage.',
+    mapDescription: 'Carte du parcours et de ses lieux',
+    distance: 'Distance',
+    listening: 'Écoute',
+    places: 'Lieux',
+    privacyNote:
+      'Par respect de la vie privée, le départ, l’arrivée et les lieux à proximité sont masqués.',
+    episodes: 'En chemin',
+    aboutArea: 'À propos des environs',
+    corrected: 'Corrigé',
+    photo: 'Photo',
+    sources: 'Sources',
+    shortWalkTitle: 'Un petit tour',
+    shortWalkDescription:
+      'Cette balade est restée près de son départ et de son arrivée. Comme ils restent privés, il n’y a pas de parcours à afficher.',
+    noEpisodes:
+      'Aucune histoire n’a été racontée sur cette partie de la balade.',
+    licenseNotice:
+      'Les textes sont adaptés de Wikipédia, Wikivoyage, Wikidata et OpenStreetMap, et réutilisables sous licence CC BY-SA 4.0. Données cartographiques © les contributeurs d’OpenStreetMap. Chaque photo est créditée.',
+    missingTitle: 'Cette balade n’est pas partagée',
+    missingDescription:
+      'Le lien est peut-être incomplet, ou la personne qui l’a envoyé a arrêté le partage.',
+  },
+  es: {
+    sharedWalk: 'Paseo compartido',
+    defaultTitle: 'Un paseo con Hereabouts',
+    tagline: 'La audioguía que te habla de cada lugar a tu paso.',
+    mapDescription: 'Mapa del recorrido y sus lugares',
+    distance: 'Distancia',
+    listening: 'Narración',
+    places: 'Lugares',
+    privacyNote:
+      'Por privacidad, se ocultan el inicio y el final del paseo, así como los lugares cercanos.',
+    episodes: 'Por el camino',
+    aboutArea: 'Sobre la zona',
+    corrected: 'Corregido',
+    photo: 'Foto',
+    sources: 'Fuentes',
+    shortWalkTitle: 'Una vuelta corta',
+    shortWalkDescription:
+      'Este paseo no se alejó de su inicio ni de su final. Como son privados, no hay recorrido que mostrar.',
+    noEpisodes: 'En esta parte del paseo no se contó ninguna historia.',
+    licenseNotice:
+      'Los textos están adaptados de Wikipedia, Wikiviajes, Wikidata y OpenStreetMap, y pueden reutilizarse con la licencia CC BY-SA 4.0. Datos del mapa © colaboradores de OpenStreetMap. Cada foto indica su autoría.',
+    missingTitle: 'Este paseo no está compartido',
+    missingDescription:
+      'Puede que el enlace esté incompleto o que quien lo envió haya dejado de compartirlo.',
+  },
+};
