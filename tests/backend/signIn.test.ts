@@ -12,9 +12,9 @@ import {
 } from '../../functions/src/accounts/requestLoginCode';
 import { setUpBackend } from '../support/backend';
 import { dumpDatabase } from '../support/dumpDatabase';
+import { getOutcome } from '../support/getOutcome';
 import {
   DAY_MS,
-  getErrorCode,
   HOUR_MS,
   MINUTE_MS,
   type Language,
@@ -59,10 +59,6 @@ function verifyCode(code: string, requestId = randomUUID()) {
     code,
     language: 'de',
   });
-}
-
-function getOutcome(call: Promise<unknown>) {
-  return call.then(() => 'accepted', getErrorCode);
 }
 
 function getWrongCode(code: string, offset = 1) {
