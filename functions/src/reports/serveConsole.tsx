@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { ApiError } from '@hereabouts/contracts';
 import type { Request, Response } from 'express';
 import type { Config } from '../core/config';

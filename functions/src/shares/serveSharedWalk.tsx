@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import {
   ApiError,
   HOUR_MS,

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { COLOR_SCHEMES, PALETTES, type Language } from '@hereabouts/contracts';
 import type { ReactElement, ReactNode } from 'react';
 

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import type { ReactElement } from 'react';
 
 /** Outlines on a 24 × 24 grid. The app's icon font would add 1.3 MB to a page. */

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import type { SourceRef } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from './Icon';

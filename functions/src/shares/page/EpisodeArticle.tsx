@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { joinSentences, type Language } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { Icon } from '../../web/Icon';

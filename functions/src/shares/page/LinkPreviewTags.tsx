@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { LOCALE_TAGS } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { hasMap, type SharedWalk } from '../loadSharedWalk';

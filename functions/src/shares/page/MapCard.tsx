@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { getPathLengthM, getSum, LOCALE_TAGS } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import type { SharedWalk } from '../loadSharedWalk';

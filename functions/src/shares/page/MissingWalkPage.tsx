@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import type { Language } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { StateMessage } from '../../web/StateMessage';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import type { Language } from '@hereabouts/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { HtmlDocument } from '../../web/HtmlDocument';
