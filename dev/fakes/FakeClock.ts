@@ -9,6 +9,7 @@ interface Timer {
 /** Simulated time for tests and benchmarks. */
 export class FakeClock implements Clock {
   private readonly timers = new Set<Timer>();
+  private readonly blockingOperations: Promise<unknown>[] = [];
 
   constructor(private timeMs = Date.parse('2027-01-01T12:00:00Z')) {}
 
@@ -30,7 +31,7 @@ export class FakeClock implements Clock {
   async advanceTime(durationMs: number): Promise<void> {
     const endMs = this.timeMs + durationMs;
     while (true) {
-      await flushPromises();
+      await this.waitUntilIdle();
       const [timer] = [...this.timers].sort(
         (left, right) => left.dueMs - right.dueMs,
       );
@@ -47,5 +48,17 @@ export class FakeClock implements Clock {
   /** Moves the time without running timers, as on a locked phone. */
   skipTime(durationMs: number): void {
     this.timeMs += durationMs;
+  }
+
+  /** Keeps the time from advancing until `operation`, real I/O, has settled. */
+  blockUntil(operation: Promise<unknown>): void {
+    this.blockingOperations.push(operation);
+  }
+
+  private async waitUntilIdle(): Promise<void> {
+    do {
+      await Promise.allSettled(this.blockingOperations.splice(0));
+      await flushPromises();
+    } while (this.blockingOperations.length > 0);
   }
 }

@@ -1,5 +1,6 @@
 import { reaction } from 'mobx';
 import { SimulatedWalker } from '../../dev/fakes/SimulatedWalker';
+import type { ContentStores } from '../../src/stores/content/contentStores';
 import { buildEpisode } from './builders';
 import { getPosition } from './positions';
 import { createTestServices, launchStores } from './stores';
@@ -107,4 +108,36 @@ export async function launchWalk(services = createTownServices()) {
 /** A handler or an operation that never settles. */
 export function stallForever(): Promise<never> {
   return new Promise(() => undefined);
+}
+
+/** The title of everything that became audible, resumptions included. */
+export function listAudioTitles({
+  audioPlayer,
+}: ReturnType<typeof createTownServices>): string[] {
+  return audioPlayer.requests.map(({ title }) => title);
+}
+
+/** Stores a finished download of `place`, without map tiles. */
+export async function downloadPlace(
+  { manifests, media }: ContentStores,
+  place: Place,
+): Promise<void> {
+  const episode = buildEpisode({ placeId: place.id, title: place.name });
+  await media.loadFile(episode.audioUrl);
+  await manifests.saveManifest({
+    target: { type: 'place', id: place.id },
+    title: place.name,
+    language: 'en',
+    colorScheme: 'light',
+    stopPlaceIds: [place.id],
+    pathPolyline: '',
+    requestedAt: episode.createdAt,
+    places: [place],
+    areas: [],
+    lookups: [
+      { placeId: place.id, partIndex: 0, episode, partCount: 1, facts: [] },
+    ],
+    tileKeys: [],
+    sizeBytes: episode.audioBytes,
+  });
 }

@@ -46,6 +46,8 @@ type Context = LibraryContext & {
 export class AreaEpisodeStore {
   private phase: 'waiting' | 'prefetching' | 'due' = 'waiting';
   private readonly heardAtMsByKey = new Map<string, number>();
+  /** Skipped until the next reconnect or walk. */
+  private readonly failedAreaIds = new Set<string>();
   private readonly collection: Collection<z.infer<typeof heardPartSchema>>;
   private unsubscribe?: Unsubscribe;
 
@@ -78,7 +80,9 @@ export class AreaEpisodeStore {
     return this.phase === 'waiting'
       ? undefined
       : selectAreaPart(
-          this.context.nearby.areas.flatMap((area) => this.listParts(area)),
+          this.context.nearby.areas
+            .filter(({ id }) => !this.failedAreaIds.has(id))
+            .flatMap((area) => this.listParts(area)),
         );
   }
 
@@ -100,6 +104,7 @@ export class AreaEpisodeStore {
       this.unsubscribe = combineSubscriptions(
         this.fillSilences(),
         this.yieldToPlaces(),
+        this.skipFailedAreas(),
         this.context.player.completions.addListener((narration) =>
           this.markHeard(narration),
         ),
@@ -147,6 +152,22 @@ export class AreaEpisodeStore {
       reaction(
         () => this.mustYield && player.status === 'preparing',
         (isCancellable) => isCancellable && player.cancelNarration(),
+      ),
+    );
+  }
+
+  private skipFailedAreas(): Unsubscribe {
+    const { network, player, walk } = this.context;
+    return combineSubscriptions(
+      reaction(
+        () => player.failedNarration,
+        (failed) =>
+          failed?.trigger === 'silence' &&
+          this.failedAreaIds.add(failed.place.id),
+      ),
+      reaction(
+        () => walk.isActive && network.isOnline,
+        () => this.failedAreaIds.clear(),
       ),
     );
   }

@@ -120,6 +120,7 @@ export class NoticeStore {
       reaction(
         () => this.passedPlace,
         (place) => place && this.namePlace(place),
+        { fireImmediately: true },
       ),
       reaction(
         () => this.context.audioOutput.isSuspended,
