@@ -5,8 +5,7 @@ import { findNearestPosition, routeTour } from '../providers/routeTour';
 import { getSiteOutline } from './plan/getSiteOutline';
 import type { Point } from './plan/planGeometry';
 import { projectPath, projectPoint } from './plan/projection';
-import { SITES } from './plan/sites';
-import type { Site } from './plan/sites';
+import { SITES, type Site } from './plan/sites';
 import type { TownPlan } from './plan/townPlan';
 import { SIGHTS } from './sights/sights';
 import {
