@@ -4,6 +4,7 @@ import {
   getDistanceM,
   getPathLengthM,
   getSum,
+  listSegments,
   ROUTE_STOP_RANGE,
   WALKING_METERS_PER_MINUTE,
   type Place,
@@ -23,10 +24,12 @@ export interface RouteConstraints {
 export const FIT_RANGE = { min: 0.6, max: 1.1 };
 /** Narrower than `FIT_RANGE`, because the real detours are not yet known. */
 const TARGET_RANGE = { min: 0.78, max: 1 };
-/** Closer stops have overlapping trigger ranges, like a church and its crypt. */
-const MIN_STOP_DISTANCE_M = 80;
+/** Closer stops trigger together, like a church and its crypt. */
+const MIN_STOP_DISTANCE_M = 40;
+/** The guide narrates a stop's neighbours anyway, so a shorter leg wastes a stop. */
+const SHORT_LEG_M = 200;
 /** Each weighs a share from 0 to 1 against the stops' mean importance. */
-const WEIGHTS = { overrun: 5, shortfall: 1.5, approach: 0.6, repetition: 0.3 };
+const WEIGHTS = { overrun: 5, shortfall: 1.5, approach: 0.6, repetition: 0.3, shortLegs: 0.3 };
 
 /** Keeps the best known of any places that are too close to each other. */
 function removeCloseNeighbors(places: readonly Place[]): Place[] {
@@ -69,12 +72,19 @@ function getRepetitionShare(stops: Place[]): number {
   );
 }
 
+function getShortLegShare(stops: Place[]): number {
+  const legs = listSegments(stops);
+  const shortLegs = legs.filter((leg) => getDistanceM(...leg) < SHORT_LEG_M);
+  return shortLegs.length / legs.length;
+}
+
 function computeCost(stops: Place[], constraints: RouteConstraints): number {
   const { approach, route } = estimateShares(stops, constraints);
   return (
     WEIGHTS.overrun * Math.max(0, approach + route - TARGET_RANGE.max) +
     WEIGHTS.shortfall * Math.max(0, TARGET_RANGE.min - route) +
     WEIGHTS.approach * approach +
+    WEIGHTS.shortLegs * getShortLegShare(stops) +
     WEIGHTS.repetition * getRepetitionShare(stops) -
     getSum(stops.map(({ importance }) => importance)) / stops.length
   );
