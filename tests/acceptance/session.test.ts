@@ -1,0 +1,30 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { createPhone, launchSignedInApp } from '../support/launchApp';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('returns to sign-in when Firebase Auth has lost its user', async () => {
+  const phone = await createPhone();
+  const { rootStore } = await launchSignedInApp(phone);
+  const { email } = rootStore.session.user;
+
+  await act(async () => {
+    await phone.auth.signOut();
+    await rootStore.refreshFromServer();
+  });
+
+  await waitFor(() => expect(rootStore.session.expiredEmail).toBe(email));
+});
+
+test('a token refresh that fails on the network is not a lost session', async () => {
+  const phone = await createPhone();
+  const { killApp } = await launchSignedInApp(phone);
+  killApp();
+
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockRejectedValue(new TypeError('Network request failed'));
+
+  expect(await phone.auth.isSessionLost()).toBe(false);
+  expect(fetchSpy.mock.calls.join()).toMatch('/v1/token');
+});
