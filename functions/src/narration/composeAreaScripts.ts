@@ -13,8 +13,8 @@ import { countSentenceWords, type Candidate } from './selection/candidate';
 import { listCandidates } from './selection/listCandidates';
 import { repeatsFact, selectCandidates } from './selection/selectCandidates';
 
-/** A part that can only open with a duller sentence is not worth playing. */
-const MIN_OPENING_SCORE = 1;
+/** An area needs no further part, so duller sentences never fill one. */
+const MIN_SCORE = 1;
 
 interface Part {
   candidates: Candidate[];
@@ -51,7 +51,7 @@ function composePart(
 ): Part | undefined {
   const opening = pool.find(
     ({ dependencies, isDefinition, score }) =>
-      isDefinition || (dependencies.length === 0 && score >= MIN_OPENING_SCORE),
+      isDefinition || (dependencies.length === 0 && score >= MIN_SCORE),
   );
   if (!opening) {
     return undefined;
@@ -59,6 +59,7 @@ function composePart(
   const announcements = listAnnouncements(opening, sources);
   const candidates = selectCandidates(pool.slice(pool.indexOf(opening)), {
     opening,
+    minScore: MIN_SCORE,
     maxWordCount: EPISODE_WORD_RANGE.max - countSentenceWords(announcements),
   });
   const sentences = [...announcements, ...candidates];

@@ -20,12 +20,11 @@ export function describeLocation({
   if (!map) {
     return [];
   }
-  const [, town, district, street] = [
-    place.name,
-    map.town,
-    map.district,
-    map.street,
-  ]
+  // A numbered district, such as `5th Ward`, would need an article and a case.
+  const areaNames = [map.town, map.district].map((name = '') =>
+    /\d/.test(name) ? '' : name,
+  );
+  const [, town, district, street] = [place.name, ...areaNames, map.street]
     .map((name) => cleanName(name ?? ''))
     .map((name, index, names) =>
       names.indexOf(name) === index ? name : undefined,

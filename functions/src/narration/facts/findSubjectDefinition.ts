@@ -32,6 +32,7 @@ export function findSubjectDefinition(
   }
   const definition = findDefinition(
     parseArticle(subject.source.extract, language),
+    subject.source.title,
     language,
   );
   const text = definition && shortenSentence(definition.text, language);

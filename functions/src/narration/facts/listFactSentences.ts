@@ -2,6 +2,7 @@ import type { PlaceSources } from '../../places/placeSources';
 import { listSourceDocuments } from '../createScript';
 import { TEMPLATES } from '../languages/templatesByLanguage';
 import { cleanName } from '../names/cleanName';
+import { includesType } from '../names/includesType';
 import { describeLocation, describeNeighbors } from './contextFacts';
 import type { FactSentence } from './factSentence';
 import {
@@ -26,15 +27,17 @@ function describeIdentity({
   renderFact,
 }: FactContext): FactSentence[] {
   const { place, language } = sources;
-  const value = TEMPLATES[language].describePlace(
-    cleanName(sources.place.name),
-    getTypeNoun(place, language),
-  );
-  return renderFact(
+  const type = getTypeNoun(place, language);
+  const value = TEMPLATES[language].describePlace(cleanName(place.name), type);
+  const facts = renderFact(
     'identity',
     templates.identity,
     listSourceDocuments(sources).map((source) => ({ value, source })),
   );
+  // Once the type noun has been said, the next sentence can use its pronoun.
+  return includesType(value, type)
+    ? facts.map((fact) => ({ ...fact, pronounText: fact.text }))
+    : facts;
 }
 
 /** States the known facts in speaking order. Wikidata wins over map tags. */

@@ -1,7 +1,8 @@
-import { countWords, LOCALE_TAGS } from '@hereabouts/contracts';
+import { countWords, LOCALE_TAGS, normalizeText } from '@hereabouts/contracts';
 import { PROPERTIES } from '../../places/itemProperties';
 import type { PlaceSources } from '../../places/placeSources';
 import { includesType } from '../names/includesType';
+import { listTerms } from '../selection/terms';
 import { cleanParagraph } from '../text/cleanParagraph';
 import { isSpeakableSentence } from '../text/isSpeakableSentence';
 import type { FactSentence } from './factSentence';
@@ -41,6 +42,12 @@ export function describePurpose({
   const uses = map?.tags.building
     ? readTerms(sources, 'currentUse', 'tourism', 'amenity', 'office')
     : [];
+  const themes = readTerms(sources, 'museumTheme', 'museum').filter(
+    ({ value }) =>
+      !listTerms(value, language).some((term) =>
+        normalizeText(place.name).includes(term),
+      ),
+  );
   const type = getTypeNoun(place, language);
   return [
     ...renderFact('religion', templates.religion, faiths),
@@ -52,7 +59,7 @@ export function describePurpose({
     ...renderFact(
       'purpose',
       templates.museumTheme,
-      joinValues(readTerms(sources, 'museumTheme', 'museum'), language),
+      joinValues(themes, language),
     ),
   ];
 }

@@ -10,6 +10,7 @@ export interface Lexicon {
   finiteVerb: RegExp;
   /** Regular verb endings. They also match participles and some nouns. */
   inflectedVerb: RegExp;
+  pastVerb: RegExp;
   relativePronoun: RegExp;
   /** Starts a trailing clause that a sentence is complete without. */
   optionalClausePrefix: RegExp;
@@ -25,8 +26,8 @@ export interface Lexicon {
   /** Addresses, opening hours, prices, transport and remarks on the page. */
   offTopicPhrase: RegExp;
 
-  /** The part of an address that a sentence stays grammatical without. */
-  houseNumber: RegExp;
+  /** House numbers and cross-references that a sentence is complete without. */
+  omissions: RegExp[];
 
   /** Connectives that continue the previous sentence. */
   connectivePrefix: RegExp;

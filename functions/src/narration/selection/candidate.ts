@@ -9,6 +9,8 @@ export type Role = (typeof ROLES)[number];
 export interface Candidate extends ArticleSentence, SourcedSentence {
   /** Whether it is the sentence that says what the place is. */
   isDefinition: boolean;
+  /** The year that it states, or else the one that its section has reached. */
+  year: number | undefined;
   roles: Role[];
   score: number;
   /** Every sentence that must be spoken first, including indirect ones. */

@@ -1,5 +1,6 @@
-import type { Language } from '@hereabouts/contracts';
+import { normalizeText, type Language } from '@hereabouts/contracts';
 import { LEXICONS } from '../languages/lexicons';
+import { removeBracketedText } from '../text/cleanParagraph';
 import type { ArticleSentence } from '../text/parseArticle';
 
 /**
@@ -8,16 +9,23 @@ import type { ArticleSentence } from '../text/parseArticle';
  */
 export function findDefinition(
   sentences: readonly ArticleSentence[],
+  title: string,
   language: Language,
 ): ArticleSentence | undefined {
   if (sentences[0]?.sentenceIndex !== 0) {
     // Cleaning has rejected the definition.
     return undefined;
   }
-  const { finiteVerb, pronoun } = LEXICONS[language];
+  const { finiteVerb, offTopicPhrase, pronoun } = LEXICONS[language];
   const sentence = sentences.find(
     ({ text, section, sentenceIndex }) =>
-      section === '' && sentenceIndex === 0 && finiteVerb.test(text),
+      section === '' &&
+      sentenceIndex === 0 &&
+      finiteVerb.test(text) &&
+      (!offTopicPhrase.test(text) ||
+        normalizeText(text).includes(
+          normalizeText(removeBracketedText(title)),
+        )),
   );
   return sentence?.text.search(pronoun) === 0 ? undefined : sentence;
 }

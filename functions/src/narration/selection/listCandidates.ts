@@ -4,6 +4,7 @@ import { LEXICONS } from '../languages/lexicons';
 import { parseArticle, type ArticleSentence } from '../text/parseArticle';
 import { isNextSentence, type Candidate } from './candidate';
 import { findDefinition } from './findDefinition';
+import { findYear } from './findYear';
 import { createPlaceMasker, PLACE_TOKEN } from './placeMentions';
 import {
   hasBackReference,
@@ -14,6 +15,8 @@ import { listRoles, scoreSentence } from './scoreSentence';
 import { shortenSentence } from './shortenSentence';
 import { listTerms } from './terms';
 
+/** A sentence that mentions the place only later is about something else. */
+const SUBJECT_LENGTH = 45;
 /** A longer chain of dependent sentences would fill an episode by itself. */
 const MAX_DEPENDENCY_COUNT = 6;
 
@@ -36,8 +39,15 @@ function isSelfContained(
   // Any other sentence can be about a person, a plan or a detail.
   const isAboutPlace =
     maskedText.includes(PLACE_TOKEN) || (section === '' && sentenceIndex === 0);
+  // `The tower was 50 metres high` is true of a time that its paragraph gave.
+  const needsTimeContext =
+    section !== '' &&
+    sentenceIndex > 0 &&
+    lexicon.pastVerb.test(text) &&
+    findYear(text) === undefined;
   return (
     isAboutPlace &&
+    !needsTimeContext &&
     (lexicon.finiteVerb.test(text) || lexicon.inflectedVerb.test(text)) &&
     !hasBackReference(maskedText, lexicon) &&
     !hasUnresolvedPronoun(maskedText, lexicon)
@@ -92,7 +102,7 @@ function listSourceCandidates(
   const isListing = source.kind === 'travelGuide' && place.category !== 'area';
   const definition = isListing
     ? undefined
-    : findDefinition(allSentences, language);
+    : findDefinition(allSentences, source.title, language);
   const sentences = allSentences.slice(
     definition ? allSentences.indexOf(definition) : 0,
   );
@@ -100,7 +110,12 @@ function listSourceCandidates(
   const introductions = mapSurnameIntroductions(sentences, lexicon);
 
   const candidates = new Map<ArticleSentence | undefined, Candidate>();
+  let year: number | undefined;
   sentences.forEach((sentence, index) => {
+    const isSameSection =
+      sentence.section !== '' &&
+      sentence.section === sentences[index - 1]?.section;
+    year = findYear(sentence.text) ?? (isSameSection ? year : undefined);
     const text = shortenSentence(sentence.text, language);
     if (!text || !isOnTopic({ ...sentence, text }, lexicon)) {
       return;
@@ -131,11 +146,12 @@ function listSourceCandidates(
       text,
       source,
       isDefinition: sentence === definition,
+      year,
       roles,
       score: scoreSentence(
         { ...sentence, text },
         roles,
-        maskedText.includes(PLACE_TOKEN),
+        maskedText.slice(0, SUBJECT_LENGTH).includes(PLACE_TOKEN),
         lexicon,
       ),
       dependencies: [...dependencies],

@@ -1,5 +1,4 @@
 import type { Candidate } from './candidate';
-import { findYear } from './terms';
 
 /** Consecutive sentences that cannot be separated. */
 interface Passage {
@@ -12,7 +11,7 @@ function listPassages(candidates: readonly Candidate[]): Passage[] {
   const passages: Passage[] = [];
   candidates.forEach((candidate, index) => {
     const passage = passages.at(-1);
-    const year = findYear(candidate.text);
+    const { year } = candidate;
     const movableCandidates = candidates.slice(1, index);
     const isAttached =
       candidate.dependencies.length > 0 ||

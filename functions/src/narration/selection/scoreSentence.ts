@@ -22,7 +22,7 @@ export function listRoles(text: string, lexicon: Lexicon): Role[] {
 export function scoreSentence(
   { text, section, headings, sentenceIndex }: ArticleSentence,
   roles: readonly Role[],
-  mentionsPlace: boolean,
+  isAboutPlace: boolean,
   lexicon: Lexicon,
 ): number {
   const numberCount = text.match(/\d+(?:[., ]\d+)?/g)?.length ?? 0;
@@ -32,7 +32,7 @@ export function scoreSentence(
     [lexicon.preferredHeading.test(section), 0.75],
     [headings.some((heading) => lexicon.preferredHeading.test(heading)), 0.25],
     [sentenceIndex === 0, 0.5],
-    [mentionsPlace, 0.5],
+    [isAboutPlace, 0.5],
     [roles.length > 0, 1],
     [roles.length > 1, 0.5],
     [lexicon.administrativePhrase.test(text) || /[%€$£]/.test(text), -2.5],

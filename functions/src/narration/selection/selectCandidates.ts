@@ -20,6 +20,8 @@ export interface SelectionOptions {
   /** Spoken first. It must be in the pool and have no dependencies. */
   opening?: Candidate;
   maxWordCount: number;
+  /** The score that a sentence needs while the episode is still too short. */
+  minScore: number;
 }
 
 /** A candidate with those of its dependencies that are not selected yet. */
@@ -71,16 +73,15 @@ export function repeatsFact(
 function findBestExtension(
   pool: ReadonlySet<Candidate>,
   selection: readonly Candidate[],
-  maxWordCount: number,
+  { maxWordCount, minScore }: SelectionOptions,
 ): Extension | undefined {
   const wordCount = countSentenceWords(selection);
+  const requiredScore =
+    wordCount < EPISODE_WORD_RANGE.min ? minScore : MIN_OPTIONAL_SCORE;
   return [...pool]
     .filter((candidate) => !selection.includes(candidate))
     .map((candidate) => createExtension(candidate, selection))
-    .filter(
-      ({ score }) =>
-        wordCount < EPISODE_WORD_RANGE.min || score >= MIN_OPTIONAL_SCORE,
-    )
+    .filter(({ score }) => score >= requiredScore)
     .sort((first, second) => second.score - first.score)
     .find(
       ({ candidates }) =>
@@ -94,14 +95,15 @@ function findBestExtension(
 /** Greedily selects the best of `pool`, and returns it in speaking order. */
 export function selectCandidates(
   pool: readonly Candidate[],
-  { opening, maxWordCount }: SelectionOptions,
+  options: SelectionOptions,
 ): Candidate[] {
+  const { opening } = options;
   const poolSet = new Set(pool);
   const selection = opening ? [opening] : [];
-  let extension = findBestExtension(poolSet, selection, maxWordCount);
+  let extension = findBestExtension(poolSet, selection, options);
   while (extension) {
     selection.push(...extension.candidates);
-    extension = findBestExtension(poolSet, selection, maxWordCount);
+    extension = findBestExtension(poolSet, selection, options);
   }
   const body = pool.filter(
     (candidate) => candidate !== opening && selection.includes(candidate),

@@ -54,7 +54,9 @@ function removeTrailingClauses(text: string, lexicon: Lexicon): string {
   let shortText = text;
   for (const { 0: separator, index } of text.matchAll(CLAUSE_SEPARATOR)) {
     const prefix = text.slice(0, index);
-    if (countWords(prefix) > LONG_SENTENCE_WORD_COUNT) {
+    const maxWordCount =
+      shortText === text ? MAX_WORD_COUNT : LONG_SENTENCE_WORD_COUNT;
+    if (countWords(prefix) > maxWordCount) {
       break;
     }
     const isSuffixOptional =
@@ -80,7 +82,10 @@ export function shortenSentence(
   language: Language,
 ): string | undefined {
   const lexicon = LEXICONS[language];
-  let shortText = text.replace(lexicon.houseNumber, '');
+  let shortText = lexicon.omissions.reduce(
+    (result, pattern) => result.replace(pattern, ''),
+    text,
+  );
   for (const removePart of [
     removeDashedAside,
     removeApposition,

@@ -7,7 +7,7 @@ const MIN_TERM_LENGTH = 4;
 const MAX_SHARED_TERM_RATIO = 0.4;
 /** A sentence that also shares a year nearly always tells the same event. */
 const MAX_SHARED_TERM_RATIO_WITH_YEAR = 0.15;
-const YEAR = /(?<![\d.,])\b(1\d{3}|20\d{2})(?!\d)/;
+const YEAR = /^\d{4}$/;
 
 /** The stems of the content words and the years of `text`. */
 export function listTerms(text: string, language: Language): string[] {
@@ -17,11 +17,6 @@ export function listTerms(text: string, language: Language): string[] {
     .filter((word) => word.length >= MIN_TERM_LENGTH)
     .filter((word) => !functionWords.includes(word))
     .map((word) => word.slice(0, STEM_LENGTH));
-}
-
-export function findYear(text: string): number | undefined {
-  const match = YEAR.exec(text);
-  return match ? Number(match[1]) : undefined;
 }
 
 /** Whether two sentences with these terms state the same fact. */

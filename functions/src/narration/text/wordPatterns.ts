@@ -1,6 +1,8 @@
-const WORD_START = String.raw`(?<![\p{L}\p{N}])`;
+/** Latin letters. A Unicode property in every entry is slow to compile. */
+const LETTERS = 'a-zß-öø-ž';
+const WORD_START = `(?<![${LETTERS}0-9])`;
 /** An elided form such as `l'` ends at its apostrophe. */
-const WORD_END = String.raw`(?:(?<=['’])|(?![\p{L}\p{N}]))`;
+const WORD_END = `(?:(?<=['’])|(?![${LETTERS}0-9]))`;
 
 /** Splits a comma-separated list that may span several lines. */
 export function parseWordList(wordList: string): string[] {
@@ -12,7 +14,7 @@ function createAlternation(wordList: string): string {
     entry
       .replaceAll('.', String.raw`\.`)
       .replaceAll("'", "['’]")
-      .replaceAll('*', String.raw`\p{L}{0,30}`)
+      .replaceAll('*', `[${LETTERS}]{0,30}`)
       .replaceAll('#', String.raw`\d{1,4}`),
   );
   return `(?:${alternatives.join('|')})${WORD_END}`;

@@ -25,6 +25,7 @@ export const germanLexicon: Lexicon = {
   inflectedVerb: createWordPattern(
     '*te, *ten, *t sich, *t man, *t die, *t den, *t ein*',
   ),
+  pastVerb: createWordPattern('war, waren, wurde, wurden, hatte, sollte'),
   relativePronoun: /^(?:der|die|das|dessen|deren|welche[rs]?|wo) (?=\p{Ll})/u,
   optionalClausePrefix: createPrefixPattern(`wobei, wo, wodurch, weshalb,
     während, obwohl, nachdem, sodass, aber, darunter, was, welche*, um, ohne,
@@ -53,8 +54,10 @@ export const germanLexicon: Lexicon = {
     tickets, adresse, hausnummer*, postleitzahl, website, buslinie*,
     bushaltestelle*, straßenbahnlinie*, streckenkilometer, koordinaten`),
 
-  houseNumber:
+  omissions: [
     /(?<=(?:[Ss]traße|[Pp]latz|[Aa]llee|gasse|weg|damm|ufer)) \d{1,3}[a-z]?(?:[–/-]\d{1,3})?(?=, |\.$| i[mn] )/g,
+    /(?<=[Ss]traße \p{Lu}(?:\p{L}{1,20} ){1,3})\d{1,3}[a-z]? (?=i[mn] )/gu,
+  ],
 
   connectivePrefix: createPrefixPattern(`aber, und, oder, doch, denn, so, dann,
     da, dazu, dafür, davon, darin, darauf, daran, darunter, daneben, davor,
@@ -106,5 +109,6 @@ export const germanLexicon: Lexicon = {
   administrativePhrase: createWordPattern(`*verwaltung*, prozent, haushalt*,
     euro, betreiber*, träger*, gmbh, *vertrag, beschluss, mitarbeiter*,
     öffentlichen rechts, mitglied, *direktor*, betrieblich, besucherzahl*,
-    # besucher*, fahrgäste*`),
+    # besucher*, fahrgäste*, parkpl*, fahrstreifen, bauarbeiten, quadratmeter*,
+    begrenzt, nachbildung*`),
 };

@@ -8,9 +8,10 @@ export const germanNameNouns: [Gender, RegExp][] = [
     createPrefixPattern(`*kirche, *kapelle, *kathedrale, *basilika, *synagoge,
     *moschee, *abtei, burg, *festung, zitadelle, *mauer, *brücke, *säule,
     *galerie, *sammlung, *oper, *bühne, *bibliothek, *schule, *universität,
-    *halle, *mühle, *wache, villa, *statue, *skulptur, *büste, *tafel, *stätte,
-    *ruine, *anlage, *zeituhr, *insel, *treppe, *straße, *strasse, *gasse,
-    *allee, *promenade, *chaussee, *altstadt, *schlacht, *revolution, *flut`),
+    *halle, *mühle, *fabrik, *residenz, *wache, villa, *statue, *skulptur,
+    *büste, *tafel, *stätte, *ruine, *anlage, *zeituhr, *insel, *treppe,
+    *straße, *strasse, *gasse, *allee, *promenade, *chaussee, *altstadt,
+    *schlacht, *revolution, *flut`),
   ],
   [
     'masculine',

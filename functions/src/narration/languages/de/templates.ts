@@ -50,7 +50,7 @@ export const germanTemplates: Templates = {
     commissioner: ({ text }, names) =>
       `${text} entstand im Auftrag von ${names}.`,
     architect: ({ text }, names) => `${text} wurde von ${names} entworfen.`,
-    artist: ({ text }, names) => `${text} ist ein Werk von ${names}.`,
+    artist: ({ text }, names) => `${text} wurde von ${names} geschaffen.`,
     style: ({ text }, style) => `${text} ist ein Beispiel für ${style}.`,
     material: ({ text }, materials) => `${text} besteht aus ${materials}.`,
     height: ({ text }, heightM) => `${text} ist ${heightM} Meter hoch.`,
@@ -90,7 +90,7 @@ export const germanTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `In ${DIRECTIONS[directionIndex]}er Richtung folgt nach rund ${distanceM} Metern ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Ebenfalls ganz in der Nähe, ungefähr ${distanceM} Meter ${DIRECTIONS[directionIndex]}, ist ${description}.`,
+        `Und ungefähr ${distanceM} Meter ${DIRECTIONS[directionIndex]} von hier ist ${description}.`,
     ],
   },
 

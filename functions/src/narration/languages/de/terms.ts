@@ -46,7 +46,6 @@ export const germanTerms: Terms = {
     contemporary: 'zeitgenössische Architektur',
   },
   religion: {
-    christian: 'christliches',
     jewish: 'jüdisches',
     muslim: 'muslimisches',
     buddhist: 'buddhistisches',

@@ -11,7 +11,7 @@ const NOUN_WITH_ARTICLE =
   createWordPattern(`museum, gallery, memorial, monument,
   fountain, statue, column, arch, clock, tower, gate, wall, walls, theatre,
   amphitheatre, aqueduct, baths, steps, opera, library, centre, center, basilica,
-  church of, chapel of, cathedral of, palace of, house of, temple of, garden of,
+  church of, chapel of, cathedral of, palace of, house of, temple of, garden, gardens,
   war, battle, revolution, uprising, siege, treaty, flood, victims, holocaust`);
 const NOUN_WITHOUT_ARTICLE = createWordPattern('park');
 const PREFIX_WITHOUT_ARTICLE = createPrefixPattern('the, st, saint, world war');

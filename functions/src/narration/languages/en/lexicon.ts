@@ -21,6 +21,7 @@ export const englishLexicon: Lexicon = {
     went, grew, fell, rose`),
   inflectedVerb: createWordPattern(`*ed, built, made, held, led, left, lost,
     won, brought, bought, found, kept, *s the, *s a, *s an, *s its`),
+  pastVerb: createWordPattern(`was, were, had, became, *ed the, *ed a`),
   relativePronoun: createWordPattern('which, who, whose, where'),
   optionalClausePrefix: createPrefixPattern(`which, where, while, although,
     though, but, including, making, and it, and was, and is, and has,
@@ -53,8 +54,9 @@ export const englishLexicon: Lexicon = {
     nearest station, metro stations, métro stations, is served by, bus line*,
     bus route*, coordinates`),
 
-  houseNumber:
+  omissions: [
     /(?<=\bat )(?:No\. |number )?\d{1,3}[a-z]?,? (?=\p{Lu}\p{Ll}|rue |avenue )/gu,
+  ],
 
   connectivePrefix: createPrefixPattern(`but, and, or, yet, so, still, next,
     finally, eventually, soon, further, in addition, additionally, as a result,
@@ -104,5 +106,6 @@ export const englishLexicon: Lexicon = {
   administrativePhrase: createWordPattern(`administrat*, municipalit*, census,
     percent, per cent, budget, euros, managed by, operated by, subsidiary,
     institution, contract, decree, as of, member of, employees, ranked,
-    million visitors, # visitors, attendance`),
+    million visitors, # visitors, attendance, parking, one-way, square metres,
+    bounded by, intersection of, replica*, modeled on, modelled on`),
 };

@@ -47,7 +47,7 @@ export const englishTemplates: Templates = {
     founder: ({ text }, names) => `${text} was founded by ${names}.`,
     commissioner: ({ text }, names) => `${text} was commissioned by ${names}.`,
     architect: ({ text }, names) => `${text} was designed by ${names}.`,
-    artist: ({ text }, names) => `${text} is the work of ${names}.`,
+    artist: ({ text }, names) => `${text} was created by ${names}.`,
     style: ({ text }, style) => `${text} is an example of ${style}.`,
     material: ({ text }, materials) => `${text} is made of ${materials}.`,
     height: ({ text }, heightM) => `${text} is ${heightM} metres high.`,
@@ -84,7 +84,7 @@ export const englishTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Head ${DIRECTIONS[directionIndex]} from here for some ${distanceM} metres, and you come to ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Also close by, roughly ${distanceM} metres ${DIRECTIONS[directionIndex]}, is ${description}.`,
+        `And to the ${DIRECTIONS[directionIndex]}, roughly ${distanceM} metres away, is ${description}.`,
     ],
   },
 

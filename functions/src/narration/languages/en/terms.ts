@@ -43,7 +43,6 @@ export const englishTerms = {
     contemporary: 'contemporary architecture',
   },
   religion: {
-    christian: 'Christian',
     jewish: 'Jewish',
     muslim: 'Muslim',
     buddhist: 'Buddhist',

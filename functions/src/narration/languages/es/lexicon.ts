@@ -22,6 +22,7 @@ export const spanishLexicon: Lexicon = {
   inflectedVerb: createWordPattern(
     '*ó, *ron, *aba, *ía, *an, *en, se *a, se *e, *a el, *a un*',
   ),
+  pastVerb: createWordPattern('era, eran, fue, fueron, tenía, *ó'),
   relativePronoun: createWordPattern('que, cuyo, cuya, donde'),
   optionalClausePrefix: createPrefixPattern(`pero, aunque, si bien, donde, que,
     lo que, por lo que, mientras, ya que, cuyo, cuya, siendo, así como,
@@ -53,8 +54,9 @@ export const spanishLexicon: Lexicon = {
     tarifa*, en el número #, código postal, sitio web, línea* de autobús,
     línea* de autobuses, estación de metro, estaciones de metro, coordenadas`),
 
-  houseNumber:
+  omissions: [
     /(?<=\ben )el (?:número|n\.?º) \d{1,3} de (?=la (?:calle|avenida|plaza) )/g,
+  ],
 
   connectivePrefix: createPrefixPattern(`pero, y, o, así, luego, finalmente,
     por último, por ejemplo, de hecho, es decir, ambos, ambas, otro*, otra*,
@@ -103,5 +105,6 @@ export const spanishLexicon: Lexicon = {
   administrativePhrase: createWordPattern(`administra*, censo, por ciento,
     presupuesto, euros, gestion*, gestión, titularidad, organismo, dependiente,
     adscrit*, contrato, decreto, empleados, dirección general, # visitantes,
-    ministerio de cultura`),
+    ministerio de cultura, aparcamiento*, metros cuadrados, limita con,
+    réplica*, # visitas, patronato`),
 };

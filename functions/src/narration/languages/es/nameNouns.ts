@@ -17,7 +17,8 @@ export const spanishNameNouns: [Gender, RegExp][] = [
     createPrefixPattern(`museo, palacio, castillo, alcázar, templo, convento,
     monasterio, real monasterio, teatro, anfiteatro, colegio, instituto,
     edificio, puente, acueducto, arco, obelisco, monumento, busto, molino,
-    jardín, real jardín, parque, cementerio, mercado, centro, mirador, paseo,
-    camino, callejón, pasaje, barrio, casco, distrito, tratado, antiguo`),
+    jardín, real jardín, parque, cementerio, mercado, centro, mirador, puerto,
+    viaducto, palacete, espacio, paseo, camino, callejón, pasaje, barrio, casco,
+    distrito, tratado, antiguo`),
   ],
 ];

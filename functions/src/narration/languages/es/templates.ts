@@ -96,7 +96,7 @@ export const spanishTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Si caminas unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, llegarás ${prependA(description)}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `También muy cerca, a unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]}, está ${description}.`,
+        `Y a unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]} está ${description}.`,
     ],
   },
 

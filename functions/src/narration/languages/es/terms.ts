@@ -46,7 +46,6 @@ export const spanishTerms: Terms = {
     contemporary: 'arquitectura contemporánea',
   },
   religion: {
-    christian: 'cristiano',
     jewish: 'judío',
     muslim: 'musulmán',
     buddhist: 'budista',

@@ -21,6 +21,7 @@ export const frenchLexicon: Lexicon = {
   inflectedVerb: createWordPattern(
     '*ait, *ent, *it, *e le, *e la, *e les, *e un*, *a le, *a la, *a un*',
   ),
+  pastVerb: createWordPattern('était, étaient, fut, furent, avait'),
   relativePronoun: createWordPattern('qui, dont, où'),
   optionalClausePrefix: createPrefixPattern(`mais, où, dont, qui, ce qui,
     tandis qu*, alors qu*, bien qu*, notamment, ainsi qu*, puis, avant de, afin,
@@ -51,8 +52,9 @@ export const frenchLexicon: Lexicon = {
     situé* au no, situé* aux #, sis* au, code postal, site web, site internet,
     desservi*, ligne* de bus, ligne* de métro, station* de métro, coordonnées`),
 
-  houseNumber:
+  omissions: [
     /(?<=situ(?:e|ée?) |trouve |, )(?:aux? )?(?:n[o°]s? ?)?\d{1,3}(?: bis)?,? (?:de la |du )?(?=(?:rue|avenue|boulevard|place|quai|impasse|allée|chemin) )/g,
+  ],
 
   connectivePrefix: createPrefixPattern(`mais, et, ou, or, car, puis, ainsi,
     enfin, finalement, de plus, de même, par exemple, d'autres, les deux,
@@ -65,7 +67,7 @@ export const frenchLexicon: Lexicon = {
     ensuite, alors, dès lors, à nouveau, de nouveau, un autre, une autre,
     les autres, la même, le même, suivant*, précédent*, plus tard, à l'époque,
     le projet, du projet, le concours, la décision, l'incendie, la famille,
-    la société`),
+    la société, en est, en fut, en était`),
   pronoun:
     createWordPattern(`il, elle, ils, elles, lui, eux, son, sa, ses, leur,
     leurs, ce, aussi, également`),
@@ -102,5 +104,7 @@ export const frenchLexicon: Lexicon = {
   administrativePhrase: createWordPattern(`administrati*, recensement,
     pour cent, budget, euros, géré*, établissement public, filiale, contrat,
     décret, arrêté, salariés, chef-lieu, secteur, voie publique, fréquentation,
-    # visiteurs`),
+    # visiteurs, stationnement, circulation, sens unique, superficie,
+    mètres carrés, m2, est limitée, est prolongée, perpendiculaire*,
+    grande randonnée, réplique*`),
 };

@@ -10,9 +10,9 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     colonne, fontaine, statue, stèle, plaque, pyramide, horloge, maison,
     galerie, fondation, bibliothèque, école, mairie, bourse, gare, halle,
     passerelle, île, rue, ruelle, avenue, allée, impasse, place, cour, route,
-    promenade, esplanade, rampe, guerre, bataille, révolution, libération,
-    résistance, inondation, crue, ancienne, petite, vieille, première,
-    seconde`),
+    promenade, cité, rotonde, montée, nouvelle, esplanade, rampe, guerre,
+    bataille, révolution, libération, résistance, inondation, crue, ancienne,
+    petite, vieille, première, seconde`),
   ],
   [
     'masculine',
@@ -20,6 +20,7 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     cloître, oratoire, théâtre, opéra, collège, lycée, institut, pont, aqueduc,
     arc, obélisque, mémorial, monument, buste, tombeau, moulin, jardin, parc,
     square, cimetière, marché, centre, boulevard, quai, passage, chemin, cours,
-    parvis, quartier, traité, ancien, petit, vieux, grand palais`),
+    parvis, port, escalier, muséum, espace, casino, donjon, nouveau, quartier,
+    traité, ancien, petit, vieux, grand palais`),
   ],
 ];

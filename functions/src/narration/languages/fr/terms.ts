@@ -46,7 +46,6 @@ export const frenchTerms: Terms = {
     contemporary: 'architecture contemporaine',
   },
   religion: {
-    christian: 'chrétien',
     jewish: 'juif',
     muslim: 'musulman',
     buddhist: 'bouddhiste',

@@ -20,6 +20,7 @@ export const norwegianLexicon: Lexicon = {
     fører, stammer, strekker, renner, binder`),
   // The verb is the second constituent; elsewhere these are endings of nouns.
   inflectedVerb: /^(?:\S+ ){1,3}\p{Ll}+(?:te|de|et|er|es|tok) /u,
+  pastVerb: createWordPattern('var, ble, hadde, fikk'),
   relativePronoun: createWordPattern('som, hvor'),
   optionalClausePrefix: createPrefixPattern(`men, mens, hvor, noe som, selv om,
     blant annet, deriblant, samt, som, der, beliggende, med, tegnet av, oppført,
@@ -47,8 +48,10 @@ export const norwegianLexicon: Lexicon = {
     nærmeste stasjon, busslinje*, bussrute*, betjenes av, koordinat*, avbildet,
     sett fra, fotografert`),
 
-  houseNumber:
+  omissions: [
     /(?<=(?:gate|gata|gaten|vei|veien|plass)) \d{1,3}[A-Fa-f]?(?=[,.] |\.$| i | på )/g,
+    /(?: –|,) se [^,.]{1,60}(?=\.$)/g,
+  ],
 
   connectivePrefix: createPrefixPattern(`men, og, eller, så, slik, til slutt,
     i tillegg, for eksempel, til gjengjeld, på den annen side, begge, andre,
@@ -92,5 +95,6 @@ export const norwegianLexicon: Lexicon = {
   administrativePhrase: createWordPattern(`administra*, prosent, budsjett*,
     kroner, forvalt*, drives av, datterselskap*, vedtak, vedtatt, resolusjon,
     per #, ansatte, sammenslå*, slått sammen, grenser, registrert, valgkrets,
-    # besøkende, besøkstall*, næringsliv*, regionale`),
+    # besøkende, besøkstall*, næringsliv*, regionale, parkering*,
+    stortingsmelding, folketall*, kommunene, kvadratmeter, avgrense*`),
 };

@@ -40,7 +40,7 @@ export const norwegianTemplates: Templates = {
     commissioner: ({ text }, names) =>
       `${text} ble til på oppdrag fra ${names}.`,
     architect: ({ text }, names) => `${text} ble tegnet av ${names}.`,
-    artist: ({ text }, names) => `${text} er et verk av ${names}.`,
+    artist: ({ text }, names) => `${text} er laget av ${names}.`,
     style: ({ text }, style) => `${text} er et eksempel på ${style}.`,
     material: ({ text }, materials) => `${text} er utført i ${materials}.`,
     height: ({ text }, heightM) => `${text} har en høyde på ${heightM} meter.`,
@@ -77,7 +77,7 @@ export const norwegianTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Går du rundt ${distanceM} meter mot ${DIRECTIONS[directionIndex]} herfra, kommer du til ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Like i nærheten, cirka ${distanceM} meter mot ${DIRECTIONS[directionIndex]}, har du også ${description}.`,
+        `Og cirka ${distanceM} meter mot ${DIRECTIONS[directionIndex]} har du ${description}.`,
     ],
   },
 

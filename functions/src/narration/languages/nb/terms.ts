@@ -46,7 +46,6 @@ export const norwegianTerms: Terms = {
     contemporary: 'samtidsarkitektur',
   },
   religion: {
-    christian: 'kristent',
     jewish: 'jødisk',
     muslim: 'muslimsk',
     buddhist: 'buddhistisk',

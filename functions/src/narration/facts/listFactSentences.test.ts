@@ -1,0 +1,236 @@
+import { LANGUAGES, type Language } from '@hereabouts/contracts';
+import { describe, expect, test } from 'vitest';
+import {
+  buildMapFacts,
+  buildPlaceSources,
+  buildTypedPlace,
+  buildWikidataFacts,
+} from '../../../../tests/support/narrationBuilders';
+import type { PlaceSources } from '../../places/placeSources';
+import type { PlaceType } from '../../places/placeTypes';
+import type { FactTopic } from './factSentence';
+import { listFactSentences } from './listFactSentences';
+
+/** The default place is a church. */
+function listTexts(
+  topic: FactTopic,
+  overrides: Partial<PlaceSources>,
+): string[] {
+  const place = buildTypedPlace('St Anne', 'church', overrides.language);
+  return listFactSentences(
+    buildPlaceSources({ place, map: buildMapFacts({}), ...overrides }),
+  )
+    .filter((fact) => fact.topic === topic)
+    .map(({ text }) => text);
+}
+
+describe('identity', () => {
+  test.each<[Language, string, PlaceType, string]>([
+    ['en', 'Flood Memorial', 'memorial', 'This is the Flood Memorial.'],
+    ['en', 'Marienkirche', 'church', 'This is the Marienkirche, a church.'],
+    ['nb', 'Louvre', 'museum', 'Dette er museet Louvre.'],
+    ['nb', 'Odéon', 'theatre', 'Dette er teatret Odéon.'],
+    ['de', 'Altes Rathaus', 'townHall', 'Das hier ist das Alte Rathaus.'],
+    ['de', 'Pont Neuf', 'bridge', 'Das hier ist der Pont Neuf, eine Brücke.'],
+    [
+      'fr',
+      'Église Saint-Roch',
+      'church',
+      'Vous avez devant vous l’église Saint-Roch.',
+    ],
+    [
+      'es',
+      'Sky Mirror',
+      'sculpture',
+      'Tienes ante ti la escultura «Sky Mirror».',
+    ],
+  ])('gives a name its article in %s: %s', (language, name, type, expected) => {
+    expect(
+      listTexts('identity', {
+        language,
+        place: buildTypedPlace(name, type, language),
+      }),
+    ).toEqual([expected]);
+  });
+
+  test('omits a name that the voice cannot read', () => {
+    expect(
+      listTexts('identity', { place: buildTypedPlace('浅草寺', 'temple') }),
+    ).toEqual(['This is a temple.']);
+  });
+});
+
+describe('dates', () => {
+  test.each([
+    ['1848', 'dates from 1848'],
+    ['1848-07', 'dates from 1848'],
+    ['2010-03-31', 'dates from 2010'],
+    ['16-06-2019', 'dates from 2019'],
+    ['~1855', 'dates from around 1855'],
+    ['1860s', 'dates from the 1860s'],
+    ['C18', 'dates from the 18th century'],
+    ['mid C14', 'dates from the mid 14th century'],
+    ['before 1855', 'dates from before 1855'],
+    ['480 BC', 'dates from 480 BC'],
+    ['1914..1918', 'was built between 1914 and 1918'],
+    ['1913-1914', 'was built between 1913 and 1914'],
+    ['1924-30', 'was built between 1924 and 1930'],
+    ['~1270;1663..1666', 'dates from around 1270'],
+  ])('reads start_date=%s', (value, expected) => {
+    expect(
+      listTexts('date', { map: buildMapFacts({ start_date: value }) }),
+    ).toEqual([`The church ${expected}.`]);
+  });
+
+  test.each(['', 'unknown', '85', '1918..1914'])(
+    'ignores start_date=%s',
+    (value) => {
+      expect(
+        listTexts('date', { map: buildMapFacts({ start_date: value }) }),
+      ).toEqual([]);
+    },
+  );
+
+  test('keeps the century precision of a Wikidata date in every language', () => {
+    const wikidata = buildWikidataFacts({
+      P571: [
+        {
+          type: 'time',
+          year: 1200,
+          precision: 'century',
+          isApproximate: false,
+        },
+      ],
+    });
+
+    expect(
+      LANGUAGES.flatMap((language) =>
+        listTexts('date', { language, wikidata }),
+      ),
+    ).toEqual([
+      'The church dates from the 12th century.',
+      'Kirken stammer fra 1100-tallet.',
+      'Die Kirche stammt aus dem 12. Jahrhundert.',
+      'L’église date du XIIe siècle.',
+      'La iglesia data del siglo XII.',
+    ]);
+  });
+
+  test('does not say that an institution was built', () => {
+    const place = buildTypedPlace('City Museum', 'museum');
+
+    expect(
+      listTexts('date', {
+        place,
+        map: buildMapFacts({ start_date: '1914..1918' }),
+      }),
+    ).toEqual(['The museum dates from between 1914 and 1918.']);
+  });
+});
+
+describe('grammar', () => {
+  test('agrees a participle with a feminine type', () => {
+    expect(
+      listTexts('creator', {
+        language: 'fr',
+        map: buildMapFacts({ architect: 'Ada Roy;Léo Roux' }),
+      }),
+    ).toEqual(['L’église a été conçue par Ada Roy et Léo Roux.']);
+  });
+
+  test('elides a French preposition before a vowel', () => {
+    expect(
+      listTexts('creator', {
+        language: 'fr',
+        map: buildMapFacts({ artist_name: 'Ada Roy' }),
+      }),
+    ).toEqual(['L’église est une création d’Ada Roy.']);
+  });
+
+  test.each([
+    ['Alter Markt', 'am Alten Markt'],
+    ['Berliner Straße', 'an der Berliner Straße'],
+    ['Am Graben', 'an der Straße „Am Graben“'],
+  ])('puts the German street %s in the dative', (street, expected) => {
+    expect(
+      listTexts('location', {
+        language: 'de',
+        map: buildMapFacts({}, { street }),
+      }),
+    ).toEqual([`Du befindest dich ${expected}.`]);
+  });
+
+  test('declines the German name of a commemorated event', () => {
+    const wikidata = buildWikidataFacts({
+      P547: [{ type: 'item', id: 'Q361', label: 'Erster Weltkrieg' }],
+    });
+
+    expect(listTexts('subject', { language: 'de', wikidata })).toEqual([
+      'Die Kirche erinnert an den Ersten Weltkrieg.',
+    ]);
+  });
+
+  test('writes a decimal in the form of the language', () => {
+    expect(
+      listTexts('height', {
+        language: 'es',
+        map: buildMapFacts({ height: '12.5 m' }),
+      }),
+    ).toEqual(['La iglesia mide 12,5 metros de altura.']);
+  });
+});
+
+describe('unusable values', () => {
+  test('ignores a material that has no label in the language', () => {
+    const wikidata = buildWikidataFacts({
+      P186: [{ type: 'item', id: 'Q2', name: 'limestone' }],
+    });
+
+    expect(listTexts('material', { language: 'de', wikidata })).toEqual([]);
+  });
+
+  test.each(['plexiglass', 'constructor'])(
+    'ignores the unknown material %s',
+    (material) => {
+      expect(
+        listTexts('material', { map: buildMapFacts({ material }) }),
+      ).toEqual([]);
+    },
+  );
+
+  test('ignores a height in another unit', () => {
+    expect(
+      listTexts('height', { map: buildMapFacts({ height: '40 ft' }) }),
+    ).toEqual([]);
+  });
+
+  test('does not read an inscription of unknown language', () => {
+    expect(
+      listTexts('appearance', {
+        map: buildMapFacts({ inscription: 'Tässä asui runoilija' }),
+      }),
+    ).toEqual(['Take a closer look, and you will find an inscription.']);
+  });
+});
+
+test('reads an inscription that is tagged with the language', () => {
+  expect(
+    listTexts('appearance', {
+      map: buildMapFacts({ 'inscription:en': 'The water rose to here.' }),
+    }),
+  ).toEqual(['The inscription reads: “The water rose to here”.']);
+});
+
+test('gives the rounded distance and the direction of a neighbor', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('City Museum', 'museum'),
+      distanceM: 84,
+      bearingDeg: 350,
+    },
+  ];
+
+  expect(
+    listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
+  ).toEqual(['About 80 metres to the north is the City Museum.']);
+});

@@ -1,0 +1,19 @@
+import { parseRomanNumeral } from '../../speech/spokenText/romanNumerals';
+
+const YEAR = /(?<![\d.,])\b(?:1\d{3}|20\d{2})(?!\d)/;
+/** Norwegian writes a century like a year: `1300-tallet`. */
+const ARABIC_CENTURY = /\b\d{1,2}(?=(?:st|nd|rd|th)[ -]century|\. Jahrhundert)/;
+const ROMAN_CENTURY = /\b[IVX]{1,5}(?=er? siècle)|(?<=siglo )[IVX]{1,5}\b/i;
+
+/** The first year in `text`, or else the middle of its first century. */
+export function findYear(text: string): number | undefined {
+  const year = YEAR.exec(text)?.[0];
+  if (year) {
+    return Number(year);
+  }
+  const numeral = ROMAN_CENTURY.exec(text)?.[0].toUpperCase();
+  const century = numeral
+    ? parseRomanNumeral(numeral)
+    : Number(ARABIC_CENTURY.exec(text)?.[0]);
+  return century ? century * 100 - 50 : undefined;
+}

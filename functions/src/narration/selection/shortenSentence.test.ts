@@ -1,0 +1,42 @@
+import type { Language } from '@hereabouts/contracts';
+import { expect, test } from 'vitest';
+import { shortenSentence } from './shortenSentence';
+
+const LONG_PHRASE = 'very '.repeat(45).trim();
+
+test('drops the trailing clause of a long sentence', () => {
+  const text = `The mill was the largest building in the whole valley, which was ${LONG_PHRASE} wide.`;
+
+  expect(shortenSentence(text, 'en')).toBe(
+    'The mill was the largest building in the whole valley.',
+  );
+});
+
+test('drops the apposition of a long sentence', () => {
+  expect(
+    shortenSentence(
+      `The mill, also called the ${LONG_PHRASE} old mill, is a museum.`,
+      'en',
+    ),
+  ).toBe('The mill is a museum.');
+});
+
+test('does not cut before the main verb', () => {
+  const text = `Although the mill was the largest building in the valley, which was ${LONG_PHRASE} wide, it closed.`;
+
+  expect(shortenSentence(text, 'en')).toBeUndefined();
+});
+
+test.each<[Language, string, string]>([
+  ['en', 'It is a mill at 12 High Street.', 'It is a mill at High Street.'],
+  ['nb', 'Den ligger i Storgata 12 i Moss.', 'Den ligger i Storgata i Moss.'],
+  [
+    'de',
+    'Sie steht in der Hauptstraße 12 in Ulm.',
+    'Sie steht in der Hauptstraße in Ulm.',
+  ],
+  ['fr', 'Il est situé au no 12 rue Haute.', 'Il est situé rue Haute.'],
+  ['es', 'Está en el número 12 de la calle Mayor.', 'Está en la calle Mayor.'],
+])('removes a house number in %s', (language, text, expected) => {
+  expect(shortenSentence(text, language)).toBe(expected);
+});
