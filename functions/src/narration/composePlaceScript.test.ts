@@ -205,7 +205,7 @@ describe('a place without an article in the language', () => {
 
   test('introduces a linked article as the subject of a statue', () => {
     const definition =
-      'Anna Brandt was a ferry pilot who saved two hundred people from the river during the great flood of 1784.';
+      'Anna Brandt was a local ferry pilot and innkeeper who saved two hundred people from the river during the great flood of 1784.';
 
     const text = composeText({
       place: buildTypedPlace('Brandt Statue', 'statue'),
@@ -219,7 +219,7 @@ describe('a place without an article in the language', () => {
       ],
     });
 
-    expect(text).toContain(`The statue depicts Anna Brandt. ${definition}`);
+    expect(text).toContain(`It depicts Anna Brandt. ${definition}`);
   });
 });
 

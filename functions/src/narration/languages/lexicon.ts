@@ -49,6 +49,6 @@ export interface Lexicon {
   storyPhrase: RegExp;
   sightPhrase: RegExp;
   surprisePhrase: RegExp;
-  /** Administration, statistics and business. */
-  administrativePhrase: RegExp;
+  /** Administration, statistics, business and street surveys. */
+  lowInterestPhrase: RegExp;
 }

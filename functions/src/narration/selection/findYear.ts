@@ -1,4 +1,5 @@
 import { parseRomanNumeral } from '../../speech/spokenText/romanNumerals';
+import type { ArticleSentence } from '../text/parseArticle';
 
 const YEAR = /(?<![\d.,])\b(?:1\d{3}|20\d{2})(?!\d)/;
 /** Norwegian writes a century like a year: `1300-tallet`. */
@@ -16,4 +17,17 @@ export function findYear(text: string): number | undefined {
     ? parseRomanNumeral(numeral)
     : Number(ARABIC_CENTURY.exec(text)?.[0]);
   return century ? century * 100 - 50 : undefined;
+}
+
+/** A sentence without a date takes the one that its section has reached. */
+export function listSentenceYears(
+  sentences: readonly ArticleSentence[],
+): (number | undefined)[] {
+  let year: number | undefined;
+  return sentences.map(({ text, section }, index) => {
+    const isSameSection =
+      section !== '' && section === sentences[index - 1]?.section;
+    year = findYear(text) ?? (isSameSection ? year : undefined);
+    return year;
+  });
 }

@@ -48,6 +48,7 @@ export function createPlaceMasker(
   ].map((word) => word.toLowerCase());
   const phrases = lexicon.placeNouns
     .filter((noun) => typeWords.some((word) => word.endsWith(noun)))
+    .concat(listWords(place.localizedType).join(' '))
     .map(lexicon.listDefiniteForms);
   phrases.push(
     OPEN_CATEGORIES.includes(place.category)

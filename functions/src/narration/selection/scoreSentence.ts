@@ -2,8 +2,11 @@ import { countWords, getSum } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import type { ArticleSentence } from '../text/parseArticle';
 import { ROLES, type Role } from './candidate';
+import { PLACE_TOKEN } from './placeMentions';
 import { LONG_SENTENCE_WORD_COUNT } from './shortenSentence';
 
+/** A sentence that mentions the place only later is about something else. */
+const SUBJECT_LENGTH = 45;
 /** Above these counts, a sentence is hard to follow by ear. */
 const COMFORTABLE_WORD_COUNT = 28;
 const COMFORTABLE_NUMBER_COUNT = 3;
@@ -21,10 +24,10 @@ export function listRoles(text: string, lexicon: Lexicon): Role[] {
 /** Estimates how much a visitor wants to hear a sentence. 0 is neutral. */
 export function scoreSentence(
   { text, section, headings, sentenceIndex }: ArticleSentence,
-  roles: readonly Role[],
-  isAboutPlace: boolean,
+  maskedText: string,
   lexicon: Lexicon,
 ): number {
+  const roles = listRoles(maskedText, lexicon);
   const numberCount = text.match(/\d+(?:[., ]\d+)?/g)?.length ?? 0;
   const weights: [isApplicable: boolean, weight: number][] = [
     // The introduction is its authors' own choice of what matters.
@@ -32,10 +35,10 @@ export function scoreSentence(
     [lexicon.preferredHeading.test(section), 0.75],
     [headings.some((heading) => lexicon.preferredHeading.test(heading)), 0.25],
     [sentenceIndex === 0, 0.5],
-    [isAboutPlace, 0.5],
+    [maskedText.slice(0, SUBJECT_LENGTH).includes(PLACE_TOKEN), 0.5],
     [roles.length > 0, 1],
     [roles.length > 1, 0.5],
-    [lexicon.administrativePhrase.test(text) || /[%€$£]/.test(text), -2.5],
+    [lexicon.lowInterestPhrase.test(text) || /[%€$£]/.test(text), -2.5],
     [countWords(text) > COMFORTABLE_WORD_COUNT, -0.5],
     [countWords(text) > LONG_SENTENCE_WORD_COUNT, -4],
     [numberCount > COMFORTABLE_NUMBER_COUNT, -1.5],

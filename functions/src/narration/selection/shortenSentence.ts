@@ -70,7 +70,10 @@ function removeTrailingClauses(text: string, lexicon: Lexicon): string {
 }
 
 function removeDashedAside(text: string): string {
-  return text.replace(DASHED_ASIDE, ' ').replace(/ (?=[,.])/, '');
+  // With a third dash, it is unclear which two enclose the aside.
+  return text.match(/—| –/g)?.length === 2
+    ? text.replace(DASHED_ASIDE, ' ').replace(/ (?=[,.])/, '')
+    : text;
 }
 
 /**

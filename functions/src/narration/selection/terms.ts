@@ -5,8 +5,6 @@ import { LEXICONS } from '../languages/lexicons';
 const STEM_LENGTH = 6;
 const MIN_TERM_LENGTH = 4;
 const MAX_SHARED_TERM_RATIO = 0.4;
-/** A sentence that also shares a year nearly always tells the same event. */
-const MAX_SHARED_TERM_RATIO_WITH_YEAR = 0.15;
 const YEAR = /^\d{4}$/;
 
 /** The stems of the content words and the years of `text`. */
@@ -22,11 +20,10 @@ export function listTerms(text: string, language: Language): string[] {
 /** Whether two sentences with these terms state the same fact. */
 export function isSameFact(first: Set<string>, second: Set<string>): boolean {
   const sharedTerms = [...first].filter((term) => second.has(term));
-  const maxRatio = sharedTerms.some((term) => YEAR.test(term))
-    ? MAX_SHARED_TERM_RATIO_WITH_YEAR
-    : MAX_SHARED_TERM_RATIO;
   return (
+    // Two sentences with the same year nearly always tell the same event.
+    sharedTerms.some((term) => YEAR.test(term)) ||
     sharedTerms.length >
-    Math.max(1, maxRatio * Math.min(first.size, second.size))
+      Math.max(1, MAX_SHARED_TERM_RATIO * Math.min(first.size, second.size))
   );
 }

@@ -22,6 +22,9 @@ interface Paragraph {
 }
 
 const HEADING = /^(={2,6})([^=]{1,200})\1$/;
+/** A bullet, or a label such as `North tower – Built in 1850.` */
+const LIST_ITEM_START =
+  /^[-–:*•]|^(?:\S+ ){1,3}[–—] \p{Lu}\p{Ll}+ (?![^.]{0,200} [-–—])/u;
 /** A line that introduces a list, or is an item of one, has no full stop. */
 const LIST_LINE_END = /[^.!?"”“»]$/;
 
@@ -59,7 +62,7 @@ function listParagraphs(extract: string, language: Language): Paragraph[] {
     } else if (line !== '') {
       const sentences = joinQuotedSentences(splitSentences(line, language));
       const isListItem: boolean =
-        /^[-–:*•]/.test(line) ||
+        LIST_ITEM_START.test(line) ||
         (isInList && !hasMainVerb(sentences[0], LEXICONS[language]));
       if (!isListItem) {
         paragraphs.push({ sentences, headings });

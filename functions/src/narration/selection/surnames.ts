@@ -1,24 +1,5 @@
 import type { Lexicon } from '../languages/lexicon';
 import type { ArticleSentence } from '../text/parseArticle';
-import { PLACE_TOKEN } from './placeMentions';
-
-/** Whether a pronoun stands before the first mention of the place. */
-export function hasUnresolvedPronoun(
-  maskedText: string,
-  lexicon: Lexicon,
-): boolean {
-  return lexicon.pronoun.test(maskedText.split(PLACE_TOKEN)[0]);
-}
-
-export function hasBackReference(
-  maskedText: string,
-  lexicon: Lexicon,
-): boolean {
-  return (
-    lexicon.connectivePrefix.test(maskedText) ||
-    lexicon.backReference.test(maskedText)
-  );
-}
 
 interface NameOccurrence {
   sentence: ArticleSentence;
