@@ -22,7 +22,9 @@ export function createHttpApiClient(
       });
       const { result, error } = await response.json();
       if (error) {
-        throw new ApiError(error.details?.code ?? 'internal', error.message);
+        const fallbackCode =
+          response.status === 401 ? 'unauthenticated' : 'internal';
+        throw new ApiError(error.details?.code ?? fallbackCode, error.message);
       }
       return callableContracts[name].response.parse(result) as ApiResponse<
         typeof name

@@ -44,8 +44,11 @@ const serverErrorSchema = z.object({
   details: z.object({ code: apiErrorCodeSchema }),
 });
 
-/** An error without our code means that the request never reached a function. */
-export function throwApiError(error: Error): never {
+/** An error without our code means that the request never reached a handler. */
+export function throwApiError(error: Error & { code?: string }): never {
   const code = serverErrorSchema.safeParse(error).data?.details.code;
-  throw new ApiError(code ?? 'offline', error.message, { cause: error });
+  // The Functions SDK refuses an invalid ID token before our handler runs.
+  const fallbackCode =
+    error.code === 'functions/unauthenticated' ? 'unauthenticated' : 'offline';
+  throw new ApiError(code ?? fallbackCode, error.message, { cause: error });
 }
