@@ -3,7 +3,11 @@ import type { Backend } from '../../stack/startStack';
 import { resolveTestReport, submitTestReport } from '../../testReports';
 import { createTestReviewer } from '../../testReviewer';
 import { createTestUser } from '../../testUsers';
-import { buildTestWalk, loadDestinationEpisode } from '../../testWalks';
+import {
+  buildTestWalk,
+  getDestination,
+  loadDestinationEpisode,
+} from '../../testWalks';
 import type { ScenePage } from '../ScenePage';
 import type { Episode, Language, Position } from '@hereabouts/contracts';
 
@@ -11,8 +15,8 @@ const DESTINATION_NAMES = [
   'River Palace',
   'Lindenfurt Cathedral',
   'Roman Basilica',
-  'Roman Amphitheatre',
   'St. Martin’s Church',
+  'Roman Amphitheatre',
 ];
 
 async function shareWalks(
@@ -28,10 +32,10 @@ async function shareWalks(
   ]);
   await resolveTestReport(
     await createTestReviewer(backend),
-    await submitTestReport(user, episodes[1]),
+    await submitTestReport(user, episodes[0]),
     {
       action: 'correct',
-      sentences: episodes[1].sentences.slice(0, 3),
+      sentences: episodes[0].sentences.slice(0, 3),
     },
   );
   async function shareWalk(
@@ -42,11 +46,13 @@ async function shareWalks(
     const walk = { ...buildTestWalk(path, playedEpisodes), language, title };
     return (await user.api.callFunction('shareWalk', { walk })).url;
   }
-  const { path } = backend.providerServer.tour;
+  const tourPath = backend.providerServer.tour.path;
+  const home = getDestination(backend, 'Untagged building');
+  const path = [home, ...tourPath, home];
   return {
     full: await shareWalk(path, episodes, 'Lindenfurt'),
     silent: await shareWalk(path, []),
-    short: await shareWalk(path.slice(0, 2), episodes.slice(0, 1)),
+    short: await shareWalk(tourPath.slice(0, 2), episodes.slice(0, 1)),
   };
 }
 

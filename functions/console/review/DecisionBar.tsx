@@ -62,6 +62,9 @@ export function DecisionBar({ review, draft, onReload }: Props): ReactElement {
     if (isPending) {
       return 'Saving your decision…';
     }
+    if (canConfirmFixed) {
+      return 'If the error remains, edit the newest version.';
+    }
     return isChanged
       ? `Version ${newest.version + 1} gets new audio. ${countDraftWords(draft)} of at most ${getMaxWordCount(newest.kind)} words.`
       : 'To correct the episode, edit or remove a sentence.';

@@ -51,14 +51,15 @@ export function SentenceEditor({
       {isEdited && <p className="caption">Was: {original.text}</p>}
       {isSelected && !isRemoved && (
         <div className="chips" role="group" aria-label="Cited sources">
-          {episode.sources.map(({ provider, title }, sourceIndex) => (
+          {episode.sources.map(({ provider, title, language }, sourceIndex) => (
             <label key={sourceIndex} className="chip citation">
               <input
                 type="checkbox"
                 checked={sourceIndexes.includes(sourceIndex)}
                 onChange={() => toggleSource(sourceIndex)}
               />
-              {provider}: {title}
+              {provider}
+              {language && ` (${language})`}: {title}
             </label>
           ))}
         </div>

@@ -1,5 +1,12 @@
 import type { SourceRef } from '@hereabouts/contracts';
-import { Fragment, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  Fragment,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Icon } from '../../src/web/Icon';
 import { SourceLabel } from '../../src/web/SourceLabel';
 import { findMatchingPassages } from './findMatchingPassages';
@@ -9,6 +16,16 @@ interface Props {
   extract: string;
   /** The selected sentence, when it cites this source. */
   citingText?: string;
+}
+
+/** `split` puts the captured title of each `== Heading ==` at an odd index. */
+function renderHeadings(text: string): ReactNode {
+  return text
+    .replace(/\n{3,}/g, '\n\n')
+    .split(/^==+ (.+) ==+$/m)
+    .map((part, index) =>
+      index % 2 === 1 ? <strong key={index}>{part}</strong> : part,
+    );
 }
 
 export function SourceCard({
@@ -50,11 +67,13 @@ export function SourceCard({
       >
         {passages.map(({ text, startIndex }, index) => (
           <Fragment key={startIndex}>
-            {extract.slice(passages[index - 1]?.endIndex ?? 0, startIndex)}
+            {renderHeadings(
+              extract.slice(passages[index - 1]?.endIndex ?? 0, startIndex),
+            )}
             <mark>{text}</mark>
           </Fragment>
         ))}
-        {extract.slice(passages.at(-1)?.endIndex ?? 0)}
+        {renderHeadings(extract.slice(passages.at(-1)?.endIndex ?? 0))}
         {!extract && (
           <span className="muted">This source is linked, but not quoted.</span>
         )}

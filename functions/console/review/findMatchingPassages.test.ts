@@ -33,9 +33,9 @@ test('finds nothing for a sentence that shares only function words', () => {
 });
 
 test('finds each fact that a sentence states', () => {
-  const tags = 'architect: Anna Müller\nheight: 19\nstart_date: 1905';
+  const facts = 'architect: Anna Müller\nheight: 19\ninception: 1905 (year)';
 
-  expect(
-    findTexts('Anna Müller built it in 1905.', tags, 'OpenStreetMap'),
-  ).toEqual(['architect: Anna Müller', 'start_date: 1905']);
+  expect(findTexts('Anna Müller built it in 1905.', facts, 'Wikidata')).toEqual(
+    ['architect: Anna Müller', 'inception: 1905 (year)'],
+  );
 });

@@ -47,7 +47,8 @@ function findSimilarSentence(words: string[], extract: string): Passage[] {
 /** Selects the `key: value` lines with a value that the sentence contains. */
 function findStatedFacts(words: string[], extract: string): Passage[] {
   const isStated = (value: string): boolean => {
-    const valueWords = listWords(value);
+    // A parenthesis holds an annotation, such as a date's precision.
+    const valueWords = listWords(value.replace(/\(.*\)/, ''));
     const statedWords = valueWords.filter((word) => words.includes(word));
     return countLetters(statedWords) > countLetters(valueWords) / 2;
   };

@@ -1,7 +1,3 @@
-html {
-  scrollbar-gutter: stable;
-}
-
 .container {
   max-width: 1200px;
   margin: 0 auto;

@@ -1,6 +1,6 @@
 /* Keeps a focused control clear of the decision bar. */
-html {
-  scroll-padding-bottom: 120px;
+.review-columns * {
+  scroll-margin-bottom: 120px;
 }
 
 .back-link {
@@ -158,6 +158,9 @@ mark {
 
   .decision-bar {
     position: sticky;
-    bottom: 16px;
+    bottom: 0;
+    margin-bottom: -24px;
+    border-bottom: 0;
+    border-radius: 16px 16px 0 0;
   }
 }

@@ -16,7 +16,7 @@ const PRIVATE_RADIUS_M = 200;
  * Three cut ends determine a circle's centre, so the centre is displaced from
  * the private point by a secret offset of up to this distance.
  */
-const MAX_CENTER_OFFSET_M = 100;
+const MAX_CENTER_OFFSET_M = 75;
 /** Covers the polyline encoding, which rounds a position by up to 0.8 m. */
 const ROUNDING_MARGIN_M = 2;
 const ZONE_RADIUS_M =

@@ -61,9 +61,8 @@ async function sendWalkPage(
   slug: string,
   browserLanguage: Language,
 ): Promise<void> {
-  const { functionsBaseUrl, providerUrls } = dependencies.config;
-  const functionUrl = `${functionsBaseUrl}/sharedWalk`;
-  const assetBaseUrl = functionUrl + ASSET_PATH;
+  const { functionsBaseUrl } = dependencies.config;
+  const assetBaseUrl = `${functionsBaseUrl}/sharedWalk${ASSET_PATH}`;
   const walk = await loadSharedWalk(dependencies, slug);
   const page = walk ? (
     <WalkPage walk={walk} assetBaseUrl={assetBaseUrl} />
@@ -73,7 +72,7 @@ async function sendWalkPage(
   await sendPage(response.status(walk ? 200 : 404), page, {
     'style-src': [assetBaseUrl],
     'font-src': [assetBaseUrl],
-    'img-src': [`${functionUrl}/`, ...providerUrls.imageOrigins],
+    'img-src': [`${functionsBaseUrl}/`],
   });
 }
 

@@ -8,7 +8,6 @@ export const sharedPlaceSchema = placeSchema.pick({
   lon: true,
   localizedType: true,
   photoUrl: true,
-  thumbnailUrl: true,
   photoCredit: true,
 });
 export type SharedPlace = z.infer<typeof sharedPlaceSchema>;

@@ -123,6 +123,11 @@
   margin: 0 auto;
   padding: 40px 20px;
   text-align: center;
+  text-wrap: balance;
+
+  p:not(:last-child) {
+    margin-bottom: 12px;
+  }
 }
 
 .state-illustration {

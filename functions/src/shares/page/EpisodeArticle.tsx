@@ -1,10 +1,17 @@
 /** @jsxRuntime automatic */
-import { joinSentences, type Language } from '@hereabouts/contracts';
+import {
+  joinSentences,
+  splitIntoChunks,
+  type Language,
+} from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { Icon } from '../../web/Icon';
 import { SourceLabel } from '../../web/SourceLabel';
 import type { SharedEpisode } from '../loadSharedWalk';
 import { MESSAGES } from './messages';
+
+/** About eight lines on a phone. */
+const SENTENCES_PER_PARAGRAPH = 3;
 
 interface Props extends SharedEpisode {
   language: Language;
@@ -56,9 +63,13 @@ export function EpisodeArticle({
           <span className="badge secondary">{messages.corrected}</span>
         )}
       </header>
-      <p className="transcript" lang={episode.language}>
-        {joinSentences(episode.sentences)}
-      </p>
+      <div className="stack transcript" lang={episode.language}>
+        {splitIntoChunks(episode.sentences, SENTENCES_PER_PARAGRAPH).map(
+          (sentences, index) => (
+            <p key={index}>{joinSentences(sentences)}</p>
+          ),
+        )}
+      </div>
       <details className="sources divided">
         <summary className="row">
           <Icon name="book" />

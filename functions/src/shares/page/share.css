@@ -45,6 +45,10 @@ figcaption {
   color: var(--textMuted);
   font-size: 0.8125rem;
   text-align: right;
+
+  a:not(:hover) {
+    text-decoration: none;
+  }
 }
 
 footer {
@@ -102,6 +106,7 @@ footer {
 .transcript {
   padding: 0 16px 16px;
   font: var(--transcriptFont);
+  font-size: 1.0625rem;
 }
 
 .sources {
