@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import type { ArticleSentence } from '../text/parseArticle';
 import { isNextSentence } from './candidate';
@@ -20,20 +21,22 @@ function hasBackReference(maskedText: string, lexicon: Lexicon): boolean {
 export function isSelfContained(
   { text, section, sentenceIndex }: ArticleSentence,
   maskedText: string,
+  place: Place,
   lexicon: Lexicon,
 ): boolean {
   // Any other sentence can be about a person, a plan or a detail.
   const isAboutPlace =
     maskedText.includes(PLACE_TOKEN) || (section === '' && sentenceIndex === 0);
   // `The tower was 50 metres high` is true of a time that its paragraph gave.
-  const needsTimeContext =
+  // A town's name is in most sentences, so it shows no independence.
+  const needsParagraph =
     section !== '' &&
     sentenceIndex > 0 &&
-    lexicon.pastVerb.test(text) &&
+    (lexicon.pastVerb.test(text) || place.category === 'area') &&
     findYear(text) === undefined;
   return (
     isAboutPlace &&
-    !needsTimeContext &&
+    !needsParagraph &&
     (lexicon.finiteVerb.test(text) || lexicon.inflectedVerb.test(text)) &&
     !hasBackReference(maskedText, lexicon) &&
     !hasUnresolvedPronoun(maskedText, lexicon)

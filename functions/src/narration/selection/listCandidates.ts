@@ -86,7 +86,7 @@ function listSourceCandidates(
     const isIndependent =
       sentence === definition ||
       (isListing && index === 0) ||
-      isSelfContained(sentence, maskedText, lexicon);
+      isSelfContained(sentence, maskedText, place, lexicon);
     const dependencies = resolveDependencies(
       [
         ...(introductions.get(sentence) ?? []),

@@ -43,7 +43,8 @@ export const spanishLexicon: Lexicon = {
     demografía, población, política, gobierno, administración, directores,
     clima, educación, deporte*, hermana*, personalidades, infraestructura*,
     antecedentes, contexto, llegar, desplazarse, circular, comprar, comer,
-    beber, dormir, seguridad, siguiente destino, sucursales, otras sedes`),
+    beber, dormir, seguridad, siguiente destino, sucursales, otras sedes,
+    economía, empresas, sanidad`),
   preferredHeading: createWordPattern(`historia, origen, orígenes, construcción,
     nombre, toponimia, etimología, arquitectura, descripción, características,
     exterior, fachada*, leyenda*, curiosidades, cultura, patrimonio, monumentos,
@@ -68,7 +69,7 @@ export const spanishLexicon: Lexicon = {
     posteriormente, de nuevo, nuevamente, el mismo, la misma, siguiente*,
     anterior, años después, año después, poco después, más tarde, citad*,
     mencionad*, el proyecto, del proyecto, el concurso, la decisión,
-    el incendio, el monarca`),
+    el incendio, el monarca, los dos, las dos, ambos, ambas`),
   pronoun: createWordPattern(
     'él, ella, ellos, ellas, le, les, su, sus, también, además',
   ),
