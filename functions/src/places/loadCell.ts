@@ -72,8 +72,13 @@ export async function loadCompleteCell(
   position: Position,
   language: Language,
 ): Promise<Cell> {
-  const interactiveResult = await loadCell(dependencies, position, language);
-  if (hasAllText(interactiveResult.missingSources)) {
+  // Failures are left to the second attempt, which has the longer timeout.
+  const interactiveResult = await loadCell(
+    dependencies,
+    position,
+    language,
+  ).catch(() => undefined);
+  if (interactiveResult && hasAllText(interactiveResult.missingSources)) {
     return interactiveResult.value;
   }
   const bounds = getCellBounds(position, CELL_SIZE_M);

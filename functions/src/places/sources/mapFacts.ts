@@ -77,10 +77,12 @@ export function buildMapFacts(
   feature: MapFeature | undefined,
   cell: Cell,
 ): MapFacts {
+  const { district, town } = getAreaNames(place, cell);
   const facts = {
     tags: feature?.tags ?? {},
     street: feature?.street,
-    ...getAreaNames(place, cell),
+    district,
+    town: town ?? feature?.tags['addr:city'],
     neighbors: listNeighbors(place, cell),
   };
   const path =
