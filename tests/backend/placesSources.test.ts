@@ -137,3 +137,15 @@ test('loads the article and the travel guide of a town', async () => {
     guide: { source: { provider: 'Wikivoyage' } },
   });
 });
+
+test('links a tagged article in the requested language when its page is missing', async () => {
+  const tower = buildMapCandidate(
+    { building: 'yes', wikipedia: 'en:Mill Tower' },
+    { id: 'node/900003' },
+  );
+
+  expect(await loadCandidateSources(tower)).toMatchObject({
+    article: undefined,
+    foreignSources: [{ title: 'Mill Tower', language: 'en' }],
+  });
+});

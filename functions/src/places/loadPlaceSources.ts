@@ -58,7 +58,7 @@ async function buildPlaceSources(
     map: buildMapFacts(place, record.feature, cell),
     // After the facts, whose request has cached the subjects' labels.
     subjects: await loadLinkedSubjects(dependencies, record, language),
-    foreignSources: listForeignSources(record, language),
+    foreignSources: listForeignSources(record, language, article !== undefined),
   };
 }
 

@@ -17,19 +17,37 @@ import { getCollectedResult, INTERACTIVE_TIMEOUT_MS } from './partialResults';
 
 const MAX_RESULT_COUNT = 15;
 
-/** Falls back to English only when the user's Wikipedia has no match. */
+function moveMatchesToFront<Item>(
+  items: Item[],
+  isMatch: (item: Item) => boolean,
+): Item[] {
+  return [...items.filter(isMatch), ...items.filter((item) => !isMatch(item))];
+}
+
+function isTitleMatch({ title }: Article, query: string): boolean {
+  return normalizeText(query)
+    .split(' ')
+    .every((word) => normalizeText(title).includes(word));
+}
+
+/**
+ * Title matches first. English is searched too when the user's Wikipedia has no
+ * title match, because a small edition may only mention the place.
+ */
 async function findArticles(
   dependencies: Dependencies,
   query: string,
   language: Language,
 ): Promise<Article[]> {
+  const articles: Article[] = [];
   for (const wikiCode of listWikiCodes(language)) {
-    const articles = await searchArticles(dependencies, wikiCode, query);
-    if (articles.length > 0) {
-      return articles.slice(0, MAX_RESULT_COUNT);
+    if (!articles.some((article) => isTitleMatch(article, query))) {
+      articles.push(...(await searchArticles(dependencies, wikiCode, query)));
     }
   }
-  return [];
+  return moveMatchesToFront(articles, (article) =>
+    isTitleMatch(article, query),
+  ).slice(0, MAX_RESULT_COUNT);
 }
 
 /** In Wikipedia's order of relevance, except that exact names come first. */
@@ -54,10 +72,5 @@ export async function searchPlaces(
   );
   const isExactMatch = ({ name }: Place): boolean =>
     normalizeText(name) === normalizeText(query);
-  return {
-    places: places.toSorted(
-      (first, second) =>
-        Number(isExactMatch(second)) - Number(isExactMatch(first)),
-    ),
-  };
+  return { places: moveMatchesToFront(places, isExactMatch) };
 }

@@ -34,7 +34,7 @@ const KIND_CLASSES: [ItemKind, ...classIds: string[]][] = [
     'Q665487',
   ],
   ['amphitheatre', 'Q54831'],
-  ['city', 'Q515'],
+  ['city', 'Q515', 'Q1549591'],
   ['archaeologicalSite', 'Q839954'],
   ['ruin', 'Q109607'],
   // Destroyed structure, historical country.

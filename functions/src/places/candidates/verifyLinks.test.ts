@@ -69,3 +69,12 @@ test('drops a link to a general concept', () => {
 
   expect(candidate.wikidataId).toBeUndefined();
 });
+
+test.each<[Tags, string | undefined]>([
+  [{ amenity: 'cafe' }, undefined],
+  [{ tourism: 'museum' }, 'Q1'],
+])('resolves the link of %j to an organisation as %s', (tags, expectedId) => {
+  const candidate = verifyLink(tags, { P159: [{ type: 'item', id: 'Q2' }] });
+
+  expect(candidate.wikidataId).toBe(expectedId);
+});

@@ -1,5 +1,6 @@
 import { getDistanceM } from '@hereabouts/contracts';
 import { getItemPosition, hasClaim } from '../itemProperties';
+import { hasNotableTag } from '../map/elementFilters';
 import { getCategory, type PlaceType } from '../placeTypes';
 import type { Candidate } from './candidate';
 import { getPlaceType, isEvent } from './classifyCandidate';
@@ -31,12 +32,20 @@ export function getPositionToleranceM(candidate: Candidate): number {
     : POINT_TOLERANCE_M + Math.sqrt(candidate.feature?.areaM2 ?? 0);
 }
 
-/** A concept, a chain or a species has no position of its own. */
-function linksToTopic({ articles, item, itemKind }: Candidate): boolean {
-  const isGeneral =
-    itemKind === 'organization' ||
-    hasClaim(item, 'subclassOf') ||
-    hasClaim(item, 'headquarters');
+/**
+ * A concept, a chain or a species has no position of its own. Many museums lack
+ * one too, so a notable element keeps its link to an organisation.
+ */
+function linksToTopic({
+  articles,
+  feature,
+  item,
+  itemKind,
+}: Candidate): boolean {
+  const isOrganization =
+    itemKind === 'organization' || hasClaim(item, 'headquarters');
+  const isChain = isOrganization && !hasNotableTag(feature?.tags ?? {});
+  const isGeneral = isChain || hasClaim(item, 'subclassOf');
   return (
     itemKind === 'abstract' ||
     (isGeneral && !getItemPosition(item)) ||

@@ -22,6 +22,8 @@ import { listSurroundingAreas, type SurroundingArea } from './surroundingAreas';
 
 /** Further from a street's centre line, a place is not on that street. */
 const MAX_STREET_DISTANCE_M = 50;
+/** The way nearest to the centre of a larger place runs through it. */
+const MAX_STREET_SIDE_AREA_M2 = 10_000;
 /** A larger island is the walker's region and not a sight. */
 const MAX_ISLAND_AREA_M2 = 1_000_000;
 
@@ -73,10 +75,12 @@ function findStreetName(
 function convertSight(element: OsmElement, streets: Street[]): MapFeature {
   const { id, tags } = element;
   const geometry = getElementGeometry(element);
-  const isThoroughfare = 'highway' in tags || 'waterway' in tags;
-  const street = isThoroughfare
-    ? undefined
-    : (tags['addr:street'] ?? findStreetName(geometry, streets));
+  const isBesideOneStreet =
+    !('highway' in tags || 'waterway' in tags) &&
+    geometry.areaM2 <= MAX_STREET_SIDE_AREA_M2;
+  const street =
+    tags['addr:street'] ??
+    (isBesideOneStreet ? findStreetName(geometry, streets) : undefined);
   return {
     id,
     tags,

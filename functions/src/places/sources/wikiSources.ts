@@ -54,10 +54,14 @@ export async function loadGuideEntry(
   return source && { source };
 }
 
-/** Prefers the local language, which the map tag names, and English. */
+/**
+ * Prefers the article of the map tag, which is in the local language, and the
+ * English one. A tagged article in `language` is listed when it has no text.
+ */
 export function listForeignSources(
   candidate: Candidate,
   language: Language,
+  hasArticleText: boolean,
 ): SourceRef[] {
   const ownCode = getWikiCode(language);
   const titles = getArticleTitles(candidate);
@@ -67,7 +71,9 @@ export function listForeignSources(
     ...new Set([localCode ?? 'en', 'en', ...Object.keys(titles)]),
   ].flatMap((code) => {
     const title = titles[code];
-    return title && code !== ownCode
+    const isLinkOnly =
+      code !== ownCode || (code === localCode && !hasArticleText);
+    return title && isLinkOnly
       ? createWikiSource({ project: 'wikipedia', code }, title)
       : [];
   });
