@@ -9,14 +9,16 @@ import { MarkerDisc, MarkerFrame } from './markerParts';
 
 /** react-native-maps clips a marker, so its square includes badge and shadow. */
 const MARGIN_PT = 7;
-const BADGE_DIAMETER_PT = 22;
+const BADGE_DIAMETER_PT = 20;
 
 function getDiameterPt({ place, isHighlighted, stopNumber }: MapPlace): number {
-  const hasPhoto = stopNumber === undefined && place.photoUrl !== undefined;
-  if (isHighlighted) {
-    return hasPhoto ? 62 : 42;
+  if (stopNumber !== undefined) {
+    return isHighlighted ? 41 : 31;
   }
-  return hasPhoto ? 44 : 31;
+  if (place.photoUrl) {
+    return isHighlighted ? 62 : 44;
+  }
+  return isHighlighted ? 48 : 36;
 }
 
 export function getPlaceMarkerSizePt(mapPlace: MapPlace): number {
@@ -66,13 +68,13 @@ function Badge({ icon, edge }: BadgeProps): ReactElement {
   return (
     <View style={styles[edge]}>
       <MarkerDisc diameterPt={BADGE_DIAMETER_PT} color="onSecondary">
-        <Icon name={icon} size={12} color="surface" />
+        <Icon name={icon} size={11} color="surface" />
       </MarkerDisc>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { position: 'absolute', right: 1, top: 2 },
-  bottom: { position: 'absolute', right: 1, bottom: 2 },
+  top: { position: 'absolute', right: 1, top: 1 },
+  bottom: { position: 'absolute', right: 1, bottom: 1 },
 });

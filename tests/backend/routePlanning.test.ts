@@ -1,0 +1,160 @@
+import { describe, expect, test } from 'vitest';
+import type { ProviderName } from '../../dev/providers/providerFaults';
+import { createTestUser } from '../../dev/testUsers';
+import { setUpBackend } from '../support/backend';
+import {
+  decodePath,
+  estimateRouteGeometry,
+  estimateRouteMinutes,
+  getPathLengthM,
+  type Place,
+} from '@hereabouts/contracts';
+
+const backend = await setUpBackend();
+const { providerServer } = backend;
+const { api } = await createTestUser(backend);
+
+function suggestRoute(
+  durationMinutes: number,
+  position = providerServer.tour.path[0],
+) {
+  return api.callFunction('suggestRoute', {
+    position,
+    durationMinutes,
+    language: 'en',
+  });
+}
+
+function listIds(places: Place[]) {
+  return places.map(({ id }) => id);
+}
+
+function measureRoute(places: Place[]) {
+  return api.callFunction('measureRoute', { stopPlaceIds: listIds(places) });
+}
+
+function countRequests(providerName: ProviderName) {
+  return providerServer.requests.filter(
+    ({ provider }) => provider === providerName,
+  ).length;
+}
+
+const { stops, geometry, areaName } = await suggestRoute(48);
+
+describe('suggestRoute', () => {
+  test('proposes one stop per 12 minutes', () => {
+    expect(stops).toHaveLength(4);
+  });
+
+  test('fits walking and listening to the duration', () => {
+    const share = estimateRouteMinutes(geometry.distanceM, stops.length) / 48;
+
+    expect(share).toSatisfy((value) => value >= 0.6 && value <= 1.1);
+  });
+
+  test('names the area of the route', () => {
+    expect(areaName).toMatch(/Lindenfurt|Old Town/);
+  });
+
+  test('sends one map query for the whole area', async () => {
+    const previousCount = countRequests('overpass');
+
+    await suggestRoute(120);
+
+    expect(countRequests('overpass') - previousCount).toBe(1);
+  });
+
+  test('reports the requested stop count when the town has fewer places', async () => {
+    const suggestion = await suggestRoute(240);
+
+    expect(suggestion.requestedStopCount).toBeGreaterThan(
+      suggestion.stops.length,
+    );
+  });
+
+  test('omits a place that has map tags only', async () => {
+    const suggestion = await suggestRoute(240);
+
+    expect(suggestion.stops.map(({ name }) => name)).not.toContain(
+      'Flood Memorial',
+    );
+  });
+
+  test('refuses an area without places', async () => {
+    await expect(suggestRoute(60, { lat: 10, lon: 10 })).rejects.toMatchObject({
+      code: 'tooFewPlaces',
+    });
+  });
+});
+
+describe('measureRoute', () => {
+  test('returns the length of a line along the streets', async () => {
+    const { distanceM, pathPolyline } = await measureRoute([
+      stops[0],
+      stops[2],
+    ]);
+
+    expect(getPathLengthM(decodePath(pathPolyline)) / distanceM).toBeCloseTo(
+      1,
+      1,
+    );
+  });
+
+  test('reuses the measurement of the same stops', async () => {
+    const previousCount = countRequests('osrm');
+
+    await measureRoute(stops);
+
+    expect(countRequests('osrm')).toBe(previousCount);
+  });
+
+  test('falls back to the straight-line estimate when routing fails', async () => {
+    const places = [stops[1], stops[0]];
+    providerServer.setFaults({ osrm: { status: 500 } });
+
+    expect(await measureRoute(places)).toEqual(estimateRouteGeometry(places));
+  });
+
+  test('measures again after routing has recovered', async () => {
+    const places = [stops[2], stops[1]];
+    providerServer.setFaults({ osrm: { isMalformed: true } });
+    await measureRoute(places);
+    providerServer.setFaults({});
+
+    expect(await measureRoute(places)).toMatchObject({ isApproximate: false });
+  });
+
+  test('refuses an unknown stop', async () => {
+    await expect(
+      measureRoute([stops[0], { ...stops[1], id: 'way/999999999' }]),
+    ).rejects.toMatchObject({ code: 'notFound' });
+  });
+});
+
+describe('listRouteSights', () => {
+  const endStopIds = listIds([stops[0], stops[3]]);
+
+  function listRouteSights() {
+    return api.callFunction('listRouteSights', {
+      stopPlaceIds: endStopIds,
+      pathPolyline: geometry.pathPolyline,
+      language: 'en',
+    });
+  }
+
+  test('lists at most as many sights as the route has stops', async () => {
+    expect((await listRouteSights()).sights).toHaveLength(2);
+  });
+
+  test('does not list a stop as a sight', async () => {
+    const { sights } = await listRouteSights();
+
+    expect(listIds(sights).filter((id) => endStopIds.includes(id))).toEqual([]);
+  });
+
+  test('lists the areas of the route', async () => {
+    const { areas } = await listRouteSights();
+
+    expect(areas.map(({ name }) => name)).toContain('Lindenfurt');
+  });
+});
