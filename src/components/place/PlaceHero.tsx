@@ -1,0 +1,41 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStores } from '../../hooks/useStores';
+import { HERO_OVERLAP } from '../layout/HeroScreen';
+import { StaticMap } from '../map/StaticMap';
+import { Photo } from './Photo';
+import { CANDIDATE_RADIUS_M, type Place } from '@hereabouts/contracts';
+
+/** The `hero` of a `HeroScreen`: the photo of `place`, or else its map snapshot. */
+export function PlaceHero({ place }: { place: Place }): ReactElement {
+  return (
+    <Photo
+      url={place.photoUrl}
+      label={place.name}
+      credit={place.photoCredit}
+      bottomInset={HERO_OVERLAP}
+      fallback={<PlaceSnapshot place={place} />}
+    />
+  );
+}
+
+const PlaceSnapshot = observer(function PlaceSnapshot({
+  place,
+}: {
+  place: Place;
+}) {
+  const insets = useSafeAreaInsets();
+  const { location } = useStores();
+  const distanceM = location.getDistanceM(place) ?? Infinity;
+  return (
+    <StaticMap
+      outlinedPlace={place}
+      userPosition={
+        distanceM <= CANDIDATE_RADIUS_M ? location.position : undefined
+      }
+      topInset={insets.top}
+      bottomInset={HERO_OVERLAP}
+    />
+  );
+});
