@@ -9,11 +9,11 @@ import {
   findLoginCode,
 } from '../../dev/controlClient';
 import { createEmulatorClients } from '../../dev/emulatorClients';
+import { AdjustableClock } from '../../dev/fakes/AdjustableClock';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { SimulatedWalker } from '../../dev/fakes/SimulatedWalker';
 import { createTestEmail } from '../../dev/testEmail';
 import { App } from '../../src/App';
-import { systemClock } from '../../src/services/systemClock';
 import { RootStore } from '../../src/stores/RootStore';
 import { createFakeCameraView, FakeMapView } from './fakeViews';
 
@@ -30,18 +30,35 @@ afterEach(async () => {
   await Promise.all(getApps().map(deleteApp));
 });
 
-/** A phone on real time whose Firebase clients call the running emulators. */
+/** Makes `clock.advanceTime` wait for the phone's calls and downloads. */
+function blockClockOnNetwork({ api, clock, fileStorage }) {
+  const { callFunction } = api;
+  const fetchBlob = fileStorage.fetchBlob.bind(fileStorage);
+  api.callFunction = (...args) => clock.blockUntil(callFunction(...args));
+  fileStorage.fetchBlob = (...args) => clock.blockUntil(fetchBlob(...args));
+}
+
+/**
+ * A phone whose Firebase clients call the running emulators. It is on real
+ * time, which `clock.advanceTime` moves forward.
+ */
 export async function createPhone(destinationName?: string) {
-  const device = createFakeDevice(systemClock);
-  const walker = new SimulatedWalker(device.location, systemClock);
+  const device = createFakeDevice(new AdjustableClock());
+  const clients = createEmulatorClients(
+    device,
+    inMemoryPersistence,
+    randomUUID(),
+  );
+  const walker = new SimulatedWalker(device.location, device.clock);
   const camera = { photoBase64: '' };
+  blockClockOnNetwork({ ...device, ...clients });
   cleanups.push(() => walker.stopFixes());
   if (destinationName) {
     walker.jumpToPosition(await fetchDestination(destinationName));
   }
   return {
     ...device,
-    ...createEmulatorClients(device, inMemoryPersistence, randomUUID()),
+    ...clients,
     CameraView: createFakeCameraView(camera),
     MapView: FakeMapView,
     camera,
