@@ -23,7 +23,9 @@ test('a token refresh that fails on the network is not a lost session', async ()
 
   const fetchSpy = jest
     .spyOn(globalThis, 'fetch')
-    .mockRejectedValue(new TypeError('Network request failed'));
+    .mockImplementation(
+      async () => new Response('Bad Gateway', { status: 502 }),
+    );
 
   expect(await phone.auth.isSessionLost()).toBe(false);
   expect(fetchSpy.mock.calls.join()).toMatch('/v1/token');
