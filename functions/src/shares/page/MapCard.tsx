@@ -5,29 +5,46 @@ import type { SharedWalk } from '../loadSharedWalk';
 import { MAP_IMAGES } from '../mapImages';
 import { MESSAGES } from './messages';
 
+interface Figure {
+  label: string;
+  text: string;
+}
+
 function listFigures({
   language,
   lines,
   places,
   episodes,
-}: SharedWalk): { label: string; value: string }[] {
+}: SharedWalk): Figure[] {
   const messages = MESSAGES[language];
-  const { format } = new Intl.NumberFormat(LOCALE_TAGS[language], {
-    maximumFractionDigits: 1,
-  });
   // The whole walk's distance would reveal the length of its hidden parts.
   const distanceM = getSum(lines.map(getPathLengthM));
   const durationSec = getSum(
     episodes.map(({ episode }) => episode.durationSec),
   );
-  return [
-    { label: messages.distance, value: `${format(distanceM / 1000)} km` },
-    { label: messages.listening, value: `${Math.ceil(durationSec / 60)} min` },
-    { label: messages.places, value: format(places.length) },
+  const quantities = [
+    {
+      label: messages.distance,
+      value: Math.ceil(distanceM / 100) / 10,
+      suffix: ' km',
+    },
+    {
+      label: messages.listening,
+      value: Math.ceil(durationSec / 60),
+      suffix: ' min',
+    },
+    { label: messages.places, value: places.length, suffix: '' },
   ];
+  return quantities
+    .filter(({ value }) => value > 0)
+    .map(({ label, value, suffix }) => ({
+      label,
+      text: value.toLocaleString(LOCALE_TAGS[language]) + suffix,
+    }));
 }
 
 export function MapCard({ walk }: { walk: SharedWalk }): ReactElement {
+  const messages = MESSAGES[walk.language];
   const { light, dark } = MAP_IMAGES;
   return (
     <div className="card">
@@ -39,14 +56,15 @@ export function MapCard({ walk }: { walk: SharedWalk }): ReactElement {
         <img
           className="map"
           src={`${walk.url}/${light.fileName}`}
-          alt={MESSAGES[walk.language].mapDescription}
+          alt={messages.mapDescription}
+          data-error-text={messages.mapUnavailable}
         />
       </picture>
       <dl className="figures">
-        {listFigures(walk).map(({ label, value }) => (
+        {listFigures(walk).map(({ label, text }) => (
           <div key={label}>
             <dt className="caption">{label}</dt>
-            <dd className="title">{value}</dd>
+            <dd className="title">{text}</dd>
           </div>
         ))}
       </dl>

@@ -70,6 +70,10 @@ footer {
 
 .map {
   aspect-ratio: 5 / 4;
+
+  &::after {
+    content: attr(data-error-text);
+  }
 }
 
 .photo {
