@@ -26,6 +26,8 @@ const SERVER_COLLECTIONS = [
   'leases',
   'loginCodes',
   'media',
+  'places',
+  'providerBlocks',
   'rateLimits',
   'shares',
   'unlistedCollection',
