@@ -80,6 +80,14 @@ export function describeSubject({
       joinValues(wars, sources.language),
     );
   }
+  const [{ value: name }] = names;
+  if (
+    templates.quotedSubject &&
+    !PERSONAL_NAME.test(name) &&
+    !findNameNoun(name)
+  ) {
+    return renderFact('subject', templates.quotedSubject, names);
+  }
   const { category } = sources.place;
   if (category === 'memorial' || names[0].source === sources.wikidata?.source) {
     return renderFact('subject', templates.commemoration, names);

@@ -2,8 +2,8 @@
 export interface Lexicon {
   /** Lowercase abbreviations, without the final dot, that end no sentence. */
   abbreviations: readonly string[];
-  /** Whether `17.` is the written form of an ordinal. */
-  hasDottedOrdinals: boolean;
+  /** Whether a capital can follow an ordinal's dot: `19. Jahrhundert`. */
+  hasCapitalAfterOrdinal: boolean;
   /** Function words, which are capitalized only at the start of a sentence. */
   functionWords: readonly string[];
   /** Frequent finite verbs. A caption or a list item has none. */
@@ -35,8 +35,8 @@ export interface Lexicon {
   backReference: RegExp;
   /** Refers to an earlier sentence unless the place is mentioned before it. */
   pronoun: RegExp;
-  /** The pronouns that can stand for a place as the subject. */
-  subjectPronouns: readonly string[];
+  /** Starts a sentence whose subject is a pronoun for a thing. */
+  pronounSubjectPrefix: RegExp;
   /** Articles and their contractions, which never precede a surname. */
   determiners: readonly string[];
   /** Nouns by which an article can refer to its place. */

@@ -46,6 +46,8 @@ export interface Templates {
     commemoration: Template;
     depiction: Template;
     dedication: Template;
+    /** For a subject whose article or case is unknown, where that matters. */
+    quotedSubject?: Template;
     namedAfter: Template;
     conflict: Template;
     museumTheme: Template;

@@ -41,9 +41,10 @@ export function findNameNoun(name: string): NameNoun | undefined {
   if (startsWithArticle(name)) {
     return undefined;
   }
+  const romanceName = name.replace(/^gran(de?)? (?!vía)/i, '');
   return (
-    matchNoun(name, 'fr', frenchNameNouns) ??
-    matchNoun(name, 'es', spanishNameNouns) ??
+    matchNoun(romanceName, 'fr', frenchNameNouns) ??
+    matchNoun(romanceName, 'es', spanishNameNouns) ??
     findGermanNoun(name)
   );
 }

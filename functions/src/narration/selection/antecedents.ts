@@ -1,13 +1,22 @@
-import type { Place } from '@hereabouts/contracts';
+import { countWords, type Place } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import type { ArticleSentence } from '../text/parseArticle';
 import { isNextSentence } from './candidate';
 import { findYear } from './findYear';
 import { PLACE_TOKEN } from './placeMentions';
 
-/** Whether a pronoun stands before the first mention of the place. */
+/** A later pronoun usually stands for the noun that opens the sentence. */
+const SUBJECT_WORD_COUNT = 6;
+/** A longer text probably has a verb that the lexicon lacks. */
+const MAX_FRAGMENT_WORD_COUNT = 12;
+
+/** Whether a pronoun precedes both the place and a subject of the sentence's own. */
 function hasUnresolvedPronoun(maskedText: string, lexicon: Lexicon): boolean {
-  return lexicon.pronoun.test(maskedText.split(PLACE_TOKEN)[0]);
+  const words = maskedText.split(PLACE_TOKEN)[0].split(' ');
+  const startsWithNoun = lexicon.determiners.includes(words[0].toLowerCase());
+  return lexicon.pronoun.test(
+    (startsWithNoun ? words.slice(0, SUBJECT_WORD_COUNT) : words).join(' '),
+  );
 }
 
 function hasBackReference(maskedText: string, lexicon: Lexicon): boolean {
@@ -17,27 +26,48 @@ function hasBackReference(maskedText: string, lexicon: Lexicon): boolean {
   );
 }
 
-/** Whether a listener understands `sentence` without the one before it. */
-export function isSelfContained(
-  { text, section, sentenceIndex }: ArticleSentence,
+/** Whether `sentence` shows by itself what and which time it is about. */
+function hasOwnContext(
+  { text, section, headings, sentenceIndex }: ArticleSentence,
   maskedText: string,
   place: Place,
   lexicon: Lexicon,
 ): boolean {
-  // Any other sentence can be about a person, a plan or a detail.
-  const isAboutPlace =
-    maskedText.includes(PLACE_TOKEN) || (section === '' && sentenceIndex === 0);
-  // `The tower was 50 metres high` is true of a time that its paragraph gave.
-  // A town's name is in most sentences, so it shows no independence.
-  const needsParagraph =
+  const mentionsPlace = maskedText.includes(PLACE_TOKEN);
+  if (sentenceIndex === 0) {
+    // A subsection can be about a detail that only its heading names.
+    return (
+      mentionsPlace ||
+      headings.length <= 1 ||
+      lexicon.preferredHeading.test(section)
+    );
+  }
+  // `The tower was 50 metres high` is true of a time that its paragraph gave,
+  // and a town's name is in most sentences, whatever they are about.
+  const needsDate =
     section !== '' &&
-    sentenceIndex > 0 &&
-    (lexicon.pastVerb.test(text) || place.category === 'area') &&
-    findYear(text) === undefined;
+    (lexicon.pastVerb.test(text) || place.category === 'area');
+  return mentionsPlace && (!needsDate || findYear(text) !== undefined);
+}
+
+function isFragment(text: string, lexicon: Lexicon): boolean {
   return (
-    isAboutPlace &&
-    !needsParagraph &&
-    (lexicon.finiteVerb.test(text) || lexicon.inflectedVerb.test(text)) &&
+    countWords(text) <= MAX_FRAGMENT_WORD_COUNT &&
+    !lexicon.finiteVerb.test(text) &&
+    !lexicon.inflectedVerb.test(text)
+  );
+}
+
+/** Whether a listener understands `sentence` without the one before it. */
+export function isSelfContained(
+  sentence: ArticleSentence,
+  maskedText: string,
+  place: Place,
+  lexicon: Lexicon,
+): boolean {
+  return (
+    hasOwnContext(sentence, maskedText, place, lexicon) &&
+    !isFragment(sentence.text, lexicon) &&
     !hasBackReference(maskedText, lexicon) &&
     !hasUnresolvedPronoun(maskedText, lexicon)
   );
@@ -66,17 +96,20 @@ export function findAntecedent(
 ): ArticleSentence | undefined {
   const { text } = sentences[index];
   const [firstWord] = text.split(' ');
+  const hasSameSubject = (otherText = ''): boolean =>
+    otherText.startsWith(`${firstWord} `) &&
+    lexicon.pronounSubjectPrefix.test(otherText);
   const isPronounOnly =
-    lexicon.subjectPronouns.includes(firstWord.toLowerCase()) &&
-    !hasBackReference(text, lexicon);
+    hasSameSubject(text) && !hasBackReference(text, lexicon);
   let firstIndex = index;
   while (
     isPronounOnly &&
-    findPreviousSentence(sentences, firstIndex)?.text.startsWith(
-      `${firstWord} `,
-    )
+    hasSameSubject(findPreviousSentence(sentences, firstIndex)?.text)
   ) {
     firstIndex -= 1;
   }
-  return findPreviousSentence(sentences, firstIndex);
+  return (
+    findPreviousSentence(sentences, firstIndex) ??
+    findPreviousSentence(sentences, index)
+  );
 }

@@ -1,4 +1,4 @@
-import type { Language } from '@hereabouts/contracts';
+import { normalizeText, type Language } from '@hereabouts/contracts';
 import type { PlaceSources, SourceDocument } from '../../places/placeSources';
 import { LEXICONS } from '../languages/lexicons';
 import { parseArticle, type ArticleSentence } from '../text/parseArticle';
@@ -61,9 +61,15 @@ function listSourceCandidates(
   const lexicon = LEXICONS[language];
   const allSentences = parseArticle(source.extract, language);
   const isListing = source.kind === 'travelGuide' && place.category !== 'area';
-  const definition = isListing
-    ? undefined
-    : findDefinition(allSentences, source.title, language);
+  // A listing rarely opens with the name, since its heading has given it.
+  const hasDefinition =
+    !isListing ||
+    normalizeText(allSentences[0]?.text ?? '').includes(
+      normalizeText(place.name),
+    );
+  const definition = hasDefinition
+    ? findDefinition(allSentences, source.title, language)
+    : undefined;
   const sentences = allSentences.slice(
     definition ? allSentences.indexOf(definition) : 0,
   );
@@ -74,6 +80,9 @@ function listSourceCandidates(
       ?.filter((acronym) => !definition?.text.includes(acronym)),
   );
   const introductions = mapSurnameIntroductions(sentences, lexicon);
+  // An area has further parts for the details of its history.
+  const isHistorySummarized =
+    place.category !== 'area' && hasHistorySummary(sentences);
   const years = listSentenceYears(sentences);
 
   const candidates = new Map<ArticleSentence, Candidate>();
@@ -101,7 +110,12 @@ function listSourceCandidates(
         isDefinition: sentence === definition,
         year: years[index],
         roles: listRoles(maskedText, lexicon),
-        score: scoreSentence({ ...sentence, text }, maskedText, lexicon),
+        score: scoreSentence(
+          { ...sentence, text },
+          maskedText,
+          isHistorySummarized,
+          lexicon,
+        ),
         dependencies,
         terms: new Set(listTerms(maskedText, language)),
       });

@@ -9,6 +9,8 @@ export const PLACE_TOKEN = '\u0001';
 
 /** In an article about one of these, `the building` is just one building there. */
 const OPEN_CATEGORIES: PlaceCategory[] = ['area', 'street', 'park'];
+/** Shorter words of a name are articles and prepositions. */
+const MIN_NOUN_LENGTH = 4;
 /** A definition names the type of its place within this many words of its verb. */
 const TYPE_WORD_COUNT = 6;
 /** `the church of Saint Paul` is another church than `the church`. */
@@ -49,6 +51,10 @@ export function createPlaceMasker(
   const phrases = lexicon.placeNouns
     .filter((noun) => typeWords.some((word) => word.endsWith(noun)))
     .concat(listWords(place.localizedType).join(' '))
+    // `Imperial Baths` becomes `the baths`.
+    .concat(
+      listWords(place.name).filter((word) => word.length >= MIN_NOUN_LENGTH),
+    )
     .map(lexicon.listDefiniteForms);
   phrases.push(
     OPEN_CATEGORIES.includes(place.category)

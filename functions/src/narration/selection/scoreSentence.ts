@@ -2,11 +2,14 @@ import { countWords, getSum } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import type { ArticleSentence } from '../text/parseArticle';
 import { ROLES, type Role } from './candidate';
+import { findYear } from './findYear';
 import { PLACE_TOKEN } from './placeMentions';
 import { LONG_SENTENCE_WORD_COUNT } from './shortenSentence';
 
 /** A sentence that mentions the place only later is about something else. */
 const SUBJECT_LENGTH = 45;
+/** One date in an introduction is only the founding. */
+const MIN_SUMMARY_EVENT_COUNT = 2;
 /** Above these counts, a sentence is hard to follow by ear. */
 const COMFORTABLE_WORD_COUNT = 28;
 const COMFORTABLE_NUMBER_COUNT = 3;
@@ -21,12 +24,26 @@ export function listRoles(text: string, lexicon: Lexicon): Role[] {
   return ROLES.filter((role) => patterns[role].test(text));
 }
 
+/** Whether the introduction tells the story, which sections then only elaborate. */
+export function hasHistorySummary(
+  sentences: readonly ArticleSentence[],
+): boolean {
+  const datedSentences = sentences.filter(
+    ({ text, section }) => section === '' && findYear(text),
+  );
+  return datedSentences.length >= MIN_SUMMARY_EVENT_COUNT;
+}
+
 /** Estimates how much a visitor wants to hear a sentence. 0 is neutral. */
 export function scoreSentence(
   { text, section, headings, sentenceIndex }: ArticleSentence,
   maskedText: string,
+  isHistorySummarized: boolean,
   lexicon: Lexicon,
 ): number {
+  const isDated = findYear(text) !== undefined;
+  const isHistoricalDetail =
+    section !== '' && (isDated || lexicon.pastVerb.test(text));
   const roles = listRoles(maskedText, lexicon);
   const numberCount = text.match(/\d+(?:[., ]\d+)?/g)?.length ?? 0;
   const weights: [isApplicable: boolean, weight: number][] = [
@@ -34,11 +51,13 @@ export function scoreSentence(
     [section === '', 2],
     [lexicon.preferredHeading.test(section), 0.75],
     [headings.some((heading) => lexicon.preferredHeading.test(heading)), 0.25],
+    [isHistoricalDetail && isHistorySummarized, -3],
+    [isHistoricalDetail && !isDated && sentenceIndex === 0, -1],
     [sentenceIndex === 0, 0.5],
     [maskedText.slice(0, SUBJECT_LENGTH).includes(PLACE_TOKEN), 0.5],
     [roles.length > 0, 1],
     [roles.length > 1, 0.5],
-    [lexicon.lowInterestPhrase.test(text) || /[%€$£]/.test(text), -2.5],
+    [lexicon.lowInterestPhrase.test(text) || /[%€$£]/.test(text), -3.5],
     [countWords(text) > COMFORTABLE_WORD_COUNT, -0.5],
     [countWords(text) > LONG_SENTENCE_WORD_COUNT, -4],
     [numberCount > COMFORTABLE_NUMBER_COUNT, -1.5],

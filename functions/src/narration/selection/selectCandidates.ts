@@ -14,7 +14,7 @@ const NEW_SOURCE_BONUS = 1;
 /** Consecutive sentences of the source sound more coherent than excerpts. */
 const CONTINUATION_BONUS = 0.75;
 /** Once an episode is long enough, a sentence below this score is padding. */
-const MIN_OPTIONAL_SCORE = 1.5;
+const MIN_OPTIONAL_SCORE = 0.75;
 
 export interface SelectionOptions {
   /** Spoken first. It must be in the pool and have no dependencies. */
@@ -65,8 +65,7 @@ export function repeatsFact(
       member.text === candidate.text ||
       (member.isDefinition && candidate.isDefinition) ||
       // An author does not repeat a fact in the next sentence.
-      (!isContinuation(member, candidate) &&
-        isSameFact(member.terms, candidate.terms)),
+      (!isContinuation(member, candidate) && isSameFact(member, candidate)),
   );
 }
 

@@ -1,5 +1,6 @@
 import { normalizeText, type Language } from '@hereabouts/contracts';
 import { LEXICONS } from '../languages/lexicons';
+import type { Candidate } from './candidate';
 
 /** Truncation equates most inflected forms in all five languages. */
 const STEM_LENGTH = 6;
@@ -17,13 +18,18 @@ export function listTerms(text: string, language: Language): string[] {
     .map((word) => word.slice(0, STEM_LENGTH));
 }
 
-/** Whether two sentences with these terms state the same fact. */
-export function isSameFact(first: Set<string>, second: Set<string>): boolean {
-  const sharedTerms = [...first].filter((term) => second.has(term));
+/** Whether two sentences state the same fact. */
+export function isSameFact(first: Candidate, second: Candidate): boolean {
+  const sharedTerms = [...first.terms].filter((term) => second.terms.has(term));
+  const isSameSection =
+    first.source === second.source && first.section === second.section;
   return (
-    // Two sentences with the same year nearly always tell the same event.
-    sharedTerms.some((term) => YEAR.test(term)) ||
+    // The same year in another section is nearly always the same event.
+    (!isSameSection && sharedTerms.some((term) => YEAR.test(term))) ||
     sharedTerms.length >
-      Math.max(1, MAX_SHARED_TERM_RATIO * Math.min(first.size, second.size))
+      Math.max(
+        1,
+        MAX_SHARED_TERM_RATIO * Math.min(first.terms.size, second.terms.size),
+      )
   );
 }

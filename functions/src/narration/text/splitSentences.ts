@@ -5,7 +5,7 @@ import { LEXICONS } from '../languages/lexicons';
 
 /** Final punctuation, any closing quotation marks, and the following space. */
 const POSSIBLE_BOUNDARY = /[.!?…](?: ?»|["'”“’«)]){0,3} (?![»:;,])/g;
-/** Excludes the last digits of a number such as `21 988` or `1-1`. */
+/** Excludes the last digits of a number such as `21.988`. */
 const DOTTED_ORDINAL = /(?<![\p{L}\d]|\d[ .,-])(?:\d{1,3}|[IVX]+)\. $/u;
 /** Longer than any word that a rule inspects. */
 const CONTEXT_LENGTH = 40;
@@ -42,7 +42,8 @@ function isSentenceBoundary(
   if (startsWithFunctionWord(after, lexicon)) {
     return true;
   }
-  const isOrdinal = lexicon.hasDottedOrdinals && DOTTED_ORDINAL.test(before);
+  const isOrdinal =
+    lexicon.hasCapitalAfterOrdinal && DOTTED_ORDINAL.test(before);
   if (isInitial || isOrdinal) {
     return false;
   }

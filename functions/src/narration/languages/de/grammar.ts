@@ -1,7 +1,7 @@
 import type { Gender, TypeNoun } from '../../../places/placeTypes';
 import type { Period, PeriodModifier, SinglePeriod } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { includesType } from '../../names/includesType';
+import { isTypeRedundant } from '../../names/includesType';
 import { createPrefixPattern } from '../../text/wordPatterns';
 
 type GrammaticalCase = 'nominative' | 'accusative' | 'dative';
@@ -56,7 +56,7 @@ export function describePlace(
     return `${getDefiniteNoun(type)} „${name}“`;
   }
   const definiteName = declineName(name, 'nominative');
-  return noun.language === 'de' || includesType(name, type)
+  return noun.language === 'de' || isTypeRedundant(name, type)
     ? definiteName
     : `${definiteName}, ${indefiniteNoun}`;
 }

@@ -36,6 +36,8 @@ export const germanTemplates: Templates = {
       `${text} stellt ${declineName(name, 'accusative')} dar.`,
     dedication: ({ text }, name) =>
       `${text} ist ${declineName(name, 'dative')} gewidmet.`,
+    quotedSubject: ({ text }, name) =>
+      `${text} ist dem Thema „${name}“ gewidmet.`,
     namedAfter: ({ text }, name) =>
       `${text} ist nach ${declineName(name, 'dative')} benannt.`,
     conflict: ({ text }, wars) => `${text} erinnert an ${wars}.`,

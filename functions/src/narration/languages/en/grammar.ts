@@ -1,7 +1,7 @@
 import type { TypeNoun } from '../../../places/placeTypes';
 import type { Period, SinglePeriod } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { includesType } from '../../names/includesType';
+import { isTypeRedundant } from '../../names/includesType';
 import {
   createPrefixPattern,
   createWordPattern,
@@ -45,7 +45,7 @@ export function describePlace(
     return indefiniteNoun;
   }
   const definiteName = addNameArticle(name);
-  if (includesType(name, type)) {
+  if (isTypeRedundant(name, type)) {
     return definiteName;
   }
   return definiteName === name

@@ -6,7 +6,7 @@ import {
   type SinglePeriod,
 } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { includesType } from '../../names/includesType';
+import { isTypeRedundant } from '../../names/includesType';
 
 const MODIFIERS: Record<PeriodModifier, string> = {
   around: 'de alrededor',
@@ -55,7 +55,7 @@ export function describePlace(
   if (!noun) {
     return `${getDefiniteNoun(type)} «${name}»`;
   }
-  return noun.language === 'es' || includesType(name, type)
+  return noun.language === 'es' || isTypeRedundant(name, type)
     ? addNameArticle(name)
     : `${addNameArticle(name)}, ${indefiniteNoun}`;
 }

@@ -8,7 +8,7 @@ import type { Lexicon } from '../lexicon';
 export const spanishLexicon: Lexicon = {
   abbreviations: parseWordList(`sr, sra, sto, sta, dr, dra, dña, d, a, ca, h,
     aprox, p, ej, núm, n, av, avda, pág, vol, ee, gral, fr`),
-  hasDottedOrdinals: false,
+  hasCapitalAfterOrdinal: false,
   functionWords: parseWordList(`el, la, los, las, lo, un, una, del, de, al, a,
     él, ella, se, su, sus, este, esta, estos, estas, esto, en, por, para, con,
     sin, sobre, tras, desde, hasta, durante, después, cuando, hoy, y, pero, es,
@@ -74,7 +74,7 @@ export const spanishLexicon: Lexicon = {
     'él, ella, ellos, ellas, le, les, su, sus, también, además',
   ),
   // Spanish omits the pronoun, so the sentence starts with the verb.
-  subjectPronouns: ['es', 'fue', 'está', 'se', 'su'],
+  pronounSubjectPrefix: createPrefixPattern('es, fue, está, se, su'),
   determiners: parseWordList('el, la, los, las, un, una, del, al'),
   placeNouns: parseWordList(`iglesia, catedral, basílica, colegiata, capilla,
     ermita, abadía, convento, monasterio, templo, mezquita, sinagoga, castillo,
@@ -83,7 +83,7 @@ export const spanishLexicon: Lexicon = {
     jardín, cementerio, fuente, estatua, escultura, isla, canal, ciudad, pueblo,
     municipio, barrio, distrito`),
   listDefiniteForms: (noun) =>
-    ['el', 'la', 'del', 'al', 'este', 'esta']
+    ['el', 'la', 'los', 'las', 'del', 'al', 'este', 'esta']
       .map((determiner) => `${determiner} ${noun}`)
       .join(', '),
   selfReferences: `el edificio, del edificio, este edificio, el inmueble,

@@ -9,8 +9,8 @@ export const spanishNameNouns: [Gender, RegExp][] = [
     basílica, real basílica, colegiata, abadía, sinagoga, mezquita, torre,
     puerta, muralla, fuente, estatua, escultura, placa, casa, galería,
     fundación, biblioteca, escuela, real academia, estación, calle, avenida,
-    plaza, glorieta, ronda, carrera, cuesta, gran vía, guerra, batalla,
-    revolución, inundación, riada, antigua, primera, segunda`),
+    plaza, glorieta, ronda, carrera, cuesta, escalinata, gran vía, guerra,
+    batalla, revolución, inundación, riada, antigua, primera, segunda`),
   ],
   [
     'masculine',

@@ -27,7 +27,11 @@ export const spanishTemplates: Templates = {
   // Spanish omits the subject pronoun of a thing.
   pronouns: { masculine: '', feminine: '', neuter: '' },
   genericNoun: { noun: 'lugar', gender: 'masculine' },
-  getDefiniteNoun,
+  getDefiniteNoun: ({ noun, gender }) =>
+    getDefiniteNoun({
+      noun: noun.replace(/ (histórico|conmemorativ[oa])$/, ''),
+      gender,
+    }),
   describePlace,
   announceArea: (name) => `Te cuento algo más sobre ${addNameArticle(name)}.`,
 
@@ -39,6 +43,7 @@ export const spanishTemplates: Templates = {
       `${text} representa ${formatDirectObject(name)}.`,
     dedication: ({ text, gender }, name) =>
       `${text} está ${inflectParticiple('dedicado', gender)} ${prependA(addNameArticle(name))}.`,
+    quotedSubject: ({ text }, name) => `${text} tiene por tema «${name}».`,
     namedAfter: ({ text }, name) =>
       `${text} debe su nombre ${prependA(addNameArticle(name))}.`,
     conflict: ({ text }, wars) => `${text} recuerda ${wars}.`,

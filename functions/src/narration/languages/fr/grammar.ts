@@ -6,7 +6,7 @@ import {
   type SinglePeriod,
 } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { includesType } from '../../names/includesType';
+import { isTypeRedundant } from '../../names/includesType';
 
 /** A vowel or a mute h. Other words with an h are treated as aspirated. */
 const ELIDING_START = /^([aeiouàâéèêîôœ]|h[oô](tel|pital|rloge)|henri)/i;
@@ -60,7 +60,7 @@ export function describePlace(
   if (!noun) {
     return `${getDefiniteNoun(type)} « ${name} »`;
   }
-  return noun.language === 'fr' || includesType(name, type)
+  return noun.language === 'fr' || isTypeRedundant(name, type)
     ? addNameArticle(name)
     : `${addNameArticle(name)}, ${indefiniteNoun}`;
 }

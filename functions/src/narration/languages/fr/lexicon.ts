@@ -8,7 +8,7 @@ import type { Lexicon } from '../lexicon';
 export const frenchLexicon: Lexicon = {
   abbreviations: parseWordList(`st, ste, mm, mme, mgr, dr, pr, av, apr, ap, env,
     cf, ex, p, bd, vol, éd`),
-  hasDottedOrdinals: false,
+  hasCapitalAfterOrdinal: false,
   functionWords: parseWordList(`le, la, les, l, un, une, des, du, de, d, il,
     elle, ils, elles, on, ce, c, cet, cette, ces, son, sa, ses, en, à, au, aux,
     dans, sur, sous, par, pour, avec, après, depuis, lors, pendant, et, mais,
@@ -69,11 +69,12 @@ export const frenchLexicon: Lexicon = {
     ensuite, alors, dès lors, à nouveau, de nouveau, un autre, une autre,
     les autres, la même, le même, suivant*, précédent*, plus tard, à l'époque,
     le projet, du projet, le concours, la décision, l'incendie, la famille,
-    la société, en est, en fut, en était, les deux, des deux`),
+    la société, en est, en fut, en était, les deux, des deux, *ait ainsi,
+    *ent ainsi, est ainsi, fut ainsi`),
   pronoun:
     createWordPattern(`il, elle, ils, elles, lui, eux, son, sa, ses, leur,
     leurs, ce, aussi, également`),
-  subjectPronouns: ['il', 'elle'],
+  pronounSubjectPrefix: createPrefixPattern('il, elle'),
   determiners: parseWordList('le, la, les, l, un, une, du, des, au, aux'),
   placeNouns: parseWordList(`église, cathédrale, basilique, chapelle, abbaye,
     couvent, monastère, temple, mosquée, synagogue, château, palais, hôtel,
@@ -82,7 +83,7 @@ export const frenchLexicon: Lexicon = {
     square, rue, avenue, parc, jardin, cimetière, fontaine, statue, sculpture,
     mémorial, île, canal, ville, village, commune, quartier`),
   listDefiniteForms: (noun) =>
-    ['le ', 'la ', "l'", 'du ', 'au ', 'ce ', 'cet ', 'cette ']
+    ['le ', 'la ', "l'", 'les ', 'du ', 'des ', 'au ', 'ce ', 'cet ', 'cette ']
       .map((determiner) => determiner + noun)
       .join(', '),
   selfReferences: `l'édifice, cet édifice, le bâtiment, du bâtiment,

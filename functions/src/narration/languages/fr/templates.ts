@@ -27,7 +27,11 @@ export const frenchTemplates: Templates = {
   terms: frenchTerms,
   pronouns: { masculine: 'il', feminine: 'elle', neuter: 'il' },
   genericNoun: { noun: 'lieu', gender: 'masculine' },
-  getDefiniteNoun,
+  getDefiniteNoun: ({ noun, gender }) =>
+    getDefiniteNoun({
+      noun: noun.replace(/ (historique|commémorative)$/, ''),
+      gender,
+    }),
   describePlace,
   announceArea: (name) => `Poursuivons la découverte des lieux : ${name}.`,
 
@@ -39,6 +43,7 @@ export const frenchTemplates: Templates = {
       `${text} représente ${addNameArticle(name)}.`,
     dedication: ({ text, gender }, name) =>
       `${text} est ${inflectParticiple('dédié', gender)} ${prependA(addNameArticle(name))}.`,
+    quotedSubject: ({ text }, name) => `${text} a pour sujet « ${name} ».`,
     namedAfter: ({ text }, name) =>
       `${text} doit son nom ${prependA(addNameArticle(name))}.`,
     conflict: ({ text }, wars) => `${text} commémore ${wars}.`,
@@ -56,8 +61,8 @@ export const frenchTemplates: Templates = {
       `${text} répond à une commande ${prependDe(names)}.`,
     architect: ({ text, gender }, names) =>
       `${text} a été ${inflectParticiple('conçu', gender)} par ${names}.`,
-    artist: ({ text }, names) =>
-      `${text} est une création ${prependDe(names)}.`,
+    artist: ({ text, gender }, names) =>
+      `${text} a été ${inflectParticiple('créé', gender)} par ${names}.`,
     style: ({ text }, style) => `${text} offre un exemple ${prependDe(style)}.`,
     material: ({ text, gender }, materials) =>
       `${text} est ${inflectParticiple('réalisé', gender)} en ${materials}.`,

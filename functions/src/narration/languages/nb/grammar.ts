@@ -1,6 +1,11 @@
 import type { TypeNoun } from '../../../places/placeTypes';
 import type { Period, PeriodModifier, SinglePeriod } from '../../facts/period';
-import { includesType } from '../../names/includesType';
+import { isTypeRedundant } from '../../names/includesType';
+import { createWordPattern } from '../../text/wordPatterns';
+
+const NORWEGIAN_NAME_NOUN = createWordPattern(
+  `*kirke, *kirken, *kapell, *kapellet, *klosteret, *slott, *slottet, *palasset, *festning, *festningen, *tårnet, *muren, *porten, *bro, *broen, *bru, *brua, *museet, *teater, *teateret, *teatret, *huset, *gård, *gården, *torg, *torget, *plass, *plassen, *parken, *hagen, *statuen, *monumentet`,
+);
 
 const MODIFIERS: Record<PeriodModifier, string> = {
   around: 'rundt',
@@ -28,7 +33,9 @@ export function describePlace(
   if (!name) {
     return `${type.gender === 'neuter' ? 'et' : 'en'} ${type.noun}`;
   }
-  return includesType(name, type) ? name : `${getDefiniteNoun(type)} ${name}`;
+  return isTypeRedundant(name, type) || NORWEGIAN_NAME_NOUN.test(name)
+    ? name
+    : `${getDefiniteNoun(type)} ${name}`;
 }
 
 function formatUnit({ unit, value }: SinglePeriod): string {

@@ -8,7 +8,7 @@ import type { Lexicon } from '../lexicon';
 export const norwegianLexicon: Lexicon = {
   abbreviations: parseWordList(`st, dr, prof, ca, kl, nr, f.eks, bl.a, dvs, pga,
     jf, evt, ev, inkl, iht, ifm, hhv, tidl, oppr, pr, gnr, bnr, mht`),
-  hasDottedOrdinals: true,
+  hasCapitalAfterOrdinal: false,
   functionWords: parseWordList(`den, det, de, denne, dette, disse, en, et, ei,
     han, hun, jeg, vi, du, man, her, der, i, på, av, til, fra, for, med, mot,
     ved, om, etter, under, siden, da, når, og, men, alle, mange, flere, også,
@@ -39,7 +39,7 @@ export const norwegianLexicon: Lexicon = {
     bakgrunn, forhistorie, filialer, avdelinger, økonomi, næringsliv, helse*`),
   preferredHeading: createWordPattern(`*historie, historikk, opprinnelse,
     bygging*, navn*, etymologi, arkitektur, beskrivelse, eksteriør, utforming,
-    bygning*, sagn, kultur, severdigheter`),
+    bygning*, sagn, kultur, severdigheter, konstruksjon`),
   offTopicPhrase: createWordPattern(`denne artikkelen, se også, se nedenfor,
     andre betydninger, pekerside, kan vise til, i bildet, på bildet,
     i bakgrunnen, i forgrunnen, kart over, åpningstid*, åpent daglig,
@@ -66,7 +66,9 @@ export const norwegianLexicon: Lexicon = {
     i mellomtiden`),
   pronoun: createWordPattern(`den er, den ble, den var, den har, den ligger,
     de er, de ble, de var, de har, dem, dens, dets, deres, også, senere`),
-  subjectPronouns: ['den'],
+  pronounSubjectPrefix: createPrefixPattern(
+    'den er, den ble, den var, den har, den ligger',
+  ),
   determiners: parseWordList('den, det, en, et, ei'),
   placeNouns: parseWordList(`kirke, katedral, kapell, kloster, tempel, moské,
     synagoge, slott, borg, palass, festning, tårn, port, mur, bro, bru, museum,
@@ -77,7 +79,7 @@ export const norwegianLexicon: Lexicon = {
   listDefiniteForms: (noun) => {
     // The definite suffix replaces a final `e` or `um`: kirken, museet.
     const stem = noun.replace(/(e|um)$/, '');
-    return `${stem}en, ${stem}ens, ${stem}et, ${stem}ets, ${stem}a`;
+    return `${stem}en, ${stem}ens, ${stem}et, ${stem}ets, ${stem}a, ${stem}ene`;
   },
   selfReferences: `bygningen, bygningens, bygget er, bygget har, byggverket,
     anlegget, monumentet, stedet, fasaden, hovedfasaden, interiøret,
