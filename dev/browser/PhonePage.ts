@@ -1,6 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 import { createI18n } from '../../src/i18n/createI18n';
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '../../src/services/permissions';
 import { getLocalUrl } from '../addresses';
 import { fetchDestination, fetchInbox, findLoginCode } from '../controlClient';
 import { createTestEmail } from '../testEmail';
@@ -52,6 +56,21 @@ export class PhonePage {
     await this.page.evaluate(
       (position) => window.phone.walker.jumpToPosition(position),
       await fetchDestination(name),
+    );
+  }
+
+  /** Changes a permission as the system settings do, and returns to the app. */
+  async setPermission(
+    name: PermissionName,
+    status: PermissionStatus,
+  ): Promise<void> {
+    await this.page.evaluate(
+      (statuses) => {
+        const { appLifecycle, permissions } = window.phone.device;
+        Object.assign(permissions.statuses, statuses);
+        appLifecycle.setForeground(true);
+      },
+      { [name]: status },
     );
   }
 

@@ -1,9 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores } from '../../hooks/useStores';
 import { HERO_OVERLAP } from '../layout/HeroScreen';
-import { StaticMap } from '../map/StaticMap';
+import { HeroMap } from '../map/HeroMap';
 import { Photo } from './Photo';
 import { CANDIDATE_RADIUS_M, type Place } from '@hereabouts/contracts';
 
@@ -25,17 +24,14 @@ const PlaceSnapshot = observer(function PlaceSnapshot({
 }: {
   place: Place;
 }) {
-  const insets = useSafeAreaInsets();
   const { location } = useStores();
   const distanceM = location.getDistanceM(place) ?? Infinity;
   return (
-    <StaticMap
+    <HeroMap
       outlinedPlace={place}
       userPosition={
         distanceM <= CANDIDATE_RADIUS_M ? location.position : undefined
       }
-      topInset={insets.top}
-      bottomInset={HERO_OVERLAP}
     />
   );
 });

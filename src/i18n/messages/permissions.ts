@@ -1,9 +1,154 @@
 import { defineMessages } from '../defineMessages';
 
 export const permissionsMessages = defineMessages({
-  en: {},
-  nb: {},
-  de: {},
-  fr: {},
-  es: {},
+  en: {
+    continue: 'Continue',
+    notNow: 'Not now',
+    settingsHint: 'You can allow this in your phone’s settings.',
+    location: {
+      title: 'Let the guide find you',
+      message:
+        'Hereabouts needs your precise location to start each story as you reach the place.',
+    },
+    backgroundLocation: {
+      title: 'Keep your phone in your pocket',
+      message:
+        'Allow location all the time, and stories start with the screen off too. Hereabouts uses this only during a walk.',
+    },
+    notifications: {
+      title: 'Follow your walk on the lock screen',
+      message:
+        'During a walk, one notification shows the next place and lets you pause. Hereabouts sends no others.',
+    },
+    camera: {
+      title: 'Find out what you’re looking at',
+      message:
+        'Hereabouts uses the camera to recognise the building or monument in front of you.',
+    },
+    microphone: {
+      title: 'Ask out loud',
+      message:
+        'Hereabouts uses the microphone and your phone’s speech recognition only while you dictate a question.',
+    },
+  },
+  nb: {
+    continue: 'Fortsett',
+    notNow: 'Ikke nå',
+    settingsHint: 'Du kan tillate dette i telefonens innstillinger.',
+    location: {
+      title: 'La guiden finne deg',
+      message:
+        'Hereabouts trenger nøyaktig posisjon for å starte hver historie når du kommer til stedet.',
+    },
+    backgroundLocation: {
+      title: 'La telefonen ligge i lomma',
+      message:
+        'Tillat posisjon hele tiden, så starter historiene også når skjermen er av. Hereabouts bruker dette bare under en tur.',
+    },
+    notifications: {
+      title: 'Følg turen på låseskjermen',
+      message:
+        'Under en tur viser ett varsel neste sted og lar deg sette på pause. Hereabouts sender ingen andre.',
+    },
+    camera: {
+      title: 'Finn ut hva du ser på',
+      message:
+        'Hereabouts bruker kameraet til å kjenne igjen bygningen eller monumentet foran deg.',
+    },
+    microphone: {
+      title: 'Spør med stemmen',
+      message:
+        'Hereabouts bruker mikrofonen og telefonens talegjenkjenning bare mens du dikterer et spørsmål.',
+    },
+  },
+  de: {
+    continue: 'Weiter',
+    notNow: 'Jetzt nicht',
+    settingsHint: 'Du kannst das in den Einstellungen erlauben.',
+    location: {
+      title: 'Zeig dem Guide, wo du bist',
+      message:
+        'Hereabouts braucht deinen genauen Standort, um zu erzählen, sobald du einen Ort erreichst.',
+    },
+    backgroundLocation: {
+      title: 'Lass dein Handy in der Tasche',
+      message:
+        'Erlaube den Standort immer, dann beginnen Geschichten auch bei gesperrtem Handy. Hereabouts nutzt das nur beim Spaziergang.',
+    },
+    notifications: {
+      title: 'Dein Guide auf dem Sperrbildschirm',
+      message:
+        'Unterwegs zeigt eine Mitteilung den nächsten Ort und lässt dich pausieren. Andere schickt Hereabouts nicht.',
+    },
+    camera: {
+      title: 'Finde heraus, was du siehst',
+      message:
+        'Mit der Kamera erkennt Hereabouts das Gebäude oder Denkmal vor dir.',
+    },
+    microphone: {
+      title: 'Sprich deine Frage ein',
+      message:
+        'Hereabouts nutzt Mikrofon und Spracherkennung deines Handys nur, während du eine Frage diktierst.',
+    },
+  },
+  fr: {
+    continue: 'Continuer',
+    notNow: 'Plus tard',
+    settingsHint: 'Vous pouvez l’autoriser dans les réglages du téléphone.',
+    location: {
+      title: 'Laissez le guide vous situer',
+      message:
+        'Hereabouts a besoin de votre position exacte pour lancer chaque récit à votre arrivée.',
+    },
+    backgroundLocation: {
+      title: 'Gardez votre téléphone en poche',
+      message:
+        'Autorisez toujours la localisation, et les récits démarrent même écran éteint. Hereabouts ne s’en sert que pendant une balade.',
+    },
+    notifications: {
+      title: 'Suivez la balade sur l’écran verrouillé',
+      message:
+        'Pendant une balade, une notification indique le prochain lieu et permet de faire une pause. Hereabouts n’en envoie aucune autre.',
+    },
+    camera: {
+      title: 'Découvrez ce que vous regardez',
+      message:
+        'Hereabouts utilise l’appareil photo pour reconnaître le bâtiment ou le monument devant vous.',
+    },
+    microphone: {
+      title: 'Posez votre question à voix haute',
+      message:
+        'Hereabouts n’utilise le micro et la reconnaissance vocale du téléphone que lorsque vous dictez une question.',
+    },
+  },
+  es: {
+    continue: 'Continuar',
+    notNow: 'Ahora no',
+    settingsHint: 'Puedes permitirlo en los ajustes del teléfono.',
+    location: {
+      title: 'Deja que la guía te encuentre',
+      message:
+        'Hereabouts necesita tu ubicación exacta para empezar cada historia cuando llegas al lugar.',
+    },
+    backgroundLocation: {
+      title: 'Lleva el teléfono en el bolsillo',
+      message:
+        'Permite siempre la ubicación y las historias empezarán también con la pantalla apagada. Hereabouts solo lo usa durante un paseo.',
+    },
+    notifications: {
+      title: 'Sigue el paseo en la pantalla de bloqueo',
+      message:
+        'Durante un paseo, una notificación muestra el próximo lugar y te deja pausar. Hereabouts no envía ninguna otra.',
+    },
+    camera: {
+      title: 'Descubre qué estás mirando',
+      message:
+        'Hereabouts usa la cámara para reconocer el edificio o el monumento que tienes delante.',
+    },
+    microphone: {
+      title: 'Pregunta en voz alta',
+      message:
+        'Hereabouts solo usa el micrófono y el reconocimiento de voz del teléfono mientras dictas una pregunta.',
+    },
+  },
 });

@@ -1,0 +1,76 @@
+import { fetchTour } from '../../controlClient';
+import type { ScenePage } from '../ScenePage';
+
+export async function runScene(phone: ScenePage): Promise<void> {
+  await phone.signIn();
+  await captureNarration(phone);
+  await captureBetweenPlaces(phone);
+  await captureWalkEnd(phone);
+}
+
+async function captureNarration(phone: ScenePage): Promise<void> {
+  const { page, t } = phone;
+  await phone.waitForText(t('player.here'));
+  await phone.setPermission('backgroundLocation', 'requestable');
+  await phone.setPermission('notifications', 'requestable');
+  await phone.pressButton(t('home.startWalk'));
+  await phone.waitForText(t('permissions.backgroundLocation.title'));
+  await phone.captureScreen('permission-background-location');
+  await phone.pressButton(t('permissions.continue'));
+  await phone.waitForText(t('permissions.notifications.title'));
+  await phone.captureScreen('permission-notifications');
+  await phone.pressButton(t('permissions.continue'));
+
+  await page
+    .getByTestId('transcript')
+    .locator('[aria-selected]')
+    .nth(1)
+    .click();
+  await page.evaluate(
+    ({ path }) => window.phone.walker.walkPath(path),
+    await fetchTour(),
+  );
+  await phone.pressButton(t('common.sources'));
+  await phone.captureScreen('player-sources');
+  await phone.pressButton(t('common.close'));
+  await phone.captureScreen('player');
+
+  await phone.pressButton(t('common.pause'));
+  await phone.pressButton(t('player.speed', { rate: '' }));
+  await phone.captureScreen('player-speed');
+  await page.getByRole('radio').nth(2).click();
+  await phone.pressButton(t('player.savePlace'));
+  await phone.captureScreen('player-paused');
+}
+
+async function captureBetweenPlaces(phone: ScenePage): Promise<void> {
+  const { page, t } = phone;
+  await page.getByRole('alert').waitFor({ state: 'detached' });
+  await phone.pressButton(t('common.play'));
+  await phone.pressButton(t('player.hide'));
+  await phone.captureScreen('home-walk');
+
+  await phone.pressButton(t('player.open'));
+  await phone.pressButton(t('player.skip'));
+  await phone.waitForText(t('player.playNow'));
+  await page.evaluate(() => window.phone.walker.stopWalking());
+  await phone.captureScreen('player-between-places');
+
+  await phone.pressButton(t('common.pause'));
+  await phone.captureScreen('player-between-places-paused');
+  await phone.pressButton(t('player.hide'));
+  await phone.captureScreen('home-walk-paused');
+}
+
+async function captureWalkEnd(phone: ScenePage): Promise<void> {
+  const { t } = phone;
+  await phone.openApp();
+  await phone.waitForText(t('home.walk.interrupted'));
+  await phone.captureScreen('home-walk-interrupted');
+
+  await phone.pressButton(t('home.walk.continue'));
+  await phone.waitForText(t('player.hide'));
+  await phone.pressButton(t('player.endWalk'));
+  await phone.waitForText(t('home.walk.finished'));
+  await phone.captureScreen('home-walk-summary');
+}

@@ -1,0 +1,153 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  IconAction,
+  type IconActionProps,
+} from '../../../components/controls/IconAction';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { useAction } from '../../../hooks/useAction';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRootStore, useStores } from '../../../hooks/useStores';
+import { SPACING } from '../../../theme/tokens';
+import { useDisplayedNarration } from '../useDisplayedNarration';
+import { PLAYBACK_RATES, type Place } from '@hereabouts/contracts';
+
+type Appearance = Pick<IconActionProps, 'isFilled' | 'style'>;
+
+/** Between places, Save place and Report apply to the last narration. */
+export const SecondaryActions = observer(function SecondaryActions({
+  isFilled = false,
+}: Pick<Appearance, 'isFilled'>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { player, walk } = useStores();
+  const { place, episode } = useDisplayedNarration() ?? {
+    place: player.lastNarration?.place,
+    episode: player.lastEpisode,
+  };
+  const appearance = {
+    isFilled,
+    style: isFilled ? styles.tile : styles.action,
+  };
+  return (
+    <View style={[styles.row, isFilled && styles.tiles]}>
+      <SaveAction {...appearance} place={place} />
+      {walk.isActive && <ShareAction {...appearance} />}
+      <IconAction
+        {...appearance}
+        icon="flag-outline"
+        label={t('player.report')}
+        isDisabled={!episode}
+        onPress={() =>
+          episode &&
+          navigation.navigate('Report', {
+            episodeId: episode.id,
+            sentenceIndex: player.episode && player.sentenceIndex,
+          })
+        }
+      />
+      <SpeedAction {...appearance} />
+    </View>
+  );
+});
+
+const SaveAction = observer(function SaveAction({
+  place,
+  ...appearance
+}: Appearance & { place: Place | undefined }) {
+  const { t } = useTranslation();
+  const { toasts } = useRootStore();
+  const { savedPlaces } = useStores();
+  if (place && savedPlaces.isSaved(place.id)) {
+    return (
+      <IconAction
+        {...appearance}
+        icon="bookmark"
+        label={t('player.saved')}
+        color="accentText"
+        onPress={() => savedPlaces.deleteSavedPlace(place.id)}
+      />
+    );
+  }
+  return (
+    <IconAction
+      {...appearance}
+      icon="bookmark-outline"
+      label={t('player.savePlace')}
+      isDisabled={!place}
+      onPress={() => {
+        if (place) {
+          savedPlaces.savePlace(place);
+          toasts.showToast({
+            message: t('player.placeSaved', { name: place.name }),
+          });
+        }
+      }}
+    />
+  );
+});
+
+function ShareAction(appearance: Appearance): ReactElement {
+  const { t } = useTranslation();
+  const { toasts } = useRootStore();
+  const { walk, walkHistory } = useStores();
+  const { runAction, isBusy, errorCode } = useAction(
+    async () => walk.session && walkHistory.shareWalk(walk.session),
+  );
+  useEffect(() => {
+    if (errorCode) {
+      toasts.showToast({ message: t(`errors.${errorCode}`), isError: true });
+    }
+  }, [errorCode, t, toasts]);
+  return (
+    <IconAction
+      {...appearance}
+      icon="share-variant-outline"
+      label={t('player.share')}
+      isBusy={isBusy}
+      onPress={runAction}
+    />
+  );
+}
+
+const SpeedAction = observer(function SpeedAction(appearance: Appearance) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const { preferences } = useStores();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { playbackRate } = preferences.values;
+  const formatRate = (rate: number): string => `${formatNumber(rate)}×`;
+  return (
+    <>
+      <IconAction
+        {...appearance}
+        icon="speedometer"
+        label={t('player.speed', { rate: formatRate(playbackRate) })}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title={t('player.speedTitle')}
+        options={PLAYBACK_RATES.map((rate) => ({
+          value: rate,
+          label: formatRate(rate),
+        }))}
+        value={playbackRate}
+        onChange={(rate) =>
+          preferences.updatePreferences({ playbackRate: rate })
+        }
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+  tiles: { flexWrap: 'wrap', paddingVertical: SPACING.sm },
+  tile: { flexGrow: 1, minWidth: '45%' },
+});
