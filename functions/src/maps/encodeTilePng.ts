@@ -40,26 +40,34 @@ function findNearestColorIndex(colors: Color[], rgb: Uint8Array): number {
   return distances.indexOf(Math.min(...distances));
 }
 
-/** Each scanline has a filter type of 0, then two colour indexes per byte. */
-function createScanlines(pixels: Buffer, colors: Color[]): Buffer {
+/** Returns one colour index per pixel. */
+function quantizePixels(pixels: Buffer, colors: Color[]): Uint8Array {
+  const colorIndexes = new Uint8Array(pixels.length / BYTES_PER_RGBA_PIXEL);
   const colorIndexesByRgba = new Map<number, number>();
-  function getColorIndex(x: number, y: number): number {
-    const offset = (y * TILE_SIZE_PX + x) * BYTES_PER_RGBA_PIXEL;
+  let previousRgba: number | undefined;
+  let colorIndex = 0;
+  for (let offset = 0; offset < pixels.length; offset += BYTES_PER_RGBA_PIXEL) {
     const rgba = pixels.readInt32LE(offset);
-    let colorIndex = colorIndexesByRgba.get(rgba);
-    if (colorIndex === undefined) {
-      colorIndex = findNearestColorIndex(colors, pixels.subarray(offset));
+    // Most pixels repeat the previous one, and need no lookup.
+    if (rgba !== previousRgba) {
+      colorIndex =
+        colorIndexesByRgba.get(rgba) ??
+        findNearestColorIndex(colors, pixels.subarray(offset));
       colorIndexesByRgba.set(rgba, colorIndex);
+      previousRgba = rgba;
     }
-    return colorIndex;
+    colorIndexes[offset / BYTES_PER_RGBA_PIXEL] = colorIndex;
   }
-  const scanlineLength = 1 + TILE_SIZE_PX / 2;
-  const scanlines = Buffer.alloc(TILE_SIZE_PX * scanlineLength);
-  for (let y = 0; y < TILE_SIZE_PX; y += 1) {
-    for (let x = 0; x < TILE_SIZE_PX; x += 2) {
-      scanlines[y * scanlineLength + 1 + x / 2] =
-        (getColorIndex(x, y) << BIT_DEPTH) | getColorIndex(x + 1, y);
-    }
+  return colorIndexes;
+}
+
+/** Each scanline has a filter type of 0, then two colour indexes per byte. */
+function createScanlines(colorIndexes: Uint8Array, sizePx: number): Buffer {
+  const scanlines = Buffer.alloc(sizePx + colorIndexes.length / 2);
+  for (let index = 0; index < colorIndexes.length; index += 2) {
+    const filterByteCount = Math.floor(index / sizePx) + 1;
+    scanlines[filterByteCount + index / 2] =
+      (colorIndexes[index] << BIT_DEPTH) | colorIndexes[index + 1];
   }
   return scanlines;
 }
@@ -86,13 +94,17 @@ function createChunk(type: string, ...data: Buffer[]): Buffer {
  */
 export function encodeTilePng(pixels: Buffer, palette: Palette): Buffer {
   const colors = listTileColors(palette);
+  const scanlines = createScanlines(
+    quantizePixels(pixels, colors),
+    TILE_SIZE_PX,
+  );
   const size = encodeUint32(TILE_SIZE_PX);
   const format = Buffer.of(BIT_DEPTH, INDEXED_COLOR_TYPE, 0, 0, 0);
   return Buffer.concat([
     PNG_SIGNATURE,
     createChunk('IHDR', size, size, format),
     createChunk('PLTE', Buffer.from(colors.flat())),
-    createChunk('IDAT', deflateSync(createScanlines(pixels, colors))),
+    createChunk('IDAT', deflateSync(scanlines)),
     createChunk('IEND'),
   ]);
 }
