@@ -1,5 +1,6 @@
 const ES_MODULE_PACKAGES = [
   '@?react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   '@?firebase',
   '@shopify/flash-list',
