@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#1B1815</color>
+</resources>
