@@ -8,7 +8,7 @@ import type { Candidate } from './candidate';
 import { findDefinition } from './findDefinition';
 import { listSentenceYears } from './findYear';
 import { createPlaceMasker } from './placeMentions';
-import { listRoles, scoreSentence } from './scoreSentence';
+import { hasHistorySummary, listRoles, scoreSentence } from './scoreSentence';
 import { shortenSentence } from './shortenSentence';
 import { mapSurnameIntroductions } from './surnames';
 import { listTerms } from './terms';
