@@ -1,6 +1,6 @@
 import type { Candidate } from './candidates';
 import type { Track } from './fixFilter';
-import { getRemainingCooldownMs, getTriggerRadiusM } from './trigger';
+import { getTriggerRadiusM } from './trigger';
 import { SECOND_MS, type Place } from '@hereabouts/contracts';
 
 /** About 40 s of walking, which covers a slow generation and its retry. */
@@ -12,7 +12,7 @@ const MAX_REMAINING_COOLDOWN_MS = 10 * SECOND_MS;
 
 /** False during a ride, which passes many places and narrates none. */
 export function canTriggerSoon(track: Track | undefined): boolean {
-  return !track || getRemainingCooldownMs(track) <= MAX_REMAINING_COOLDOWN_MS;
+  return !track || track.cooldownMs <= MAX_REMAINING_COOLDOWN_MS;
 }
 
 function getDistanceToTriggerM({ place, distanceM }: Candidate): number {
@@ -21,20 +21,22 @@ function getDistanceToTriggerM({ place, distanceM }: Candidate): number {
 
 /**
  * The places most likely to play next. `candidates` must be unplayed and
- * nearest first.
+ * nearest first. The first is selected at any distance, because the user can
+ * play it early or reach it during a gap in the fixes.
  */
 export function selectPrefetchPlaces(
   candidates: readonly Candidate[],
 ): Place[] {
-  return candidates
-    .filter(
-      (candidate) =>
-        getDistanceToTriggerM(candidate) <= MAX_DISTANCE_TO_TRIGGER_M,
-    )
+  return [...candidates]
     .sort(
       (left, right) =>
         getDistanceToTriggerM(left) - getDistanceToTriggerM(right),
     )
     .slice(0, PREFETCH_COUNT)
+    .filter(
+      (candidate, index) =>
+        index === 0 ||
+        getDistanceToTriggerM(candidate) <= MAX_DISTANCE_TO_TRIGGER_M,
+    )
     .map(({ place }) => place);
 }

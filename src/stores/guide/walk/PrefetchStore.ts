@@ -12,13 +12,7 @@ import { runEffectWhile } from '../subscriptions';
 import type { GuideStore } from './GuideStore';
 import type { RouteProgressStore } from './RouteProgressStore';
 import type { WalkStore } from './WalkStore';
-import { SECOND_MS, type Place } from '@hereabouts/contracts';
-
-/**
- * Covers a slow call and its retry. Earlier in a narration, the nearest places
- * are mostly passed before the player is free.
- */
-const MAX_REMAINING_NARRATION_MS = 20 * SECOND_MS;
+import type { Place } from '@hereabouts/contracts';
 
 type Context = AccountContext & {
   guide: GuideStore;
@@ -40,26 +34,17 @@ export class PrefetchStore {
     });
   }
 
-  private get isPlayerFreeSoon(): boolean {
-    const { player, preferences } = this.context;
-    const remainingMs =
-      (player.durationMs - player.positionMs) / preferences.values.playbackRate;
-    return (
-      player.status !== 'preparing' && remainingMs <= MAX_REMAINING_NARRATION_MS
-    );
-  }
-
   private get places(): Place[] {
     const { guide, location, player, routeProgress } = this.context;
     if (player.isPaused || !canTriggerSoon(location.track)) {
       return [];
     }
-    const nearbyPlaces = this.isPlayerFreeSoon
-      ? [guide.pendingPlace, ...selectPrefetchPlaces(guide.unplayedCandidates)]
-      : [];
-    return [
-      ...new Set([...nearbyPlaces, routeProgress.nextStop?.place]),
-    ].filter((place) => place !== undefined);
+    const places = new Set([
+      guide.pendingPlace,
+      ...selectPrefetchPlaces(guide.unplayedCandidates),
+      routeProgress.nextStop?.place,
+    ]);
+    return [...places].filter((place) => place !== undefined);
   }
 
   /** A new value makes every selected place worth preparing again. */
