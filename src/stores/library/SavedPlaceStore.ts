@@ -18,15 +18,17 @@ export class SavedPlaceStore {
       schema: savedPlaceSchema,
       getId: ({ placeId }) => placeId,
     });
-    makeObservable(this, { items: computed });
-    context.places.references.addSource(() =>
-      this.items.map(({ placeId }) => placeId),
-    );
+    makeObservable(this, { items: computed, placeIds: computed });
+    context.places.references.addSource(() => this.placeIds);
   }
 
   /** Newest first. `places.getPlace` has the place of each. */
   get items(): SavedPlace[] {
     return sortNewestFirst(this.records.values, ({ savedAt }) => savedAt);
+  }
+
+  get placeIds(): string[] {
+    return this.items.map(({ placeId }) => placeId);
   }
 
   get firstLoad(): FirstLoad {
