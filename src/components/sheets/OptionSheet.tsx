@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Icon } from '../Icon';
 import { ListGroup } from '../lists/ListGroup';
-import { ListRow, type ListRowProps } from '../lists/ListRow';
+import type { ListRowProps } from '../lists/ListRow';
+import { RadioRow } from '../lists/RadioRow';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 
 interface Option<Value> {
@@ -28,30 +28,19 @@ export function OptionSheet<Value extends string | number>({
   return (
     <BottomSheet {...sheetProps}>
       <ListGroup role="radiogroup" aria-label={sheetProps.title}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <ListRow
-              key={option.value}
-              role="radio"
-              isChecked={isSelected}
-              title={option.label}
-              titleVariant={isSelected ? 'bodyStrong' : 'body'}
-              subtitle={option.description}
-              action={option.action}
-              leading={
-                <Icon
-                  name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                  color={isSelected ? 'accentText' : 'textMuted'}
-                />
-              }
-              onPress={() => {
-                onChange(option.value);
-                sheetProps.onClose();
-              }}
-            />
-          );
-        })}
+        {options.map((option) => (
+          <RadioRow
+            key={option.value}
+            isChecked={option.value === value}
+            title={option.label}
+            subtitle={option.description}
+            action={option.action}
+            onPress={() => {
+              onChange(option.value);
+              sheetProps.onClose();
+            }}
+          />
+        ))}
       </ListGroup>
     </BottomSheet>
   );
