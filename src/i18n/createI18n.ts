@@ -8,6 +8,7 @@ import { guideMessages } from './messages/guide';
 import { homeMessages } from './messages/home';
 import { libraryMessages } from './messages/library';
 import { mapMessages } from './messages/map';
+import { mapSheetMessages } from './messages/mapSheet';
 import { permissionsMessages } from './messages/permissions';
 import { placeMessages } from './messages/place';
 import { playerMessages } from './messages/player';
@@ -31,6 +32,7 @@ const messageGroups = {
   home: homeMessages,
   library: libraryMessages,
   map: mapMessages,
+  mapSheet: mapSheetMessages,
   permissions: permissionsMessages,
   place: placeMessages,
   player: playerMessages,

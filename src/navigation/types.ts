@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Position, Route } from '@hereabouts/contracts';
+import type { Route } from '@hereabouts/contracts';
 
 export type SignInParamList = {
   SignIn: undefined;
@@ -20,9 +20,9 @@ export type RouteDraft = Pick<Route, 'name' | 'stopPlaceIds' | 'origin'>;
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Player: undefined;
-  Map: { center?: Position; routeId?: string } | undefined;
+  Map: { placeId?: string; routeId?: string } | undefined;
   PlaceDetail: { placeId: string };
-  Search: undefined;
+  Search: { isChoosingRouteStart: boolean } | undefined;
   Ask: undefined;
   Camera: undefined;
   Report: { episodeId: string; sentenceIndex?: number };

@@ -25,7 +25,7 @@ function isCollapsible({ isHighlighted, stopNumber }: MapPlace): boolean {
 }
 
 /** Each flag outweighs all that follow it; `importance` is at most 1. */
-function getPriority(mapPlace: MapPlace): number {
+export function getPriority(mapPlace: MapPlace): number {
   const { place, isHighlighted, stopNumber, isPlayed, isSaved } = mapPlace;
   return (
     (isHighlighted ? 8 : 0) +

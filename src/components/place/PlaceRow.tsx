@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/format';
 import { useIsStacked } from '../../theme/textScale';
 import { ListRow, type ListRowProps } from '../lists/ListRow';
@@ -6,7 +7,8 @@ import { PlaceThumbnail } from './PlaceThumbnail';
 import type { Place } from '@hereabouts/contracts';
 
 interface PlaceRowProps extends Partial<ListRowProps> {
-  place: Place;
+  /** Absent when the place could not be loaded. */
+  place: Place | undefined;
   /** A stacked layout ignores it, to leave the width to the name. */
   thumbnailSize?: number;
 }
@@ -17,11 +19,12 @@ export function PlaceRow({
   thumbnailSize,
   ...rowProps
 }: PlaceRowProps): ReactElement {
+  const { t } = useTranslation();
   const isStacked = useIsStacked();
   return (
     <ListRow
-      title={place.name}
-      subtitle={joinDetails(place.localizedType, place.localizedCountry)}
+      title={place?.name ?? t('place.unavailable')}
+      subtitle={joinDetails(place?.localizedType, place?.localizedCountry)}
       leading={
         <PlaceThumbnail
           place={place}

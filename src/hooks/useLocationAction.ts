@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useStores } from './useStores';
+
+/**
+ * The button that resolves `location.problem`; absent without a problem. The
+ * caller must be an `observer`.
+ */
+export function useLocationAction():
+  { label: string; onPress(): void } | undefined {
+  const { t } = useTranslation();
+  const { location, permissions } = useStores();
+  if (!location.problem) {
+    return undefined;
+  }
+  return location.problem === 'requestable'
+    ? {
+        label: t('home.allowLocation'),
+        onPress: () => permissions.showSystemPrompt('location'),
+      }
+    : {
+        label: t('common.openSettings'),
+        onPress: () => permissions.openSettings(),
+      };
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../i18n/format';
+import { type RouteRefusal } from '../stores/library/RouteStore';
+import { useFormat } from './useFormat';
+import {
+  estimateRouteMinutes,
+  MAX_ROUTE_NAME_LENGTH,
+  ROUTE_STOP_RANGE,
+  type RouteGeometry,
+} from '@hereabouts/contracts';
+
+interface RouteTexts {
+  /** `620 m`, or `approx. 620 m` for an estimate. */
+  formatRouteDistance(distanceM: number, isApproximate: boolean): string;
+  /** `4 stops · 2.1 km · 34 min`. The time includes listening. */
+  formatRouteFigures(geometry: RouteGeometry): string;
+  formatRefusal(refusal: RouteRefusal): string;
+}
+
+export function useRouteTexts(): RouteTexts {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration } = useFormat();
+
+  function formatRouteDistance(
+    distanceM: number,
+    isApproximate: boolean,
+  ): string {
+    const distance = formatDistance(distanceM);
+    return isApproximate
+      ? t('routes.approximateDistance', { distance })
+      : distance;
+  }
+
+  return {
+    formatRouteDistance,
+    formatRouteFigures({ distanceM, isApproximate, legDistancesM }) {
+      const stopCount = legDistancesM.length + 1;
+      return joinDetails(
+        t('routes.stopCount', { count: stopCount }),
+        formatRouteDistance(distanceM, isApproximate),
+        formatDuration(estimateRouteMinutes(distanceM, stopCount)),
+      );
+    },
+    formatRefusal: (refusal) =>
+      t(`routes.refusal.${refusal}`, {
+        ...ROUTE_STOP_RANGE,
+        maxLength: MAX_ROUTE_NAME_LENGTH,
+      }),
+  };
+}

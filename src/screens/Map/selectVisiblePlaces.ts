@@ -1,0 +1,36 @@
+import { getPriority, type MapPlace } from '../../components/map/mapContent';
+import {
+  getOffsetPt,
+  type Position,
+  type Viewport,
+} from '@hereabouts/contracts';
+
+/** More markers cover the street names, and each one is a native view. */
+export const MAX_MARKER_COUNT = 60;
+/** A short pan reveals markers that are already there. */
+const VIEWPORT_MARGIN_PT = 120;
+
+function isNearViewport(position: Position, viewport: Viewport): boolean {
+  const { x, y } = getOffsetPt(viewport.center, position, viewport.zoom);
+  return (
+    Math.abs(x) <= viewport.width / 2 + VIEWPORT_MARGIN_PT &&
+    Math.abs(y) <= viewport.height / 2 + VIEWPORT_MARGIN_PT
+  );
+}
+
+/** At most `MAX_MARKER_COUNT` places: those in view first, then by priority. */
+export function selectVisiblePlaces(
+  places: readonly MapPlace[],
+  viewport: Viewport,
+): MapPlace[] {
+  const rankedPlaces = [...places].sort(
+    (left, right) =>
+      getPriority(right) - getPriority(left) ||
+      // The input order changes with each fix, which would swap equal markers.
+      left.place.lat - right.place.lat,
+  );
+  return [
+    ...rankedPlaces.filter(({ place }) => isNearViewport(place, viewport)),
+    ...rankedPlaces.filter(({ place }) => !isNearViewport(place, viewport)),
+  ].slice(0, MAX_MARKER_COUNT);
+}

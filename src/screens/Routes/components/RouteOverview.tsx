@@ -1,0 +1,74 @@
+import { observer } from 'mobx-react-lite';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { PillButton } from '../../../components/controls/Chip';
+import { HeroScreen } from '../../../components/layout/HeroScreen';
+import { ScreenTitle } from '../../../components/layout/ScreenTitle';
+import { HeroMap } from '../../../components/map/HeroMap';
+import { Typography } from '../../../components/Typography';
+import { useRouteTexts } from '../../../hooks/useRouteTexts';
+import { useStores } from '../../../hooks/useStores';
+import { getRouteMapContent } from '../getRouteMapContent';
+import { StopList } from './StopList';
+import { type RouteGeometry } from '@hereabouts/contracts';
+
+const MAP_HEIGHT_SHARE = 0.38;
+
+interface RouteOverviewProps {
+  name: string;
+  stopPlaceIds: readonly string[];
+  geometry: RouteGeometry;
+  reachedStopIds?: readonly string[];
+  /** Shown above the name. */
+  status?: ReactNode;
+  /** Shown above the stops. */
+  notice?: ReactNode;
+  rightAction?: ReactNode;
+  footer: ReactNode;
+  onBack(): void;
+}
+
+/** The layout of a stored route and of a suggestion. */
+export const RouteOverview = observer(function RouteOverview({
+  name,
+  stopPlaceIds,
+  geometry,
+  reachedStopIds,
+  status,
+  notice,
+  rightAction,
+  footer,
+  onBack,
+}: RouteOverviewProps) {
+  const { t } = useTranslation();
+  const { formatRouteFigures } = useRouteTexts();
+  const { height } = useWindowDimensions();
+  const { places } = useStores();
+  const routeProps = { stopPlaceIds, geometry, reachedStopIds };
+  return (
+    <HeroScreen
+      heroHeight={Math.round(height * MAP_HEIGHT_SHARE)}
+      hero={<HeroMap {...getRouteMapContent(places, routeProps)} />}
+      leftAction={
+        <PillButton
+          icon="chevron-left"
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      }
+      rightAction={rightAction}
+      footer={footer}
+    >
+      {status}
+      <ScreenTitle title={name} subtitle={formatRouteFigures(geometry)} />
+      {notice}
+      <StopList {...routeProps} />
+      {geometry.isApproximate && (
+        <Typography variant="caption" color="textMuted">
+          {t('routes.approximateHint')}
+        </Typography>
+      )}
+    </HeroScreen>
+  );
+});

@@ -1,0 +1,76 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/controls/Button';
+import { EmptyState } from '../../../../components/feedback/EmptyState';
+import { ErrorState } from '../../../../components/feedback/ErrorState';
+import { SkeletonList } from '../../../../components/feedback/SkeletonList';
+import { StackScreen } from '../../../../components/layout/StackScreen';
+import { usePlaces } from '../../../../hooks/usePlaces';
+import { useStores } from '../../../../hooks/useStores';
+import { joinDetails } from '../../../../i18n/format';
+import { type RouteDraftStore } from '../../../../stores/planning/RouteDraftStore';
+import { FindPlacesButtons } from './FindPlacesButtons';
+import { RefusalBanner } from './RefusalBanner';
+import { SelectablePlaceList } from './SelectablePlaceList';
+import { ROUTE_STOP_RANGE } from '@hereabouts/contracts';
+
+interface StopPickerStepProps {
+  draft: RouteDraftStore;
+  onContinue(): void;
+}
+
+export const StopPickerStep = observer(function StopPickerStep({
+  draft,
+  onContinue,
+}: StopPickerStepProps) {
+  const { t } = useTranslation();
+  const { savedPlaces } = useStores();
+  const { isLoading, errorCode, retryRequest } = usePlaces(
+    savedPlaces.placeIds,
+  );
+  const stopCount = draft.stops.length;
+
+  if (draft.selectablePlaces.length < ROUTE_STOP_RANGE.min) {
+    return (
+      <StackScreen backLink="cancel" title={t('routes.new')}>
+        {isLoading && <SkeletonList />}
+        {errorCode && (
+          <ErrorState errorCode={errorCode} onRetry={retryRequest} />
+        )}
+        {!isLoading && !errorCode && (
+          <EmptyState
+            icon="bookmark-multiple-outline"
+            title={t(
+              draft.selectablePlaces.length === 0
+                ? 'routes.editor.noPlacesTitle'
+                : 'routes.editor.onePlaceTitle',
+            )}
+            message={t('routes.editor.noPlacesMessage')}
+          >
+            <FindPlacesButtons />
+          </EmptyState>
+        )}
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen
+      backLink="cancel"
+      isScrollable={false}
+      footer={
+        <>
+          <RefusalBanner refusal={draft.refusal} />
+          <Button
+            label={joinDetails(
+              t('routes.editor.continue'),
+              stopCount > 0 && t('routes.stopCount', { count: stopCount }),
+            )}
+            onPress={() => draft.validateStops() && onContinue()}
+          />
+        </>
+      }
+    >
+      <SelectablePlaceList draft={draft} />
+    </StackScreen>
+  );
+});

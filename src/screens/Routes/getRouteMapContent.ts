@@ -1,0 +1,29 @@
+import { type MapContent } from '../../components/map/mapContent';
+import { type PlaceStore } from '../../stores/content/PlaceStore';
+import { decodePath, type RouteGeometry } from '@hereabouts/contracts';
+
+interface RouteMapOptions {
+  stopPlaceIds: readonly string[];
+  geometry: RouteGeometry;
+  reachedStopIds?: readonly string[];
+}
+
+/** Observable. The numbered stops and the line, which is dotted for an estimate. */
+export function getRouteMapContent(
+  places: PlaceStore,
+  { stopPlaceIds, geometry, reachedStopIds }: RouteMapOptions,
+): MapContent {
+  return {
+    places: places.getPlaces(stopPlaceIds).map((place) => ({
+      place,
+      stopNumber: stopPlaceIds.indexOf(place.id) + 1,
+      isPlayed: reachedStopIds?.includes(place.id),
+    })),
+    lines: [
+      {
+        path: decodePath(geometry.pathPolyline),
+        isDotted: geometry.isApproximate,
+      },
+    ],
+  };
+}
