@@ -119,6 +119,26 @@ describe('a place with an article', () => {
     );
   });
 
+  test('omits the details of a history that the introduction tells', () => {
+    const text = composeArticleText(
+      ...DETAILS.slice(0, 2),
+      DETAILS[5],
+      '== History ==',
+      'The mill was repaired in 1700.',
+    );
+
+    expect(text).not.toContain('1700');
+  });
+
+  test('omits an acronym that only a parenthesis explained', () => {
+    const text = composeArticleText(
+      'The mill belongs to the Wend Heritage Trust (WHT).',
+      'The mill is where the WHT meets.',
+    );
+
+    expect(text).not.toContain('WHT');
+  });
+
   test('omits opening hours', () => {
     expect(
       composeArticleText('The mill is open daily from 9 am to 5 pm.'),

@@ -39,11 +39,8 @@ function hasEnoughContent(
   facts: readonly FactSentence[],
   sources: PlaceSources,
 ): boolean {
-  const { place, article, guide, foreignSources } = sources;
-  // An article that is linked but has no extract still shows notability.
-  const hasProse = Boolean(
-    article ?? guide ?? foreignSources[0] ?? place.wikiTitle,
-  );
+  const { article, guide, foreignSources } = sources;
+  const hasProse = Boolean(article ?? guide ?? foreignSources[0]);
   return (
     facts.length > 0 &&
     (hasProse || countOwnWords(facts, sources) >= MIN_OWN_WORD_COUNT)

@@ -140,11 +140,11 @@ describe('grammar', () => {
 
   test('elides a French preposition before a vowel', () => {
     expect(
-      listTexts('creator', {
+      listTexts('style', {
         language: 'fr',
-        map: buildMapFacts({ artist_name: 'Ada Roy' }),
+        map: buildMapFacts({ 'building:architecture': 'gothic' }),
       }),
-    ).toEqual(['L’église est une création d’Ada Roy.']);
+    ).toEqual(['L’église offre un exemple d’architecture gothique.']);
   });
 
   test.each([

@@ -7,6 +7,8 @@ import { PLACE_TOKEN } from './placeMentions';
 
 /** A later pronoun usually stands for the noun that opens the sentence. */
 const SUBJECT_WORD_COUNT = 6;
+/** Further back, a pronoun may have changed its referent. */
+const MAX_SKIPPED_SENTENCE_COUNT = 4;
 /** A longer text probably has a verb that the lexicon lacks. */
 const MAX_FRAGMENT_WORD_COUNT = 12;
 
@@ -104,6 +106,7 @@ export function findAntecedent(
   let firstIndex = index;
   while (
     isPronounOnly &&
+    index - firstIndex < MAX_SKIPPED_SENTENCE_COUNT &&
     hasSameSubject(findPreviousSentence(sentences, firstIndex)?.text)
   ) {
     firstIndex -= 1;

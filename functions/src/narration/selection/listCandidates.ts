@@ -16,7 +16,8 @@ import { listTerms } from './terms';
 /** A longer chain of dependent sentences would fill an episode by itself. */
 const MAX_DEPENDENCY_COUNT = 6;
 /** Cleaning removes the parenthesis that introduces such an acronym. */
-const BRACKETED_ACRONYM = /(?<=\()\p{Lu}{2,5}(?=[),;])/gu;
+const BRACKETED_ACRONYM =
+  /(?<=\()[A-Z]{2,5}(?=[,;])|\b[A-Z]{2,5}(?<!\b[IVX]+)(?=\))/g;
 
 /** Returns undefined for a sentence that no episode should contain. */
 function findNarratedText(

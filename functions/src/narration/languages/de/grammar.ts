@@ -14,7 +14,8 @@ const ARTICLES: Record<GrammaticalCase, Record<Gender, string>> = {
 /** Other foreign nouns keep their own gender: der Pont Neuf, die Plaza Mayor. */
 const NEUTER_FOREIGN_NOUN = createPrefixPattern(`musée, museo, palais, grand
   palais, petit palais, château, castillo, hôtel, théâtre, teatro, centre,
-  centro, institut*, collège, lycée, monument*, mémorial, quartier`);
+  centro, institut*, collège, lycée, monument*, mémorial, quartier,
+  muséum, monasterio, real monasterio`);
 /** Adjectives from place names, such as `Berliner`, are not inflected. */
 const INFLECTED_ADJECTIVE =
   /^(alt|neu|groß|klein|hoh|lang|breit|ober|unter|rot|weiß|schwarz|grün|golden|erst|zweit|\p{L}+(?:isch|lich|ig)|deutsch)e[rs]?$/iu;

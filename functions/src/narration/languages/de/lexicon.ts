@@ -53,7 +53,8 @@ export const germanLexicon: Lexicon = {
     nicht zu verwechseln, öffnungszeit*, täglich geöffnet, montags, dienstags,
     montag bis, dienstag bis, bis # uhr, eintrittspreis*, eintritt kostet,
     tickets, adresse, hausnummer*, postleitzahl, website, buslinie*,
-    bushaltestelle*, straßenbahnlinie*, streckenkilometer, koordinaten`),
+    bushaltestelle*, straßenbahnlinie*, streckenkilometer, koordinaten,
+    zu unterscheiden`),
 
   omissions: [
     /(?<=(?:[Ss]traße|[Pp]latz|[Aa]llee|gasse|weg|damm|ufer)) \d{1,3}[a-z]?(?:[–/-]\d{1,3})?(?=, |\.$| i[mn] )/g,
@@ -72,7 +73,7 @@ export const germanLexicon: Lexicon = {
     *selben, folgenden, folgejahr*, jahre später, jahr später, das projekt,
     des projekts, der plan, die pläne, der wettbewerb, der könig, der kaiser,
     des königs, darauffolgend*, anschließende*, die beiden, der beiden,
-    den beiden`),
+    den beiden, die arbeiten, inzwischen, unterdessen`),
   pronoun: createWordPattern(`er, sie, es, ihm, ihn, ihnen, sein, seine*, ihr,
     ihre*, dessen, deren, auch, später`),
   pronounSubjectPrefix: createPrefixPattern('er, sie, es'),

@@ -7,14 +7,19 @@ import {
   createWordPattern,
 } from '../../text/wordPatterns';
 
-const NOUN_WITH_ARTICLE =
-  createWordPattern(`museum, gallery, memorial, monument,
-  fountain, statue, column, arch, clock, tower, gate, wall, walls, theatre,
-  amphitheatre, aqueduct, baths, steps, opera, library, centre, center, basilica,
-  church of, chapel of, cathedral of, palace of, house of, temple of, garden, gardens,
-  war, battle, revolution, uprising, siege, treaty, flood, victims, holocaust`);
+const NOUN_WITH_ARTICLE = createWordPattern(
+  `museum, gallery, memorial, monument, fountain, statue, column, arch,
+  clock, tower, gate, wall, walls, theatre, amphitheatre, aqueduct, baths,
+  steps, opera, library, centre, center, basilica, church of, chapel of,
+  cathedral of, palace of, house of, temple of, garden, gardens, synagogue,
+  mosque, war, battle, revolution, uprising, siege, treaty, flood, victims,
+  holocaust`,
+);
 const NOUN_WITHOUT_ARTICLE = createWordPattern('park');
 const PREFIX_WITHOUT_ARTICLE = createPrefixPattern('the, st, saint, world war');
+const TITLED_NOUN = createWordPattern(
+  'statue, bust, sculpture, mural, artwork, plaque',
+);
 const ORDINAL_SUFFIXES: Record<string, string> = {
   one: 'st',
   two: 'nd',
@@ -48,8 +53,9 @@ export function describePlace(
   if (isTypeRedundant(name, type)) {
     return definiteName;
   }
+  const participle = TITLED_NOUN.test(type.noun) ? 'titled' : 'named';
   return definiteName === name
-    ? `${indefiniteNoun} named ${name}`
+    ? `${indefiniteNoun} ${participle} ${name}`
     : `${definiteName}, ${indefiniteNoun}`;
 }
 

@@ -56,7 +56,7 @@ export const spanishLexicon: Lexicon = {
     línea* de autobuses, estación de metro, estaciones de metro, coordenadas`),
 
   omissions: [
-    /(?<=\ben )el (?:número|n\.?º) \d{1,3} de (?=la (?:calle|avenida|plaza) )/g,
+    /(?<=\ben )(?:el|los) (?:números?|n\.?º) \d{1,3}(?:(?:-| y )\d{1,3})? de (?=la (?:actual )?(?:calle|avenida|plaza) )/g,
   ],
 
   connectivePrefix: createPrefixPattern(`pero, y, o, así, luego, finalmente,
@@ -69,7 +69,8 @@ export const spanishLexicon: Lexicon = {
     posteriormente, de nuevo, nuevamente, el mismo, la misma, siguiente*,
     anterior, años después, año después, poco después, más tarde, citad*,
     mencionad*, el proyecto, del proyecto, el concurso, la decisión,
-    el incendio, el monarca, los dos, las dos, ambos, ambas`),
+    el incendio, el monarca, los dos, las dos, ambos, ambas, mientras tanto,
+    entretanto`),
   pronoun: createWordPattern(
     'él, ella, ellos, ellas, le, les, su, sus, también, además',
   ),

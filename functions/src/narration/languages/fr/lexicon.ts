@@ -70,7 +70,7 @@ export const frenchLexicon: Lexicon = {
     les autres, la même, le même, suivant*, précédent*, plus tard, à l'époque,
     le projet, du projet, le concours, la décision, l'incendie, la famille,
     la société, en est, en fut, en était, les deux, des deux, *ait ainsi,
-    *ent ainsi, est ainsi, fut ainsi`),
+    *ent ainsi, est ainsi, fut ainsi, entre-temps, entretemps`),
   pronoun:
     createWordPattern(`il, elle, ils, elles, lui, eux, son, sa, ses, leur,
     leurs, ce, aussi, également`),

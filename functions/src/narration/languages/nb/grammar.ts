@@ -4,7 +4,11 @@ import { isTypeRedundant } from '../../names/includesType';
 import { createWordPattern } from '../../text/wordPatterns';
 
 const NORWEGIAN_NAME_NOUN = createWordPattern(
-  `*kirke, *kirken, *kapell, *kapellet, *klosteret, *slott, *slottet, *palasset, *festning, *festningen, *tårnet, *muren, *porten, *bro, *broen, *bru, *brua, *museet, *teater, *teateret, *teatret, *huset, *gård, *gården, *torg, *torget, *plass, *plassen, *parken, *hagen, *statuen, *monumentet`,
+  `*kirke, *kirken, *kapell, *kapellet, *klosteret, *slott, *slottet,
+  *palasset, *festning, *festningen, *tårnet, *muren, *porten, *bro, *broen,
+  *bru, *brua, *museet, *teater, *teateret, *teatret, *huset, *gård,
+  *gården, *torg, *torget, *plass, *plassen, *parken, *hagen, *statuen,
+  *monumentet`,
 );
 
 const MODIFIERS: Record<PeriodModifier, string> = {
