@@ -16,7 +16,7 @@ export const queuedReportSchema = errorReportSchema.extend({
 });
 export type QueuedReport = z.infer<typeof queuedReportSchema>;
 
-export const correctedSentenceSchema = z.object({
+const correctedSentenceSchema = z.object({
   text: z
     .string()
     .max(MAX_SENTENCE_LENGTH)

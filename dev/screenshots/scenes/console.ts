@@ -99,7 +99,7 @@ async function captureCorrection(
   await consolePage.pressButton('Remove sentence');
   await consolePage.editSentence(2, '');
   await scene.captureScreen('console-invalid-draft');
-  await consolePage.editSentence(2, 'Its copper dome was finished in 1903.');
+  await consolePage.editSentence(2, 'The cathedral was finished in 1903.');
   await scene.captureScreen('console-draft');
 
   await consolePage.pressButton('Confirm correction');

@@ -6,7 +6,7 @@ import {
   type Query,
 } from 'firebase-admin/firestore';
 
-export interface PageOptions {
+interface PageOptions {
   /** A field that holds an ISO 8601 timestamp. */
   timeField: string;
   direction: OrderByDirection;
@@ -14,7 +14,7 @@ export interface PageOptions {
   cursor?: string;
 }
 
-export interface Page {
+interface Page {
   documents: DocumentData[];
   /** Absent on the last page. */
   nextCursor?: string;

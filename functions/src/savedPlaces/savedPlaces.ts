@@ -13,7 +13,7 @@ import { DOCUMENT_FORMAT_VERSION, getUserReference } from '../core/firebase';
 import { computeHash } from '../core/hashes';
 
 /** Keeps the unpaged list near 100 kB. */
-export const MAX_SAVED_PLACE_COUNT = 1000;
+const MAX_SAVED_PLACE_COUNT = 1000;
 
 function getSavedPlaceCollection(
   dependencies: Dependencies,

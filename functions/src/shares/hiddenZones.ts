@@ -25,7 +25,7 @@ const ZONE_RADIUS_M =
 const MIN_LINE_LENGTH_M = 25;
 
 /** A circle of `ZONE_RADIUS_M` that contains a private circle. */
-export interface HiddenZone {
+interface HiddenZone {
   center: Position;
 }
 

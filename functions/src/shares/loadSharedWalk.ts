@@ -15,7 +15,7 @@ import {
 
 const SLUG_PATTERN = /^[0-9a-f]{32}$/;
 
-export interface NumberedPlace extends SharedPlace {
+interface NumberedPlace extends SharedPlace {
   markerNumber: number;
 }
 

@@ -1,6 +1,6 @@
 import type { ColorScheme, Size } from '@hereabouts/contracts';
 
-export interface MapImage {
+interface MapImage {
   /** The image's URL is the share's URL, a slash and this name. */
   fileName: string;
   size: Size;
