@@ -88,3 +88,16 @@ test('stops an answer when the headphones disconnect', async () => {
 
   expect(app.services.audioPlayer.activeRequest).toBeUndefined();
 });
+
+test('stops an answer on the headset’s Pause', async () => {
+  const app = await launchNarration();
+  app.answerPlayer.playAnswer(answer);
+  await app.advanceSeconds(1);
+
+  app.services.audioPlayer.emitEvent({
+    type: 'remoteCommand',
+    command: 'pause',
+  });
+
+  expect(app.services.audioPlayer.activeRequest).toBeUndefined();
+});

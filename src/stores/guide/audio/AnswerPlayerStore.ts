@@ -44,11 +44,15 @@ export class AnswerPlayerStore {
   }
 
   start(): void {
-    const { interruptions, walk } = this.context;
+    const { audioOutput, interruptions, walk } = this.context;
     this.unsubscribe = combineSubscriptions(
       reaction(
         () => interruptions.interruption,
         (interruption) => interruption && this.stopAnswer(),
+      ),
+      reaction(
+        () => audioOutput.isPaused,
+        (isPaused) => isPaused && this.stopAnswer(),
       ),
       reaction(
         () => walk.isActive,

@@ -166,6 +166,8 @@ export class AudioOutputStore {
       playback.options.onError();
     } else if (event.type === 'interrupted') {
       this.handleInterruptedEvent();
+      // An answer or a sample ends for good, so that it cannot hold the guide.
+      this.priorityPlayback?.options.onEnded();
     }
     this.context.deadlineClock.runOverdueTimers();
   }

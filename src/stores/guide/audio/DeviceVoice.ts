@@ -44,6 +44,11 @@ export class DeviceVoice {
     return this.deletePath(this.directory);
   }
 
+  /** A prefetch that outlives sign-out must write no further file. */
+  stop(): void {
+    this.backoffEndMs = Infinity;
+  }
+
   /** One segment per text, or `undefined` when the voice fails on any of them. */
   async synthesizeTexts(
     texts: readonly string[],

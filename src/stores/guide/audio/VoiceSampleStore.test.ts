@@ -38,3 +38,13 @@ test('plays only the first sentence of an episode for the server’s voice', asy
     activeRequest: undefined,
   });
 });
+
+test('ends the sample when another app takes the audio', async () => {
+  const { services, voiceSample } = await launchGuide();
+  services.deviceSynthesizer.installedLanguages = ['en'];
+  await voiceSample.playSample('device');
+
+  services.audioPlayer.emitEvent({ type: 'interrupted' });
+
+  expect(voiceSample.sample).toBeUndefined();
+});

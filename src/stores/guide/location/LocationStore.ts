@@ -86,6 +86,10 @@ export class LocationStore {
       : undefined;
   }
 
+  get isWatching(): boolean {
+    return this.watchMode !== undefined;
+  }
+
   private get watchMode(): WatchMode | undefined {
     const { permissions, walk } = this.context;
     if (!permissions.isGranted('location')) {
@@ -147,7 +151,7 @@ export class LocationStore {
 
   private handleWatchEnd(): void {
     this.cancelSignalTimer?.();
-    if (!this.watchMode) {
+    if (!this.isWatching) {
       // The user can be anywhere when the next watch starts.
       this.track = undefined;
       this.signal = 'searching';

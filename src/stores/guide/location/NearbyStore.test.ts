@@ -122,3 +122,14 @@ test('narrates a downloaded place while every request stalls', async () => {
 
   expect(app.playedTitles).toEqual(['Gate']);
 });
+
+test('does not refresh on a reconnect in the background outside a walk', async () => {
+  const app = await launchGuide();
+  await app.standAt(0);
+  app.services.appLifecycle.setForeground(false);
+
+  app.services.connectivity.setState({ isOnline: false });
+  app.services.connectivity.setState({ isOnline: true });
+
+  expect(countRequests(app)).toBe(1);
+});

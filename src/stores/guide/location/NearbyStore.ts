@@ -105,7 +105,7 @@ export class NearbyStore {
 
   private get isRefreshDue(): boolean {
     const { deadlineClock, location, network, preferences } = this.context;
-    if (!network.isOnline || !location.position) {
+    if (!network.isOnline || !location.isWatching || !location.position) {
       return false;
     }
     if (this.request?.language !== preferences.values.language) {
@@ -193,7 +193,8 @@ export class NearbyStore {
       return;
     }
     const { response, errorCode } = result;
-    this.isLoading = false;
+    // The first reply for a new area is often partial, and the retry complete.
+    this.isLoading = response?.isPartial === true && request.retryCount === 0;
     this.errorCode = errorCode;
     if (response) {
       this.saveResponse(request, response);
