@@ -53,13 +53,16 @@ export function getTargetKey({ type, id }: DownloadTarget): string {
   return `${type}/${id}`;
 }
 
+export function listAudioUrls({ lookups }: DownloadContent): string[] {
+  return lookups.flatMap(({ episode }) => episode?.audioUrl ?? []);
+}
+
+export function listPhotoUrls({ areas, places }: DownloadContent): string[] {
+  return [...places, ...areas]
+    .flatMap(({ photoUrl, thumbnailUrl }) => [photoUrl, thumbnailUrl])
+    .filter((url) => url !== undefined);
+}
+
 export function listMediaUrls(content: DownloadContent): string[] {
-  const urls = [
-    ...content.lookups.map(({ episode }) => episode?.audioUrl),
-    ...[...content.places, ...content.areas].flatMap((place) => [
-      place.photoUrl,
-      place.thumbnailUrl,
-    ]),
-  ];
-  return [...new Set(urls.filter((url) => url !== undefined))];
+  return [...new Set([...listAudioUrls(content), ...listPhotoUrls(content)])];
 }

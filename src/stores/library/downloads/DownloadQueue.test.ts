@@ -6,6 +6,7 @@ import {
 import {
   delayFiles,
   failCalls,
+  restartOffline,
   restartStores,
   setNetwork,
   waitUntilIdle,
@@ -33,11 +34,11 @@ async function getSettledDownload() {
   return downloads.getDownload(target);
 }
 
-function failAudioFiles(failureCount) {
+function failFiles(extension, failureCount) {
   const { fetchBlob } = fileStorage;
   let remainingCount = failureCount;
   fileStorage.fetchBlob = async (url) => {
-    if (url.endsWith('.mp3') && remainingCount > 0) {
+    if (url.endsWith(extension) && remainingCount > 0) {
       remainingCount -= 1;
       throw new Error('the connection ended at 30% of the body');
     }
@@ -169,13 +170,13 @@ describe('an interruption', () => {
 
 describe('a failure', () => {
   test('of a single attempt at a file goes unnoticed', async () => {
-    failAudioFiles(1);
+    failFiles('.mp3', 1);
 
     expect((await downloadPlace()).state).toBe('ready');
   });
 
   test('that leaves a file incomplete is never ready', async () => {
-    failAudioFiles(2);
+    failFiles('.mp3', 2);
 
     expect(await downloadPlace()).toMatchObject({
       state: 'failed',
@@ -185,7 +186,7 @@ describe('a failure', () => {
   });
 
   test('is completed by a retry', async () => {
-    failAudioFiles(2);
+    failFiles('.mp3', 2);
     await downloadPlace();
 
     await downloads.retryDownload(target);
@@ -211,6 +212,45 @@ describe('a failure', () => {
       state: 'failed',
       isPlayable: false,
     });
+  });
+});
+
+describe('a photo that fails to load', () => {
+  test('leaves the download ready to play', async () => {
+    failFiles('.jpg', Infinity);
+
+    expect(await downloadPlace()).toMatchObject({
+      state: 'ready',
+      isPlayable: true,
+    });
+  });
+
+  test('does not queue the download again after a restart', async () => {
+    failFiles('.jpg', Infinity);
+    await downloadPlace();
+
+    const { stores } = await restartOffline(phone);
+
+    expect(stores.downloads.getDownload(target).state).toBe('ready');
+  });
+
+  test('is fetched by the next sync', async () => {
+    failFiles('.jpg', 2);
+    await downloadPlace();
+
+    await phone.rootStore.refreshFromServer();
+
+    expect(phone.stores.media.hasFile(place.photoUrl)).toBe(true);
+  });
+
+  test('is not fetched by a sync on mobile data', async () => {
+    failFiles('.jpg', 2);
+    await downloadPlace();
+    await setNetwork(phone, { isWifi: false });
+
+    await phone.rootStore.refreshFromServer();
+
+    expect(phone.stores.media.hasFile(place.photoUrl)).toBe(false);
   });
 });
 

@@ -160,6 +160,14 @@ test('does not fetch a file again for a second download', async () => {
   expect(fetchBlob).not.toHaveBeenCalled();
 });
 
+test('the total counts a file that two downloads share once', async () => {
+  await downloads.downloadPlace(place, 'light');
+  await waitUntilIdle(phone);
+
+  const blobs = [...phone.services.fileStorage.files.values()];
+  expect(downloads.totalBytes).toBe(getSum(blobs.map(({ size }) => size)));
+});
+
 test('a download is outdated after a stop is added', async () => {
   await phone.stores.routes.addStop(routeTarget.id, thirdPlace);
 

@@ -1,15 +1,21 @@
-import { makeAutoObservable, reaction } from 'mobx';
+import { makeAutoObservable, reaction, runInAction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
+import { runInBackground } from '../../backgroundTask';
 import {
   downloadRequestSchema,
-  listMediaUrls,
+  listAudioUrls,
+  listPhotoUrls,
   type DownloadRequest,
   type DownloadTarget,
   type Manifest,
 } from '../../content/manifest';
 import { getTimestamp, sortNewestFirst } from '../timestamps';
 import { describeDownload, type Download } from './describeDownload';
-import type { DownloadContext, DownloadJob } from './downloadJob';
+import {
+  getWaitReason,
+  type DownloadContext,
+  type DownloadJob,
+} from './downloadJob';
 import { DownloadQueue } from './DownloadQueue';
 import {
   listDownloadedPlaces,
@@ -26,6 +32,8 @@ import {
 
 /** The places and routes that the user has downloaded or asked to download. */
 export class DownloadStore {
+  /** The size of the finished downloads, in which a shared file counts once. */
+  totalBytes = 0;
   private readonly queue: DownloadQueue;
   private subscriptions: Unsubscribe[] = [];
 
@@ -50,12 +58,6 @@ export class DownloadStore {
     );
   }
 
-  /** The sum over `items`, so a shared file counts for each of its downloads. */
-  get totalBytes(): number {
-    const { items } = this.context.manifests;
-    return getSum(items.map(({ sizeBytes }) => sizeBytes));
-  }
-
   /** Every downloaded place, without areas. */
   get places(): Place[] {
     const { items } = this.context.manifests;
@@ -75,13 +77,20 @@ export class DownloadStore {
   }
 
   async start(): Promise<void> {
-    const { routes } = this.context;
+    const { manifests, routes, services } = this.context;
     await this.queue.start();
     this.subscriptions = [
       reaction(
+        () => manifests.items,
+        () => runInBackground(this.measureTotalBytes(), services),
+        { fireImmediately: true },
+      ),
+      reaction(
         () => this.listIncompleteManifests(),
-        (manifests) =>
-          manifests.forEach((manifest) => this.enqueueRepair(manifest)),
+        (incompleteManifests) =>
+          incompleteManifests.forEach((manifest) =>
+            this.enqueueRepair(manifest),
+          ),
         { fireImmediately: true },
       ),
       reaction(
@@ -97,6 +106,19 @@ export class DownloadStore {
   stop(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.queue.stop();
+  }
+
+  /** Fetches the photos that finished downloads lack, without changing their state. */
+  async refreshFromServer(): Promise<void> {
+    const { manifests, media } = this.context;
+    const missingUrls = manifests.items
+      .flatMap(listPhotoUrls)
+      .filter((url) => !media.hasFile(url));
+    for (const url of missingUrls) {
+      if (!getWaitReason(this.context, { allowsMobileData: false })) {
+        await media.loadFile(url).catch(() => undefined);
+      }
+    }
   }
 
   downloadPlace(place: Place, colorScheme: ColorScheme): Promise<void> {
@@ -184,11 +206,22 @@ export class DownloadStore {
     }
   }
 
+  private async measureTotalBytes(): Promise<void> {
+    const { manifests, media, tiles } = this.context;
+    const tileSizes = await tiles.readTileSizes();
+    runInAction(() => {
+      this.totalBytes = getSum([
+        ...[...manifests.mediaUrls].map((url) => media.getSizeBytes(url) ?? 0),
+        ...[...manifests.tileKeys].map((key) => tileSizes.get(key) ?? 0),
+      ]);
+    });
+  }
+
   /** A reviewer's correction replaces the text at once and leaves its audio missing. */
   private listIncompleteManifests(): Manifest[] {
     const { manifests, media } = this.context;
     return manifests.items.filter((manifest) =>
-      listMediaUrls(manifest).some((url) => !media.hasFile(url)),
+      listAudioUrls(manifest).some((url) => !media.hasFile(url)),
     );
   }
 

@@ -2,6 +2,7 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { ContentContext } from '../../content/contentStores';
 import {
   listMediaUrls,
+  listPhotoUrls,
   type DownloadContent,
   type DownloadRequest,
   type Manifest,
@@ -60,7 +61,10 @@ export class DownloadTransfer {
     this.pool.cancelTasks();
   }
 
-  /** Resolves only when every file of the manifest is complete. */
+  /**
+   * Resolves only when all audio and tiles are complete. A photo that fails is
+   * skipped, because its provider may have deleted it.
+   */
   async downloadManifest(
     request: DownloadRequest,
     knownContent?: DownloadContent,
@@ -79,8 +83,11 @@ export class DownloadTransfer {
     );
     await this.reserveSpace();
 
+    const photoUrls = new Set(listPhotoUrls(content));
     const mediaSizes = await this.pool.runTasks(mediaFiles, (file) =>
-      this.completeFile(file),
+      photoUrls.has(file.key)
+        ? this.completeFile(file).catch(() => 0)
+        : this.completeFile(file),
     );
     const tileKeys: string[] = [];
     let tileBytes = 0;

@@ -42,7 +42,7 @@ export function getCurrentRequest(
 /** What keeps a queued job from running, apart from the jobs before it. */
 export function getWaitReason(
   { network, preferences }: DownloadContext,
-  job: DownloadJob,
+  job: Pick<DownloadJob, 'allowsMobileData'>,
 ): 'connection' | 'wifi' | undefined {
   if (!network.isOnline) {
     return 'connection';
