@@ -31,7 +31,7 @@ export function SignInScreen({
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   const inputRef = useRef<TextInput>(null);
-  const [emailText, setEmailText] = useState('');
+  const [emailText, setEmailText] = useState(session.expiredEmail ?? '');
   const [isEmailInvalid, setIsEmailInvalid] = useState(false);
 
   const request = useAction(async () => {
@@ -88,6 +88,9 @@ export function SignInScreen({
           </Typography>
         </View>
         <View style={styles.form}>
+          {session.expiredEmail ? (
+            <Banner message={t('sync.sessionExpired')} />
+          ) : null}
           <TextField
             ref={inputRef}
             label={t('signIn.emailLabel')}
