@@ -1,7 +1,14 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import {
+  makeAutoObservable,
+  observableRef,
+  reaction,
+  runInAction,
+  when,
+} from 'mobx';
 import { createI18n } from '../i18n/createI18n';
 import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/system';
+import { applyTimeout } from '../utils/timeout';
 import { SessionStore, USERS_NAMESPACE } from './account/SessionStore';
 import { UserServices } from './account/UserServices';
 import { runInBackground } from './backgroundTask';
@@ -10,6 +17,7 @@ import { NetworkStore } from './NetworkStore';
 import { RecordStorage } from './storage/RecordStorage';
 import { ToastStore } from './ToastStore';
 import {
+  CALL_TIMEOUT_MS,
   getErrorCode,
   type ApiErrorCode,
   type Language,
@@ -103,6 +111,19 @@ export class RootStore {
     await this.session.clearSession(language);
   }
 
+  /** Gives the outbox one call's time to send the walk and other unsent changes. */
+  async endWalkAndSignOut(): Promise<void> {
+    const { network, services, stores } = this;
+    await stores?.walkLifecycle.endWalk();
+    const sending = when(
+      () => !network.isOnline || !stores?.outbox.pendingCount,
+    );
+    await applyTimeout(sending, CALL_TIMEOUT_MS, services.clock).catch(() =>
+      sending.cancel(),
+    );
+    await this.signOut();
+  }
+
   /** Rejects with an `ApiError`. */
   async deleteAccount(): Promise<void> {
     try {
@@ -144,7 +165,6 @@ export class RootStore {
   private expireSession(): Promise<void> {
     const { language } = this;
     this.stopUserStores();
-    this.toasts.showToast({ message: this.i18n.t('sync.sessionExpired') });
     return this.session.expireSession(language);
   }
 
