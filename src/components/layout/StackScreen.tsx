@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN, SPACING } from '../../theme/tokens';
 import { Button } from '../controls/Button';
 import { ScreenBody } from './ScreenBody';
 import { ScreenFooter } from './ScreenFooter';
@@ -20,6 +20,8 @@ interface StackScreenProps {
   title?: string;
   subtitle?: ReactNode;
   backLink?: keyof typeof BACK_LINK_ICONS;
+  /** A control opposite the back link. */
+  headerAction?: ReactNode;
   /** False when a child, such as a FlashList, scrolls and pads its own end. */
   isScrollable?: boolean;
   /** Stays visible below the body and above the keyboard. */
@@ -31,6 +33,7 @@ export function StackScreen({
   title,
   subtitle,
   backLink = 'back',
+  headerAction,
   isScrollable,
   footer,
   children,
@@ -39,13 +42,16 @@ export function StackScreen({
   const navigation = useNavigation();
   return (
     <ScreenFrame>
-      <Button
-        variant="text"
-        icon={BACK_LINK_ICONS[backLink]}
-        label={t(`common.${backLink}`)}
-        onPress={navigation.goBack}
-        style={styles.backLink}
-      />
+      <View style={styles.header}>
+        <Button
+          variant="text"
+          icon={BACK_LINK_ICONS[backLink]}
+          label={t(`common.${backLink}`)}
+          onPress={navigation.goBack}
+          style={styles.backLink}
+        />
+        {headerAction}
+      </View>
       <ScreenBody isScrollable={isScrollable} hasFooter={Boolean(footer)}>
         {title ? <ScreenTitle title={title} subtitle={subtitle} /> : null}
         {children}
@@ -56,5 +62,10 @@ export function StackScreen({
 }
 
 const styles = StyleSheet.create({
-  backLink: { alignSelf: 'flex-start', paddingHorizontal: SPACING.lg },
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingRight: SCREEN_MARGIN,
+  },
+  backLink: { paddingHorizontal: SPACING.lg },
 });

@@ -28,6 +28,8 @@ export interface ListRowProps {
   role?: Role;
   /** The state of a `checkbox`, `radio` or `switch` row. */
   isChecked?: boolean;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -44,6 +46,7 @@ export function ListRow({
   onPress,
   role = 'button',
   isChecked,
+  children,
 }: ListRowProps): ReactElement {
   const isStacked = useIsStacked();
   const contentStyle = [styles.content, !isStacked && styles.fill];
@@ -59,6 +62,7 @@ export function ListRow({
             {subtitle}
           </Typography>
         ) : null}
+        {children}
         {isStacked && detail && (
           <View style={styles.stackedDetail}>{detail}</View>
         )}
