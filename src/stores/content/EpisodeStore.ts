@@ -142,6 +142,11 @@ export class EpisodeStore {
     return this.archive.getEpisode(episodeId) ?? undefined;
   }
 
+  /** Observable. Whether a reviewer has withdrawn the episode without a correction. */
+  isRemoved(episodeId: string): boolean {
+    return this.archive.getEpisode(episodeId) === null;
+  }
+
   /** Observable. In order, without removed episodes and those not loaded. */
   getEpisodesById(episodeIds: readonly string[]): Episode[] {
     return episodeIds.flatMap((id) => this.getEpisodeById(id) ?? []);

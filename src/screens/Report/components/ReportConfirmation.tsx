@@ -1,0 +1,29 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/controls/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { StackScreen } from '../../../components/layout/StackScreen';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useRootStore } from '../../../hooks/useStores';
+
+export const ReportConfirmation = observer(function ReportConfirmation() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { network } = useRootStore();
+  useAnnouncement(t('report.thanks'));
+  return (
+    <StackScreen
+      backLink="close"
+      footer={<Button label={t('report.done')} onPress={navigation.goBack} />}
+    >
+      <EmptyState
+        icon="check"
+        title={t('report.thanks')}
+        message={
+          network.isOnline ? t('report.followUp') : t('report.followUpOffline')
+        }
+      />
+    </StackScreen>
+  );
+});
