@@ -62,9 +62,14 @@ export function formatClockTime(durationMs: number): string {
   return `${Math.floor(totalSeconds / 60)}:${seconds}`;
 }
 
-/** `2.3 MB`; at least `0.1 MB` unless `byteCount` is 0. */
+/** Rounded to one decimal; at least 0.1 unless `byteCount` is 0. */
+export function getMegabytes(byteCount: number): number {
+  return byteCount > 0 ? Math.max(1, Math.round(byteCount / 100_000)) / 10 : 0;
+}
+
+/** `2.3 MB`. */
 export function formatBytes(byteCount: number, language: Language): string {
-  const megabytes = byteCount > 0 ? Math.max(0.1, byteCount / 1_000_000) : 0;
+  const megabytes = getMegabytes(byteCount);
   return formatQuantity(megabytes, UNIT_SYMBOLS[language].megabyte, language);
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../i18n/format';
+import { getMegabytes, joinDetails } from '../../i18n/format';
 import type { Download } from '../../stores/library/downloads/describeDownload';
 import { ProgressBar } from '../feedback/ProgressBar';
 import { IconLabel } from '../IconLabel';
@@ -16,7 +16,7 @@ export function DownloadStatusLine({
   download: Download;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatBytes } = useFormat();
+  const { formatBytes, formatNumber } = useFormat();
   const { progress, sizeBytes, state } = download;
   const status = getDownloadStatus(download);
   const statusText = t(`downloads.status.${status}`);
@@ -33,7 +33,7 @@ export function DownloadStatusLine({
   const progressText =
     progress &&
     t('downloads.progress', {
-      downloaded: formatBytes(progress.downloadedBytes),
+      downloaded: formatNumber(getMegabytes(progress.downloadedBytes)),
       total: formatBytes(progress.totalBytes),
     });
   return (

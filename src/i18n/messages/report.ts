@@ -4,6 +4,8 @@ export const reportMessages = defineMessages({
   en: {
     title: 'Report an error',
     sentencesLabel: 'Which sentences?',
+    selectedCount_one: '{{count}} selected',
+    selectedCount_other: '{{count}} selected',
     sentencesMissing: 'Choose at least one sentence.',
     categoryLabel: 'What is wrong?',
     categoryMissing: 'Choose what is wrong.',
@@ -19,12 +21,14 @@ export const reportMessages = defineMessages({
     send: 'Send report',
     thanks: 'Thanks, we’ll check it against the sources.',
     followUp: 'You’ll find our answer in Library.',
-    followUpOffline: 'Your report will be sent when you’re back online.',
+    followUpOffline: 'It will be sent when you’re back online.',
     done: 'Done',
   },
   nb: {
     title: 'Meld en feil',
     sentencesLabel: 'Hvilke setninger?',
+    selectedCount_one: '{{count}} valgt',
+    selectedCount_other: '{{count}} valgt',
     sentencesMissing: 'Velg minst én setning.',
     categoryLabel: 'Hva er feil?',
     categoryMissing: 'Velg hva som er feil.',
@@ -46,6 +50,8 @@ export const reportMessages = defineMessages({
   de: {
     title: 'Fehler melden',
     sentencesLabel: 'Welche Sätze?',
+    selectedCount_one: '{{count}} gewählt',
+    selectedCount_other: '{{count}} gewählt',
     sentencesMissing: 'Wähle mindestens einen Satz aus.',
     categoryLabel: 'Was stimmt nicht?',
     categoryMissing: 'Wähle aus, was nicht stimmt.',
@@ -68,6 +74,8 @@ export const reportMessages = defineMessages({
   fr: {
     title: 'Signaler une erreur',
     sentencesLabel: 'Quelles phrases\u00a0?',
+    selectedCount_one: '{{count}} choisie',
+    selectedCount_other: '{{count}} choisies',
     sentencesMissing: 'Choisissez au moins une phrase.',
     categoryLabel: 'Quel est le problème\u00a0?',
     categoryMissing: 'Indiquez le problème.',
@@ -90,6 +98,8 @@ export const reportMessages = defineMessages({
   es: {
     title: 'Informar de un error',
     sentencesLabel: '¿Qué frases?',
+    selectedCount_one: '{{count}} elegida',
+    selectedCount_other: '{{count}} elegidas',
     sentencesMissing: 'Elige al menos una frase.',
     categoryLabel: '¿Qué está mal?',
     categoryMissing: 'Elige qué está mal.',

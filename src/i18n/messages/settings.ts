@@ -6,13 +6,13 @@ export const settingsMessages = defineMessages({
     voices: {
       device: {
         name: 'Phone voice',
-        description: 'The most natural one. Uses less data.',
+        description: 'Natural, and uses less data.',
         unavailable:
           'This phone has no voice for your language, so the basic voice plays.',
       },
       server: {
         name: 'Basic voice',
-        description: 'More robotic. The same on every phone.',
+        description: 'Robotic, but works on any phone.',
         unavailable:
           'The sample needs a download, or a connection and a place nearby.',
       },
@@ -56,7 +56,7 @@ export const settingsMessages = defineMessages({
     about: {
       title: 'About and licences',
       introduction:
-        'Every story is built from open sources that volunteers write and map. Each one lists its own.',
+        'Every story is built from open sources, written and mapped by volunteers.',
       sections: {
         stories: 'Stories and photos',
         maps: 'Maps and routes',

@@ -6,12 +6,15 @@ import { SPACING } from '../../../theme/tokens';
 
 interface ChoiceFieldProps extends Pick<ViewProps, 'children' | 'onLayout'> {
   label: string;
+  /** Describes a selection that may be scrolled out of view. */
+  summary?: string;
   errorMessage?: string;
 }
 
 /** The error precedes the choices, which can be taller than the screen. */
 export function ChoiceField({
   label,
+  summary,
   errorMessage,
   onLayout,
   children,
@@ -20,9 +23,16 @@ export function ChoiceField({
   return (
     <View onLayout={onLayout} style={styles.field}>
       <View>
-        <Typography role="heading" variant="bodyStrong">
-          {label}
-        </Typography>
+        <View style={styles.header}>
+          <Typography role="heading" variant="bodyStrong">
+            {label}
+          </Typography>
+          {summary ? (
+            <Typography variant="caption" color="textMuted">
+              {summary}
+            </Typography>
+          ) : null}
+        </View>
         {errorMessage ? (
           <Typography role="alert" variant="label" color="danger">
             {errorMessage}
@@ -34,4 +44,13 @@ export function ChoiceField({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

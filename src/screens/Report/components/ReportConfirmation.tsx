@@ -2,7 +2,9 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { StackScreen } from '../../../components/layout/StackScreen';
+import { ScreenBody } from '../../../components/layout/ScreenBody';
+import { ScreenFooter } from '../../../components/layout/ScreenFooter';
+import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRootStore } from '../../../hooks/useStores';
@@ -13,17 +15,21 @@ export const ReportConfirmation = observer(function ReportConfirmation() {
   const { network } = useRootStore();
   useAnnouncement(t('report.thanks'));
   return (
-    <StackScreen
-      backLink="close"
-      footer={<Button label={t('report.done')} onPress={navigation.goBack} />}
-    >
-      <EmptyState
-        icon="check"
-        title={t('report.thanks')}
-        message={
-          network.isOnline ? t('report.followUp') : t('report.followUpOffline')
-        }
-      />
-    </StackScreen>
+    <ScreenFrame>
+      <ScreenBody hasFooter>
+        <EmptyState
+          icon="check"
+          title={t('report.thanks')}
+          message={
+            network.isOnline
+              ? t('report.followUp')
+              : t('report.followUpOffline')
+          }
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <Button label={t('report.done')} onPress={navigation.goBack} />
+      </ScreenFooter>
+    </ScreenFrame>
   );
 });

@@ -102,6 +102,11 @@ export function ReportForm({
         <ScreenTitle title={t('report.title')} subtitle={episode.title} />
         <ChoiceField
           label={t('report.sentencesLabel')}
+          summary={
+            hasSentences
+              ? t('report.selectedCount', { count: sentenceIndexes.length })
+              : undefined
+          }
           errorMessage={
             isSubmitAttempted && !hasSentences
               ? t('report.sentencesMissing')

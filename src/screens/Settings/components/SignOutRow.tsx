@@ -32,7 +32,7 @@ export const SignOutRow = observer(function SignOutRow() {
       <SettingRow
         icon="logout"
         title={t('settings.signOut.label')}
-        value={user.email}
+        subtitle={user.email}
         onPress={() => setIsSheetVisible(true)}
       />
       <ConfirmSheet
