@@ -1,8 +1,7 @@
 import { setReviewerRole } from '../functions/src/accounts/setReviewerRole';
 import type { Backend } from './stack/startStack';
+import { TEST_REVIEWER_EMAIL } from './testEmail';
 import { createTestUser, type TestUser } from './testUsers';
-
-export const TEST_REVIEWER_EMAIL = 'reviewer@example.com';
 
 export async function createTestReviewer(
   backend: Backend,

@@ -11,7 +11,8 @@ import {
   FUNCTIONS_ENTRY_PATH,
   startStack,
 } from '../stack/startStack';
-import { createTestReviewer, TEST_REVIEWER_EMAIL } from '../testReviewer';
+import { TEST_REVIEWER_EMAIL } from '../testEmail';
+import { createTestReviewer } from '../testReviewer';
 
 function startMetro(): void {
   const metro = spawn(

@@ -2,6 +2,7 @@ import { runCommand, runMain } from '../../scripts/runCommand';
 import { startPreviewServer } from '../preview/startPreviewServer';
 import { applyEmulatorEnvironment } from '../stack/environment';
 import { startStack } from '../stack/startStack';
+import { createTestReviewer } from '../testReviewer';
 
 const PART_NAMES = ['unit', 'backend', 'acceptance', 'browser'];
 
@@ -31,6 +32,7 @@ async function main(): Promise<void> {
   });
   try {
     if (isSelected('acceptance')) {
+      await createTestReviewer(stack);
       await runCommand('jest', [
         ...runnerArguments,
         '--runInBand',
