@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 import { createI18n } from '../../src/i18n/createI18n';
+import type { TabParamList } from '../../src/navigation/types';
 import type {
   PermissionName,
   PermissionStatus,
@@ -45,6 +46,25 @@ export class PhonePage {
   /** Presses the topmost visible button whose name contains `name`. */
   async pressButton(name: string): Promise<void> {
     await this.page.getByRole('button', { name }).last().click();
+  }
+
+  async openTab(tab: Lowercase<keyof TabParamList>): Promise<void> {
+    await this.page
+      .getByRole('tab', { name: this.t(`common.tabs.${tab}`) })
+      .click();
+  }
+
+  /** Selects a segment, a chip or a row that is a radio button. */
+  async selectOption(name: string): Promise<void> {
+    await this.page.getByRole('radio', { name }).last().click();
+  }
+
+  async scrollToText(text: string): Promise<void> {
+    await this.page
+      .getByText(text)
+      .filter({ visible: true })
+      .first()
+      .evaluate((element) => element.scrollIntoView());
   }
 
   async waitForText(text: string): Promise<void> {
