@@ -12,6 +12,7 @@ function defineProject(name: string, include: string[]) {
  */
 export default defineConfig({
   test: {
+    silent: 'passed-only',
     projects: [
       defineProject('unit', [
         '{benchmarks,contracts,dev,functions,scripts}/**/*.test.{ts,tsx}',

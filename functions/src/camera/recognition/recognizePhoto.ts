@@ -1,0 +1,70 @@
+import { MIN_CAMERA_CONFIDENCE } from '@hereabouts/contracts';
+import { countInliers } from './countInliers';
+import { extractFeatures, type ImageFeatures } from './extractFeatures';
+import { matchFeatures } from './matchFeatures';
+import { loadOpenCv } from './openCv';
+
+/** Matching is quadratic, so a pass with few features selects a shortlist. */
+const SHORTLIST_FEATURE_COUNT = 500;
+const SHORTLIST_LENGTH = 3;
+/** Confidence reaches 0.5 at this count; unrelated photos stay well below it. */
+const MIN_INLIER_COUNT = 14;
+/** Confidence 0.5 also needs this lead over the second-best candidate. */
+const MIN_LEAD_FACTOR = 1.5;
+
+export interface Candidate {
+  id: string;
+  references: ImageFeatures[];
+}
+
+export interface Recognition {
+  /** A decision score from 0 to 1, not a probability. */
+  confidence: number;
+  /** Absent below `MIN_CAMERA_CONFIDENCE`. */
+  candidateId?: string;
+}
+
+export async function recognizePhoto(
+  photo: Buffer,
+  candidates: Candidate[],
+): Promise<Recognition> {
+  const { cv } = await loadOpenCv();
+  const query = await extractFeatures(photo);
+
+  function rankCandidates(
+    unranked: Candidate[],
+    featureCount: number,
+  ): (Candidate & { inlierCount: number })[] {
+    const scoreReference = (reference: ImageFeatures): number =>
+      countInliers(
+        matchFeatures(cv, query, reference, featureCount),
+        query.widthPx,
+        reference.widthPx,
+      );
+    return unranked
+      .map((candidate) => ({
+        ...candidate,
+        inlierCount: Math.max(0, ...candidate.references.map(scoreReference)),
+      }))
+      .sort((left, right) => right.inlierCount - left.inlierCount);
+  }
+
+  const shortlist = rankCandidates(candidates, SHORTLIST_FEATURE_COUNT).slice(
+    0,
+    SHORTLIST_LENGTH,
+  );
+  const [best, runnerUp] = rankCandidates(shortlist, Infinity);
+  if (!best) {
+    return { confidence: 0 };
+  }
+  const requiredCount = Math.max(
+    MIN_INLIER_COUNT,
+    MIN_LEAD_FACTOR * (runnerUp?.inlierCount ?? 0),
+  );
+  const confidence =
+    best.inlierCount ** 2 / (best.inlierCount ** 2 + requiredCount ** 2);
+  return {
+    confidence,
+    candidateId: confidence >= MIN_CAMERA_CONFIDENCE ? best.id : undefined,
+  };
+}
