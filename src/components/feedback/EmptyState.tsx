@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/surfaces';
 import { useIsStacked } from '../../theme/textScale';
-import { SPACING } from '../../theme/tokens';
+import { SCREEN_MARGIN, SPACING } from '../../theme/tokens';
 import type { IconName } from '../Icon';
 import { Typography } from '../Typography';
 import { RingedIcon } from './RingedIcon';
@@ -32,7 +32,11 @@ export function EmptyState({
     <View style={[styles.state, isSmall && styles.small]}>
       <RingedIcon icon={icon} tone={tone} size={isSmall ? 104 : 180} />
       <View style={styles.text}>
-        <Typography variant={isSmall ? 'heading' : 'title'} isCentered>
+        <Typography
+          variant={isSmall ? 'heading' : 'title'}
+          isCentered
+          style={!isSmall && styles.title}
+        >
           {title}
         </Typography>
         {message ? (
@@ -54,6 +58,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
   },
   small: { gap: SPACING.md, paddingHorizontal: 0 },
+  title: { paddingHorizontal: SCREEN_MARGIN },
   text: { gap: SPACING.sm },
   actions: { gap: SPACING.md },
 });
