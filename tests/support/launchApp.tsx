@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { act, configure, render } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import {
   fetchDestination,
   fetchInbox,
@@ -13,14 +12,9 @@ import { AdjustableClock } from '../../dev/fakes/AdjustableClock';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { SimulatedWalker } from '../../dev/fakes/SimulatedWalker';
 import { createTestEmail } from '../../dev/testEmail';
-import { App } from '../../src/App';
 import { RootStore } from '../../src/stores/RootStore';
 import { createFakeCameraView, FakeMapView } from './fakeViews';
-
-const SAFE_AREA_METRICS = {
-  frame: { x: 0, y: 0, width: 390, height: 844 },
-  insets: { top: 47, bottom: 34, left: 0, right: 0 },
-};
+import { renderApp } from './renderApp';
 
 configure({ asyncUtilTimeout: 45_000 });
 
@@ -71,19 +65,6 @@ async function startRootStore(phone) {
   cleanups.push(() => rootStore.stop());
   await rootStore.start();
   return rootStore;
-}
-
-function renderApp(rootStore) {
-  const { unmount } = render(
-    <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
-      <App rootStore={rootStore} />
-    </SafeAreaProvider>,
-  );
-  function killApp() {
-    unmount();
-    rootStore.stop();
-  }
-  return { rootStore, killApp };
 }
 
 /** A cold start with whatever the phone has stored. */

@@ -14,6 +14,7 @@ import { Icon } from '../Icon';
 import { PlaceThumbnail } from '../place/PlaceThumbnail';
 import { MiniPlayerText } from './MiniPlayerText';
 import { usePlaybackAction } from './usePlaybackAction';
+import { useVisiblePositionMs } from './useVisiblePositionMs';
 
 const THUMBNAIL_SIZE = 44;
 
@@ -63,12 +64,13 @@ export const MiniPlayer = observer(function MiniPlayer() {
 const PlaybackProgress = observer(function PlaybackProgress() {
   const { t } = useTranslation();
   const { player } = useStores();
+  const positionMs = useVisiblePositionMs();
   return (
     // The status line already gives screen readers the remaining time.
     <View aria-hidden style={styles.progress}>
       <ProgressBar
         label={t('player.position')}
-        fraction={player.positionMs / player.durationMs}
+        fraction={positionMs / player.durationMs}
         height={3}
       />
     </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStores } from '../../hooks/useStores';
 import { formatClockTime, joinDetails } from '../../i18n/format';
 import { Typography } from '../Typography';
+import { useVisiblePositionMs } from './useVisiblePositionMs';
 import { useWalkTexts } from './useWalkTexts';
 import type { Place } from '@hereabouts/contracts';
 
@@ -20,6 +21,7 @@ export const MiniPlayerText = observer(function MiniPlayerText({
   const { t } = useTranslation();
   const { guide, player } = useStores();
   const { formatWalkFigures } = useWalkTexts();
+  const positionMs = useVisiblePositionMs();
 
   if (!place) {
     const name = guide.nextPlace?.place.name;
@@ -39,7 +41,7 @@ export const MiniPlayerText = observer(function MiniPlayerText({
   if (player.status === 'idle') {
     return <TextLines title={place.name} status={t('player.failed')} isError />;
   }
-  const time = formatClockTime(player.durationMs - player.positionMs);
+  const time = formatClockTime(player.durationMs - positionMs);
   return (
     <TextLines
       title={place.name}

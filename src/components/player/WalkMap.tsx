@@ -6,7 +6,7 @@ import { decodePath } from '@hereabouts/contracts';
 
 /** The `hero` of a walk in progress, fitted to the user and the next place. */
 export const WalkMap = observer(function WalkMap() {
-  const { guide, location, nearby, places, routeProgress, walk } = useStores();
+  const { guide, location, places, routeProgress, walk } = useStores();
   const { position } = location;
   const { route, stops } = routeProgress;
   const nextPlace = guide.nextPlace?.place;
@@ -15,7 +15,7 @@ export const WalkMap = observer(function WalkMap() {
   );
   const visiblePlaces = mergePlaces([
     ...stops,
-    ...nearby.candidates.map(({ place }) => place),
+    ...(nextPlace ? [nextPlace] : []),
     ...places.getPlaces(walk.session?.playedPlaceIds ?? []),
   ]);
   return (

@@ -16,11 +16,11 @@ export const homeMessages = defineMessages({
     nearestDownload: 'Nearest download',
     offline: 'Offline',
     offlineTitle: 'You’re offline',
-    offlineHint: 'Downloaded places still play when you reach them.',
+    offlineHint: 'Downloaded places still play as you arrive.',
     noDownloadsHint:
       'Nothing around here is downloaded. Places appear as soon as you’re back online.',
     errorTitle: 'Couldn’t load the places around you',
-    allowLocation: 'Allow location',
+    useLocation: 'Use my location',
     location: {
       requestable: {
         title: 'Hear the story of where you are',
@@ -80,7 +80,7 @@ export const homeMessages = defineMessages({
     noDownloadsHint:
       'Ingenting her er lastet ned. Stedene dukker opp så snart du er på nett igjen.',
     errorTitle: 'Kunne ikke hente stedene rundt deg',
-    allowLocation: 'Tillat posisjon',
+    useLocation: 'Bruk posisjonen min',
     location: {
       requestable: {
         title: 'Hør historien om stedet der du er',
@@ -139,8 +139,8 @@ export const homeMessages = defineMessages({
     offlineHint: 'Heruntergeladene Orte hörst du, sobald du dort bist.',
     noDownloadsHint:
       'Für diese Gegend ist nichts heruntergeladen. Die Orte erscheinen, sobald du online bist.',
-    errorTitle: 'Die Orte um dich ließen sich nicht laden',
-    allowLocation: 'Standort erlauben',
+    errorTitle: 'Orte in der Nähe ließen sich nicht laden',
+    useLocation: 'Standort verwenden',
     location: {
       requestable: {
         title: 'Hör die Geschichte deiner Umgebung',
@@ -200,7 +200,7 @@ export const homeMessages = defineMessages({
     noDownloadsHint:
       'Rien n’est téléchargé par ici. Les lieux apparaîtront dès le retour de la connexion.',
     errorTitle: 'Impossible de charger les lieux autour de vous',
-    allowLocation: 'Autoriser la localisation',
+    useLocation: 'Utiliser ma position',
     location: {
       requestable: {
         title: 'Écoutez l’histoire du lieu où vous êtes',
@@ -260,7 +260,7 @@ export const homeMessages = defineMessages({
     noDownloadsHint:
       'No hay nada descargado de esta zona. Los lugares aparecerán cuando vuelva la conexión.',
     errorTitle: 'No se han podido cargar los lugares cercanos',
-    allowLocation: 'Permitir ubicación',
+    useLocation: 'Usar mi ubicación',
     location: {
       requestable: {
         title: 'Escucha la historia del lugar donde estás',

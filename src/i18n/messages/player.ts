@@ -33,6 +33,7 @@ export const playerMessages = defineMessages({
     routeFinished: 'Route finished',
     routeFinishedHint: 'Walk on for more stories, or end your walk here.',
     failed: 'Couldn’t prepare this place',
+    failedHint: 'Check your connection, or try again in a moment.',
     status: {
       preparing: 'Preparing the story…',
       playing: 'Playing',
@@ -40,7 +41,7 @@ export const playerMessages = defineMessages({
     },
     interruption: {
       call: 'The guide continues after your call.',
-      headphones: 'Headphones disconnected. Reconnect them, or tap Play.',
+      headphones: 'Paused until your headphones are back.',
     },
     warning: {
       noLocation: 'No story starts without your precise location.',
@@ -48,7 +49,7 @@ export const playerMessages = defineMessages({
       offline: 'Offline. Only downloaded places play.',
       pocketMode: 'Pocket mode needs the screen on.',
     },
-    allowBackground: 'Allow with the screen off',
+    allowBackground: 'Always allow location',
   },
   nb: {
     open: 'Åpne spilleren',
@@ -83,6 +84,7 @@ export const playerMessages = defineMessages({
     routeFinishedHint:
       'Gå videre for flere historier, eller avslutt turen her.',
     failed: 'Kunne ikke klargjøre dette stedet',
+    failedHint: 'Sjekk forbindelsen, eller prøv igjen om litt.',
     status: {
       preparing: 'Klargjør historien …',
       playing: 'Spiller',
@@ -90,8 +92,7 @@ export const playerMessages = defineMessages({
     },
     interruption: {
       call: 'Guiden fortsetter etter samtalen.',
-      headphones:
-        'Hodetelefonene er frakoblet. Koble til, eller trykk Spill av.',
+      headphones: 'På pause til hodetelefonene er tilkoblet.',
     },
     warning: {
       noLocation: 'Ingen historier starter uten nøyaktig posisjon.',
@@ -99,7 +100,7 @@ export const playerMessages = defineMessages({
       offline: 'Frakoblet. Bare nedlastede steder spilles.',
       pocketMode: 'Lommemodus krever at skjermen er på.',
     },
-    allowBackground: 'Tillat med skjermen av',
+    allowBackground: 'Tillat alltid posisjon',
   },
   de: {
     open: 'Player öffnen',
@@ -134,6 +135,7 @@ export const playerMessages = defineMessages({
     routeFinishedHint:
       'Geh weiter und hör mehr, oder beende deinen Spaziergang hier.',
     failed: 'Dieser Ort ließ sich nicht vorbereiten',
+    failedHint: 'Prüf die Verbindung oder versuch es gleich noch einmal.',
     status: {
       preparing: 'Wird vorbereitet …',
       playing: 'Läuft',
@@ -141,7 +143,7 @@ export const playerMessages = defineMessages({
     },
     interruption: {
       call: 'Nach deinem Anruf geht es weiter.',
-      headphones: 'Kopfhörer getrennt. Verbinde sie oder tippe auf Abspielen.',
+      headphones: 'Pause, bis deine Kopfhörer wieder verbunden sind.',
     },
     warning: {
       noLocation: 'Ohne genauen Standort beginnt keine Geschichte.',
@@ -150,7 +152,7 @@ export const playerMessages = defineMessages({
       offline: 'Offline. Du hörst nur heruntergeladene Orte.',
       pocketMode: 'Für den Taschenmodus muss das Display an bleiben.',
     },
-    allowBackground: 'Auch gesperrt erlauben',
+    allowBackground: 'Standort immer erlauben',
   },
   fr: {
     open: 'Ouvrir le lecteur',
@@ -185,6 +187,7 @@ export const playerMessages = defineMessages({
     routeFinishedHint:
       'Continuez pour d’autres récits, ou terminez votre balade ici.',
     failed: 'Impossible de préparer ce lieu',
+    failedHint: 'Vérifiez la connexion ou réessayez dans un instant.',
     status: {
       preparing: 'Préparation du récit…',
       playing: 'Lecture',
@@ -192,7 +195,7 @@ export const playerMessages = defineMessages({
     },
     interruption: {
       call: 'Le guide reprendra après votre appel.',
-      headphones: 'Écouteurs déconnectés. Reconnectez-les ou touchez Écouter.',
+      headphones: 'En pause jusqu’au retour de vos écouteurs.',
     },
     warning: {
       noLocation: 'Aucun récit ne démarre sans votre position exacte.',
@@ -200,7 +203,7 @@ export const playerMessages = defineMessages({
       offline: 'Hors ligne. Seuls les lieux téléchargés sont lus.',
       pocketMode: 'En mode poche, l’écran doit rester allumé.',
     },
-    allowBackground: 'Autoriser écran éteint',
+    allowBackground: 'Toujours autoriser la position',
   },
   es: {
     open: 'Abrir el reproductor',
@@ -234,6 +237,7 @@ export const playerMessages = defineMessages({
     routeFinished: 'Ruta completada',
     routeFinishedHint: 'Sigue andando para oír más, o termina aquí tu paseo.',
     failed: 'No se ha podido preparar este lugar',
+    failedHint: 'Comprueba la conexión o inténtalo dentro de un momento.',
     status: {
       preparing: 'Preparando la historia…',
       playing: 'Sonando',
@@ -241,7 +245,7 @@ export const playerMessages = defineMessages({
     },
     interruption: {
       call: 'La guía seguirá después de tu llamada.',
-      headphones: 'Auriculares desconectados. Conéctalos o toca Reproducir.',
+      headphones: 'En pausa hasta que conectes los auriculares.',
     },
     warning: {
       noLocation: 'Sin tu ubicación exacta no empieza ninguna historia.',
@@ -249,6 +253,6 @@ export const playerMessages = defineMessages({
       offline: 'Sin conexión. Solo suenan los lugares descargados.',
       pocketMode: 'El modo bolsillo necesita la pantalla encendida.',
     },
-    allowBackground: 'Permitir con la pantalla apagada',
+    allowBackground: 'Permitir siempre la ubicación',
   },
 });

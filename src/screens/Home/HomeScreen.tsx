@@ -33,7 +33,6 @@ export const HomeScreen = observer(function HomeScreen() {
     case 'nothingNearby':
       return <NothingNearby {...state} />;
     case 'offline':
-      return <PlacesUnavailable {...state} errorCode="offline" />;
     case 'error':
       return <PlacesUnavailable {...state} />;
   }

@@ -15,7 +15,8 @@ import { StartWalkButton } from './StartWalkButton';
 import type { ApiErrorCode } from '@hereabouts/contracts';
 
 interface PlacesUnavailableProps {
-  errorCode: ApiErrorCode;
+  /** Absent when the phone has no connection, so that no request was sent. */
+  errorCode?: ApiErrorCode;
   nearestDownload?: Candidate;
 }
 
@@ -26,7 +27,7 @@ export function PlacesUnavailable({
 }: PlacesUnavailableProps): ReactElement {
   const { t } = useTranslation();
   const { nearby } = useStores();
-  const isOffline = errorCode === 'offline';
+  const isOffline = errorCode === undefined;
   const title = t(isOffline ? 'home.offlineTitle' : 'home.errorTitle');
   useAnnouncement(title);
   const retryButton = !isOffline && (

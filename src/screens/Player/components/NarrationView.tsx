@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/feedback/Banner';
+import { ErrorState } from '../../../components/feedback/ErrorState';
 import { SkeletonText } from '../../../components/feedback/SkeletonText';
 import { PlaceThumbnail } from '../../../components/place/PlaceThumbnail';
 import { SourcesChip } from '../../../components/sources/SourcesChip';
@@ -32,7 +32,12 @@ export function NarrationView({
     </View>
   );
   const emptyState = hasFailed ? (
-    <Banner tone="danger" message={t('player.failed')} />
+    <ErrorState
+      isCompact
+      errorCode="sourcesUnavailable"
+      title={t('player.failed')}
+      message={t('player.failedHint')}
+    />
   ) : (
     <>
       <Typography color="textMuted">{t('player.status.preparing')}</Typography>

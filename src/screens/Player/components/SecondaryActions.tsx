@@ -60,32 +60,31 @@ const SaveAction = observer(function SaveAction({
 }: Appearance & { place: Place | undefined }) {
   const { t } = useTranslation();
   const { toasts } = useRootStore();
-  const { savedPlaces } = useStores();
-  if (place && savedPlaces.isSaved(place.id)) {
-    return (
-      <IconAction
-        {...appearance}
-        icon="bookmark"
-        label={t('player.saved')}
-        color="accentText"
-        onPress={() => savedPlaces.deleteSavedPlace(place.id)}
-      />
-    );
+  const { player, savedPlaces } = useStores();
+  const isSaved = place !== undefined && savedPlaces.isSaved(place.id);
+
+  function toggleSaved(target: Place): void {
+    if (isSaved) {
+      savedPlaces.deleteSavedPlace(target.id);
+      return;
+    }
+    savedPlaces.savePlace(target);
+    // Between places, nothing else says which place was saved.
+    if (!player.narration) {
+      toasts.showToast({
+        message: t('player.placeSaved', { name: target.name }),
+      });
+    }
   }
+
   return (
     <IconAction
       {...appearance}
-      icon="bookmark-outline"
-      label={t('player.savePlace')}
+      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+      label={t(isSaved ? 'player.saved' : 'player.savePlace')}
+      color={isSaved ? 'accentText' : undefined}
       isDisabled={!place}
-      onPress={() => {
-        if (place) {
-          savedPlaces.savePlace(place);
-          toasts.showToast({
-            message: t('player.placeSaved', { name: place.name }),
-          });
-        }
-      }}
+      onPress={() => place && toggleSaved(place)}
     />
   );
 });
@@ -146,8 +145,8 @@ const SpeedAction = observer(function SpeedAction(appearance: Appearance) {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
-  tiles: { flexWrap: 'wrap', paddingVertical: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '45%' },
+  row: { flexDirection: 'row' },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '24%' },
+  tiles: { flexWrap: 'wrap', gap: SPACING.sm },
+  tile: { flexGrow: 1, minWidth: '48%' },
 });

@@ -36,7 +36,9 @@ export function Transcript({
           />
         )}
         ListHeaderComponent={<View style={styles.section}>{header}</View>}
-        ListFooterComponent={<View style={styles.section}>{footer}</View>}
+        ListFooterComponent={
+          <View style={[styles.section, styles.footer]}>{footer}</View>
+        }
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         onContentSizeChange={scroll.scrollToCurrentSentence}
@@ -44,7 +46,7 @@ export function Transcript({
         onScrollEndDrag={scroll.resumeFollowingAfterDelay}
       />
       <BackgroundFade edge="top" height={SPACING.sm} />
-      <BackgroundFade edge="bottom" height={SPACING.md} />
+      <BackgroundFade edge="bottom" height={SPACING.lg} />
     </View>
   );
 }
@@ -56,4 +58,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.xs,
   },
+  footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+import { createTownServices } from '../../tests/support/guide';
+import { renderWalk } from '../../tests/support/renderGuide';
+import type { PermissionStatus } from '../services/permissions';
+
+function startWalk(backgroundLocation: PermissionStatus) {
+  const services = createTownServices();
+  services.permissions.statuses.backgroundLocation = backgroundLocation;
+  return renderWalk(services);
+}
+
+test('explains a permission before the system prompt', async () => {
+  const { permissions } = await startWalk('requestable');
+
+  expect(screen.getByRole('heading')).toHaveTextContent(
+    'Keep your phone in your pocket',
+  );
+  expect(permissions.statuses.backgroundLocation).toBe('requestable');
+});
+
+test('Continue shows the system prompt', async () => {
+  const app = await startWalk('requestable');
+
+  await app.pressButton('Continue');
+
+  expect(app.permissions.statuses.backgroundLocation).toBe('granted');
+});
+
+test('Not now starts the walk without the permission', async () => {
+  const app = await startWalk('requestable');
+
+  await app.pressButton('Not now');
+
+  expect(app.pocketMode.needsScreenOn).toBe(true);
+});
+
+test('leads to the settings for a blocked permission', async () => {
+  const app = await startWalk('blocked');
+  await app.pressButton('Always allow location');
+
+  await app.pressButton('Open settings');
+
+  expect(app.services.permissions.openSettingsCount).toBe(1);
+});
