@@ -67,6 +67,11 @@ export class PhonePage {
       .evaluate((element) => element.scrollIntoView());
   }
 
+  /** For a short label, which a sentence of the transcript can contain too. */
+  async pressExactButton(name: string): Promise<void> {
+    await this.page.getByRole('button', { name, exact: true }).last().click();
+  }
+
   async waitForText(text: string): Promise<void> {
     await this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }

@@ -35,7 +35,7 @@ function createRejectingHandler(code: ApiErrorCode) {
 describe('against the backend', () => {
   test('acceptance check 1: a new user who picks German gets Home in German', async () => {
     const email = createTestEmail();
-    await launchApp(await createPhone());
+    await launchApp(await createPhone('River Palace'));
 
     fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
     fireEvent.changeText(await screen.findByLabelText('E-Mail'), email);
@@ -45,7 +45,11 @@ describe('against the backend', () => {
       await fetchCode(email),
     );
 
-    await screen.findByRole('tab', { name: 'Start', selected: true });
+    await screen.findByRole('heading', { name: 'Flussschloss' });
+    expect(screen.getByText('Schloss · Deutschland')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Spaziergang starten' }),
+    ).toBeOnTheScreen();
     expect(
       screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel),
     ).toEqual([

@@ -1,3 +1,4 @@
+import { refuseCall } from '../refuseCall';
 import type { ScenePage } from '../ScenePage';
 
 export async function runScene(phone: ScenePage): Promise<void> {
@@ -25,9 +26,7 @@ async function captureStatesWithoutPlaces(phone: ScenePage): Promise<void> {
   await phone.waitForText(t('home.offlineTitle'));
   await phone.captureScreen('home-offline');
 
-  await page.route('**/listNearbyPlaces', (route) =>
-    route.fulfill({ status: 500 }),
-  );
+  await page.route('**/listNearbyPlaces', refuseCall);
   await phone.setOnline(true);
   await phone.waitForText(t('home.errorTitle'));
   await phone.captureScreen('home-error');

@@ -1,5 +1,9 @@
 import { fetchTour } from '../../controlClient';
 import type { ScenePage } from '../ScenePage';
+import { getPathLengthM } from '@hereabouts/contracts';
+
+/** Ends before the next place triggers. */
+const WALK_LENGTH_M = 90;
 
 export async function runScene(phone: ScenePage): Promise<void> {
   await phone.signIn();
@@ -21,21 +25,24 @@ async function captureNarration(phone: ScenePage): Promise<void> {
   await phone.captureScreen('permission-notifications');
   await phone.pressButton(t('permissions.continue'));
 
+  const { path } = await fetchTour();
+  await page.evaluate(
+    (positions) => window.phone.walker.walkPath(positions),
+    path.filter(
+      (_, index) => getPathLengthM(path.slice(0, index + 1)) < WALK_LENGTH_M,
+    ),
+  );
+  await phone.pressButton(t('common.sources'));
+  await phone.captureScreen('player-sources');
+  await phone.pressButton(t('common.close'));
   await page
     .getByTestId('transcript')
     .locator('[aria-selected]')
     .nth(1)
     .click();
-  await page.evaluate(
-    ({ path }) => window.phone.walker.walkPath(path),
-    await fetchTour(),
-  );
-  await phone.pressButton(t('common.sources'));
-  await phone.captureScreen('player-sources');
-  await phone.pressButton(t('common.close'));
   await phone.captureScreen('player');
 
-  await phone.pressButton(t('common.pause'));
+  await phone.pressExactButton(t('common.pause'));
   await phone.pressButton(t('player.speed', { rate: '' }));
   await phone.captureScreen('player-speed');
   await page.getByRole('radio').nth(2).click();
@@ -44,21 +51,19 @@ async function captureNarration(phone: ScenePage): Promise<void> {
 }
 
 async function captureBetweenPlaces(phone: ScenePage): Promise<void> {
-  const { page, t } = phone;
-  await page.getByRole('alert').waitFor({ state: 'detached' });
-  await phone.pressButton(t('common.play'));
-  await phone.pressButton(t('player.hide'));
+  const { t } = phone;
+  await phone.pressExactButton(t('common.play'));
+  await phone.pressExactButton(t('player.hide'));
   await phone.captureScreen('home-walk');
 
   await phone.pressButton(t('player.open'));
-  await phone.pressButton(t('player.skip'));
+  await phone.pressExactButton(t('player.skip'));
   await phone.waitForText(t('player.playNow'));
-  await page.evaluate(() => window.phone.walker.stopWalking());
   await phone.captureScreen('player-between-places');
 
-  await phone.pressButton(t('common.pause'));
+  await phone.pressExactButton(t('common.pause'));
   await phone.captureScreen('player-between-places-paused');
-  await phone.pressButton(t('player.hide'));
+  await phone.pressExactButton(t('player.hide'));
   await phone.captureScreen('home-walk-paused');
 }
 
