@@ -73,7 +73,7 @@ function TextLines({ title, status, isError }: TextLinesProps): ReactElement {
         variant="caption"
         color={isError ? 'danger' : 'textMuted'}
         maxScale={MAX_TEXT_SCALE}
-        numberOfLines={2}
+        numberOfLines={isError ? 2 : 1}
       >
         {status}
       </Typography>

@@ -38,7 +38,7 @@ describe('during a narration', () => {
 
   test.each([
     [{ isCallActive: true }, /continues after your call/],
-    [{ hasHeadphones: false }, /Headphones disconnected/],
+    [{ hasHeadphones: false }, /until your headphones are back/],
   ])('explains the silence after %j', async (state, expectedMessage) => {
     const app = await renderWalk(createServices());
 

@@ -9,7 +9,7 @@ import { usePlaybackAction } from '../../../components/player/usePlaybackAction'
 import { useWalkTexts } from '../../../components/player/useWalkTexts';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStores } from '../../../hooks/useStores';
-import { SPACING } from '../../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { PlayablePlaces } from './PlayablePlaces';
 import { ScrollingActions } from './PlayerActions';
 import { InterruptionBanner, WarningBanners } from './PlayerBanners';
@@ -50,14 +50,16 @@ export const BetweenPlaces = observer(function BetweenPlaces() {
       <View style={styles.header}>
         <View style={styles.statusRow}>
           <IconLabel icon="walk" label={formatWalkFigures()} />
-          <Chip
-            {...playbackAction}
-            tone={player.isPaused ? 'accent' : 'muted'}
-          />
+          {!player.isPaused && (
+            <View>
+              <Chip {...playbackAction} />
+            </View>
+          )}
         </View>
         <ScreenTitle {...heading} />
       </View>
       <InterruptionBanner />
+      {player.isPaused && <Button {...playbackAction} />}
       <WarningBanners />
       <RouteProgress />
       <PlayablePlaces />
@@ -80,8 +82,8 @@ export const BetweenPlaces = observer(function BetweenPlaces() {
 const styles = StyleSheet.create({
   header: { marginTop: -SPACING.sm },
   statusRow: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,

@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
   section: {
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });
