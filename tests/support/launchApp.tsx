@@ -24,6 +24,17 @@ afterEach(async () => {
   await Promise.all(getApps().map(deleteApp));
 });
 
+/** Fixes and playback progress render between a test's steps too. */
+class ActWrappingClock extends AdjustableClock {
+  override startTimer(callback: () => void, delayMs: number) {
+    return super.startTimer(() => {
+      act(() => {
+        callback();
+      });
+    }, delayMs);
+  }
+}
+
 /** Makes `clock.advanceTime` wait for the phone's calls and downloads. */
 function blockClockOnNetwork({ api, clock, fileStorage }) {
   const { callFunction } = api;
@@ -37,7 +48,7 @@ function blockClockOnNetwork({ api, clock, fileStorage }) {
  * time, which `clock.advanceTime` moves forward.
  */
 export async function createPhone(destinationName?: string) {
-  const device = createFakeDevice(new AdjustableClock());
+  const device = createFakeDevice(new ActWrappingClock());
   const clients = createEmulatorClients(
     device,
     inMemoryPersistence,

@@ -27,7 +27,8 @@ export const PlayerScreen = observer(function PlayerScreen() {
   const { height } = useWindowDimensions();
   const { player, walk, walkLifecycle } = useStores();
   const narration = useDisplayedNarration();
-  const isPhotoCollapsed = usePlayerLayout() !== 'regular';
+  const layout = usePlayerLayout();
+  const isPhotoCollapsed = layout !== 'regular';
   const isEmpty = !narration && !walk.isActive;
 
   // A walk can also be ended from its notification.
@@ -81,10 +82,12 @@ export const PlayerScreen = observer(function PlayerScreen() {
         )
       }
       footer={
-        <>
-          {narration && <PlaybackControls />}
-          <FooterActions />
-        </>
+        (narration || layout !== 'minimal') && (
+          <>
+            {narration && <PlaybackControls />}
+            <FooterActions />
+          </>
+        )
       }
     >
       {narration ? <NarrationView {...narration} /> : <BetweenPlaces />}

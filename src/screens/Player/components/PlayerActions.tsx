@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { ButtonRow } from '../../../components/controls/ButtonRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useTextScale } from '../../../theme/textScale';
+import { SPACING } from '../../../theme/tokens';
 import { usePlayerLayout } from '../usePlayerLayout';
 import { SecondaryActions } from './SecondaryActions';
 
@@ -12,6 +13,9 @@ const SCREEN_BUTTONS = [
   { screen: 'Ask', icon: 'chat-question-outline', labelKey: 'player.ask' },
   { screen: 'Camera', icon: 'camera-outline', labelKey: 'player.camera' },
 ] as const;
+
+/** The Spanish labels and their icons fill this screen width at text scale 1. */
+const MIN_WIDTH_WITH_ICONS = 375;
 
 /** The actions that fit in the footer. */
 export function FooterActions(): ReactElement {
@@ -38,10 +42,10 @@ export function ScrollingActions(): ReactElement {
 function ScreenButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  // Enlarged labels need the icons' width to stay in one row.
-  const hasIcons = useTextScale() <= 1;
+  const hasIcons =
+    useWindowDimensions().width / useTextScale() >= MIN_WIDTH_WITH_ICONS;
   return (
-    <ButtonRow>
+    <View style={styles.row}>
       {SCREEN_BUTTONS.map(({ screen, icon, labelKey }) => (
         <Button
           key={screen}
@@ -50,8 +54,14 @@ function ScreenButtons(): ReactElement {
           icon={hasIcons ? icon : undefined}
           label={t(labelKey)}
           onPress={() => navigation.navigate(screen)}
+          style={styles.button}
         />
       ))}
-    </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, minWidth: '27%' },
+});
