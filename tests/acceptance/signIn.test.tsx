@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { fetchInbox, findLoginCode } from '../../dev/controlClient';
 import { createTestEmail } from '../../dev/testEmail';
 import {
@@ -33,6 +33,9 @@ function createRejectingHandler(code: ApiErrorCode) {
 }
 
 describe('against the backend', () => {
+  // The automatic cleanup would let the new tab navigator's timer run first.
+  afterEach(cleanup);
+
   test('acceptance check 1: a new user who picks German gets Home in German', async () => {
     const email = createTestEmail();
     await launchApp(await createPhone('River Palace'));

@@ -20,7 +20,7 @@ export const homeMessages = defineMessages({
     noDownloadsHint:
       'Nothing around here is downloaded. Places appear as soon as you’re back online.',
     errorTitle: 'Couldn’t load the places around you',
-    useLocation: 'Use my location',
+    allowLocation: 'Use my location',
     location: {
       requestable: {
         title: 'Hear the story of where you are',
@@ -80,7 +80,7 @@ export const homeMessages = defineMessages({
     noDownloadsHint:
       'Ingenting her er lastet ned. Stedene dukker opp så snart du er på nett igjen.',
     errorTitle: 'Kunne ikke hente stedene rundt deg',
-    useLocation: 'Bruk posisjonen min',
+    allowLocation: 'Bruk posisjonen min',
     location: {
       requestable: {
         title: 'Hør historien om stedet der du er',
@@ -140,7 +140,7 @@ export const homeMessages = defineMessages({
     noDownloadsHint:
       'Für diese Gegend ist nichts heruntergeladen. Die Orte erscheinen, sobald du online bist.',
     errorTitle: 'Orte in der Nähe ließen sich nicht laden',
-    useLocation: 'Standort verwenden',
+    allowLocation: 'Standort verwenden',
     location: {
       requestable: {
         title: 'Hör die Geschichte deiner Umgebung',
@@ -200,7 +200,7 @@ export const homeMessages = defineMessages({
     noDownloadsHint:
       'Rien n’est téléchargé par ici. Les lieux apparaîtront dès le retour de la connexion.',
     errorTitle: 'Impossible de charger les lieux autour de vous',
-    useLocation: 'Utiliser ma position',
+    allowLocation: 'Utiliser ma position',
     location: {
       requestable: {
         title: 'Écoutez l’histoire du lieu où vous êtes',
@@ -260,7 +260,7 @@ export const homeMessages = defineMessages({
     noDownloadsHint:
       'No hay nada descargado de esta zona. Los lugares aparecerán cuando vuelva la conexión.',
     errorTitle: 'No se han podido cargar los lugares cercanos',
-    useLocation: 'Usar mi ubicación',
+    allowLocation: 'Usar mi ubicación',
     location: {
       requestable: {
         title: 'Escucha la historia del lugar donde estás',

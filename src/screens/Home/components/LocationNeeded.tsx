@@ -35,7 +35,7 @@ export function LocationNeeded({ reason }: { reason: Reason }): ReactElement {
           {reason === 'requestable' && (
             <Button
               icon="crosshairs-gps"
-              label={t('home.useLocation')}
+              label={t('home.allowLocation')}
               onPress={() => permissions.showSystemPrompt('location')}
             />
           )}
