@@ -6,7 +6,7 @@ import { renderApp } from './renderApp';
 export async function renderGuide(services = createTownServices()) {
   const app = await launchGuide(services);
   await app.standAt(0);
-  renderApp(app.rootStore);
+  await renderApp(app.rootStore);
 
   async function advanceSeconds(durationSec: number) {
     await act(() => app.advanceSeconds(durationSec));

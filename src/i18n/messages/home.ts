@@ -49,7 +49,6 @@ export const homeMessages = defineMessages({
       },
     },
     walk: {
-      untitled: 'Your walk',
       active: 'Walk in progress',
       interrupted: 'Your walk was interrupted',
       continue: 'Continue walk',
@@ -109,7 +108,6 @@ export const homeMessages = defineMessages({
       },
     },
     walk: {
-      untitled: 'Turen din',
       active: 'Pågående tur',
       interrupted: 'Turen ble avbrutt',
       continue: 'Fortsett turen',
@@ -169,7 +167,6 @@ export const homeMessages = defineMessages({
       },
     },
     walk: {
-      untitled: 'Dein Spaziergang',
       active: 'Spaziergang läuft',
       interrupted: 'Spaziergang unterbrochen',
       continue: 'Weitergehen',
@@ -229,7 +226,6 @@ export const homeMessages = defineMessages({
       },
     },
     walk: {
-      untitled: 'Votre balade',
       active: 'Balade en cours',
       interrupted: 'Votre balade a été interrompue',
       continue: 'Reprendre la balade',
@@ -288,7 +284,6 @@ export const homeMessages = defineMessages({
       },
     },
     walk: {
-      untitled: 'Tu paseo',
       active: 'Paseo en curso',
       interrupted: 'Tu paseo se interrumpió',
       continue: 'Continuar paseo',

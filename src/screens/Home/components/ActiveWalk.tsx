@@ -19,7 +19,7 @@ export const ActiveWalk = observer(function ActiveWalk() {
       <HomeHeading
         icon="walk"
         status={t('home.walk.active')}
-        title={walk.session?.title ?? t('home.walk.untitled')}
+        title={walk.session?.title ?? t('sync.untitledWalk')}
         subtitle={formatWalkFigures()}
       />
       <ButtonRow>

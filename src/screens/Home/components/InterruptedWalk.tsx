@@ -19,7 +19,7 @@ export function InterruptedWalk({ walk }: { walk: WalkSession }): ReactElement {
       <HomeHeading
         icon="pause-circle-outline"
         status={t('home.walk.interrupted')}
-        title={walk.title ?? t('home.walk.untitled')}
+        title={walk.title ?? t('sync.untitledWalk')}
         subtitle={joinDetails(
           formatDate(walk.startedAt),
           formatDistance(walk.distanceM),
