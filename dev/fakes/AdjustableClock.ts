@@ -4,7 +4,7 @@ import type { Clock, Unsubscribe } from '../../src/services/system';
 interface Timer {
   dueMs: number;
   callback(): void;
-  timeout?: NodeJS.Timeout;
+  timeout?: ReturnType<typeof setTimeout>;
 }
 
 /** Real time that a test against the running backend can move forward. */

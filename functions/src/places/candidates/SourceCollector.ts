@@ -32,7 +32,7 @@ export class SourceCollector {
   ): Promise<Result | undefined> {
     const deadlineMs =
       this.startMs + this.timeoutMs * TIMEOUT_FRACTIONS[source];
-    let timer: NodeJS.Timeout | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<undefined>((resolve) => {
       timer = setTimeout(
         () => resolve(undefined),
