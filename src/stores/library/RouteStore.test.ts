@@ -176,3 +176,19 @@ test('has the stops of a route after an offline restart', async () => {
 
   expect(stores.places.getPlaces(stopPlaceIds)).toEqual([first, second]);
 });
+
+test('refuses to add another record of a place that is a stop', async () => {
+  const { routes } = (await new FakeBackend().launchPhone()).stores;
+  const stops = buildStops(2).map((stop, index) => ({
+    ...stop,
+    wikidataId: `Q${index + 1}`,
+  }));
+  const { route } = await routes.createRoute({ name: 'Stroll', stops });
+
+  const result = await routes.addStop(route.id, {
+    ...stops[0],
+    id: 'wikidata/Q1',
+  });
+
+  expect(result.refusal).toBe('duplicateStop');
+});

@@ -1,5 +1,6 @@
 import { compareShallow, computed, makeObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
+import { getPlaceIdentity } from '../../walk/candidates';
 import { runInBackground } from '../backgroundTask';
 import type { ContentContext } from '../content/contentStores';
 import { RequestDeduplicator } from '../content/RequestDeduplicator';
@@ -110,6 +111,10 @@ export class RouteStore {
     const route = this.getRoute(routeId);
     if (!route) {
       return { refusal: 'routeDeleted' };
+    }
+    const stops = this.context.places.getPlaces(route.stopPlaceIds);
+    if (stops.map(getPlaceIdentity).includes(getPlaceIdentity(place))) {
+      return { refusal: 'duplicateStop' };
     }
     this.context.places.addMissingPlaces([place]);
     return this.saveRoute({
