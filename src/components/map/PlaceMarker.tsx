@@ -10,9 +10,18 @@ import { MarkerDisc, MarkerFrame } from './markerParts';
 /** react-native-maps clips a marker, so its square includes badge and shadow. */
 const MARGIN_PT = 7;
 const BADGE_DIAMETER_PT = 20;
+const SMALL_DISC_DIAMETER_PT = 23;
 
-function getDiameterPt({ place, isHighlighted, stopNumber }: MapPlace): number {
-  if (stopNumber !== undefined) {
+function isNumberDisc({ stopNumber, stopStyle }: MapPlace): boolean {
+  return stopNumber !== undefined && stopStyle !== 'photoBadge';
+}
+
+function getDiameterPt(mapPlace: MapPlace): number {
+  const { place, isHighlighted, stopStyle } = mapPlace;
+  if (isNumberDisc(mapPlace) && stopStyle === 'smallDisc' && !isHighlighted) {
+    return SMALL_DISC_DIAMETER_PT;
+  }
+  if (isNumberDisc(mapPlace)) {
     return isHighlighted ? 41 : 31;
   }
   if (place.photoUrl) {
@@ -26,18 +35,21 @@ export function getPlaceMarkerSizePt(mapPlace: MapPlace): number {
 }
 
 export function PlaceMarker(mapPlace: MapPlace): ReactElement {
-  const { place, isHighlighted, isPlayed, isSaved, stopNumber } = mapPlace;
+  const { place, isHighlighted, isPlayed, isSaved, stopNumber, stopStyle } =
+    mapPlace;
+  const hasPhoto = !isNumberDisc(mapPlace);
+  const numberVariant = stopStyle === 'smallDisc' ? 'tab' : 'label';
   const diameterPt = getDiameterPt(mapPlace);
   const ringWidthPt = diameterPt > 40 ? 3 : 2;
   return (
     <MarkerFrame sizePt={getPlaceMarkerSizePt(mapPlace)}>
       <MarkerDisc
         diameterPt={diameterPt}
-        color={stopNumber === undefined ? 'surface' : 'text'}
+        color={hasPhoto ? 'surface' : 'text'}
         ringColor={isHighlighted ? 'accent' : 'surface'}
         ringWidthPt={ringWidthPt}
       >
-        {stopNumber === undefined ? (
+        {hasPhoto ? (
           <PlaceThumbnail
             place={place}
             size={diameterPt - 2 * ringWidthPt}
@@ -45,7 +57,7 @@ export function PlaceMarker(mapPlace: MapPlace): ReactElement {
           />
         ) : (
           <Typography
-            variant={isHighlighted ? 'button' : 'label'}
+            variant={isHighlighted ? 'button' : numberVariant}
             color="surface"
             maxScale={1}
           >
@@ -53,6 +65,15 @@ export function PlaceMarker(mapPlace: MapPlace): ReactElement {
           </Typography>
         )}
       </MarkerDisc>
+      {hasPhoto && stopNumber !== undefined && (
+        <View style={styles.stopBadge}>
+          <MarkerDisc diameterPt={SMALL_DISC_DIAMETER_PT} color="text">
+            <Typography variant="tab" color="surface" maxScale={1}>
+              {stopNumber}
+            </Typography>
+          </MarkerDisc>
+        </View>
+      )}
       {isSaved && <Badge icon="bookmark" edge={isPlayed ? 'top' : 'bottom'} />}
       {isPlayed && <Badge icon="check-bold" edge="bottom" />}
     </MarkerFrame>
@@ -75,6 +96,7 @@ function Badge({ icon, edge }: BadgeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  stopBadge: { position: 'absolute', left: 0, top: 0 },
   top: { position: 'absolute', right: 1, top: 1 },
   bottom: { position: 'absolute', right: 1, bottom: 1 },
 });

@@ -6,8 +6,10 @@ export interface MapPlace {
   isHighlighted?: boolean;
   isPlayed?: boolean;
   isSaved?: boolean;
-  /** Starts at 1, and is shown instead of the photo. */
+  /** Starts at 1. */
   stopNumber?: number;
+  /** How `stopNumber` is drawn. By default, a full-size disc replaces the photo. */
+  stopStyle?: 'smallDisc' | 'photoBadge';
 }
 
 /** What `StaticMap` and `InteractiveMap` show above the tiles. */

@@ -48,6 +48,15 @@ export const PlaceDetailScreen = observer(function PlaceDetailScreen({
             <Skeleton height="100%" radius={0} />
           )
         }
+        rightAction={
+          place && (
+            <PillButton
+              icon="map-outline"
+              label={t('map.label')}
+              onPress={() => navigation.navigate('Map', { placeId: place.id })}
+            />
+          )
+        }
         leftAction={
           <PillButton
             icon="chevron-left"

@@ -2,6 +2,9 @@ import { type MapContent } from '../../components/map/mapContent';
 import { type PlaceStore } from '../../stores/content/PlaceStore';
 import { decodePath, type RouteGeometry } from '@hereabouts/contracts';
 
+/** With more stops, full-size markers hide the line between them. */
+const MAX_FULL_SIZE_STOP_COUNT = 7;
+
 interface RouteMapOptions {
   stopPlaceIds: readonly string[];
   geometry: RouteGeometry;
@@ -17,6 +20,10 @@ export function getRouteMapContent(
     places: places.getPlaces(stopPlaceIds).map((place) => ({
       place,
       stopNumber: stopPlaceIds.indexOf(place.id) + 1,
+      stopStyle:
+        stopPlaceIds.length > MAX_FULL_SIZE_STOP_COUNT
+          ? 'smallDisc'
+          : undefined,
       isPlayed: reachedStopIds?.includes(place.id),
     })),
     lines: [

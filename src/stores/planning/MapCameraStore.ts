@@ -12,8 +12,6 @@ import {
 
 /** Shows about 600 m across a phone, the diameter that one search covers. */
 export const AREA_ZOOM = 16;
-/** The highest zoom of a download. */
-const STREET_ZOOM = 17;
 /** The camera follows the user in steps of this length, not on every fix. */
 const FOLLOW_STEP_PT = 60;
 /** A shorter movement is a side effect of a tap or a pinch. */
@@ -115,7 +113,7 @@ export class MapCameraStore {
         positions,
         this.size,
         FIT_INSETS,
-        STREET_ZOOM,
+        AREA_ZOOM,
       );
       this.requestCamera({ center, zoom });
     }

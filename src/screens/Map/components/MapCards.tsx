@@ -16,7 +16,7 @@ import { getFloatingStyle } from '../../../theme/surfaces';
 import { useIsStacked } from '../../../theme/textScale';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
-import { type MapFocus } from '../getMapContent';
+import { type MapFocus, getNextPlace } from '../getMapContent';
 import { type Place } from '@hereabouts/contracts';
 
 /** What floats at the bottom of the map: a notice, a place and the mini player. */
@@ -28,24 +28,25 @@ export const MapCards = observer(function MapCards({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const locationAction = useLocationAction();
-  const { guide, walk } = useStores();
-  const nextPlace = focus.route && !walk.isActive ? undefined : guide.nextPlace;
+  const stores = useStores();
+  const { problem } = stores.location;
+  const nextPlace = getNextPlace(stores, focus);
   const place = focus.place ?? nextPlace?.place;
   const isNextStop =
     place?.id === nextPlace?.place.id && nextPlace?.isRouteStop;
   return (
     <BottomBar style={{ paddingBottom: insets.bottom + SPACING.xs }}>
-      {locationAction && !focus.place && !focus.route && (
+      {problem && !focus.place && !focus.route && (
         <View style={styles.card}>
           <Banner
             tone="accentSoft"
             icon="map-marker-off-outline"
-            message={t('home.location.blocked.title')}
+            message={t(`home.location.${problem}.title`)}
             action={locationAction}
           />
         </View>
       )}
-      {place && (
+      {place && place.id !== stores.player.place?.id && (
         <PlaceCard
           place={place}
           label={isNextStop ? t('player.nextStop') : place.localizedType}

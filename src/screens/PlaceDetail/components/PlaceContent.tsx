@@ -36,6 +36,8 @@ export const PlaceContent = observer(function PlaceContent({
   const lookup = episodes.getLookup(place.id, language) ?? request.data;
   const errorCode = lookup ? undefined : request.errorCode;
   const hasNoEpisode = lookup?.episode === null;
+  // A town is looked up to plan a walk, so its sights come before its text.
+  const isArea = place.category === 'area';
 
   return (
     <>
@@ -54,6 +56,7 @@ export const PlaceContent = observer(function PlaceContent({
         />
       )}
       <PlaceActions place={place} />
+      {isArea && <PlacesAround place={place} />}
       {!lookup && !errorCode && <SkeletonText lineCount={6} />}
       {errorCode && (
         <ErrorState
@@ -75,7 +78,7 @@ export const PlaceContent = observer(function PlaceContent({
         </>
       )}
       {hasNoEpisode && <KnownFacts facts={lookup.facts} />}
-      <PlacesAround place={place} />
+      {!isArea && <PlacesAround place={place} />}
     </>
   );
 });

@@ -13,7 +13,7 @@ import { getRouteMapContent } from '../getRouteMapContent';
 import { StopList } from './StopList';
 import { type RouteGeometry } from '@hereabouts/contracts';
 
-const MAP_HEIGHT_SHARE = 0.38;
+const MAP_HEIGHT_SHARE = 0.4;
 
 interface RouteOverviewProps {
   name: string;

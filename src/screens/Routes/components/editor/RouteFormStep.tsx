@@ -157,6 +157,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.lg,
   },
-  map: { height: 190 },
+  map: { height: 210 },
   figures: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

@@ -62,6 +62,14 @@ test('shifts the passed rows by the height of the dragged row', async () => {
   expect([0, 2, 3].map((index) => drag.getShiftY(index))).toEqual([0, -140, 0]);
 });
 
+test('scrolls only back into the list after the row has reached its end', async () => {
+  const { drag } = await startDrag(0);
+
+  drag.movePointer(281, 0);
+
+  expect([1, -1].filter((deltaY) => drag.canMove(deltaY))).toEqual([-1]);
+});
+
 test('keeps the order when the system cancels the gesture', async () => {
   const { drag, getOrder } = await startDrag(0);
 

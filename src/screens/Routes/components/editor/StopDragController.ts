@@ -21,6 +21,8 @@ export class StopDragController {
   translationY = 0;
   scrollY = 0;
   private startScrollY = 0;
+  /** How far the drag has gone beyond the list; negative above it. */
+  private overshootY = 0;
   private readonly rowHeightsById = new Map<string, number>();
 
   constructor(private readonly draft: RouteDraftStore) {
@@ -44,10 +46,9 @@ export class StopDragController {
     return index < fromIndex && index >= toIndex ? height : 0;
   }
 
-  /** Whether the row can pass another one, upwards for a negative `deltaY`. */
+  /** Whether the list extends beyond the row, upwards for a negative `deltaY`. */
   canMove(deltaY: number): boolean {
-    const endIndex = deltaY < 0 ? 0 : this.draft.stops.length - 1;
-    return this.current?.toIndex !== endIndex;
+    return this.overshootY * deltaY <= 0;
   }
 
   setRowHeight(placeId: string, height: number): void {
@@ -94,12 +95,12 @@ export class StopDragController {
     const offsetY = this.translationY + this.scrollY - this.startScrollY;
     const distances = dropOffsets.map((offset) => Math.abs(offset - offsetY));
     const toIndex = distances.indexOf(Math.min(...distances));
-    this.offsetY.setValue(
-      Math.min(
-        Math.max(offsetY, dropOffsets[0]),
-        dropOffsets[dropOffsets.length - 1],
-      ),
+    const clampedOffsetY = Math.min(
+      Math.max(offsetY, dropOffsets[0]),
+      dropOffsets[dropOffsets.length - 1],
     );
+    this.overshootY = offsetY - clampedOffsetY;
+    this.offsetY.setValue(clampedOffsetY);
     if (toIndex !== this.current.toIndex) {
       this.setCurrent({ fromIndex, toIndex });
     }

@@ -25,9 +25,10 @@ export const StopPickerStep = observer(function StopPickerStep({
 }: StopPickerStepProps) {
   const { t } = useTranslation();
   const { savedPlaces } = useStores();
-  const { isLoading, errorCode, retryRequest } = usePlaces(
-    savedPlaces.placeIds,
-  );
+  const request = usePlaces(savedPlaces.placeIds);
+  const { errorCode, retryRequest } = request;
+  const isLoading =
+    request.isLoading || savedPlaces.firstLoad.status === 'pending';
   const stopCount = draft.stops.length;
 
   if (draft.selectablePlaces.length < ROUTE_STOP_RANGE.min) {
