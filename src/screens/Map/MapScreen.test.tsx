@@ -1,0 +1,59 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FakeMapView } from '../../../tests/support/fakeViews';
+import { createTownServices } from '../../../tests/support/guide';
+import { buildPlaceAt, getPosition } from '../../../tests/support/positions';
+import { renderWalk } from '../../../tests/support/renderGuide';
+
+const mill = buildPlaceAt('Mill', 20);
+const tower = buildPlaceAt('Tower', 2000);
+
+async function openMap() {
+  const app = await renderWalk({
+    ...createTownServices({ places: [mill, tower] }),
+    MapView: FakeMapView,
+  });
+  await app.pressButton('Map');
+  return app;
+}
+
+function panMap(eastM: number) {
+  fireEvent(screen.getByLabelText('Your position'), 'cameraChange', {
+    center: getPosition(eastM),
+    zoom: 16,
+  });
+}
+
+test('marks played and saved places', async () => {
+  const app = await openMap();
+
+  await act(() => app.savedPlaces.savePlace(tower));
+
+  expect(screen.getByLabelText('Mill, played')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Tower, saved')).toBeOnTheScreen();
+});
+
+test('a marker opens its place', async () => {
+  const app = await openMap();
+
+  await app.pressButton('Mill, played');
+
+  expect(screen.getByRole('heading', { name: 'Mill' })).toBeOnTheScreen();
+});
+
+test('"Search this area" adds the places around the new centre', async () => {
+  const app = await openMap();
+  panMap(2000);
+
+  await app.pressButton('Search this area');
+
+  expect(screen.getByLabelText('Tower')).toBeOnTheScreen();
+});
+
+test('says when a searched area has no places', async () => {
+  const app = await openMap();
+  panMap(1000);
+
+  await app.pressButton('Search this area');
+
+  expect(screen.getByText('No places in this area.')).toBeOnTheScreen();
+});
