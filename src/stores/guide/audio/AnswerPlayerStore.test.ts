@@ -101,3 +101,36 @@ test('stops an answer on the headset’s Pause', async () => {
 
   expect(app.services.audioPlayer.activeRequest).toBeUndefined();
 });
+
+describe('a paused answer', () => {
+  async function launchPausedAnswer() {
+    const app = await launchNarration();
+    app.answerPlayer.playAnswer(answer);
+    await app.advanceSeconds(5);
+    app.answerPlayer.pauseAnswer();
+    return app;
+  }
+
+  test('keeps the narration silent', async () => {
+    const { services } = await launchPausedAnswer();
+
+    expect(services.audioPlayer.activeRequest).toBeUndefined();
+  });
+
+  test('continues at its sentence', async () => {
+    const app = await launchPausedAnswer();
+
+    app.answerPlayer.playAnswer(answer);
+    await app.advanceSeconds(0);
+
+    expect(app.answerPlayer.sentenceIndex).toBe(1);
+  });
+
+  test('releases the guide in the background', async () => {
+    const { player, services } = await launchPausedAnswer();
+
+    services.appLifecycle.setForeground(false);
+
+    expect(player.status).toBe('playing');
+  });
+});

@@ -1,5 +1,6 @@
 import { makeAutoObservable, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
+import type { LocationStore } from '../location/LocationStore';
 import { combineSubscriptions } from '../subscriptions';
 import type { WalkStore } from '../walk/WalkStore';
 import {
@@ -9,17 +10,21 @@ import {
 } from './EpisodeChannel';
 import type { Episode } from '@hereabouts/contracts';
 
+type Context = ChannelContext & { location: LocationStore; walk: WalkStore };
+
 /** Plays what Ask and Camera say. The narration waits and resumes afterwards. */
 export class AnswerPlayerStore {
   /** The answer that is being prepared or played. */
   episodeId: string | undefined = undefined;
   /** The last answer, if its audio could not be played. */
   failedEpisodeId: string | undefined = undefined;
+  private pausePosition:
+    { episodeId?: string; sentenceIndex: number } | undefined = undefined;
   private readonly channel: EpisodeChannel;
   private releaseHold?: Unsubscribe;
   private unsubscribe?: Unsubscribe;
 
-  constructor(private readonly context: ChannelContext & { walk: WalkStore }) {
+  constructor(private readonly context: Context) {
     this.channel = new EpisodeChannel(context, 'answer');
     makeAutoObservable<this, 'context'>(this, { context: false });
   }
@@ -44,7 +49,7 @@ export class AnswerPlayerStore {
   }
 
   start(): void {
-    const { audioOutput, interruptions, walk } = this.context;
+    const { audioOutput, interruptions, location, walk } = this.context;
     this.unsubscribe = combineSubscriptions(
       reaction(
         () => interruptions.interruption,
@@ -57,6 +62,11 @@ export class AnswerPlayerStore {
       reaction(
         () => walk.isActive,
         () => this.stopAnswer(),
+      ),
+      // In a pocket, a paused answer would silence the rest of the walk.
+      reaction(
+        () => this.pausePosition !== undefined && !location.isForeground,
+        (isPausedInBackground) => isPausedInBackground && this.stopAnswer(),
       ),
     );
   }
@@ -80,18 +90,32 @@ export class AnswerPlayerStore {
     return this.context.audioOutput.releaseAudio();
   }
 
+  /** A paused answer continues at the start of its sentence. */
   playAnswer(episode: Episode): void {
+    const startSentenceIndex =
+      this.pausePosition?.episodeId === episode.id
+        ? this.pausePosition.sentenceIndex
+        : undefined;
     this.releaseHold = this.holdGuide();
     this.episodeId = episode.id;
     this.failedEpisodeId = undefined;
     this.channel.startJob({
+      startSentenceIndex,
       loadEpisode: async () => episode,
       onFinished: (outcome) => this.finishAnswer(outcome),
     });
   }
 
+  /** Keeps holding the guide, so that Pause does not start the narration. */
+  pauseAnswer(): void {
+    const { episodeId, sentenceIndex } = this;
+    this.releaseHold = this.holdGuide();
+    this.pausePosition = { episodeId, sentenceIndex };
+  }
+
   stopAnswer(): void {
     this.channel.cancelJob();
+    this.pausePosition = undefined;
     this.episodeId = undefined;
     this.releaseHold?.();
   }

@@ -10,6 +10,7 @@ export type JobOutcome = 'ended' | 'noEpisode' | 'failed';
 
 interface EpisodeJob {
   artworkUri?: string;
+  startSentenceIndex?: number;
   loadEpisode(): Promise<Episode | null>;
   /** Read after loading, because the user keeps walking. */
   getSide?(): Side | undefined;
@@ -63,6 +64,7 @@ export class EpisodeChannel {
         this.setPlayback(job, episode, {
           audio,
           leadIn,
+          startSentenceIndex: job.startSentenceIndex,
           onError: () => this.switchToServerAudio(job, episode),
         });
         job.onStarted?.(episode);
