@@ -16,7 +16,8 @@ export const cameraContracts = {
   identifyPhoto: {
     request: z.object({
       id: z.uuid(),
-      walkId: z.uuid(),
+      /** Absent when the player is open outside a walk. */
+      walkId: z.uuid().optional(),
       position: positionSchema,
       language: languageSchema,
       /** More than `MAX_PHOTO_BYTES` is refused with `photoTooLarge`. */
