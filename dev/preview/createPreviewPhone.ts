@@ -6,11 +6,13 @@ import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
 import { SimulatedWalker } from '../fakes/SimulatedWalker';
 import { BrowserAudioPlayer } from './BrowserAudioPlayer';
 import { BrowserFileStorage, browserKeyValueStorage } from './browserStorage';
-import { PreviewCameraView } from './PreviewCameraView';
+import { PreviewCamera } from './PreviewCamera';
+import { createPreviewCameraView } from './PreviewCameraView';
 import { PreviewMapView } from './PreviewMapView';
 
 /** What the panel, the screenshots and the browser tests control. */
 export interface PreviewPhone {
+  camera: PreviewCamera;
   device: Omit<FakeDevice, 'audioPlayer' | 'keyValueStorage'>;
   rootStore: RootStore;
   walker: SimulatedWalker;
@@ -29,6 +31,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
   const fileStorage = new BrowserFileStorage(fakes.connectivity);
   await fileStorage.restoreFiles();
   const device = { ...fakes, fileStorage };
+  const camera = new PreviewCamera();
   const rootStore = new RootStore({
     ...device,
     ...createEmulatorClients(device, browserLocalPersistence),
@@ -39,10 +42,11 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
       getLanguageCodes: () =>
         navigator.languages.map((tag) => new Intl.Locale(tag).language),
     },
-    CameraView: PreviewCameraView,
+    CameraView: createPreviewCameraView(camera),
     MapView: PreviewMapView,
   });
   return {
+    camera,
     device,
     rootStore,
     walker: new SimulatedWalker(device.location, systemClock),

@@ -8,11 +8,13 @@ import {
   createLibraryStores,
   type LibraryStores,
 } from './library/libraryStores';
+import { QuestionStore } from './questions/QuestionStore';
 
 export type Stores = UserContext &
   AccountStores &
   LibraryStores &
   GuideStores & {
+    questions: QuestionStore;
     /** Each store comes after the stores that it uses. */
     startOrder: StoreLifecycle[];
   };
@@ -22,6 +24,12 @@ export function createStores(context: UserContext): Stores {
   const account = createAccountStores(context);
   const library = createLibraryStores({ ...context, ...account });
   const guide = createGuideStores({ ...context, ...account, ...library });
-  const stores = { ...account, ...library, ...guide };
+  const questions = new QuestionStore({
+    ...context,
+    ...account,
+    ...library,
+    ...guide,
+  });
+  const stores = { ...account, ...library, ...guide, questions };
   return { ...context, ...stores, startOrder: Object.values<object>(stores) };
 }

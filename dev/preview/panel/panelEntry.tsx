@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { fetchTour } from '../../controlClient';
 import type { PreviewPhone } from '../createPreviewPhone';
 import { loadFonts } from '../loadFonts';
+import { CameraSection } from './CameraSection';
 import {
   applyDeviceSettings,
   DeviceSection,
@@ -47,6 +48,7 @@ function PreviewPage(): ReactNode {
             }}
           />
           <FaultSection />
+          <CameraSection camera={phone.camera} />
           <InteractionSection device={phone.device} />
           <button onClick={() => setLaunchCount(launchCount + 1)}>
             Kill and reopen the app
