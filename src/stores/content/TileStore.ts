@@ -110,10 +110,6 @@ export class TileStore {
     );
   }
 
-  /**
-   * Also deletes the tiles that react-native-maps has fetched, which it writes
-   * into the same directories without any limit.
-   */
   async deleteUnreferencedTiles(): Promise<void> {
     const { manifests, services } = this.context;
     for (const key of (await this.readTileSizes()).keys()) {

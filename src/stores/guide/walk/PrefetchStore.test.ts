@@ -1,6 +1,7 @@
 import {
   createTownServices,
   launchWalk,
+  stallForever,
 } from '../../../../tests/support/guide';
 import { buildPlaceAt } from '../../../../tests/support/positions';
 
@@ -57,4 +58,18 @@ test('prefetches again in a new language', async () => {
   await app.advanceSeconds(0);
 
   expect(app.episodes.getLookup(gate.id, 'fr')).toBeDefined();
+});
+
+test('prefetches nothing while a narration is being prepared', async () => {
+  const mill = buildPlaceAt('Mill', 10);
+  const services = createTownServices({
+    places: [mill, buildPlaceAt('Tower', 60)],
+  });
+  services.api.handlers.getEpisode = stallForever;
+
+  await launchWalk(services);
+
+  expect(services.api.listRequests('getEpisode')).toMatchObject([
+    { placeId: mill.id },
+  ]);
 });

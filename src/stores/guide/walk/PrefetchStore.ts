@@ -36,7 +36,9 @@ export class PrefetchStore {
 
   private get places(): Place[] {
     const { guide, location, player, routeProgress } = this.context;
-    if (player.isPaused || !canTriggerSoon(location.track)) {
+    // A narration that the user is waiting for gets the network to itself.
+    const isUserWaiting = player.status === 'preparing';
+    if (isUserWaiting || player.isPaused || !canTriggerSoon(location.track)) {
       return [];
     }
     const places = new Set([
