@@ -47,9 +47,7 @@ async function captureSearch(phone: ScenePage): Promise<void> {
 
 async function capturePlaceStates(phone: ScenePage): Promise<void> {
   const { page, t } = phone;
-  await page.route('**/getEpisode', (route) =>
-    refuseCall(route, 'sourcesUnavailable'),
-  );
+  await page.route('**/getEpisode', refuseCall);
   await openPlace(
     phone,
     phone.language === 'de' ? 'Lindenpark' : 'Linden Park',

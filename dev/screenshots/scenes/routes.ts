@@ -1,4 +1,4 @@
-import { refuseCall } from '../refuseCall';
+import { refuseCallWithCode } from '../refuseCall';
 import { saveNearbyPlaces } from '../saveNearbyPlaces';
 import type { ScenePage } from '../ScenePage';
 
@@ -98,7 +98,7 @@ async function captureSuggestion(phone: ScenePage): Promise<void> {
   await phone.setOnline(true);
 
   await page.route('**/suggestRoute', (route) =>
-    refuseCall(route, 'tooFewPlaces'),
+    refuseCallWithCode(route, 'tooFewPlaces'),
   );
   await page.getByRole('radio').last().click();
   await phone.pressButton(t('routes.suggest.submit'));
