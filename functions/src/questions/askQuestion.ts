@@ -1,0 +1,89 @@
+import {
+  joinSentences,
+  questionSchema,
+  type ApiResponse,
+  type Episode,
+  type ParsedRequest,
+  type Question,
+} from '@hereabouts/contracts';
+import { runUserTransaction } from '../accounts/applyChange';
+import type { Dependencies } from '../core/dependencies';
+import { DOCUMENT_FORMAT_VERSION, getUserReference } from '../core/firebase';
+import { computeHash } from '../core/hashes';
+import { getCachedEpisode } from '../episodes/getCachedEpisode';
+import { getEpisodesById } from '../episodes/getEpisodesById';
+import { GENERATOR_VERSION } from '../narration/composeScripts';
+import { answerQuestion } from './answerQuestion';
+import { loadKnowledgeBase } from './loadKnowledgeBase';
+
+/** The episode is shared by all users, so nothing in it derives from `text`. */
+async function getAnswerEpisode(
+  dependencies: Dependencies,
+  { placeId, language, text }: ParsedRequest<'askQuestion'>,
+): Promise<Episode | null> {
+  const script = answerQuestion(
+    text,
+    await loadKnowledgeBase(dependencies, placeId, language),
+  );
+  if (!script) {
+    return null;
+  }
+  const { episode } = await getCachedEpisode(dependencies, {
+    placeId,
+    language,
+    kind: 'answer',
+    partIndex: 0,
+    variant: computeHash(joinSentences(script.sentences)),
+    generatorVersion: GENERATOR_VERSION,
+    composeContent: async () => ({ script, partCount: 1, facts: [] }),
+  });
+  return episode;
+}
+
+/** Returns the stored question, which is an earlier one if its id is taken. */
+function storeQuestion(
+  dependencies: Dependencies,
+  userId: string,
+  question: Question,
+): Promise<Question> {
+  const reference = getUserReference(dependencies, userId)
+    .collection('questions')
+    .doc(question.id);
+  return runUserTransaction(dependencies, userId, async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (snapshot.exists) {
+      return questionSchema.parse(snapshot.data());
+    }
+    transaction.create(reference, {
+      formatVersion: DOCUMENT_FORMAT_VERSION,
+      ...question,
+    });
+    return question;
+  });
+}
+
+export async function askQuestion(
+  dependencies: Dependencies,
+  request: ParsedRequest<'askQuestion'>,
+  userId: string,
+): Promise<ApiResponse<'askQuestion'>> {
+  const { id, walkId, placeId, text } = request;
+  const askedAt = new Date().toISOString();
+  const answer = await getAnswerEpisode(dependencies, request);
+  const question = await storeQuestion(dependencies, userId, {
+    id,
+    walkId,
+    placeId,
+    text,
+    answerEpisodeId: answer?.id,
+    askedAt,
+  });
+  if (question.answerEpisodeId === answer?.id) {
+    return { question, answer };
+  }
+  // A repeated id gets the answer of its first request.
+  const { results } = await getEpisodesById(dependencies, {
+    episodeIds: question.answerEpisodeId ? [question.answerEpisodeId] : [],
+  });
+  return { question, answer: results.at(0)?.episode ?? null };
+}

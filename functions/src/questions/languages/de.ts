@@ -1,0 +1,321 @@
+import { stemmer } from '@orama/stemmers/german';
+import { stopwords } from '@orama/stopwords/german';
+import type { Vocabulary } from './vocabulary';
+
+const BUILD = `gebaut, erbau*, bauen, baute*, bau, baus, erricht*, entstand*,
+  entstehung, geschaffen, erschaffen, schuf, gemacht, gegründet, gründete,
+  angelegt, aufgestellt, hingestellt, konstruiert, gefertigt, hergestellt`;
+const STYLES = `*gotisch*, *gotik, *barock*, *romanisch*, *romanik, *renaissance*,
+  *klassizis*, rokoko*, art déco, bauhaus, historismus, brutalis*, byzantinisch*`;
+const MATERIALS = `*stein, *steine, *steinen, ziegel*, marmor*, granit*, holz,
+  *beton, bronze*, kupfer*, eisen, gusseisen, stahl, metall, schiefer, fachwerk`;
+const DAYS = `heute, morgen, jetzt, gerade, momentan, aktuell, täglich, tag, tage*,
+  montag*, dienstag*, mittwoch*, donnerstag*, freitag*, samstag*, sonntag*,
+  woche*, feiertag*, morgens, abend*, *mittag*, nachts, winter, sommer`;
+const ENTER =
+  'rein, reingehen, reinkommen, reinzu*, hinein*, besichtig*, besuch*, betreten';
+const STATUES =
+  'Statue, Denkmal, Mahnmal, Skulptur, Kunstwerk, Werk, Standbild';
+
+export const germanVocabulary: Vocabulary = {
+  stemWord: stemmer,
+  transliteration: /(?<=[aou])e/g,
+  hasCompounds: true,
+  stopWords: [
+    ...stopwords,
+    'wurde',
+    'wurden',
+    'worden',
+    'wer',
+    'wen',
+    'wem',
+    'wessen',
+    'wann',
+    'warum',
+    'wieso',
+    'weshalb',
+    'viele',
+    'wieviel',
+    'beim',
+  ],
+  fillerWords: `bitte, danke, hey, hallo, ok, okay, äh, ähm, hm, oh, ach, na, ja,
+    entschuldigung, sag, sage*, erzähl*, weiß*, wissen, wüsste, frage*, ahnung,
+    erklär*, verrat*, interessier*, kannst, könnt*, möcht*, gern*, hätte, hast,
+    gib, gibt, gibts, gab, mal, eigentlich, genau, ungefähr, etwa, circa, ca,
+    überhaupt, wohl, schon, eben, halt, bloß, vielleicht, zufällig, wirklich,
+    echt, ganz*, ziemlich, eher, bisschen, nochmal, immer, je, jemals, jemand*,
+    irgend*, art, sorte, schön*, riesig*, toll*, s, n, ne, nen, is, darüber,
+    davon, daran, drüben, stimmt, kurz, insgesamt`,
+  synonyms: [
+    'bauen, gebaut, erbaut, errichtet, Bau',
+    'fertig, fertiggestellt, vollendet, vollendete',
+    'eröffnet, eingeweiht',
+    'begann, begonnen, Beginn',
+    'zerstört, beschädigt, bombardiert, Bombe',
+    'Krieg, Weltkrieg, Bombe',
+    'Brand, Feuer, gebrannt, abgebrannt, brannte',
+    'restauriert, renoviert, saniert, repariert, Reparatur',
+    'starb, gestorben, Tod',
+    'begraben, bestattet, beigesetzt, Grab',
+    'bezahlt, finanziert',
+    'Stufen, Treppe, Treppenstufen',
+    'passen, Platz, Sitzplätze, fasst',
+    'Menschen, Leute, Personen, Einwohner',
+    'Spitzname, Volksmund',
+    'leben, wohnen',
+    'wiegt, Gewicht, schwer',
+    'barrierefrei, Rollstuhl, rollstuhlgerecht',
+  ],
+  practicalWords: `wetter, regne*, toilette*, klo, wc, wlan, parken, parkplatz,
+    taxi, geldautomat, nächste*, morgen, heute abend, wie spät, essen, kaffee,
+    mein*, dein*, bist du, uhr$`,
+  overviewPhrases: `was ist das, was ist dies*, was sehe ich, wo bin ich,
+    wo sind wir, wie heißt, was über, etwas über`,
+
+  placeNouns: 'Ort, Ding, Teil, Stelle, Sehenswürdigkeit, Anlage',
+  structureNouns: 'Gebäude, Bauwerk, Bau, Denkmal, Monument',
+  categoryNouns: {
+    worship: 'Kirche, Gotteshaus',
+    castle: 'Schloss, Burg, Palast, Festung',
+    ruins: 'Ruine',
+    memorial: STATUES,
+    artwork: STATUES,
+    building: 'Haus',
+    park: 'Park, Garten',
+    street: 'Straße, Platz',
+    area: 'Gegend, Stadt, Dorf, Viertel, Stadtteil, Bezirk',
+  },
+  aspectNouns: 'Name, Namen, Bauarbeiten, Grundstein',
+  subjectModifiers:
+    'der, die, das, dieser, diese, dieses, heutige, seinen, ihren',
+  complementWords: 'des, der, von',
+  subjectPronouns: 'er, sie, es wurde, es ist, es war',
+  possessivePronouns: 'sein, seine, seinen, ihr, ihre, ihren',
+  anaphors: `er, sie, sein, seine*, ihr, ihre*, dies*, dessen, deren, beide*,
+    solche*, dabei, dadurch, damit, danach, daher, dort, aber, und, letztere*`,
+
+  answerTypes: {
+    time: {
+      question: `wann, welchem jahr*, welches jahr*, welcher zeit, welchem datum,
+        welchem tag, welcher epoche, wie viel uhr`,
+      evidence: 'jahrhundert*, jahr #, # v chr, # n chr, mittelalter*',
+    },
+    person: { question: 'wer, wen, wem, wessen', evidence: 'von, durch' },
+    quantity: {
+      question: `wie viel*, wieviel*, wie lang*, wie hoch, wie groß, wie breit,
+        wie tief, wie weit, wie schwer, wie dick, wie alt, wie oft`,
+      evidence: `zwei, drei, vier, fünf, sechs, sieben, acht, neun, *zehn, elf,
+        zwölf, *zig, hundert*, *tausend*, million*, hälfte`,
+    },
+    location: {
+      question: 'wo, woher, wohin',
+      evidence: 'in, im, an, am, auf, bei, unter, hinter, neben, aus, nach',
+    },
+    reason: {
+      question: 'warum, wieso, weshalb, weswegen, welchem grund',
+      evidence:
+        'weil, wegen, aufgrund, da, um, deshalb, daher, infolge, nachdem, denn, grund',
+    },
+    permission: {
+      question:
+        'kann ich, kann man, können wir, darf, dürfen, erlaubt, muss ich, muss man',
+      evidence: 'erlaubt, verboten, gestattet, besucher*, zugänglich, führt zu',
+    },
+    any: { question: 'was, welche*, wie, woraus, wofür, wozu' },
+  },
+
+  intents: {
+    date: {
+      suggestion: 'Wann wurde das gebaut?',
+      cues: [
+        `wann, jahr, jahrhundert, zeit, epoche, wie lange & ${BUILD}, fertig*,
+          vollendet, stammt, begonnen, eingeweiht, enthüllt, eröffnet`,
+        `wie alt, alter, baujahr, bauzeit, baubeginn, entstehungszeit,
+          entstehungsjahr, erbauungs*, datier*, von wann ist, welchem jahr*,
+          welches jahr*, aus welcher zeit, jahre alt`,
+        'wie lange, seit wann, wie viele jahre & steht, gibt, gibts, existiert, besteht',
+        '^ist, ^stammt, ist das & alt, älter, neu, modern, mittelalter*, antik, jahrhundert, neubau',
+      ],
+      neutralWords:
+        'ursprünglich, erstmals, begann, angefangen, her, gedauert, dauerte, #, richtig',
+      evidence: `erbaut*, gebaut, errichtet*, gegründet*, angelegt*, vollendet*,
+        fertiggestellt*, entstand*, stammt aus, eröffnet*, eingeweiht*, enthüllt*,
+        geschaffen*, gegossen, erstmals`,
+    },
+    creator: {
+      suggestion: 'Von wem stammt das?',
+      cues: [
+        `wer, wem, wessen & ${BUILD}, entw*rf*, geplant, plante, pläne*, gestaltet*,
+          gemalt, stammt, stammen, dahinter, hinter, verantwortlich, werk, idee,
+          auftrag, bezahlt, finanziert, designt`,
+        `architekt, architekten, architektin, *baumeister*, erbauer*, bauherr*,
+          künstler*, bildhauer*, schöpfer*, gründer*, urheber*, von wem ist`,
+      ],
+      neutralWords:
+        'hieß, heißt, name*, bekannt*, berühmt*, ursprünglich, ließ, lassen, steckt, gegeben, damals, ausgedacht',
+      specificWords: 'bezahlt, finanziert, gemalt',
+      evidence: `entworfen, entwarf, entwurf, entwürfen, plänen, erbaut, errichtet,
+        geschaffen, schuf, gegründet, gestaltet, angelegt, werk
+        & von, durch, unter, architekt*, *baumeister*, bildhauer*`,
+    },
+    subject: {
+      suggestion: 'An wen oder was erinnert das?',
+      cues: [
+        `dargestellt, darstell*, dar, abgebildet, erinner*, gewidmet, geweiht,
+          gedenk*, zu ehren, geehrt, ehrt, symbolisier*, verkörper*, verewigt,
+          schutzpatron*, wofür steht, motiv`,
+        `wer ist, wer war, wer sind, wer soll & das$, da$, hier$, der$, die$, sein$,
+          mann, frau, typ, kerl, person*, figur*, reiter, dame, herr, oben, leute`,
+        'wer, wen, wem, wessen & statue, büste, denkmal, pferd, sockel, gedacht, zu sehen',
+        'was, wen & zeigt, zeigen',
+      ],
+      neutralWords:
+        'stellt, stellen, ereignis, heilige*, steht, sitzt, woran, sieht, skulptur',
+      evidence: `zeigt, erinnert an, gewidmet, zu ehren, zum gedenken,
+        zur erinnerung, dar, denkmal für, heiligen * geweiht`,
+    },
+    nameOrigin: {
+      suggestion: 'Woher kommt der Name?',
+      cues: [
+        'benannt, namensgeb*, namensherkunft, namensursprung, namenspatron*, etymolog*',
+        'warum, wieso, weshalb, wie kommt & heißt, heißen, genannt, nennt',
+        `name, namen, namens, bezeichnung & warum, wieso, woher, wo, wie kam,
+          wie kommt, gekommen, ursprung, herkunft, bedeut*, hinter, auf sich,
+          entstand*, geschichte, erklär*, bekommen, gegeben`,
+      ],
+      neutralWords:
+        'stammt, her, wonach, steckt, trägt, komisch*, seltsam*, erhalten, leitet, ab, rührt',
+      evidence: `benannt, seinen namen, ihren namen, den namen, name geht,
+        name stammt, name leitet, name bedeutet, namensgeb*, volksmund`,
+      headings: 'name*, etymologie',
+    },
+    history: {
+      suggestion: 'Was ist hier passiert?',
+      cues: [
+        `*geschicht*, histori*, geschah, geschehen, ereignis*, ereignet*, story,
+          vergangenheit, hintergrund, zugetragen, abgespielt, stattgefunden,
+          im laufe der, erlebt`,
+        'ist, war, hier & passiert*, los',
+        `^wurde, ^hat, ^war, ^gab & *krieg*, bomb*, zerstört, beschädigt, brand,
+          *gebrannt, wiederaufgebaut, schlacht, restauriert`,
+      ],
+      neutralWords: `wichtig*, bekannt*, berühmt*, interessant*, spannend*,
+        besonder*, bedeut*, früher, damals, steckt, dahinter, zeit, jahr*, kurze*,
+        fand*, statt`,
+      specificWords:
+        '*krieg*, bomb*, zerstört, beschädigt, brand, *gebrannt, wiederaufgebaut, schlacht, restauriert',
+      evidence: 'wurde*, war, waren, ließ, kam, entstand*, begann, *te, *ten',
+      headings: '*geschichte, entstehung',
+    },
+    height: {
+      suggestion: 'Wie hoch ist das?',
+      cues: [
+        'hoch, *höhe, höher, höchste*, wie viele meter, wie viel meter, wieviel* meter, wie groß, größe',
+      ],
+      neutralWords:
+        'ragt, geht, reicht, misst, spitze, oben, punkt, boden, meter*, hundert, #, hinauf, rauf',
+      evidence: 'meter*, m & hoch, hohe*, *höhe, erhebt, ragt',
+    },
+    hours: {
+      suggestion: 'Wann ist geöffnet?',
+      cues: [
+        `geöffnet, offen, öffnet, öffnen, öffnungs*, geschlossen, schließ*,
+          besuchszeit*, besichtigungszeit*, ruhetag, einlass, zumachen, aufmachen`,
+        'macht, machen, hat, haben, ist & auf$, zu$',
+        `wann, uhr, wie lange, ${DAYS} & ${ENTER}`,
+      ],
+      neutralWords:
+        'ab, uhrzeit, zeit*, spät, früh, bald, gleich, letzte*, #, komm*, darf, jahr, öffentlich*',
+      evidence: 'öffnungszeit*',
+    },
+    fee: {
+      suggestion: 'Was kostet der Eintritt?',
+      cues: [
+        `eintritt*, kostet, kosten*, gratis, umsonst, *ticket*, preis*, *gebühr*,
+          zahlen, bezahlen, zahlt, zahle, teuer, ermäßig*, *rabatt*`,
+        'brauch*, kaufen & karte*',
+      ],
+      neutralWords: `${ENTER}, frei*, geld, hoch, erwachsene*, kind*, student*,
+        familie*, person, pro, euro, komm*, zugang, verlang*, nötig`,
+      specificWords: 'ermäßig*, *rabatt*',
+      evidence: 'eintritt*',
+    },
+    style: {
+      suggestion: 'Welcher Stil ist das?',
+      cues: [
+        `*stil, *stils, stilrichtung, stilepoche, stilistisch, architektur*, architektonisch*, bauart, kunstepoche, ${STYLES}`,
+        'epoche & gehört, zuordnen, zuzuordnen',
+      ],
+      neutralWords: `${BUILD}, nennt, heißt, gehalten, richtung, handelt, einordnen, zählt, gestaltet, sieht, lässt`,
+      evidence: `*stil, *stils, ${STYLES}`,
+    },
+    material: {
+      suggestion: 'Woraus besteht das?',
+      cues: [
+        `*material*, baustoff*, werkstoff*, woraus, aus was, *steinart, gold, glas, ${MATERIALS}`,
+        `womit & ${BUILD}`,
+      ],
+      neutralWords:
+        'besteh*, verwendet, benutzt, verbaut, echte*, massiv*, mauer*, wände, fassade, außen, hauptsächlich',
+      evidence: MATERIALS,
+    },
+    purpose: {
+      suggestion: 'Wozu dient das?',
+      cues: [
+        '*zweck*, funktion, dient*, gedient, genutzt, benutzt, nutzung, nutzt, wozu, wofür, in betrieb, sinn, aufgabe',
+        `warum, wieso, weshalb, grund & ${BUILD}, steht`,
+        `für wen, für was & ${BUILD}, gut, da`,
+        'was war & früher$, ursprünglich, vorher, früher mal',
+        'was & drin, untergebracht',
+      ],
+      neutralWords:
+        'heute, heutzutage, ursprünglich*, früher, damals, verwendet, gedacht, gebraucht, befindet, erfüllt*, aktuell',
+      evidence:
+        'dient*, genutzt, beherbergt*, sitz, residenz, untergebracht, leitete, führte',
+    },
+    nearby: {
+      suggestion: 'Was gibt es in der Nähe?',
+      cues: [
+        `nähe, nahe, umgebung, umkreis, in der gegend, um die ecke, nebenan,
+          drumherum, ringsum, rundherum, herum, fußläufig, gehweite, laufweite,
+          zu fuß, nahegelegen*`,
+        'wohin, was, wo & als nächstes, danach, anschließend, von hier',
+        'noch, sonst, andere*, weitere* & sehen, ansehen, anschauen, angucken, besichtigen, sehenswürdigkeit*, sehenswert*, entdecken',
+        'nächste* & sehenswürdigkeit*, attraktion*, ziel',
+      ],
+      neutralWords: `lohn*, interessant*, spannend*, empf*hl*, liegt, liegen,
+        befinde*, geh*, hingehen, besuch*, orte, tipp*, direkt, gleich, erreich*,
+        zeig*, finde*`,
+    },
+    more: {
+      suggestion: 'Erzähl mir mehr',
+      cues: [
+        `mehr, weiter*, detail*, einzelheiten, fakt*, fun fact*, info*,
+          interessant*, besonder*, ausführlich*, genauer*, wissenswert*, noch was,
+          noch etwas, was noch, sonst noch, und dann`,
+        'noch & wissen, weißt, erzählen, sagen',
+        `was ist das, was ist dies*, was sehe ich, wo bin ich, wo sind wir,
+          wie heißt, was über, etwas über`,
+        'warum, wofür & bekannt, berühmt, wichtig',
+      ],
+      neutralWords:
+        'erfahren, hören, mach, red*, sprich, spannend*, lustig*, paar, geh*, geben, berichten',
+    },
+  },
+
+  visit: {
+    weekdayAbbreviations: ['Mo', 'Di', 'Mi', 'Do', 'Fr', 'Sa', 'So'],
+    everyDay: 'täglich',
+    publicHolidays: 'an Feiertagen',
+    allDay: 'rund um die Uhr',
+    closed: 'geschlossen',
+    formatDayRange: (first, last) => `${first} bis ${last}`,
+    formatTimeRange: (start, end) => `von ${start} bis ${end} Uhr`,
+    formatGuideHours: (hours) =>
+      `Der Reiseführer nennt diese Öffnungszeiten: ${hours}.`,
+    formatMapHours: (hours) =>
+      `Die Karte nennt diese Öffnungszeiten: ${hours}.`,
+    formatGuidePrice: (price) => `Zum Eintritt steht im Reiseführer: ${price}.`,
+    formatMapPrice: (price) => `Laut Karte kostet der Eintritt ${price}.`,
+  },
+};

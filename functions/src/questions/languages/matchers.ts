@@ -1,0 +1,116 @@
+import { normalizeText, type Language } from '@hereabouts/contracts';
+import {
+  createWordPattern,
+  parseWordList,
+} from '../../narration/text/wordPatterns';
+import { germanVocabulary } from './de';
+import { englishVocabulary } from './en';
+import { spanishVocabulary } from './es';
+import { frenchVocabulary } from './fr';
+import { norwegianVocabulary } from './nb';
+import type { Cue, Vocabulary, WordList } from './vocabulary';
+
+/** A shorter stem occurs inside unrelated words. */
+const MIN_COMPOUND_PART_LENGTH = 5;
+
+/** Applies a vocabulary to text. All methods but `listWords` take its output. */
+export class Matcher {
+  /** Bounded, because the keys come from the vocabulary only. */
+  private readonly patterns = new Map<WordList, RegExp>();
+  private readonly stopWords: Set<string>;
+  private readonly synonymStems: string[][];
+
+  constructor(readonly vocabulary: Vocabulary) {
+    this.stopWords = new Set(this.listWords(vocabulary.stopWords.join(' ')));
+    this.synonymStems = vocabulary.synonyms.map((group) =>
+      this.listWords(group).map(vocabulary.stemWord),
+    );
+  }
+
+  /** The words of `text`, without case, accents or punctuation. */
+  listWords(text: string): string[] {
+    const { transliteration } = this.vocabulary;
+    return normalizeText(text)
+      .split(' ')
+      .filter((word) => word !== '')
+      .map((word) =>
+        transliteration ? word.replace(transliteration, '') : word,
+      );
+  }
+
+  isStopWord(word: string): boolean {
+    return this.stopWords.has(word);
+  }
+
+  /** The first match of `wordList`, and the longest at that index. */
+  findPhrase(
+    words: readonly string[],
+    wordList: WordList,
+  ): RegExpExecArray | null {
+    return this.getPattern(wordList).exec(words.join(' '));
+  }
+
+  hasPhrase(words: readonly string[], wordList?: WordList): boolean {
+    return wordList !== undefined && this.findPhrase(words, wordList) !== null;
+  }
+
+  startsWithPhrase(words: readonly string[], wordList: WordList): boolean {
+    return this.findPhrase(words, wordList)?.index === 0;
+  }
+
+  /** The number of words that match `cue`, or 0 if one of its lists is unmet. */
+  countCueWords(words: readonly string[], cue: Cue): number {
+    const phrases = cue
+      .split('&')
+      .map((wordList) => this.findPhrase(words, wordList)?.[0]);
+    return phrases.includes(undefined)
+      ? 0
+      : phrases.join(' ').split(' ').length;
+  }
+
+  /** The stem of `word`, then those of its synonyms. */
+  listSynonymStems(word: string): string[] {
+    const stem = this.vocabulary.stemWord(word);
+    const groups = this.synonymStems.filter((group) => group.includes(stem));
+    return [...new Set([stem, ...groups.flat()])];
+  }
+
+  /** The indexes of the forms, compounds and synonyms of `keyword` in `words`. */
+  listKeywordIndexes(words: readonly string[], keyword: string): number[] {
+    const { stemWord, hasCompounds } = this.vocabulary;
+    const stems = this.listSynonymStems(keyword);
+    const compoundParts = stems.filter(
+      (stem) => hasCompounds && stem.length >= MIN_COMPOUND_PART_LENGTH,
+    );
+    return words.flatMap((word, index) =>
+      stems.includes(stemWord(word)) ||
+      compoundParts.some((part) => word.includes(part))
+        ? [index]
+        : [],
+    );
+  }
+
+  private getPattern(wordList: WordList): RegExp {
+    let pattern = this.patterns.get(wordList);
+    if (!pattern) {
+      const entries = parseWordList(wordList)
+        .map((entry) =>
+          entry.replace(/[\p{L}'-]+/gu, (word) =>
+            this.listWords(word).join(' '),
+          ),
+        )
+        .sort((first, second) => second.length - first.length);
+      pattern = createWordPattern([...new Set(entries)].join());
+      this.patterns.set(wordList, pattern);
+    }
+    return pattern;
+  }
+}
+
+export const MATCHERS: Record<Language, Matcher> = {
+  en: new Matcher(englishVocabulary),
+  nb: new Matcher(norwegianVocabulary),
+  de: new Matcher(germanVocabulary),
+  fr: new Matcher(frenchVocabulary),
+  es: new Matcher(spanishVocabulary),
+};

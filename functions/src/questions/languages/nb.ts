@@ -1,0 +1,302 @@
+import { stemmer } from '@orama/stemmers/norwegian';
+import { stopwords } from '@orama/stopwords/norwegian';
+import type { Vocabulary } from './vocabulary';
+
+const BUILD = `bygget, bygd, bygde, bygga, bygge, bygging*, oppfør*, reist*, laget,
+  lagd*, laga, lage, skapt*, grunnla*, anlagt, anla, satt opp, satte opp,
+  konstruer*, etabler*`;
+const STYLES = `*gotisk*, *gotikk*, *barokk*, *romansk*, *renessanse*, *klassisis*,
+  *klassisk*, rokokko*, jugend*, art deco, funkis*, modernis*, brutalis*`;
+const MATERIALS = `*stein, *steinen, tegl*, marmor*, granitt*, av tre, i tre,
+  treverk, tømmer, betong*, bronse*, kobber*, jern, støpejern, stål, metall*,
+  skifer`;
+const DAYS = `i dag, idag, i kveld, i morgen, nå, daglig, dag, dager, dagen,
+  mandag*, tirsdag*, onsdag*, torsdag*, fredag*, lørdag*, søndag*, helg*,
+  helligdag*, hverdag*, ukedag*, morgenen, kveld*, ettermiddag*, vinter*, sommer*`;
+const ENTER = 'komme inn, kommer inn, gå inn, slippe inn, slipper inn, besøk*';
+const STATUES = 'statue, monument, minnesmerke, skulptur, kunstverk, verk';
+
+export const norwegianVocabulary: Vocabulary = {
+  stemWord: stemmer,
+  transliteration: /(?<=a)a|(?<=o)e/g,
+  hasCompounds: true,
+  stopWords: [...stopwords, 'mye', 'hvilket'],
+  fillerWords: `takk, hei, hallo, ok, okei, eh, øh, hm, oi, unnskyld, vær, snill,
+    vennligst, fortell*, vet, vite, veit, lurer, lurte, nysgjerrig, aner, anelse,
+    peiling, spørre, forklar*, gjerne, lyst, gi, få, får, fikk, fått, egentlig,
+    nøyaktig, akkurat, omtrent, cirka, ca, liksom, altså, vel, jo, nok, kanskje,
+    forresten, faktisk, virkelig, veldig, ganske, helt, hele, litt, igjen, slags,
+    type, sort, fortsatt, fremdeles, ennå, enda, gang, noensinne, flott*, fin,
+    fine, vakre, svære, digre, foran, finnes, fins, tror, herre, derre, sant, må`,
+  synonyms: [
+    'bygge, bygget, bygd, bygde, oppført, reist',
+    'ferdig, fullført',
+    'åpnet, innviet',
+    'begynte, startet',
+    'ødelagt, ødela, skadet, bombet, bombe',
+    'krig, bombe, verdenskrig',
+    'brann, brant, brent',
+    'restaurert, reparert, reparasjon, gjenoppbygd',
+    'døde, død',
+    'begravet, gravlagt, grav',
+    'betalte, finansiert, bekostet',
+    'trinn, trapp, trappetrinn',
+    'sitteplasser, rommer, kapasitet',
+    'mennesker, personer, folk, sitteplasser',
+    'kallenavn, kalles, folkemunne',
+    'innbyggere, befolkning, bor',
+    'lang, langt, lengde',
+    'bred, bredt, bredde',
+    'veier, vekt, tung',
+  ],
+  practicalWords: `været, regn, regne, toalett*, do, wifi, parker, parkere,
+    parkering*, taxi, drosje, minibank, nærmeste, i morgen, i kveld, er klokka,
+    er klokken, spise, kaffe, lunsj, middag, min, mitt, din, er du, neste buss`,
+  overviewPhrases: `hva er dette, hva er det, hva er denne, hva ser jeg,
+    hvor er jeg, hvor er vi, fortell om, fortell meg om, hva heter`,
+
+  placeNouns: 'sted, greie, greia, ting, severdighet',
+  structureNouns: 'bygning, bygg, byggverk, monument',
+  categoryNouns: {
+    worship: 'kirke, kirka, tempel',
+    castle: 'slott, borg, festning, palass',
+    museum: 'museum, museet',
+    ruins: 'ruin',
+    memorial: STATUES,
+    artwork: STATUES,
+    building: 'hus',
+    bridge: 'bro, bru, brua, broa',
+    park: 'park, hage',
+    street: 'gate, vei, torg, plass',
+    area: 'område, by, byen, bydel, strøk, nabolag, tettsted',
+  },
+  aspectNouns: 'navnet, byggingen',
+  subjectModifiers: 'den, det, de, denne, dette, dagens, nåværende',
+  complementWords: 'til',
+  subjectPronouns: 'den ble, den er, den var, den har, det ble, det har',
+  possessivePronouns: 'dens, dets',
+  anaphors: `den ble, den er, den var, den har, de ble, de er, de var, han, hans,
+    hun, hennes, deres, dens, dets, denne, dette, disse, begge, slike, men, og`,
+
+  answerTypes: {
+    time: {
+      question: `når, hvilket år, hvilket århundre, hvilket årstall, hvilken dato,
+        hvilken tid, hva tid, hvilken periode, hvor lenge siden`,
+      evidence:
+        'århundre*, tallet, år #, # f kr, # e kr, år siden, middelalder*',
+    },
+    person: { question: 'hvem', evidence: 'av' },
+    quantity: {
+      question: `hvor mange, hvor mye, hvor lang*, hvor lenge, hvor høy*,
+        hvor stor*, hvor bred*, hvor dyp*, hvor tung*, hvor tykk*, hvor gam*,
+        hvor dyr*, hvor sen*, hvor tidlig, hvor ofte, hvor høg*`,
+      evidence: `to, tre, fire, fem, seks, sju, syv, åtte, ni, ti, elleve, tolv,
+        atten, tjue, tretti, hundre*, tusen*, million*, halvparten`,
+    },
+    location: {
+      question: 'hvor, hvorfra',
+      evidence: 'i, på, ved, under, bak, nær, fra, rundt',
+    },
+    reason: {
+      question: 'hvorfor, hva er grunnen, hva var grunnen, hva skyldes',
+      evidence:
+        'fordi, på grunn av, for å, derfor, skyldes, som følge, etter at, så',
+    },
+    permission: {
+      question:
+        'kan jeg, kan vi, kan man, får jeg, får man, lov, tillatt, må jeg, må man',
+      evidence:
+        'tillatt, forbudt, besøkende, tilgjengelig, åpen for, fører opp',
+    },
+    any: { question: 'hva, hvilken, hvilket, hvilke, hvordan' },
+  },
+
+  intents: {
+    date: {
+      suggestion: 'Når ble dette bygget?',
+      cues: [
+        `når, år, årstall*, århundre*, tid, periode, epoke, hvor lenge, hvor lang tid
+          & ${BUILD}, ferdig*, fullført, fra, påbegynt, innvi*, avduk*, åpnet`,
+        `hvor gam*, alder*, byggeår*, årstall*, dater*, hvilket år,
+          hvilket århundre, hvor langt tilbake`,
+        'hvor lenge, hvor mange år, siden når & stått, vært her, eksister*, ligget',
+        `^er, ^var, ^stammer, er den, er det & gammel*, gamle, eldre, ny, nytt,
+          nyere, moderne, middelalder*, tallet, vikingtid*`,
+      ],
+      neutralWords:
+        'først*, opprinnelig, sto, stod, stammer, begynte, startet, tok, #',
+      evidence: `bygget, bygd, oppført, reist, grunnlagt, anlagt, ferdig,
+        fullført, stammer fra, er fra, åpnet, innviet, avduket, påbegynt,
+        etablert, støpt, første gang nevnt`,
+    },
+    creator: {
+      suggestion: 'Hvem står bak dette?',
+      cues: [
+        `hvem & ${BUILD}, tegn*, design*, utform*, malt*, hugg*, planla*, bak,
+          ansvar*, verk, idé*, bestil*, betalte, finansier*`,
+        `arkitekt, arkitekten*, arkitekter, byggmester*, byggherre*, kunstner*,
+          billedhugge*, skulptør*, opphavs*, skaper*, grunnlegger*, designer*`,
+        'tegnet av, designet av',
+      ],
+      neutralWords:
+        'het, heter, navn*, kjent, berømt, opprinnelig, sto, stod, står, person*',
+      specificWords: 'bestil*, betalte, finansier*, malt*',
+      evidence: `tegnet, bygget, bygd, oppført, laget, grunnlagt, utført, utformet,
+        anlagt, reist*, malt & av, arkitekt*, billedhugger*, ingeniør*, kunstner*`,
+    },
+    subject: {
+      suggestion: 'Hvem eller hva er dette til minne om?',
+      cues: [
+        `forestill*, avbild*, fremstill*, framstill*, fremstilt, framstilt,
+          represent*, symboliser*, til minne, til ære, minnes, hedre*, viet,
+          dedi*, tilegnet, motiv*, skytshelgen*, portrett*`,
+        `hvem er, hvem var & dette$, det$, der$, her$, han, hun, mann*, dame*, dama,
+          kvinne*, fyr*, person*, figur*, rytter*, karen, oppe`,
+        'hvem & statue*, byste*, skulptur*, hest*, sokkel*, minnesmerke*',
+        'hva & statue av, skulptur av, minnesmerke over, monument over',
+        'hva, hvem & viser, vises, skal det være, skal dette være, minner',
+      ],
+      neutralWords: 'hendelse*, helgen, står, sitter, toppen, reist, satt',
+      evidence: `forestiller, fremstiller, framstiller, viser, til minne om,
+        til ære for, viet til, tilegnet, minnesmerke over, hedrer`,
+    },
+    nameOrigin: {
+      suggestion: 'Hvor kommer navnet fra?',
+      cues: [
+        'oppkalt, kalt opp, navngitt, etymolog*, navneopp*',
+        'hvorfor, hvordan, grunnen & heter, het, hete, kalles, kalt, kaller',
+        `navn* & hvorfor, hvor, hvordan, opprinnelse*, opphav*, bety*, bak, fra,
+          etter, historie*, bakgrunn*, ga, forklar*, med`,
+      ],
+      neutralWords: 'kommer, stammer, rare, rart, ligger, person, spesiel*',
+      evidence: `oppkalt etter, navn etter, navnet etter, sitt navn, navnet sitt,
+        navnet kommer, navnet betyr, navnet stammer, gitt * navn, kalles den,
+        kalte den`,
+      headings: 'navn*, etymologi',
+    },
+    history: {
+      suggestion: 'Hva har skjedd her?',
+      cues: [
+        `*histori*, skjedd*, hendt*, hendelse*, fortid*, bakgrunn*, begivenhet*,
+          foregått, foregikk, funnet sted, fant sted, gjennom tidene,
+          gjennom årene, utspil*`,
+        `^ble, ^har, ^var, ^overlevde & krig*, bombe*, ødelagt, skadet, brann,
+          brent, gjenopp*, slag, restaurert`,
+      ],
+      neutralWords: `viktig*, kjent*, berømt*, interessant*, spennende, spesiel*,
+        dramatisk*, kort*, bak, stor*, tidligere, gamle, dager, endret, tiden`,
+      specificWords:
+        'krig*, bombe*, ødelagt, skadet, brann, brent, gjenopp*, slag, restaurert',
+      evidence: 'ble, var, hadde, fikk, kom, sto, *te, *et',
+      headings: 'histori*, bakgrunn',
+    },
+    height: {
+      suggestion: 'Hvor høyt er det?',
+      cues: [
+        'høy, høyt, høye, høg*, *høyde*, høyere, høyest*, hvor mange meter, hvor stor, hvor stort, størrelse*, hvor langt opp',
+      ],
+      neutralWords:
+        'rager, går, strekker, rekker, topp*, total*, måler, bakken, punkt*, hundre, #, sammen',
+      evidence: 'meter, m, fot & høy, høyt, høye, høyde*, rager',
+    },
+    hours: {
+      suggestion: 'Når er det åpent?',
+      cues: [
+        'åpen, åpent, åpne, åpner, *åpningstid*, steng*, lukke*, besøkstid*, oppe til, holder oppe, siste inn*',
+        `når, hvor sent, hvor tidlig, ${DAYS} & ${ENTER}`,
+      ],
+      neutralWords: `lenge, holder, klokka, klokken, klokkeslett, tid*, snart,
+        publikum, dør*, hver, året, rundt, vanlig*, #, mulig, går, an, sent`,
+      evidence: 'åpningstid*',
+    },
+    fee: {
+      suggestion: 'Hva koster det å komme inn?',
+      cues: [
+        `koster, koste, gratis, *billett*, *pris, *prisen, *priser, *prisene,
+          inngangspenge*, *avgift*, entré, betale, betaler, betaling, dyrt,
+          *rabatt*, fri inngang, fri adgang`,
+        `hvor mye & ${ENTER}, inngang*`,
+      ],
+      neutralWords: `penger, kjøpe, trenger, voksne, voksen, barn*, student*,
+        honnør, familie*, person, per, se, kroner, tar, kreves, adgang`,
+      specificWords: '*rabatt*',
+      evidence: 'inngang*',
+    },
+    style: {
+      suggestion: 'Hvilken stil er dette?',
+      cues: [
+        `*stil, *stilen, stilart*, stilretning*, stilperiode*, stilepoke*, arkitektur*, arkitektonisk*, ${STYLES}`,
+      ],
+      neutralWords: `${BUILD}, tegnet, kalles, kaller, heter, periode, epoke,
+        tilhører, hører, retning, preg*, regnes, representerer, ser`,
+      evidence: `*stil, *stilen, ${STYLES}`,
+    },
+    material: {
+      suggestion: 'Hva er det laget av?',
+      cues: [
+        `*material*, stein*, bergart*, tre$, tre eller, mur$, gull, glass, ${MATERIALS}`,
+        `hva & ${BUILD}, består, støpt, hugget & av, i$, med$`,
+      ],
+      neutralWords:
+        'brukt*, ekte, massiv*, mest, vegg*, mur*, fasade*, utsiden',
+      evidence: MATERIALS,
+    },
+    purpose: {
+      suggestion: 'Hva brukes det til?',
+      cues: [
+        'formål*, funksjon*, hensikt*, brukes, i bruk, bruksområde*, poenget, vitsen, tjent*, fungert*, ment',
+        'hva, hvordan & brukt*, bruker, benytte*',
+        'hva & til$, til for, godt for',
+        `hvorfor, grunnen & ${BUILD}, står, ligger`,
+        'hvem, hva & bygget for, bygd for',
+        'hva & skjer, foregår, gjør de, gjør man, holder til, opprinnelig, før$, tidligere',
+      ],
+      neutralWords:
+        'dag, dagens, opprinnelig*, tidligere, folk, inne, gamle, dager, tiden, utgangspunktet',
+      evidence: `brukes, brukt som, brukt til, tjente som, fungerer som,
+        fungerte som, huser, rommer, sete for, bygget som, bygget for, førte`,
+    },
+    nearby: {
+      suggestion: 'Hva finnes i nærheten?',
+      cues: [
+        `nærhet*, nerheten, narheten, nærområde*, i området, i nabolaget, rundt her,
+          her rundt, omkring, like ved, rett ved, gangavstand, gåavstand,
+          rundt hjørnet, rundt meg, nær, ved siden av`,
+        'hvor, hva & gå, går, se, besøke, dra & neste, etterpå, videre, herfra, etter dette, nå$',
+        'annet, andre, mer, flere, ellers & se, besøke, severdighet*, steder, attraksjon*',
+        'nærmeste, neste & severdighet*, attraksjon*, stopp',
+      ],
+      neutralWords: `verdt, verd, interessant*, spennende, gøy, kult, fint, bra,
+        anbefal*, ligger, bør, burde, gjøre, oppleve, tips, severdig*, besøk, vis`,
+    },
+    more: {
+      suggestion: 'Fortell mer',
+      cues: [
+        `mer, mere, fortsett, fortsette, videre, utdyp*, detalj*, fakta, funfact*,
+          fun fact*, info*, interessant*, spesielt, noe annet, hva annet,
+          hva ellers, kjent for, dybden, noe spennende`,
+        `hva er dette, hva er det, hva er denne, hva ser jeg, hvor er jeg,
+          hvor er vi, fortell om, fortell meg om, hva heter`,
+        'hvorfor & kjent, berømt, viktig',
+      ],
+      neutralWords:
+        'høre, lære, flere, andre, morsom*, artig*, gøy, gå, snakk*, bør, verdt, gjør',
+    },
+  },
+
+  visit: {
+    weekdayAbbreviations: ['man', 'tir', 'ons', 'tor', 'fre', 'lør', 'søn'],
+    everyDay: 'hver dag',
+    publicHolidays: 'helligdager',
+    allDay: 'hele døgnet',
+    closed: 'stengt',
+    formatDayRange: (first, last) => `${first} til ${last}`,
+    formatTimeRange: (start, end) => `fra ${start} til ${end}`,
+    formatGuideHours: (hours) =>
+      `Reiseguiden oppgir disse åpningstidene: ${hours}.`,
+    formatMapHours: (hours) => `Kartet oppgir disse åpningstidene: ${hours}.`,
+    formatGuidePrice: (price) =>
+      `Reiseguiden oppgir denne inngangsprisen: ${price}.`,
+    formatMapPrice: (price) => `Ifølge kartet koster inngangen ${price}.`,
+  },
+};

@@ -1,0 +1,79 @@
+import type { PlaceCategory } from '@hereabouts/contracts';
+import type { AnswerType, Intent } from '../intents';
+
+/**
+ * Comma-separated phrases, matched without case, accents or punctuation. `*`
+ * stands for any letters, `#` for a number, `^` and `$` for the text's ends.
+ */
+export type WordList = string;
+
+/** Word lists joined by `&`. A text must match each of them. */
+export type Cue = string;
+
+interface IntentVocabulary {
+  suggestion: string;
+  /** A question that matches one of these can have the intent. */
+  cues: Cue[];
+  /** Further words that do not narrow such a question. */
+  neutralWords: WordList;
+  /** Words of `cues` that do narrow it, so that the answer must contain them. */
+  specificWords?: WordList;
+  /** Matches a sentence that answers. Absent where no prose does. */
+  evidence?: Cue;
+  /** Headings of the sections that are about the intent. */
+  headings?: WordList;
+}
+
+export interface VisitTemplates {
+  /** The travel guide's abbreviations of each weekday, from Monday. */
+  weekdayAbbreviations: string[];
+  everyDay: string;
+  publicHolidays: string;
+  allDay: string;
+  closed: string;
+  formatDayRange: (first: string, last: string) => string;
+  formatTimeRange: (start: string, end: string) => string;
+  formatGuideHours: (hours: string) => string;
+  formatMapHours: (hours: string) => string;
+  formatGuidePrice: (price: string) => string;
+  formatMapPrice: (price: string) => string;
+}
+
+/** Everything that question answering knows about one language. */
+export interface Vocabulary {
+  stemWord: (word: string) => string;
+  /** Matches the letter that replaces an accent: the `e` of `Hoehe`. */
+  transliteration?: RegExp;
+  /** Whether nouns join into one word, as in `Kupferkuppel`. */
+  hasCompounds: boolean;
+  stopWords: readonly string[];
+  /** Politeness, hesitation and emphasis, which no answer needs to contain. */
+  fillerWords: WordList;
+  /** Groups of words that stand for each other. */
+  synonyms: WordList[];
+  /** Visitors' needs and current affairs, which an encyclopedia cannot answer. */
+  practicalWords: WordList;
+  /** Asks what the place is, and not for further details. */
+  overviewPhrases: WordList;
+
+  /** Nouns for any place. */
+  placeNouns: WordList;
+  /** Nouns for any place but an area, a street or a park. */
+  structureNouns: WordList;
+  categoryNouns: Partial<Record<PlaceCategory, WordList>>;
+  /** Subjects that imply the place: `Construction began in 1894.` */
+  aspectNouns: WordList;
+  /** Articles and adjectives that can precede the noun of a subject. */
+  subjectModifiers: WordList;
+  /** After a noun, these show that it means another thing: `the church of`. */
+  complementWords: WordList;
+  /** Starts a sentence that keeps the subject of the sentence before it. */
+  subjectPronouns: WordList;
+  possessivePronouns: WordList;
+  /** Starts a sentence that cannot be understood without the one before it. */
+  anaphors: WordList;
+
+  answerTypes: Record<AnswerType, { question: WordList; evidence?: WordList }>;
+  intents: Record<Intent, IntentVocabulary>;
+  visit: VisitTemplates;
+}

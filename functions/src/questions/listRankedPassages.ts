@@ -1,0 +1,91 @@
+import type { KnowledgeBase } from './knowledgeBase';
+import { hasEvidence } from './listIntentPassages';
+import type { ParsedQuestion } from './parseQuestion';
+import type { Passage } from './passages/passage';
+import { hasAnswerType, isQuantity } from './ranking/hasAnswerType';
+
+/** With up to three keywords, all must occur. A longer question may paraphrase. */
+const MIN_KEYWORD_COVERAGE = 0.75;
+/** A number further than this many words from a keyword counts something else. */
+const MAX_QUANTITY_DISTANCE = 3;
+
+function coversKeywords(
+  passage: Passage,
+  keywords: readonly string[],
+  { matcher, sources }: KnowledgeBase,
+): boolean {
+  // The place's name says nothing about the town or the saint that it contains.
+  const text = passage.text.replace(sources.place.name, '');
+  const words = matcher.listWords([text, ...passage.headings].join(' '));
+  const coveredKeywords = keywords.filter(
+    (keyword) => matcher.listKeywordIndexes(words, keyword).length > 0,
+  );
+  return coveredKeywords.length >= MIN_KEYWORD_COVERAGE * keywords.length;
+}
+
+function hasRequestedValue(
+  passage: Passage,
+  { answerType, words, contentWords }: ParsedQuestion,
+  { matcher, sources }: KnowledgeBase,
+): boolean {
+  if (answerType !== 'quantity') {
+    const knownWords = [...words, ...matcher.listWords(sources.place.name)];
+    return hasAnswerType(passage, answerType, knownWords, matcher);
+  }
+  return contentWords
+    .flatMap((keyword) => matcher.listKeywordIndexes(passage.words, keyword))
+    .flatMap((index) =>
+      passage.words.slice(
+        Math.max(0, index - MAX_QUANTITY_DISTANCE),
+        index + MAX_QUANTITY_DISTANCE + 1,
+      ),
+    )
+    .some((word) => !words.includes(word) && isQuantity(word, matcher));
+}
+
+function isEligible(
+  { subject, topic, source }: Passage,
+  { words, intent }: ParsedQuestion,
+  { matcher }: KnowledgeBase,
+): boolean {
+  if (topic === 'neighbors') {
+    return intent === 'nearby';
+  }
+  return (
+    subject !== 'unresolved' &&
+    (source.kind !== 'encyclopedia' ||
+      !matcher.hasPhrase(words, matcher.vocabulary.practicalWords))
+  );
+}
+
+function isAnswer(
+  passage: Passage,
+  question: ParsedQuestion,
+  base: KnowledgeBase,
+): boolean {
+  const { intent, keywords, contentWords } = question;
+  if (!coversKeywords(passage, keywords, base)) {
+    return false;
+  }
+  if (intent && hasEvidence(passage, intent, base)) {
+    return true;
+  }
+  return (
+    (intent === 'more' || coversKeywords(passage, contentWords, base)) &&
+    hasRequestedValue(passage, question, base)
+  );
+}
+
+/** The best-ranked passages that have the keywords and the requested value. */
+export function listRankedPassages(
+  question: ParsedQuestion,
+  base: KnowledgeBase,
+): Passage[] {
+  return base
+    .rankPassages(question.words.join(' '))
+    .filter(
+      (passage) =>
+        isEligible(passage, question, base) &&
+        isAnswer(passage, question, base),
+    );
+}

@@ -1,0 +1,122 @@
+import type { PlaceSources } from '../places/placeSources';
+import {
+  ANSWER_TYPES,
+  INTENT_RULES,
+  INTENTS,
+  type AnswerType,
+  type Intent,
+} from './intents';
+import { MATCHERS, type Matcher } from './languages/matchers';
+import { listPlaceStems } from './placeWords';
+
+export interface ParsedQuestion {
+  words: string[];
+  answerType: AnswerType;
+  /** `words` without stop words, fillers and references to the place. */
+  contentWords: string[];
+  intent?: Intent;
+  /**
+   * The content words that `intent` does not account for, such as `organ` in
+   * `When was the organ built?`. An answer must contain them.
+   */
+  keywords: string[];
+}
+
+/** The first question word decides, since a later one starts a subclause. */
+export function detectAnswerType(
+  words: readonly string[],
+  matcher: Matcher,
+): AnswerType {
+  const matches = ANSWER_TYPES.flatMap((type) => {
+    const { question } = matcher.vocabulary.answerTypes[type];
+    const match = matcher.findPhrase(words, question);
+    return match ? [{ type, index: match.index, length: match[0].length }] : [];
+  }).sort(
+    (first, second) =>
+      first.index - second.index || second.length - first.length,
+  );
+  return matches[0]?.type ?? 'any';
+}
+
+function listContentWords(
+  words: readonly string[],
+  sources: PlaceSources,
+): string[] {
+  const matcher = MATCHERS[sources.language];
+  const { fillerWords, stemWord } = matcher.vocabulary;
+  const placeStems = listPlaceStems(sources);
+  const townWords = matcher.listWords(sources.map?.town ?? '');
+  const meaningfulWords = [...new Set(words)].filter(
+    (word) =>
+      !matcher.isStopWord(word) && !matcher.hasPhrase([word], fillerWords),
+  );
+  const placeWords = meaningfulWords.filter((word) =>
+    placeStems.has(stemWord(word)),
+  );
+  // `York` alone does not mean York Minster.
+  return placeWords.every((word) => townWords.includes(word))
+    ? meaningfulWords
+    : meaningfulWords.filter((word) => !placeWords.includes(word));
+}
+
+function listUnexplainedWords(
+  contentWords: readonly string[],
+  intent: Intent,
+  matcher: Matcher,
+): string[] {
+  const { cues, neutralWords } = matcher.vocabulary.intents[intent];
+  const intentWords = [...cues, neutralWords]
+    .join()
+    .split(/[\s,&'-]+/)
+    .join();
+  return contentWords.filter((word) => !matcher.hasPhrase([word], intentWords));
+}
+
+function acceptsAnswerType(intent: Intent, answerType: AnswerType): boolean {
+  return ['any', 'permission', ...INTENT_RULES[intent].questionTypes].includes(
+    answerType,
+  );
+}
+
+/** Selects the intent that explains the most words, then the longest cue. */
+export function parseQuestion(
+  text: string,
+  sources: PlaceSources,
+): ParsedQuestion {
+  const matcher = MATCHERS[sources.language];
+  const { intents } = matcher.vocabulary;
+  const words = matcher.listWords(text);
+  const answerType = detectAnswerType(words, matcher);
+  const contentWords = listContentWords(words, sources);
+  const match = INTENTS.filter((intent) =>
+    acceptsAnswerType(intent, answerType),
+  )
+    .map((intent) => ({
+      intent,
+      cueWordCount: Math.max(
+        ...intents[intent].cues.map((cue) => matcher.countCueWords(words, cue)),
+      ),
+    }))
+    .filter(({ cueWordCount }) => cueWordCount > 0)
+    .map((candidate) => ({
+      ...candidate,
+      unexplainedWords: listUnexplainedWords(
+        contentWords,
+        candidate.intent,
+        matcher,
+      ),
+    }))
+    .sort(
+      (first, second) =>
+        first.unexplainedWords.length - second.unexplainedWords.length ||
+        second.cueWordCount - first.cueWordCount,
+    )
+    .at(0);
+  const keywords = contentWords.filter(
+    (word) =>
+      !match ||
+      match.unexplainedWords.includes(word) ||
+      matcher.hasPhrase([word], intents[match.intent].specificWords),
+  );
+  return { words, answerType, contentWords, intent: match?.intent, keywords };
+}

@@ -1,0 +1,29 @@
+import type { PlaceCategory } from '@hereabouts/contracts';
+import { removeBracketedText } from '../narration/text/cleanParagraph';
+import type { PlaceSources } from '../places/placeSources';
+import { MATCHERS } from './languages/matchers';
+
+/** At one of these, `this building` is some building there. */
+const OPEN_CATEGORIES: PlaceCategory[] = ['area', 'street', 'park'];
+
+/** The stems of the place's names and of the nouns that can stand for it. */
+export function listPlaceStems({
+  place,
+  language,
+  article,
+}: PlaceSources): Set<string> {
+  const matcher = MATCHERS[language];
+  const { placeNouns, structureNouns, categoryNouns, stemWord } =
+    matcher.vocabulary;
+  const names = [
+    place.name,
+    place.localizedType,
+    article?.title,
+    placeNouns,
+    categoryNouns[place.category],
+    OPEN_CATEGORIES.includes(place.category) ? '' : structureNouns,
+  ];
+  return new Set(
+    matcher.listWords(removeBracketedText(names.join(' '))).map(stemWord),
+  );
+}
