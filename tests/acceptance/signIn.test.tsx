@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fetchInbox, findLoginCode } from '../../dev/controlClient';
 import { createTestEmail } from '../../dev/testEmail';
 import {
@@ -6,6 +6,7 @@ import {
   launchApp,
   launchSignedInApp,
 } from '../support/launchApp';
+import { waitForTabTransition } from '../support/renderApp';
 import { createTestServices } from '../support/stores';
 import { ApiError, type ApiErrorCode } from '@hereabouts/contracts';
 
@@ -33,8 +34,8 @@ function createRejectingHandler(code: ApiErrorCode) {
 }
 
 describe('against the backend', () => {
-  // The automatic cleanup would let the new tab navigator's timer run first.
-  afterEach(cleanup);
+  // These tests end as soon as the tabs appear.
+  afterEach(waitForTabTransition);
 
   test('acceptance check 1: a new user who picks German gets Home in German', async () => {
     const email = createTestEmail();

@@ -13,7 +13,7 @@ const MOCK_ANIMATION_DURATION_MS = 16;
 const TAB_NAVIGATOR_DELAY_MS = 32;
 
 /** After its first transition, the tab navigator renders again on system timers. */
-async function waitForTabTransition() {
+export async function waitForTabTransition() {
   await act(async () => {
     await waitForTimeout(MOCK_ANIMATION_DURATION_MS);
     await waitForTimeout(TAB_NAVIGATOR_DELAY_MS);
