@@ -8,6 +8,7 @@ export async function runScene(phone: ScenePage): Promise<void> {
   await phone.waitForText(phone.t('player.here'));
   await captureOutsideWalk(phone);
   await captureInterruptions(phone);
+  await captureJustPassed(phone);
   await captureRoute(phone);
   await captureWarnings(phone);
 }
@@ -69,7 +70,24 @@ async function captureInterruptions(phone: ScenePage): Promise<void> {
   });
   await phone.waitForText(t('common.sources'));
   await phone.captureScreen('player-area');
+}
+
+async function captureJustPassed(phone: ScenePage): Promise<void> {
+  const { page, t } = phone;
+  await phone.pressExactButton(t('common.pause'));
+  await phone.jumpToDestination('Lindenfurt Cathedral');
+  await page.waitForFunction(
+    () => window.phone.rootStore.stores?.guide.pendingPlace,
+  );
+  await phone.jumpToDestination('River Palace');
+  await page.waitForFunction(() => {
+    const { guide, nearby } = window.phone.rootStore.stores!;
+    return nearby.candidates[0].place.id !== guide.pendingPlace?.id;
+  });
+  await phone.pressExactButton(t('common.play'));
   await phone.pressExactButton(t('player.skip'));
+  await phone.waitForText(t('player.justPassed'));
+  await phone.captureScreen('player-just-passed');
 }
 
 async function captureRoute(phone: ScenePage): Promise<void> {
@@ -117,4 +135,9 @@ async function captureWarnings(phone: ScenePage): Promise<void> {
   await phone.captureScreen('player-weak-signal');
   await phone.setOnline(false);
   await phone.captureScreen('player-offline');
+
+  await phone.setOnline(true);
+  await phone.setPermission('location', 'blocked');
+  await phone.waitForText(t('player.warning.noLocation'));
+  await phone.captureScreen('player-location-revoked');
 }

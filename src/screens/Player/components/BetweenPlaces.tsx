@@ -15,9 +15,9 @@ import { ScrollingActions } from './PlayerActions';
 import { InterruptionBanner, WarningBanners } from './PlayerBanners';
 import { RouteProgress } from './RouteProgress';
 
-function useHeading(): { title: string; subtitle: string } {
+function useHeading(): { title: string; subtitle?: string } {
   const { t } = useTranslation();
-  const { guide, player, routeProgress } = useStores();
+  const { guide, location, player, routeProgress } = useStores();
   if (player.isPaused) {
     return {
       title: t('guide.notification.paused'),
@@ -29,6 +29,9 @@ function useHeading(): { title: string; subtitle: string } {
       title: t('player.routeFinished'),
       subtitle: t('player.routeFinishedHint'),
     };
+  }
+  if (location.problem) {
+    return { title: t('home.location.blocked.title') };
   }
   return {
     title: t('guide.notification.walking'),

@@ -79,7 +79,7 @@ export function NarrationView({
 }
 
 const styles = StyleSheet.create({
-  view: { flex: 1, gap: SPACING.xs, marginTop: -SPACING.sm },
+  view: { flex: 1, gap: SPACING.sm, marginTop: -SPACING.sm },
   details: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.md,
   },
   footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });
