@@ -11,10 +11,10 @@ export function FakeMapView({ markers }: MapViewProps) {
 
 /** The view captures whatever `camera.photoBase64` holds at that moment. */
 export function createFakeCameraView(camera: { photoBase64: string }) {
-  return function FakeCameraView({ ref }: CameraViewProps) {
+  return function FakeCameraView({ ref, isActive }: CameraViewProps) {
     useImperativeHandle(ref, () => ({
       capturePhoto: async () => ({ base64: camera.photoBase64 }),
     }));
-    return <View />;
+    return isActive ? <View testID="active-camera" /> : null;
   };
 }
