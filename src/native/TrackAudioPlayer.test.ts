@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import TrackPlayer, { Event } from 'react-native-track-player';
 import chimeAssetId from '../../assets/chime.wav';
+import { FakeClock } from '../../dev/fakes/FakeClock';
 import { TrackAudioPlayer } from './TrackAudioPlayer';
 
 jest.mock('react-native-track-player', () => {
@@ -31,12 +32,14 @@ jest.mock('react-native-track-player', () => {
 
 const SEGMENT = { uri: 'file:///episode.mp3', durationMs: 30_000 };
 
+let clock;
 let player;
 let events;
 
 beforeEach(() => {
   jest.resetAllMocks();
-  player = new TrackAudioPlayer();
+  clock = new FakeClock();
+  player = new TrackAudioPlayer(clock);
   events = [];
   player.onEvent((event) => events.push(event));
 });
@@ -210,6 +213,36 @@ test('ignores a pause event once the player is playing again', async () => {
   await emitLibraryEvent(Event.PlaybackPlayWhenReadyChanged, {
     playWhenReady: false,
   });
+
+  expect(events).toEqual([]);
+});
+
+test('reports 5 s without progress as an interruption', async () => {
+  await startPlayback();
+
+  await clock.advanceTime(5000);
+
+  expect(events).toEqual([{ type: 'interrupted' }]);
+});
+
+test('counts the stall timeout from the last progress', async () => {
+  await startPlayback();
+  await clock.advanceTime(4000);
+  await emitLibraryEvent(Event.PlaybackProgressUpdated, {
+    track: 0,
+    position: 4,
+  });
+
+  await clock.advanceTime(4000);
+
+  expect(events).toMatchObject([{ type: 'progress' }]);
+});
+
+test('reports no stall after a stop', async () => {
+  await startPlayback();
+  await player.stopPlayback();
+
+  await clock.advanceTime(5000);
 
   expect(events).toEqual([]);
 });

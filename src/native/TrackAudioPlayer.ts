@@ -10,11 +10,14 @@ import {
   type PlaybackRequest,
   type SegmentPosition,
 } from '../services/audio';
+import type { Clock, Unsubscribe } from '../services/system';
 import { Emitter } from '../utils/Emitter';
 import { ensurePlayerSetup } from './playerSetup';
 import { SECOND_MS } from '@hereabouts/contracts';
 
 const CHIME_URI = 'asset:chime';
+/** Segments are local files, which start in well under a second. */
+const STALL_TIMEOUT_MS = 5 * SECOND_MS;
 
 const REMOTE_COMMANDS = [
   [Event.RemotePlay, 'play'],
@@ -55,8 +58,9 @@ export class TrackAudioPlayer implements AudioPlayer {
   private readonly runExclusively = pLimit(1);
   private latestRequest?: PlaybackRequest;
   private loadedRequest?: PlaybackRequest;
+  private cancelStallTimer?: Unsubscribe;
 
-  constructor() {
+  constructor(private readonly clock: Clock) {
     this.addPlaybackListeners();
     this.addInterruptionListeners();
     for (const [event, command] of REMOTE_COMMANDS) {
@@ -76,6 +80,7 @@ export class TrackAudioPlayer implements AudioPlayer {
         await TrackPlayer.add(createTracks(request));
         await TrackPlayer.setRate(request.rate);
         await playFromPosition(request.start);
+        this.restartStallTimer();
       }
     });
   }
@@ -98,10 +103,23 @@ export class TrackAudioPlayer implements AudioPlayer {
   }
 
   private async unloadTracks(): Promise<void> {
+    this.cancelStallTimer?.();
     if (this.loadedRequest) {
       await TrackPlayer.reset();
       this.loadedRequest = undefined;
     }
+  }
+
+  /**
+   * The library emits no event when iOS refuses the audio session, as it does
+   * while Siri listens, or when it pauses the player between two tracks.
+   */
+  private restartStallTimer(): void {
+    this.cancelStallTimer?.();
+    this.cancelStallTimer = this.clock.startTimer(
+      () => this.emitPlaybackEvent({ type: 'interrupted' }),
+      STALL_TIMEOUT_MS,
+    );
   }
 
   /** Drops the late events of a playback that was stopped or replaced. */
@@ -117,6 +135,7 @@ export class TrackAudioPlayer implements AudioPlayer {
       ({ track, position }) => {
         // The position is stale during a seek, and 0 while iOS loads a track.
         if (this.runExclusively.activeCount === 0 && position > 0) {
+          this.restartStallTimer();
           this.emitPlaybackEvent({
             type: 'progress',
             segmentIndex: track,

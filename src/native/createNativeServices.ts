@@ -30,7 +30,7 @@ export function createNativeServices(): Omit<Services, 'api' | 'auth'> {
   const { hasNativeMap } = NativeDevice.getConfiguration();
   return {
     appLifecycle,
-    audioPlayer: new TrackAudioPlayer(),
+    audioPlayer: new TrackAudioPlayer(systemClock),
     audioSession: { getState: () => NativeDevice.getAudioState() },
     clock: systemClock,
     connectivity: createConnectivity(),
