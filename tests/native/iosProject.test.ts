@@ -109,6 +109,13 @@ test.each(LANGUAGES)('translates every usage description to %s', (language) => {
   expect(new Set(keys)).toEqual(new Set(expectedKeys));
 });
 
+test.each(LANGUAGES)(
+  'lists %s among the regions of the project',
+  (language) => {
+    expect(objects[projectId].knownRegions).toContain(language);
+  },
+);
+
 test('keeps audio and location running in the background', () => {
   expect(info.UIBackgroundModes).toEqual(['audio', 'location']);
 });
