@@ -46,6 +46,10 @@ function getTaskState() {
   ]);
 }
 
+test('removes the notification of an earlier launch', () => {
+  expect(notifee.cancelDisplayedNotification).toHaveBeenCalledWith('walk');
+});
+
 test('keeps the service task pending during a walk', async () => {
   await service.startService(NOTIFICATION);
 

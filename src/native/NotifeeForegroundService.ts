@@ -23,6 +23,8 @@ export class NotifeeForegroundService implements ForegroundService {
     notifee.registerForegroundService(() => this.serviceTask);
     notifee.onForegroundEvent((event) => this.handleEvent(event));
     notifee.onBackgroundEvent(async (event) => this.handleEvent(event));
+    // iOS keeps the notification of a walk during which the app was killed.
+    notifee.cancelDisplayedNotification(WALK_NOTIFICATION_ID);
   }
 
   async startService(notification: WalkNotification): Promise<void> {
