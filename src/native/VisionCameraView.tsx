@@ -14,22 +14,23 @@ const LONG_SIDE_PX = 1024;
 const JPEG_QUALITY_PERCENT = 85;
 
 /** The camera treats `targetResolution` as a hint and may deliver more. */
-function scaleImage(image: Image): Promise<Image> {
+async function saveScaledImage(image: Image): Promise<string> {
   const scale = Math.min(1, LONG_SIDE_PX / Math.max(image.width, image.height));
-  return image.resizeAsync(
+  const scaledImage = await image.resizeAsync(
     Math.round(image.width * scale),
     Math.round(image.height * scale),
   );
+  return scaledImage
+    .saveToTemporaryFileAsync('jpg', JPEG_QUALITY_PERCENT)
+    .finally(() => scaledImage.dispose());
 }
 
 /** Disposes each native buffer, because the garbage collector frees them late. */
 async function capturePhoto(output: CameraPhotoOutput): Promise<CapturedPhoto> {
   const photo = await output.capturePhoto({ flashMode: 'off' }, {});
   const image = await photo.toImageAsync().finally(() => photo.dispose());
-  const scaledImage = await scaleImage(image).finally(() => image.dispose());
-  const path = await scaledImage
-    .saveToTemporaryFileAsync('jpg', JPEG_QUALITY_PERCENT)
-    .finally(() => scaledImage.dispose());
+  // At a scale of 1, both images share one bitmap on Android.
+  const path = await saveScaledImage(image).finally(() => image.dispose());
   const base64 = await FileSystem.readFile(path, 'base64').finally(() =>
     FileSystem.unlink(path),
   );
