@@ -28,6 +28,14 @@ test('allows an Android release without a Google Maps key', () => {
   expect(settings.GOOGLE_MAPS_API_KEY).toBe('');
 });
 
+test('rejects an operator contact that is not a valid header value', () => {
+  const environment = { OPERATOR_CONTACT: 'bjørn@example.com' };
+
+  expect(() => selectBuildSettings('android', 'debug', environment)).toThrow(
+    'OPERATOR_CONTACT must be printable ASCII',
+  );
+});
+
 test('allows a debug build without any setting', () => {
   expect(selectBuildSettings('android', 'debug', {}).FIREBASE_API_KEY).toBe('');
 });

@@ -22,6 +22,9 @@ export const SETTING_NAMES: Record<Platform, string[]> = {
 
 const OPTIONAL_NAMES = ['GOOGLE_MAPS_API_KEY'];
 
+/** OkHttp throws on a header value with any other character. */
+const HEADER_VALUE = /^[ -~]*$/;
+
 /** An absent setting is empty. Throws if a release build requires it. */
 export function selectBuildSettings(
   platform: Platform,
@@ -39,6 +42,11 @@ export function selectBuildSettings(
     // Xcode lists a line of a script's output only if it starts with "error:".
     throw new Error(
       `error: the ${platform} release build requires ${missingNames.join(', ')} in the environment or in .env; see .env.example`,
+    );
+  }
+  if (platform === 'android' && !HEADER_VALUE.test(settings.OPERATOR_CONTACT)) {
+    throw new Error(
+      `error: OPERATOR_CONTACT must be printable ASCII, received ${settings.OPERATOR_CONTACT}`,
     );
   }
   return settings;
