@@ -5,6 +5,16 @@ import { convertToSpokenText } from './convertToSpokenText';
 
 const CONVERSIONS = {
   en: [
+    ['on 3 May', 'on the third of May'],
+    ['on May 2–3', 'on May the second to the third'],
+    ['the 1860-70s', 'the eighteen sixties to eighteen seventies'],
+    ['£12 million', '12 million pounds'],
+    ['a 1:50 model', 'a one to 50 model'],
+    ['in March/April', 'in March April'],
+    ['Rue Henri-IV', 'Rue Henri the fourth'],
+    ['Quai Albert 1er', 'Quai Albert the first'],
+    ['Ev. Dorfkirche', 'Evangelische Dorfkirche'],
+    ['Hart & Sons', 'Hart and Sons'],
     ['in 1814', 'in eighteen fourteen'],
     ['in 1066', 'in ten sixty-six'],
     ['c. 1300', 'around thirteen hundred'],
@@ -13,12 +23,13 @@ const CONVERSIONS = {
     ['between 1914–18', 'between nineteen fourteen and nineteen eighteen'],
     ['the 19th century', 'the nineteenth century'],
     ['Louis XIV’s court', 'Louis the fourteenth’s court'],
-    ['World War II.', 'World War two.'],
+    ['World War II.', 'World War 2.'],
     ['St. Olav', 'Saint Olav'],
     ['1 km and 45 m', 'one kilometre and 45 metres'],
     ['1250 m2', '1250 square metres'],
   ],
   nb: [
+    ['Otto II. von Wend', 'Otto den andre von Wend'],
     ['i 1814', 'i atten fjorten'],
     ['i 1905', 'i nitten hundre og fem'],
     ['på 1800-tallet', 'på atten hundre-tallet'],
@@ -31,6 +42,15 @@ const CONVERSIONS = {
     ['bl.a. 20 000 m²', 'blant annet 20000 kvadratmeter'],
   ],
   de: [
+    ['die Lagerhalle IV.', 'die Lagerhalle 4.'],
+    ['die Rue Albert II im Süden', 'die Rue Albert der zweite im Süden'],
+    [
+      'für den damaligen König Otto I. gebaut',
+      'für den damaligen König Otto den ersten gebaut',
+    ],
+    ['in den 70er Jahren', 'in den siebziger Jahren'],
+    ['im Maßstab 1:25', 'im Maßstab eins zu 25'],
+    ['um 4° geneigt', 'um 4 Grad geneigt'],
     ['seit 1814', 'seit achtzehnhundertvierzehn'],
     ['die 1920er Jahre', 'die neunzehnhundertzwanziger Jahre'],
     ['im 19. Jahrhundert', 'im neunzehnten Jahrhundert'],
@@ -45,6 +65,9 @@ const CONVERSIONS = {
     ['z. B. St. Martin', 'zum Beispiel Sankt Martin'],
   ],
   fr: [
+    ['à 6h30', 'à 6 heures 30'],
+    ['30 km/h', '30 kilomètres-heure'],
+    ['le quai Henri-IV', 'le quai Henri quatre'],
     ['au XIXe siècle', 'au dix-neuvième siècle'],
     ['Louis XIV', 'Louis quatorze'],
     ['François Ier', 'François premier'],
@@ -55,6 +78,8 @@ const CONVERSIONS = {
     ['3,5 km', '3,5 kilomètres'],
   ],
   es: [
+    ['el III conde', 'el tercer conde'],
+    ['la IV duquesa', 'la cuarta duquesa'],
     ['Carlos III', 'Carlos tercero'],
     ['Isabel II', 'Isabel segunda'],
     ['Alfonso XIII', 'Alfonso 13'],

@@ -4,6 +4,7 @@ import { frenchRules } from './french';
 import { germanRules } from './german';
 import { norwegianRules } from './norwegian';
 import type { Rule } from './rules';
+import { sharedRules } from './sharedRules';
 import { spanishRules } from './spanish';
 
 const RULES: Record<Language, Rule[]> = {
@@ -16,13 +17,9 @@ const RULES: Record<Language, Rule[]> = {
 
 /** Spells out the parts of one sentence that speech engines misread. */
 export function convertToSpokenText(text: string, language: Language): string {
-  // Plain-text extracts lose the superscript of m².
-  const normalizedText = text
-    .replace(/\s+/g, ' ')
-    .replace(/(?<=\d k?m)2\b/g, '²');
-  const spokenText = RULES[language].reduce(
+  const spokenText = [...sharedRules, ...RULES[language]].reduce(
     (result, applyRule) => applyRule(result),
-    normalizedText,
+    text,
   );
   // A final abbreviation or ordinal shares its full stop with the sentence.
   return text.endsWith('.') && !spokenText.endsWith('.')

@@ -8,19 +8,25 @@ import {
   createAbbreviationRules,
   createRangeRule,
   createRule,
+  createScaleRule,
   createUnitRule,
   createYearRule,
   splitYear,
   type Rule,
 } from './rules';
 
-/** Numbered things take a cardinal: World War Two. */
-const NUMBERED_NOUN =
-  /^(Act|Book|Chapter|Class|Grade|Hall|Paris|Part|Phase|Room|Type|Vatican|Volume|War)$/;
 const WORD_BEFORE_PRONOUN =
   /^(After|And|Before|But|Here|How|Now|That|Then|Today|What|When|Where|Why)$/;
 const COUNTED_NOUNS =
   'metres|meters|kilometres|square|feet|hectares|kilograms|tonnes|tons|people|inhabitants|seats|years';
+const MONTHS =
+  'January|February|March|April|May|June|July|August|September|October|November|December';
+const DAYS = '[1-9]\\d?(?: (?:to|and) [1-9]\\d?)?';
+const CURRENCIES: Record<string, string> = {
+  $: 'dollars',
+  '€': 'euros',
+  '£': 'pounds',
+};
 
 function formatYear(year: number): string {
   const { hundreds, rest } = splitYear(year);
@@ -34,13 +40,13 @@ function formatYear(year: number): string {
 }
 
 function formatRegnalNumber([text, name, numeral]: RegExpExecArray): string {
-  const value = parseRomanNumeral(numeral);
-  if (WORD_BEFORE_PRONOUN.test(name)) {
-    return text;
-  }
-  return NUMBERED_NOUN.test(name)
-    ? `${name} ${toCardinal(value)}`
-    : `${name} the ${toOrdinal(value)}`;
+  return WORD_BEFORE_PRONOUN.test(name)
+    ? text
+    : `${name} the ${toOrdinal(parseRomanNumeral(numeral))}`;
+}
+
+function formatDays(days: string): string {
+  return days.replace(/\d+/g, (day) => `the ${toOrdinal(Number(day))}`);
 }
 
 export const englishRules: Rule[] = [
@@ -56,6 +62,7 @@ export const englishRules: Rule[] = [
     'e\\.g\\.': 'for example',
     'i\\.e\\.': 'that is',
     'etc\\.': 'and so on',
+    '&': 'and',
     BCE: 'B C E',
     'B\\.C\\.|BC': 'B C',
     'A\\.D\\.|AD': 'A-D',
@@ -66,7 +73,26 @@ export const englishRules: Rule[] = [
     /(\d+(?:st|nd|rd|th|s))–(\d+\w+)/u,
     ([, start, end]) => `${start} to ${end}`,
   ),
+  createRule(
+    /(\d\d)(\d0)s?[-–](\d0s)/u,
+    ([, century, start, end]) => `${century}${start}s to ${century}${end}`,
+  ),
+  createRule(
+    `(?:[Tt]he )?(${DAYS}) (${MONTHS})`,
+    ([, days, month]) => `${formatDays(days)} of ${month}`,
+  ),
+  createRule(
+    `(${MONTHS}) (${DAYS})(?![.,]\\d)`,
+    ([, month, days]) => `${month} ${formatDays(days)}`,
+  ),
+  createRule(
+    /(?:US)?([$€£])(\d+(?:[.,]\d+)*(?: [mb]illion)?)/u,
+    ([, symbol, amount]) => `${amount} ${CURRENCIES[symbol]}`,
+  ),
+  createScaleRule('one to'),
   createUnitRule({
+    'km/h': ['one kilometre per hour', 'kilometres per hour'],
+    '°': ['one degree', 'degrees'],
     'km²': ['one square kilometre', 'square kilometres'],
     'm²': ['one square metre', 'square metres'],
     km: ['one kilometre', 'kilometres'],

@@ -26,6 +26,7 @@ export const frenchRules: Rule[] = [
     'Ste\\.?(?=[ -]\\p{Lu})': 'Sainte',
     'St\\.?(?=[ -]\\p{Lu})': 'Saint',
     '(?<!\\p{Lu}\\p{L}*\\.? )M\\.(?= \\p{Lu})': 'Monsieur',
+    '&': 'et',
     Mme: 'Madame',
     Mgr: 'Monseigneur',
     'Dr\\.?(?= \\p{Lu})': 'docteur',
@@ -37,7 +38,13 @@ export const frenchRules: Rule[] = [
     '(?<=[IVX]e )s\\.': 'siècle',
   }),
   createRangeRule({ to: 'à', between: 'entre', and: 'et' }),
+  createRule(
+    /(\d{1,2}) ?h ?(\d\d)/u,
+    ([, hours, minutes]) => `${hours} heures ${minutes}`,
+  ),
   createUnitRule({
+    'km/h': ['un kilomètre-heure', 'kilomètres-heure'],
+    '°': ['un degré', 'degrés'],
     'km²': ['un kilomètre carré', 'kilomètres carrés'],
     'm²': ['un mètre carré', 'mètres carrés'],
     km: ['un kilomètre', 'kilomètres'],
@@ -58,6 +65,7 @@ export const frenchRules: Rule[] = [
   ),
   createRule(
     `(${CAPITALIZED_WORD}) (${ROMAN_NUMERAL})(?!\\. \\p{Lu})`,
-    ([, name, numeral]) => `${name} ${toCardinal(parseRomanNumeral(numeral))}`,
+    ([, name, numeral]) =>
+      `${name} ${numeral === 'I' ? 'premier' : toCardinal(parseRomanNumeral(numeral))}`,
   ),
 ];

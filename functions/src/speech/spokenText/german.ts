@@ -9,6 +9,7 @@ import {
   createAbbreviationRules,
   createRangeRule,
   createRule,
+  createScaleRule,
   createUnitRule,
   createYearRule,
   getTextBefore,
@@ -64,7 +65,7 @@ function findCase(textBefore: string, name: string): GrammaticalCase {
     if (GENITIVE_WORD.test(word)) {
       return 'genitive';
     }
-    if (!/^\p{Lu}\p{L}+$|ischen$/u.test(word)) {
+    if (!/^\p{Lu}\p{L}+$|(?:isch|lich|ig|er)en$/u.test(word)) {
       break;
     }
   }
@@ -115,6 +116,8 @@ export const germanRules: Rule[] = [
     'd\\. ?h\\.': 'das heißt',
     'z\\. ?T\\.': 'zum Teil',
     'bzw\\.': 'beziehungsweise',
+    'e\\. ?V\\.': 'e V',
+    '&': 'und',
     'usw\\.': 'und so weiter',
     '[Cc]a\\.': 'circa',
     'Nr\\.': 'Nummer',
@@ -131,7 +134,10 @@ export const germanRules: Rule[] = [
     ([, start, separator, end]) =>
       `${start} ${separator === '/' ? 'und' : 'bis'} ${end}`,
   ),
+  createScaleRule('eins zu'),
   createUnitRule({
+    'km/h': ['ein Kilometer pro Stunde', 'Kilometer pro Stunde'],
+    '°': ['ein Grad', 'Grad'],
     'km²': ['ein Quadratkilometer', 'Quadratkilometer'],
     'm²': ['ein Quadratmeter', 'Quadratmeter'],
     km: ['ein Kilometer', 'Kilometer'],
@@ -142,7 +148,10 @@ export const germanRules: Rule[] = [
     t: ['eine Tonne', 'Tonnen'],
     '%': ['ein Prozent', 'Prozent'],
   }),
-  createRule(`(${CAPITALIZED_WORD}) (${ROMAN_NUMERAL})\\.`, formatRegnalNumber),
+  createRule(
+    `(${CAPITALIZED_WORD}) (${ROMAN_NUMERAL})(?!-)\\.?`,
+    formatRegnalNumber,
+  ),
   createRule(
     /([1-9]\d{0,2})\.(?=,? [\p{L}\d])/u,
     (match) => toOrdinal(Number(match[1])) + getOrdinalEnding(match),
@@ -150,6 +159,10 @@ export const germanRules: Rule[] = [
   createRule(
     /(1[1-9]\d0)(ern?)/u,
     ([, year, ending]) => formatYear(Number(year)) + ending,
+  ),
+  createRule(
+    /([2-9]0)(ern?)/u,
+    ([, decade, ending]) => toCardinal(Number(decade)) + ending,
   ),
   createYearRule(COUNTED_NOUNS, formatYear),
 ];

@@ -15,7 +15,6 @@ import {
   type Rule,
 } from './rules';
 
-const NUMBERED_NOUN = /^(Bind|Del|Fase|Kapittel|Klasse|Paris|Sal|Type)$/;
 /** Norwegian also writes these rulers with an Arabic ordinal: Christian 4. */
 const RULER_NAMES =
   'Carl|Christian|Frederik|Fredrik|Gustav|Haakon|Henrik|Håkon|Karl|Kristian|Ludvig|Magnus|Olav|Oscar';
@@ -52,6 +51,7 @@ export const norwegianRules: Rule[] = [
     '[Bb]l\\. ?a\\.': 'blant annet',
     '[Cc]a\\.?(?= \\d)': 'cirka',
     'dvs\\.': 'det vil si',
+    '&': 'og',
     'osv\\.': 'og så videre',
     'pga\\.': 'på grunn av',
     'm\\.m\\.': 'med mer',
@@ -68,6 +68,8 @@ export const norwegianRules: Rule[] = [
     ([, start, end]) => `${start} til ${end}`,
   ),
   createUnitRule({
+    'km/t': ['én kilometer i timen', 'kilometer i timen'],
+    '°': ['én grad', 'grader'],
     'km²': ['én kvadratkilometer', 'kvadratkilometer'],
     'm²': ['én kvadratmeter', 'kvadratmeter'],
     km: ['én kilometer', 'kilometer'],
@@ -80,12 +82,8 @@ export const norwegianRules: Rule[] = [
   }),
   createRule(
     `(${CAPITALIZED_WORD}) (${ROMAN_NUMERAL})(?!\\. \\p{Lu}|-)['’]?(s?)`,
-    ([, name, numeral, genitive]) => {
-      const value = parseRomanNumeral(numeral);
-      return NUMBERED_NOUN.test(name)
-        ? `${name} ${value}`
-        : `${name} den ${formatOrdinal(value)}${genitive}`;
-    },
+    ([, name, numeral, genitive]) =>
+      `${name} den ${formatOrdinal(parseRomanNumeral(numeral))}${genitive}`,
   ),
   createRule(
     `(${RULER_NAMES}) ([1-9]\\d?)\\.(s?)`,

@@ -10,6 +10,14 @@ const DIGIT_VALUES: Record<string, number> = { I: 1, V: 5, X: 10 };
 const FEMININE_NAME =
   /a$|^(anne|beatri[xz]|catherine|eli[sz]abeth|isabel|leonor|margar?eth?e?|margrethe|marie|mary)$/;
 
+/** Nouns of any of the languages whose numeral is a cardinal: World War Two. */
+const NUMBERED_NOUN =
+  /(halle|saal|turm|werk)$|^(act|bind|book|box|chapter|class|del|fase|grade|hall|haus|kapittel|klasse|paris|part|phase|room|sal|sala|teil|tor|type|vatican|volume|war)$/i;
+
+export function isNumberedNoun(word: string): boolean {
+  return NUMBERED_NOUN.test(word);
+}
+
 export function parseRomanNumeral(numeral: string): number {
   const values = [...numeral].map((digit) => DIGIT_VALUES[digit]);
   return values.reduce(

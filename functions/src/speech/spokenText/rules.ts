@@ -75,6 +75,14 @@ export function createRangeRule({ to, between, and }: RangeWords): Rule {
   );
 }
 
+/** A voice reads the scale `1:20` as a time. */
+export function createScaleRule(prefix: string): Rule {
+  return createRule(
+    /1:(\d+)(?! ?[ap]\.?m\b| Uhr)/u,
+    ([, divisor]) => `${prefix} ${divisor}`,
+  );
+}
+
 /** A voice reads `20 000` as two numbers. */
 export const joinDigitGroups = createRule(/\d{1,3}(?: \d{3})+/u, ([digits]) =>
   digits.replaceAll(' ', ''),

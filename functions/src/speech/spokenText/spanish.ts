@@ -16,6 +16,8 @@ import {
 
 /** Rulers and centuries take ordinals up to ten, and cardinals above. */
 const MAX_SPOKEN_ORDINAL = 10;
+/** The holder of a title takes an ordinal of any size: el XII duque de Alba. */
+const NOBLE_TITLES = 'duque|duquesa|marqués|marquesa|conde|condesa';
 
 function formatOrdinal(value: number, isFeminine: boolean): string {
   return isFeminine ? toOrdinal(value).replace(/o\b/g, 'a') : toOrdinal(value);
@@ -42,6 +44,7 @@ export const spanishRules: Rule[] = [
     'aprox\\.': 'aproximadamente',
     'ca?\\.(?= \\d)': 'hacia',
     'p\\. ?ej\\.': 'por ejemplo',
+    '&': 'y',
     'etc\\.': 'etcétera',
     'EE\\. ?UU\\.': 'Estados Unidos',
     'a\\. ?C\\.': 'antes de Cristo',
@@ -54,6 +57,7 @@ export const spanishRules: Rule[] = [
     ([, start, end]) => `${start} al ${end}`,
   ),
   createUnitRule({
+    'km/h': ['un kilómetro por hora', 'kilómetros por hora'],
     'km²': ['un kilómetro cuadrado', 'kilómetros cuadrados'],
     'm²': ['un metro cuadrado', 'metros cuadrados'],
     km: ['un kilómetro', 'kilómetros'],
@@ -64,6 +68,11 @@ export const spanishRules: Rule[] = [
     t: ['una tonelada', 'toneladas'],
     '%': ['uno por ciento', 'por ciento'],
   }),
+  createRule(
+    `(${ROMAN_NUMERAL}) (${NOBLE_TITLES})`,
+    ([, numeral, title]) =>
+      `${formatOrdinal(parseRomanNumeral(numeral), title.endsWith('a')).replace(/(?<=primer|tercer)o$/, '')} ${title}`,
+  ),
   createRule(
     `(?<=(?:[Ss]iglos?| el| del| al| y| o|[IVX],) )${ROMAN_NUMERAL}`,
     ([numeral]) => formatRomanNumeral(numeral),

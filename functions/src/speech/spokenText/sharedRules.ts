@@ -1,0 +1,39 @@
+import {
+  CAPITALIZED_WORD,
+  isNumberedNoun,
+  parseRomanNumeral,
+  ROMAN_NUMERAL,
+} from './romanNumerals';
+import { createAbbreviationRules, createRule, type Rule } from './rules';
+
+/** Names keep their local spelling, so these precede each language's rules. */
+export const sharedRules: Rule[] = [
+  (text) => text.replace(/\s+/g, ' '),
+  // Plain-text extracts lose the superscript of m².
+  (text) => text.replace(/(?<=\d k?m)2\b/g, '²'),
+  // A voice pronounces the slash of `March/April`. `km/h` is a unit.
+  (text) => text.replace(/(?<=\p{L})(?<!km) ?\/ ?(?=\p{L})/gu, ' '),
+  ...createAbbreviationRules({
+    'Kath\\.(?= \\p{L}*[Kk]irche)': 'Katholische',
+    'Ev\\.(?= \\p{L}*[Kk]irche)': 'Evangelische',
+  }),
+  // French street names hyphenate a regnal number: Square Louis-XIII.
+  createRule(
+    `(${CAPITALIZED_WORD})-(${ROMAN_NUMERAL})`,
+    ([, name, numeral]) => `${name} ${numeral}`,
+  ),
+  createRule(
+    `(?!Les )(${CAPITALIZED_WORD})[ -][1I]er`,
+    ([, name]) => `${name} I`,
+  ),
+  // German adds a full stop: Friedrich II. von Preußen.
+  createRule(
+    `(${CAPITALIZED_WORD} ${ROMAN_NUMERAL})\\.(?=,| [\\p{Ll}\\d])`,
+    ([, name]) => name,
+  ),
+  createRule(
+    `(${CAPITALIZED_WORD}) (${ROMAN_NUMERAL})`,
+    ([text, noun, numeral]) =>
+      isNumberedNoun(noun) ? `${noun} ${parseRomanNumeral(numeral)}` : text,
+  ),
+];
