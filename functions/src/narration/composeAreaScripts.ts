@@ -12,9 +12,10 @@ import type { Script, SourcedSentence } from './script';
 import { countSentenceWords, type Candidate } from './selection/candidate';
 import { listCandidates } from './selection/listCandidates';
 import { repeatsFact, selectCandidates } from './selection/selectCandidates';
+import { selectVariant } from './selectVariant';
 
 /** An area needs no further part, so duller sentences never fill one. */
-const MIN_SCORE = 1;
+const MIN_SCORE = 0.75;
 
 interface Part {
   candidates: Candidate[];
@@ -33,7 +34,10 @@ function listAnnouncements(
     ? []
     : [
         {
-          text: TEMPLATES[sources.language].announceArea(name),
+          text: selectVariant(
+            TEMPLATES[sources.language].announceArea(name),
+            opening.text,
+          ),
           source: opening.source,
         },
       ];

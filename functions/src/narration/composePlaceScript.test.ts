@@ -155,6 +155,12 @@ describe('a place with an article', () => {
     ).toContain('otter');
   });
 
+  test('fills a small gap without referring to its sources', () => {
+    expect(composeArticleText(...DETAILS.slice(0, 2))).not.toMatch(
+      /Wikipedia|volunteers/,
+    );
+  });
+
   test('extends a stub with facts', () => {
     expect(
       composeText({
@@ -179,7 +185,17 @@ describe('a place without an article in the language', () => {
       guide: { source: buildListing('It has a fine wheel.') },
     });
 
-    expect(text).toMatch(/^This is (the )?Old Mill\. It has a fine wheel\./);
+    expect(text).toMatch(/^[^.]+ Old Mill\. It has a fine wheel\./);
+  });
+
+  test('opens with a listing that names the place', () => {
+    const text = composeText({
+      guide: {
+        source: buildListing('The Old Mill grinds rye on market days.'),
+      },
+    });
+
+    expect(text).toMatch(/^The Old Mill grinds/);
   });
 
   test.each(LANGUAGES)(

@@ -3,9 +3,9 @@ import type { PlaceSources } from '../places/placeSources';
 import { appendFacts, countOwnWords, listNewFacts } from './appendFacts';
 import { createScript } from './createScript';
 import {
+  appendEnding,
   applyPronouns,
   isLongEnough,
-  padSentences,
   type DraftSentence,
 } from './draft';
 import type { FactSentence } from './facts/factSentence';
@@ -74,7 +74,7 @@ function composeSentences(
 
 /**
  * Uses the article and the travel guide. Where those fall short, it adds facts,
- * then dull prose, and at last sentences about the sources.
+ * then dull prose, and at last closing sentences.
  */
 export function composePlaceScript(sources: PlaceSources): Script | undefined {
   const facts = listFactSentences(sources);
@@ -84,7 +84,7 @@ export function composePlaceScript(sources: PlaceSources): Script | undefined {
   const candidates = listCandidates(sources);
   let sentences = composeSentences(candidates, facts, 0, sources);
   if (!isLongEnough(sentences)) {
-    sentences = padSentences(
+    sentences = appendEnding(
       composeSentences(candidates, facts, -Infinity, sources),
       listClosingSentences(sources),
     );

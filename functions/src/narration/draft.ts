@@ -56,3 +56,17 @@ export function padSentences(
     EPISODE_WORD_RANGE.min,
   );
 }
+
+/** Appends the shortest suffix of `ending` that reaches the minimum length. */
+export function appendEnding(
+  sentences: readonly DraftSentence[],
+  ending: readonly DraftSentence[],
+): DraftSentence[] {
+  const result = [...sentences];
+  for (const sentence of [...ending].reverse()) {
+    if (!isLongEnough(result)) {
+      result.splice(sentences.length, 0, sentence);
+    }
+  }
+  return result;
+}

@@ -1,9 +1,15 @@
-import { normalizeText } from '@hereabouts/contracts';
+import {
+  normalizeText,
+  type Language,
+  type Place,
+} from '@hereabouts/contracts';
 import type { MapFacts } from '../../places/placeSources';
-import { TEMPLATES } from '../languages/templatesByLanguage';
 import { cleanName } from '../names/cleanName';
+import { findNameNoun } from '../names/findNameNoun';
+import { isType } from '../names/includesType';
+import { selectVariant } from '../selectVariant';
 import type { FactSentence } from './factSentence';
-import { getTypeNoun, type FactContext } from './renderFact';
+import { describePlace, getTypeNoun, type FactContext } from './renderFact';
 
 const DISTANCE_STEP_M = 10;
 /** A closer neighbor is a part of the place, or has no clear direction. */
@@ -21,8 +27,8 @@ export function describeLocation({
     return [];
   }
   // A numbered district, such as `5th Ward`, would need an article and a case.
-  const areaNames = [map.town, map.district].map((name = '') =>
-    /\d/.test(name) ? '' : name,
+  const areaNames = [map.town, map.district ?? map.tags['addr:suburb']].map(
+    (name = '') => (/\d/.test(name) ? '' : name),
   );
   const [, town, district, street] = [place.name, ...areaNames, map.street]
     .map((name) => cleanName(name ?? ''))
@@ -34,6 +40,16 @@ export function describeLocation({
         { value: { street, district, town }, source: map.source },
       ])
     : [];
+}
+
+/** `The sight “Blue Moon”` does not tell a listener what to expect. */
+function isDescribable(place: Place, language: Language): boolean {
+  const name = cleanName(place.name);
+  return (
+    name !== undefined &&
+    (findNameNoun(name) !== undefined ||
+      !isType(getTypeNoun(place, language), 'sight'))
+  );
 }
 
 function getNeighborCostM({
@@ -60,24 +76,23 @@ export function describeNeighbors({
         neighbor.distanceM >= MIN_NEIGHBOR_DISTANCE_M &&
         neighbor.place.name !== map.street &&
         names.indexOf(names[index + 1]) === index + 1 &&
-        cleanName(neighbor.place.name),
+        isDescribable(neighbor.place, language),
     )
     .sort((first, second) => getNeighborCostM(first) - getNeighborCostM(second))
     .slice(0, templates.neighbors.length)
     .flatMap((neighbor, index) => {
       const value = {
-        description: TEMPLATES[language].describePlace(
-          cleanName(neighbor.place.name),
-          getTypeNoun(neighbor.place, language),
-        ),
+        description: describePlace(neighbor.place, language),
         distanceM:
           Math.round(neighbor.distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M,
         directionIndex:
           Math.round(((neighbor.bearingDeg + 360) / 360) * DIRECTION_COUNT) %
           DIRECTION_COUNT,
       };
-      return renderFact('neighbors', templates.neighbors[index], [
-        { value, source: map.source },
-      ]);
+      return renderFact(
+        'neighbors',
+        selectVariant(templates.neighbors, place.id, index),
+        [{ value, source: map.source }],
+      );
     });
 }

@@ -139,6 +139,16 @@ export function describeDates({
   ];
 }
 
+/** Splits `Anna Brandt, Emil Hart`, but not `Brandt, Anna`. */
+function splitFullNames({
+  value,
+  source,
+}: SourcedValue<string>): SourcedValue<string>[] {
+  return value
+    .split(/(?<= \S+), (?=\p{Lu}\S* \p{Lu})/u)
+    .map((name) => ({ value: name, source }));
+}
+
 export function describeCreators({
   sources,
   templates,
@@ -152,7 +162,7 @@ export function describeCreators({
       // A lowercase value is a placeholder such as `unknown`.
       [
         ...readNames(sources, propertyId),
-        ...readNameTags(sources, tagKey),
+        ...readNameTags(sources, tagKey).flatMap(splitFullNames),
       ].filter(({ value }) => /\p{Lu}/u.test(value)),
       sources.language,
     );
@@ -213,7 +223,13 @@ export function describeNames({
       ...keys.flatMap((key) => [`${key}:${sources.language}`, key]),
     ).filter(({ value }) => {
       const name = normalizeText(value);
-      return !name.includes(currentName) && !currentName.includes(name);
+      return (
+        /^\p{Lu}/u.test(value) &&
+        !name.includes(currentName) &&
+        name
+          .split(' ')
+          .some((word) => !currentName.replaceAll(' ', '').includes(word))
+      );
     });
   return [
     ...nameOrigins.slice(0, 1),

@@ -1,31 +1,46 @@
-import { LOCALE_TAGS } from '@hereabouts/contracts';
-import type { PlaceSources } from '../../places/placeSources';
+import { LOCALE_TAGS, type Language } from '@hereabouts/contracts';
+import type { PlaceSources, SourceDocument } from '../../places/placeSources';
 import { listSourceDocuments } from '../createScript';
 import { TEMPLATES } from '../languages/templatesByLanguage';
 import type { SourcedSentence } from '../script';
+import { selectVariant } from '../selectVariant';
+
+function isProse({ provider }: SourceDocument): boolean {
+  return provider === 'Wikipedia' || provider === 'Wikivoyage';
+}
+
+function formatLinks(source: SourceDocument, language: Language): string[] {
+  const { closing } = TEMPLATES[language];
+  // Some wiki codes, such as `zh-min-nan`, are not valid language tags.
+  const languageCode = /^[a-z]{2,3}(?=-|$)/.exec(source.language ?? '')?.[0];
+  const languageName =
+    languageCode &&
+    languageCode !== language &&
+    new Intl.DisplayNames(LOCALE_TAGS[language], {
+      type: 'language',
+      fallback: 'none',
+    }).of(languageCode);
+  return languageName
+    ? closing.formatForeignLinks(source.provider, languageName)
+    : closing.formatLinks(source.provider);
+}
 
 /**
- * Sentences about the sources themselves: the last resort of a place whose
- * facts and surroundings do not fill the minimum length.
+ * The last resort of a place whose facts and surroundings do not fill the
+ * minimum length. Every suffix of the result is a coherent ending.
  */
 export function listClosingSentences(sources: PlaceSources): SourcedSentence[] {
-  const { closing } = TEMPLATES[sources.language];
+  const { place, language } = sources;
+  const { closing } = TEMPLATES[language];
   const documents = listSourceDocuments(sources);
-  const proseDocument = documents.find(
-    ({ provider }) => provider === 'Wikipedia' || provider === 'Wikivoyage',
-  );
-  const source = proseDocument ?? documents[0];
-  // Some wiki codes, such as `zh-min-nan`, are not valid language tags.
-  const languageCode =
-    /^[a-z]{2,3}(?=-|$)/.exec(source.language ?? '')?.[0] ?? 'und';
-  const languageName = new Intl.DisplayNames(LOCALE_TAGS[sources.language], {
-    type: 'language',
-  }).of(languageCode);
+  const source = documents.find(isProse) ?? documents[0];
   return [
-    ...(proseDocument && languageName
-      ? [closing.formatLink(source.provider, languageName)]
-      : []),
-    closing.apology,
-    closing.formatInvitation(source.provider),
-  ].map((text) => ({ text, source }));
+    closing.invitations,
+    closing.apologies,
+    ...(isProse(source) ? [formatLinks(source, language)] : []),
+    closing.farewells,
+  ].map((variants, index) => ({
+    text: selectVariant(variants, `${place.id}/${index}`),
+    source,
+  }));
 }

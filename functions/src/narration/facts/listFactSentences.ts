@@ -1,8 +1,6 @@
 import type { PlaceSources } from '../../places/placeSources';
 import { listSourceDocuments } from '../createScript';
-import { TEMPLATES } from '../languages/templatesByLanguage';
-import { cleanName } from '../names/cleanName';
-import { includesType } from '../names/includesType';
+import { includesType, isType } from '../names/includesType';
 import { describeLocation, describeNeighbors } from './contextFacts';
 import type { FactSentence } from './factSentence';
 import {
@@ -19,7 +17,12 @@ import {
   describeSize,
   describeVisit,
 } from './presentFacts';
-import { createFactContext, getTypeNoun, type FactContext } from './renderFact';
+import {
+  createFactContext,
+  describePlace,
+  getTypeNoun,
+  type FactContext,
+} from './renderFact';
 
 function describeIdentity({
   sources,
@@ -28,14 +31,14 @@ function describeIdentity({
 }: FactContext): FactSentence[] {
   const { place, language } = sources;
   const type = getTypeNoun(place, language);
-  const value = TEMPLATES[language].describePlace(cleanName(place.name), type);
+  const value = describePlace(place, language);
   const facts = renderFact(
     'identity',
     templates.identity,
     listSourceDocuments(sources).map((source) => ({ value, source })),
   );
   // Once the type noun has been said, the next sentence can use its pronoun.
-  return includesType(value, type)
+  return includesType(value, type) && !isType(type, 'sight')
     ? facts.map((fact) => ({ ...fact, pronounText: fact.text }))
     : facts;
 }

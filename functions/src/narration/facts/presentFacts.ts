@@ -42,15 +42,20 @@ export function describePurpose({
   const uses = map?.tags.building
     ? readTerms(sources, 'currentUse', 'tourism', 'amenity', 'office')
     : [];
+  const isAbsentFromName = ({ value }: SourcedValue<string>): boolean =>
+    !listTerms(value, language).some((term) =>
+      normalizeText(place.name).includes(term),
+    );
   const themes = readTerms(sources, 'museumTheme', 'museum').filter(
-    ({ value }) =>
-      !listTerms(value, language).some((term) =>
-        normalizeText(place.name).includes(term),
-      ),
+    isAbsentFromName,
   );
   const type = getTypeNoun(place, language);
   return [
-    ...renderFact('religion', templates.religion, faiths),
+    ...renderFact(
+      'religion',
+      templates.religion,
+      faiths.filter(isAbsentFromName),
+    ),
     ...renderFact(
       'purpose',
       templates.currentUse,
@@ -136,11 +141,13 @@ export function describeSize({
       value >= MIN_MEASUREMENT &&
       ['building', 'castle', 'museum'].includes(place.category),
   );
+  // On a church, the tag often gives the height of the aisles without the towers.
+  const heightKeys = place.category === 'worship' ? [] : ['height'];
   return [
     ...renderFact(
       'height',
       templates.height,
-      formatMeasurements(readMetres(sources, PROPERTIES.height, 'height')),
+      formatMeasurements(readMetres(sources, PROPERTIES.height, ...heightKeys)),
     ),
     ...renderFact(
       'size',
@@ -220,6 +227,16 @@ export function describeVisit({
       'accessibility',
       templates.wheelchairAccess,
       readMatchingTags(sources, 'wheelchair', /^yes$/),
+    ),
+    ...renderFact(
+      'accessibility',
+      templates.limitedWheelchairAccess,
+      readMatchingTags(sources, 'wheelchair', /^limited$/),
+    ),
+    ...renderFact(
+      'accessibility',
+      templates.noWheelchairAccess,
+      readMatchingTags(sources, 'wheelchair', /^no$/),
     ),
     ...renderFact(
       'operator',

@@ -7,6 +7,10 @@ import {
 } from '../../places/placeTypes';
 import type { Template, Templates } from '../languages/templates';
 import { TEMPLATES } from '../languages/templatesByLanguage';
+import { cleanName } from '../names/cleanName';
+import { findNameNoun, LEADING_ARTICLE } from '../names/findNameNoun';
+import { includesType, isType } from '../names/includesType';
+import { selectVariant } from '../selectVariant';
 import type { FactSentence, FactTopic } from './factSentence';
 import type { SourcedValue } from './readValues';
 
@@ -29,14 +33,28 @@ export function getTypeNoun(place: Place, language: Language): TypeNoun {
   );
 }
 
+export function describePlace(place: Place, language: Language): string {
+  const type = getTypeNoun(place, language);
+  const name = cleanName(place.name);
+  // `La Tour Carrée` is inflected like `Tour Carrée`, instead of being quoted.
+  const bareName = name?.replace(LEADING_ARTICLE, '') ?? '';
+  const isInflectable = findNameNoun(bareName) && includesType(bareName, type);
+  return TEMPLATES[language].describePlace(
+    isInflectable ? bareName : name,
+    type,
+  );
+}
+
 /** A name can end in a full stop of its own: `Friedrich II.` */
 function finishSentence(text: string): string {
   return capitalizeText(text.trim()).replace(/(?<=[.!?])\.$/, '');
 }
 
 export function createFactContext(sources: PlaceSources): FactContext {
-  const { sentences, pronouns, getDefiniteNoun } = TEMPLATES[sources.language];
-  const noun = getTypeNoun(sources.place, sources.language);
+  const { sentences, pronouns, genericNoun, getDefiniteNoun } =
+    TEMPLATES[sources.language];
+  const type = getTypeNoun(sources.place, sources.language);
+  const noun = isType(type, 'sight') ? genericNoun : type;
   const { gender } = noun;
   return {
     sources,
@@ -47,7 +65,12 @@ export function createFactContext(sources: PlaceSources): FactContext {
           getDefiniteNoun(noun),
           pronouns[gender],
         ].map((subjectText) =>
-          finishSentence(template({ text: subjectText, gender }, value)),
+          finishSentence(
+            selectVariant(
+              [template({ text: subjectText, gender }, value)].flat(),
+              `${sources.place.id}/${topic}`,
+            ),
+          ),
         );
         return text === pronounText
           ? { topic, text, source }

@@ -22,10 +22,11 @@ export interface Neighbor {
   directionIndex: number;
 }
 
+/** Returns a sentence, or several wordings of it. */
 export type Template<Value = string> = (
   subject: Subject,
   value: Value,
-) => string;
+) => string | string[];
 
 /**
  * The sentences of one language. A string value is ready to insert: lists are
@@ -39,7 +40,7 @@ export interface Templates {
   getDefiniteNoun: (noun: TypeNoun) => string;
   /** A noun phrase that names a place and, unless the name does, its type. */
   describePlace: (name: string | undefined, type: TypeNoun) => string;
-  announceArea: (name: string) => string;
+  announceArea: (name: string) => string[];
 
   sentences: {
     identity: Template;
@@ -80,15 +81,19 @@ export interface Templates {
     operator: Template;
     admission: Template<boolean>;
     wheelchairAccess: Template;
+    limitedWheelchairAccess: Template;
+    noWheelchairAccess: Template;
     location: Template<Address>;
     /** Variants, which consecutive neighbors take in turn. */
     neighbors: Template<Neighbor>[];
   };
 
-  /** Together with any identity sentence, these have at least 60 words. */
+  /** One wording of each, with any identity sentence, gives at least 60 words. */
   closing: {
-    formatLink: (provider: string, languageName: string) => string;
-    apology: string;
-    formatInvitation: (provider: string) => string;
+    invitations: string[];
+    apologies: string[];
+    formatLinks: (provider: string) => string[];
+    formatForeignLinks: (provider: string, languageName: string) => string[];
+    farewells: string[];
   };
 }

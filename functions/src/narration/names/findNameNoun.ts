@@ -10,6 +10,9 @@ export interface NameNoun {
   gender: Gender;
 }
 
+export const LEADING_ARTICLE =
+  /^((the|der|die|das|am|an|im|zum|zur|le|la|les|el|los|las) |l['’])/i;
+
 function matchNoun(
   text: string,
   language: Language,
@@ -30,15 +33,9 @@ function findGermanNoun(name: string): NameNoun | undefined {
     .find((noun) => noun !== undefined);
 }
 
-function startsWithArticle(name: string): boolean {
-  return /^((the|der|die|das|am|an|im|zum|zur|le|la|les|el|los|las) |l['’])/i.test(
-    name,
-  );
-}
-
 /** Returns undefined for a name that takes no article, or an unknown one. */
 export function findNameNoun(name: string): NameNoun | undefined {
-  if (startsWithArticle(name)) {
+  if (LEADING_ARTICLE.test(name)) {
     return undefined;
   }
   const romanceName = name.replace(/^gran(de?)? (?!vía)/i, '');

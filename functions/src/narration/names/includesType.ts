@@ -1,5 +1,11 @@
 import { LANGUAGES, normalizeText } from '@hereabouts/contracts';
-import { getLocalizedType, type TypeNoun } from '../../places/placeTypes';
+import {
+  getLocalizedType,
+  type PlaceType,
+  type TypeNoun,
+} from '../../places/placeTypes';
+import { listWords } from '../text/words';
+import { findNameNoun } from './findNameNoun';
 
 /** Shorter words of a type are prepositions: `lieu de culte`. */
 const MIN_NOUN_LENGTH = 4;
@@ -15,14 +21,31 @@ export function includesType(name: string, { noun }: TypeNoun): boolean {
   );
 }
 
-/** Whether `type` would add nothing to `name`. The type `sight` never does. */
+/** Equates `musée` with `museo`, and `cathédrale` with `katedral`. */
+function getCognateKey(word: string): string {
+  return normalizeText(word)
+    .replaceAll('c', 'k')
+    .replaceAll('th', 't')
+    .slice(0, MIN_NOUN_LENGTH);
+}
+
+function includesCognate(name: string, { noun }: TypeNoun): boolean {
+  return listWords(name).map(getCognateKey).includes(getCognateKey(noun));
+}
+
+export function isType({ noun }: TypeNoun, type: PlaceType): boolean {
+  return LANGUAGES.some(
+    (language) =>
+      getLocalizedType(type, language).toLowerCase() === noun.toLowerCase(),
+  );
+}
+
+/** Whether `type` would add nothing to `name`, as in `the Musée Rodin, a museum`. */
 export function isTypeRedundant(name: string, type: TypeNoun): boolean {
   return (
     includesType(name, type) ||
-    LANGUAGES.some(
-      (language) =>
-        getLocalizedType('sight', language).toLowerCase() ===
-        type.noun.toLowerCase(),
-    )
+    isType(type, 'sight') ||
+    (findNameNoun(name) !== undefined &&
+      (isType(type, 'building') || includesCognate(name, type)))
   );
 }

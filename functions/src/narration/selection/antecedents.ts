@@ -1,7 +1,7 @@
 import { countWords, type Place } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import type { ArticleSentence } from '../text/parseArticle';
-import { isNextSentence } from './candidate';
+import { isInIntroduction, isNextSentence } from './candidate';
 import { findYear } from './findYear';
 import { PLACE_TOKEN } from './placeMentions';
 
@@ -28,28 +28,47 @@ function hasBackReference(maskedText: string, lexicon: Lexicon): boolean {
   );
 }
 
+/** In `The hall is behind the mill`, an earlier sentence introduced the hall. */
+function hasOtherSubject(maskedText: string, lexicon: Lexicon): boolean {
+  const [subject] = maskedText.split(lexicon.finiteVerb);
+  return (
+    lexicon.determiners.includes(subject.split(/[ '’]/)[0].toLowerCase()) &&
+    !subject.includes(PLACE_TOKEN)
+  );
+}
+
 /** Whether `sentence` shows by itself what and which time it is about. */
 function hasOwnContext(
-  { text, section, headings, sentenceIndex }: ArticleSentence,
+  sentence: ArticleSentence,
+  opensSection: boolean,
   maskedText: string,
   place: Place,
   lexicon: Lexicon,
 ): boolean {
+  const { text, section, headings, sentenceIndex } = sentence;
   const mentionsPlace = maskedText.includes(PLACE_TOKEN);
-  if (sentenceIndex === 0) {
+  const opensParagraph = sentenceIndex === 0;
+  if (isInIntroduction(sentence)) {
+    return opensParagraph || mentionsPlace;
+  }
+  if (opensSection) {
     // A subsection can be about a detail that only its heading names.
     return (
       mentionsPlace ||
-      headings.length <= 1 ||
+      headings.length === 1 ||
       lexicon.preferredHeading.test(section)
     );
   }
-  // `The tower was 50 metres high` is true of a time that its paragraph gave,
-  // and a town's name is in most sentences, whatever they are about.
-  const needsDate =
-    section !== '' &&
-    (lexicon.pastVerb.test(text) || place.category === 'area');
-  return mentionsPlace && (!needsDate || findYear(text) !== undefined);
+  const isDated = findYear(text) !== undefined;
+  if (!isDated && lexicon.pastVerb.test(text)) {
+    // `The tower was 50 metres high` is true of a time that its section gave.
+    return false;
+  }
+  // A town's name is in most sentences, whatever they are about.
+  return place.category === 'area'
+    ? (opensParagraph && headings.length === 1) ||
+        (mentionsPlace && (opensParagraph || isDated))
+    : mentionsPlace && !hasOtherSubject(maskedText, lexicon);
 }
 
 function isFragment(text: string, lexicon: Lexicon): boolean {
@@ -60,15 +79,20 @@ function isFragment(text: string, lexicon: Lexicon): boolean {
   );
 }
 
-/** Whether a listener understands `sentence` without the one before it. */
+/** Whether a listener understands the sentence at `index` by itself. */
 export function isSelfContained(
-  sentence: ArticleSentence,
+  sentences: readonly ArticleSentence[],
+  index: number,
   maskedText: string,
   place: Place,
   lexicon: Lexicon,
 ): boolean {
+  const sentence = sentences[index];
+  const opensSection =
+    sentence.sentenceIndex === 0 &&
+    sentences[index - 1]?.headings !== sentence.headings;
   return (
-    hasOwnContext(sentence, maskedText, place, lexicon) &&
+    hasOwnContext(sentence, opensSection, maskedText, place, lexicon) &&
     !isFragment(sentence.text, lexicon) &&
     !hasBackReference(maskedText, lexicon) &&
     !hasUnresolvedPronoun(maskedText, lexicon)

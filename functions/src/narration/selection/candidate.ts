@@ -18,6 +18,16 @@ export interface Candidate extends ArticleSentence, SourcedSentence {
   terms: Set<string>;
 }
 
+/** Later paragraphs before a heading are the body of an unstructured article. */
+const MAX_INTRODUCTION_PARAGRAPH_COUNT = 4;
+
+export function isInIntroduction({
+  section,
+  paragraphIndex,
+}: ArticleSentence): boolean {
+  return section === '' && paragraphIndex < MAX_INTRODUCTION_PARAGRAPH_COUNT;
+}
+
 export function countSentenceWords(
   sentences: readonly { text: string }[],
 ): number {

@@ -29,3 +29,13 @@ export function findDefinition(
   );
   return sentence?.text.search(pronoun) === 0 ? undefined : sentence;
 }
+
+/** A listing rarely opens with the name, since its heading has given it. */
+export function findListingDefinition(
+  sentences: readonly ArticleSentence[],
+  name: string,
+): ArticleSentence | undefined {
+  return sentences
+    .slice(0, 1)
+    .find(({ text }) => normalizeText(text).includes(normalizeText(name)));
+}

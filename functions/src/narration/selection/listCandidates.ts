@@ -1,11 +1,11 @@
-import { normalizeText, type Language } from '@hereabouts/contracts';
+import type { Language } from '@hereabouts/contracts';
 import type { PlaceSources, SourceDocument } from '../../places/placeSources';
 import { LEXICONS } from '../languages/lexicons';
 import { parseArticle, type ArticleSentence } from '../text/parseArticle';
 import { listWords } from '../text/words';
 import { findAntecedent, isSelfContained } from './antecedents';
 import type { Candidate } from './candidate';
-import { findDefinition } from './findDefinition';
+import { findDefinition, findListingDefinition } from './findDefinition';
 import { listSentenceYears } from './findYear';
 import { createPlaceMasker } from './placeMentions';
 import { hasHistorySummary, listRoles, scoreSentence } from './scoreSentence';
@@ -62,15 +62,9 @@ function listSourceCandidates(
   const lexicon = LEXICONS[language];
   const allSentences = parseArticle(source.extract, language);
   const isListing = source.kind === 'travelGuide' && place.category !== 'area';
-  // A listing rarely opens with the name, since its heading has given it.
-  const hasDefinition =
-    !isListing ||
-    normalizeText(allSentences[0]?.text ?? '').includes(
-      normalizeText(place.name),
-    );
-  const definition = hasDefinition
-    ? findDefinition(allSentences, source.title, language)
-    : undefined;
+  const definition = isListing
+    ? findListingDefinition(allSentences, place.name)
+    : findDefinition(allSentences, source.title, language);
   const sentences = allSentences.slice(
     definition ? allSentences.indexOf(definition) : 0,
   );
@@ -96,7 +90,7 @@ function listSourceCandidates(
     const isIndependent =
       sentence === definition ||
       (isListing && index === 0) ||
-      isSelfContained(sentence, maskedText, place, lexicon);
+      isSelfContained(sentences, index, maskedText, place, lexicon);
     const dependencies = resolveDependencies(
       [
         ...(introductions.get(sentence) ?? []),

@@ -15,6 +15,7 @@ const MIN_NOUN_LENGTH = 4;
 const TYPE_WORD_COUNT = 6;
 /** `the church of Saint Paul` is another church than `the church`. */
 const NAME_COMPLEMENT = /^ (?:(?:of|de|du|del|de la|des|von|i) |d['’])?\p{Lu}/u;
+const NAME_PREPOSITION = / (?:(?:of|de|du|del|des|der|von|av) |d['’])/;
 
 function createNamePattern(names: readonly string[]): RegExp {
   const alternatives = names
@@ -51,9 +52,11 @@ export function createPlaceMasker(
   const phrases = lexicon.placeNouns
     .filter((noun) => typeWords.some((word) => word.endsWith(noun)))
     .concat(listWords(place.localizedType).join(' '))
-    // `Imperial Baths` becomes `the baths`.
+    // `Baths of the Knights` becomes `the baths`, but not `the knights`.
     .concat(
-      listWords(place.name).filter((word) => word.length >= MIN_NOUN_LENGTH),
+      listWords(place.name.split(NAME_PREPOSITION)[0]).filter(
+        (word) => word.length >= MIN_NOUN_LENGTH,
+      ),
     )
     .map(lexicon.listDefiniteForms);
   phrases.push(

@@ -1,7 +1,7 @@
 import { countWords, getSum } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import type { ArticleSentence } from '../text/parseArticle';
-import { ROLES, type Role } from './candidate';
+import { isInIntroduction, ROLES, type Role } from './candidate';
 import { findYear } from './findYear';
 import { PLACE_TOKEN } from './placeMentions';
 import { LONG_SENTENCE_WORD_COUNT } from './shortenSentence';
@@ -36,11 +36,12 @@ export function hasHistorySummary(
 
 /** Estimates how much a visitor wants to hear a sentence. 0 is neutral. */
 export function scoreSentence(
-  { text, section, headings, sentenceIndex }: ArticleSentence,
+  sentence: ArticleSentence,
   maskedText: string,
   isHistorySummarized: boolean,
   lexicon: Lexicon,
 ): number {
+  const { text, section, headings, sentenceIndex } = sentence;
   const isDated = findYear(text) !== undefined;
   const isHistoricalDetail =
     section !== '' && (isDated || lexicon.pastVerb.test(text));
@@ -48,13 +49,15 @@ export function scoreSentence(
   const numberCount = text.match(/\d+(?:[., ]\d+)?/g)?.length ?? 0;
   const weights: [isApplicable: boolean, weight: number][] = [
     // The introduction is its authors' own choice of what matters.
-    [section === '', 2],
+    [isInIntroduction(sentence), 2],
     [lexicon.preferredHeading.test(section), 0.75],
     [headings.some((heading) => lexicon.preferredHeading.test(heading)), 0.25],
     [isHistoricalDetail && isHistorySummarized, -3],
     [isHistoricalDetail && !isDated && sentenceIndex === 0, -1],
     [sentenceIndex === 0, 0.5],
     [maskedText.slice(0, SUBJECT_LENGTH).includes(PLACE_TOKEN), 0.5],
+    // A sentence with `but` starts a turn of the story that may not fit.
+    [lexicon.connectivePrefix.test(text), -0.5],
     [roles.length > 0, 1],
     [roles.length > 1, 0.5],
     [lexicon.lowInterestPhrase.test(text) || /[%€$£]/.test(text), -3.5],

@@ -77,18 +77,22 @@ function findBestExtension(
   const wordCount = countSentenceWords(selection);
   const requiredScore =
     wordCount < EPISODE_WORD_RANGE.min ? minScore : MIN_OPTIONAL_SCORE;
-  return [...pool]
-    .filter((candidate) => !selection.includes(candidate))
-    .map((candidate) => createExtension(candidate, selection))
-    .filter(({ score }) => score >= requiredScore)
-    .sort((first, second) => second.score - first.score)
-    .find(
-      ({ candidates }) =>
-        wordCount + countSentenceWords(candidates) <= maxWordCount &&
-        candidates.every(
-          (member) => pool.has(member) && !repeatsFact(member, selection),
-        ),
-    );
+  return (
+    [...pool]
+      .filter((candidate) => !selection.includes(candidate))
+      // Bonuses rank the sentences, but do not make up for a dull one.
+      .filter(({ score }) => score >= Math.min(0, requiredScore))
+      .map((candidate) => createExtension(candidate, selection))
+      .filter(({ score }) => score >= requiredScore)
+      .sort((first, second) => second.score - first.score)
+      .find(
+        ({ candidates }) =>
+          wordCount + countSentenceWords(candidates) <= maxWordCount &&
+          candidates.every(
+            (member) => pool.has(member) && !repeatsFact(member, selection),
+          ),
+      )
+  );
 }
 
 /** Greedily selects the best of `pool`, and returns it in speaking order. */

@@ -36,6 +36,13 @@ test('restores the space between joined sentences', () => {
   );
 });
 
+test.each([
+  ['Es de los siglos xvi y xvii.', 'Es de los siglos XVI y XVII.'],
+  ['Il date du xiie siècle.', 'Il date du XIIe siècle.'],
+])('restores the capitals of a century: %s', (text, expected) => {
+  expect(cleanParagraph(text)).toBe(expected);
+});
+
 test('keeps the text after an unbalanced bracket', () => {
   expect(cleanParagraph('It is (old. It is big.')).toBe(
     'It is (old. It is big.',

@@ -32,6 +32,9 @@ const PAGE_REFERENCE = /(?<=[.,])(?: ?: ?\d{1,4}(?:[–-]\d{1,4})?){1,5}(?= |$)/
 const MISSING_SPACE = /(?<=(?:\p{Ll}{3}|\d{4})[.!?])(?=\p{Lu}[\p{Ll}'’])/gu;
 /** A removed audio link leaves a space after a name: `The Louvre , or`. */
 const SPACE_AFTER_NAME = /(?<=\p{Lu}\p{L}{0,30}) (?=[,.])/gu;
+/** An extract turns small capitals into lowercase: `siglo xix`, `xixe siècle`. */
+const LOWERCASE_CENTURY =
+  /(?<=\bsiglos? (?:[ivx]{1,5} (?:y|al?) )?)[ivx]{1,5}(?!\p{L})|(?<= )[ivx]{1,5}(?=er? (?:(?:et|au) [ivx]{1,5}e )?siècle)/gu;
 
 /** Removes what a narrator would not read aloud from one line of an extract. */
 export function cleanParagraph(paragraph: string): string {
@@ -43,6 +46,7 @@ export function cleanParagraph(paragraph: string): string {
     .replace(PAGE_REFERENCE, '')
     .replace(MISSING_SPACE, ' ')
     .replace(SPACE_AFTER_NAME, '')
+    .replace(LOWERCASE_CENTURY, (numeral) => numeral.toUpperCase())
     .replace(/,(?=[,.;])/g, '')
     .replace(/ {2,}/g, ' ')
     .trim();

@@ -14,7 +14,8 @@ const DEFECT_PATTERNS = {
   markup: /[()[\]{}<>|=*#_\\^~†↑→•]|''|&\w{2,8};|https?:|www\.|@|\bISBN\b/,
   nonLatinLetter: /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u,
   phoneticSymbol: /[\u0250-\u02ba\u02bd-\u02ff]|\p{M}/u,
-  coordinates: /\d° ?\d{1,2} ?[′']|\d ?° ?[NS]\b/,
+  coordinates: /\d° ?\d{1,2} ?[′'’]|\d ?° ?[NS]\b/,
+  isoDate: /\d{4}-\d\d-\d\d/,
   /** The gap that a template leaves when the extract omits its text. */
   omittedText: / [.,]|[,:;][.,;]|« ?»|""|“”/,
   omittedNumber: /[\p{Ll}.] (?:km|k?m[²2])[ .,]/u,

@@ -25,6 +25,9 @@ test.each([
   ['a pronunciation guide', 'It is pronounced /ˈmɪl/ locally.'],
   ['a name in another script', 'It is called Μύλος in Greek.'],
   ['coordinates', 'It stands at 50°12′N 8°30′E.'],
+  ['coordinates with apostrophes', 'It stands at 50°12’30 N.'],
+  ['an ISO date', 'It was closed on 2019-03-01.'],
+  ['a caption', 'The mill in the snow - a popular motif for painters.'],
   ['the gap of an omitted template', 'It is served by line .'],
   ['a foreign sentence', 'Die Mühle ist alt und wurde im Krieg zerstört.'],
   [

@@ -25,6 +25,8 @@ const HEADING = /^(={2,6})([^=]{1,200})\1$/;
 /** A bullet, or a label such as `North tower – Built in 1850.` */
 const LIST_ITEM_START =
   /^[-–:*•]|^(?:\S+ ){1,3}[–—] \p{Lu}\p{Ll}+ (?![^.]{0,200} [-–—])/u;
+/** A single phrase with a dash: `The harbour at dusk - a popular motif.` */
+const CAPTION = /^[^.–-]{1,80} [-–] [^.–]{1,120}\.$/;
 /** A line that introduces a list, or is an item of one, has no full stop. */
 const LIST_LINE_END = /[^.!?"”“»]$/;
 
@@ -63,7 +65,8 @@ function listParagraphs(extract: string, language: Language): Paragraph[] {
       const sentences = joinQuotedSentences(splitSentences(line, language));
       const isListItem: boolean =
         LIST_ITEM_START.test(line) ||
-        (isInList && !hasMainVerb(sentences[0], LEXICONS[language]));
+        ((isInList || CAPTION.test(line)) &&
+          !hasMainVerb(sentences[0], LEXICONS[language]));
       if (!isListItem) {
         paragraphs.push({ sentences, headings });
       }

@@ -15,7 +15,7 @@ const ARTICLES: Record<GrammaticalCase, Record<Gender, string>> = {
 const NEUTER_FOREIGN_NOUN = createPrefixPattern(`musée, museo, palais, grand
   palais, petit palais, château, castillo, hôtel, théâtre, teatro, centre,
   centro, institut*, collège, lycée, monument*, mémorial, quartier,
-  muséum, monasterio, real monasterio`);
+  muséum, monasterio, real monasterio, ancien hôtel, hôpital`);
 /** Adjectives from place names, such as `Berliner`, are not inflected. */
 const INFLECTED_ADJECTIVE =
   /^(alt|neu|groß|klein|hoh|lang|breit|ober|unter|rot|weiß|schwarz|grün|golden|erst|zweit|\p{L}+(?:isch|lich|ig)|deutsch)e[rs]?$/iu;
@@ -68,9 +68,20 @@ export function formatStreet(street: string): string {
     : `an der Straße „${street}“`;
 }
 
+function hasAreaArticle(name: string): boolean {
+  return (
+    findNameNoun(name) !== undefined &&
+    /viertel|altstadt|quartier|barrio/i.test(name)
+  );
+}
+
+/** The complement of `über`. */
+export function formatArea(name: string): string {
+  return hasAreaArticle(name) ? declineName(name, 'accusative') : name;
+}
+
 export function formatDistrict(district: string): string {
-  return findNameNoun(district) &&
-    /viertel|altstadt|quartier|barrio/i.test(district)
+  return hasAreaArticle(district)
     ? `in ${declineName(district, 'dative')}`.replace(/^in dem/, 'im')
     : `im Stadtteil ${district}`;
 }

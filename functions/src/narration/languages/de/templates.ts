@@ -2,6 +2,7 @@ import type { Templates } from '../templates';
 import {
   declineName,
   describePlace,
+  formatArea,
   formatDistrict,
   formatPeriod,
   formatStreet,
@@ -26,10 +27,19 @@ export const germanTemplates: Templates = {
   genericNoun: { noun: 'Ort', gender: 'masculine' },
   getDefiniteNoun,
   describePlace,
-  announceArea: (name) => `Hier kommt noch etwas zum Thema ${name}.`,
+  announceArea: (name) => [
+    `Hier kommt noch etwas mehr über ${formatArea(name)}.`,
+    `Über ${formatArea(name)} gibt es noch mehr zu erzählen.`,
+    `Unterwegs erzähle ich dir mehr über ${formatArea(name)}.`,
+  ],
 
   sentences: {
-    identity: (_, description) => `Das hier ist ${description}.`,
+    identity: (_, description) => [
+      `Das hier ist ${description}.`,
+      `An dieser Stelle befindet sich ${description}.`,
+      `Vor dir befindet sich ${description}.`,
+      `Hier erwartet dich ${description}.`,
+    ],
     commemoration: ({ text }, name) =>
       `${text} erinnert an ${declineName(name, 'accusative')}.`,
     depiction: ({ text }, name) =>
@@ -61,10 +71,16 @@ export const germanTemplates: Templates = {
       `${text} bietet Platz für ${count} Menschen.`,
     areaHectares: ({ text }, area) => `${text} ist rund ${area} Hektar groß.`,
     floorCount: (_, count) => `Der Bau hat ${count} oberirdische Geschosse.`,
-    roofShape: (_, roof) => `Wenn du nach oben schaust, siehst du ${roof}.`,
+    roofShape: (_, roof) => [
+      `Wenn du nach oben schaust, siehst du ${roof}.`,
+      `Heb einmal den Blick, dann erkennst du ${roof}.`,
+    ],
     bridgeStructure: (_, structure) => `Der Bauart nach ist es ${structure}.`,
     ruins: () => 'Heute sind nur noch Ruinen erhalten.',
-    inscription: () => 'Wenn du näher herangehst, findest du eine Inschrift.',
+    inscription: () => [
+      'Wenn du näher herangehst, findest du eine Inschrift.',
+      'Wer genau hinsieht, kann hier eine Inschrift entdecken.',
+    ],
     quotedInscription: (_, quotation) =>
       `Die Inschrift lautet: „${quotation}“.`,
     formerName: ({ text }, name) => `${text} hieß früher „${name}“.`,
@@ -78,30 +94,59 @@ export const germanTemplates: Templates = {
     admission: (_, hasFee) =>
       hasFee ? 'Der Besuch kostet Eintritt.' : 'Der Eintritt ist frei.',
     wheelchairAccess: ({ text }) => `${text} ist mit dem Rollstuhl zugänglich.`,
+    limitedWheelchairAccess: ({ text }) =>
+      `${text} ist mit dem Rollstuhl nur teilweise zugänglich.`,
+    noWheelchairAccess: ({ text }) =>
+      `${text} ist mit dem Rollstuhl nicht zugänglich.`,
     location: (_, { street, district, town }) => {
       const phrases = [
         street && formatStreet(street),
         district && formatDistrict(district),
         town && `in ${town}`,
       ];
-      return `Du befindest dich ${phrases.filter(Boolean).join(' ')}.`;
+      const address = phrases.filter(Boolean).join(' ');
+      return [
+        `Du befindest dich ${address}.`,
+        `Im Moment bist du ${address}.`,
+        `Zur Orientierung: Wir sind hier ${address}.`,
+      ];
     },
     neighbors: [
       (_, { description, distanceM, directionIndex }) =>
         `Etwa ${distanceM} Meter ${DIRECTIONS[directionIndex]} von hier befindet sich ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `In ${DIRECTIONS[directionIndex]}er Richtung folgt nach rund ${distanceM} Metern ${description}.`,
+        `Gehst du in ${DIRECTIONS[directionIndex]}e Richtung, folgt nach rund ${distanceM} Metern ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Und ungefähr ${distanceM} Meter ${DIRECTIONS[directionIndex]} von hier ist ${description}.`,
+        `Falls du Zeit für einen Abstecher hast: Ungefähr ${distanceM} Meter ${DIRECTIONS[directionIndex]} erwartet dich ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Nur einen kurzen Fußweg entfernt, rund ${distanceM} Meter ${DIRECTIONS[directionIndex]}, ist ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Ganz in der Nähe, etwa ${distanceM} Meter weiter ${DIRECTIONS[directionIndex]}, findet sich ${description}.`,
     ],
   },
 
   closing: {
-    formatLink: (provider, languageName) =>
-      `Bei ${provider} kannst du auf ${languageName} etwas über diesen Ort lesen, und den Link dazu findest du unter „Quellen“.`,
-    apology:
-      'Das ist im Moment leider alles, was dir dieser Guide auf Deutsch darüber erzählen kann.',
-    formatInvitation: (provider) =>
-      `${provider} wird von Freiwilligen gepflegt: Wenn du hier noch mehr entdeckst, kannst du es dort für alle ergänzen, die nach dir an dieser Stelle vorbeikommen.`,
+    invitations: [
+      'Die Quellen dieses Guides werden von Freiwilligen geschrieben, und wer mehr über einen Ort weiß, kann sie jederzeit selbst ergänzen.',
+      'Alles, was du hörst, haben Freiwillige zusammengetragen, und wenn du hier etwas Neues entdeckst, kannst du es selbst hinzufügen.',
+    ],
+    apologies: [
+      'Das ist im Moment alles, was ich dir über diesen Ort erzählen kann.',
+      'Mehr als das weiß ich über diesen Ort und seine Geschichte bisher nicht.',
+    ],
+    formatLinks: (provider) => [
+      `Den ganzen Text gibt es bei ${provider}, und den Link findest du unter „Quellen“.`,
+    ],
+    formatForeignLinks: (provider, languageName) => [
+      `Bei ${provider} steht mehr dazu auf ${languageName}, und den Link findest du unter „Quellen“.`,
+      `Wenn du ${languageName} lesen kannst, führt dich der Link unter „Quellen“ weiter zu ${provider}.`,
+      `Auf ${languageName} hat ${provider} noch mehr zu erzählen, und der Link steht unter „Quellen“.`,
+    ],
+    farewells: [
+      'Nimm dir ruhig einen Moment Zeit und sieh dich um, bevor du weitergehst.',
+      'Bleib hier, so lange du magst, und geh weiter, wenn du so weit bist.',
+      'Bevor du weitergehst, schau doch einmal, welches Detail dir zuerst ins Auge fällt.',
+      'Wir haben keine Eile, also lass den Ort in Ruhe auf dich wirken.',
+    ],
   },
 };

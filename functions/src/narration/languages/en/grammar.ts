@@ -13,10 +13,12 @@ const NOUN_WITH_ARTICLE = createWordPattern(
   steps, opera, library, centre, center, basilica, church of, chapel of,
   cathedral of, palace of, house of, temple of, garden, gardens, synagogue,
   mosque, war, battle, revolution, uprising, siege, treaty, flood, victims,
-  holocaust`,
+  holocaust, pyramid, obelisk`,
 );
-const NOUN_WITHOUT_ARTICLE = createWordPattern('park');
-const PREFIX_WITHOUT_ARTICLE = createPrefixPattern('the, st, saint, world war');
+const SUFFIX_WITHOUT_ARTICLE = /\b(park|island|street|square|hill|station)$/i;
+const PREFIX_WITHOUT_ARTICLE = createPrefixPattern(
+  'the, st, saint, port, world war',
+);
 const TITLED_NOUN = createWordPattern(
   'statue, bust, sculpture, mural, artwork, plaque',
 );
@@ -34,11 +36,10 @@ export function addIndefiniteArticle(phrase: string): string {
 
 export function addNameArticle(name: string): string {
   const hasArticle =
-    NOUN_WITH_ARTICLE.test(name) ||
-    (findNameNoun(name) && !NOUN_WITHOUT_ARTICLE.test(name));
-  return hasArticle && !PREFIX_WITHOUT_ARTICLE.test(name)
-    ? `the ${name}`
-    : name;
+    (NOUN_WITH_ARTICLE.test(name) || findNameNoun(name)) &&
+    !PREFIX_WITHOUT_ARTICLE.test(name) &&
+    !SUFFIX_WITHOUT_ARTICLE.test(name);
+  return hasArticle ? `the ${name}` : name;
 }
 
 export function describePlace(
@@ -57,6 +58,12 @@ export function describePlace(
   return definiteName === name
     ? `${indefiniteNoun} ${participle} ${name}`
     : `${definiteName}, ${indefiniteNoun}`;
+}
+
+export function formatArea(name: string): string {
+  return /^(?!the ).*\b(old town|quarter|district)$/i.test(name)
+    ? `the ${name}`
+    : name;
 }
 
 function formatUnit({ unit, value }: SinglePeriod): string {

@@ -41,7 +41,7 @@ export const englishLexicon: Lexicon = {
     notable people, infrastructure, predecessor*, background, get in,
     get around, buy, eat, drink, sleep, connect, cope, stay safe, stay healthy,
     go next, talk, locations, branches, international, econom*, companies,
-    quality of life, health*`),
+    quality of life, health*, geolog*`),
   preferredHeading: createWordPattern(`history, origin*, construction, name,
     etymology, architecture, design, description, exterior, facade*, façade*,
     legend*, trivia, culture, cityscape, landmarks, sights, understand, see,
@@ -53,7 +53,8 @@ export const englishLexicon: Lexicon = {
     #am, #pm, # am, # pm, # a.m, # p.m, admission is, entrance fee, tickets,
     located at #, situated at #, postcode, postal code, telephone number,
     website, nearest station, metro stations, métro stations, is served by,
-    bus line*, bus route*, coordinates, metro station, métro station`),
+    bus line*, bus route*, coordinates, metro station, métro station,
+    pursuant to`),
 
   omissions: [
     /(?<=\bat )(?:No\. |number )?\d{1,3}[a-z]?,? (?=\p{Lu}\p{Ll}|rue |avenue )/gu,
@@ -76,7 +77,8 @@ export const englishLexicon: Lexicon = {
     the attack, the fire, the battle, the ceremony, the king, the queen,
     the emperor, the company, the committee, the commission, the family,
     the group, the resulting, the ensuing, the subsequent, the two, the three,
-    such a, such an, the * project, the * phase`),
+    such a, such an, the * project, the * phase, after the war,
+    during the war, not rebuilt, never rebuilt`),
   pronoun: createWordPattern('it, its, they, them, their, also, later'),
   pronounSubjectPrefix: createPrefixPattern('it'),
   determiners: parseWordList('the, a, an'),
@@ -112,5 +114,6 @@ export const englishLexicon: Lexicon = {
     million visitors, # visitors, attendance, parking, one-way, square metres,
     bounded by, intersection of, replica*, modeled on, modelled on,
     several theories, various theories, podcast*, online, management, staff of,
-    chairman`),
+    chairman, is disputed, are disputed, is * disputed, are * disputed,
+    is unclear, is uncertain, is unknown, is not known`),
 };

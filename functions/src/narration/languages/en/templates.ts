@@ -3,6 +3,7 @@ import {
   addIndefiniteArticle,
   addNameArticle,
   describePlace,
+  formatArea,
   formatPeriod,
 } from './grammar';
 import { englishTerms } from './terms';
@@ -24,10 +25,19 @@ export const englishTemplates: Templates = {
   genericNoun: { noun: 'place', gender: 'neuter' },
   getDefiniteNoun: ({ noun }) => `the ${noun}`,
   describePlace,
-  announceArea: (name) => `Here is a little more about ${name}.`,
+  announceArea: (name) => [
+    `Here is a little more about ${formatArea(name)}.`,
+    `There is more to tell about ${formatArea(name)}.`,
+    `While you walk, let’s return to ${formatArea(name)}.`,
+  ],
 
   sentences: {
-    identity: (_, description) => `This is ${description}.`,
+    identity: (_, description) => [
+      `This is ${description}.`,
+      `You have come to ${description}.`,
+      `Your walk has brought you to ${description}.`,
+      `Here we have ${description}.`,
+    ],
     commemoration: ({ text }, name) =>
       `${text} commemorates ${addNameArticle(name)}.`,
     depiction: ({ text }, name) => `${text} depicts ${addNameArticle(name)}.`,
@@ -55,11 +65,17 @@ export const englishTemplates: Templates = {
     capacity: ({ text }, count) => `${text} has a capacity of ${count} people.`,
     areaHectares: ({ text }, area) => `${text} covers about ${area} hectares.`,
     floorCount: (_, count) => `There are ${count} floors above ground.`,
-    roofShape: (_, roof) => `Look up, and you will see that it has ${roof}.`,
-    bridgeStructure: (_, structure) =>
-      `In its construction, it is ${structure}.`,
+    roofShape: (_, roof) => [
+      `Look up, and you will see that it has ${roof}.`,
+      `If you raise your eyes, you can see ${roof}.`,
+    ],
+    bridgeStructure: ({ text }, structure) =>
+      `${text} is built as ${structure}.`,
     ruins: () => 'Today only ruins remain.',
-    inscription: () => 'Take a closer look, and you will find an inscription.',
+    inscription: () => [
+      'Take a closer look, and you will find an inscription.',
+      'There is an inscription to read if you step closer.',
+    ],
     quotedInscription: (_, quotation) =>
       `The inscription reads: “${quotation}”.`,
     formerName: ({ text }, name) => `${text} used to be called ${name}.`,
@@ -73,27 +89,58 @@ export const englishTemplates: Templates = {
     admission: (_, hasFee) =>
       hasFee ? 'There is a charge for admission.' : 'Admission is free.',
     wheelchairAccess: ({ text }) => `${text} is accessible by wheelchair.`,
+    limitedWheelchairAccess: ({ text }) =>
+      `${text} is only partly accessible by wheelchair.`,
+    noWheelchairAccess: ({ text }) =>
+      `${text} is not accessible by wheelchair.`,
     location: (_, { street, district, town }) => {
-      const area = [district, town].filter(Boolean).join(', ');
+      const area = [district && formatArea(district), town]
+        .filter(Boolean)
+        .join(', ');
       const phrases = [street && `by ${street}`, area && `in ${area}`];
-      return `You are ${phrases.filter(Boolean).join(', ')}.`;
+      const address = phrases.filter(Boolean).join(', ');
+      return [
+        `You are ${address}.`,
+        `Right now, you are ${address}.`,
+        `To give you your bearings, we are ${address}.`,
+      ];
     },
     neighbors: [
       (_, { description, distanceM, directionIndex }) =>
-        `About ${distanceM} metres to the ${DIRECTIONS[directionIndex]} is ${description}.`,
+        `About ${distanceM} metres to the ${DIRECTIONS[directionIndex]} of here is ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
         `Head ${DIRECTIONS[directionIndex]} from here for some ${distanceM} metres, and you come to ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `And to the ${DIRECTIONS[directionIndex]}, roughly ${distanceM} metres away, is ${description}.`,
+        `If you have time for a detour, roughly ${distanceM} metres to the ${DIRECTIONS[directionIndex]} you will find ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `A short walk away, around ${distanceM} metres to the ${DIRECTIONS[directionIndex]}, is ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `From this spot, it is only about ${distanceM} metres ${DIRECTIONS[directionIndex]} to ${description}.`,
     ],
   },
 
   closing: {
-    formatLink: (provider, languageName) =>
-      `You can read about this place in ${languageName} on ${provider}, and you will find the link under Sources.`,
-    apology:
-      'For now, that is all that this guide is able to tell you about it in English.',
-    formatInvitation: (provider) =>
-      `${provider} is written by volunteers, so if you discover more while you are here, you can add it for the people who walk by after you.`,
+    invitations: [
+      'The sources of this guide are written by volunteers, and anyone who knows more about a place can add to them.',
+      'Everything that you hear was collected by volunteers, so if you discover something new here, you can add it yourself.',
+    ],
+    apologies: [
+      'For now, that is all that I can tell you about this place.',
+      'So far, I know no more than this about the place and its story.',
+    ],
+    formatLinks: (provider) => [
+      `You will find a link to the whole text on ${provider} under Sources.`,
+    ],
+    formatForeignLinks: (provider, languageName) => [
+      `There is more about it in ${languageName} on ${provider}, with a link under Sources.`,
+      `If you can read ${languageName}, the link under Sources takes you to more on ${provider}.`,
+      `${provider} has more to say in ${languageName}, and you will find the link under Sources.`,
+    ],
+    farewells: [
+      'Take a moment to have a good look around before you walk on.',
+      'Stay here for as long as you like, and walk on when you are ready.',
+      'Before you move on, see which of the details catches your eye first.',
+      'There is no hurry, so take your time and let it all sink in.',
+    ],
   },
 };

@@ -60,9 +60,15 @@ export function describePlace(
     : `${addNameArticle(name)}, ${indefiniteNoun}`;
 }
 
+const DISTRICT_NOUN = /^(barrio|casco|distrito|quartier) /i;
+
+export function formatArea(name: string): string {
+  return DISTRICT_NOUN.test(name) ? addNameArticle(name) : name;
+}
+
 export function formatDistrict(district: string): string {
-  return /^(barrio|casco|distrito|quartier) /i.test(district)
-    ? `en ${addNameArticle(district)}`
+  return DISTRICT_NOUN.test(district)
+    ? `en ${formatArea(district)}`
     : `en la zona de ${district}`;
 }
 

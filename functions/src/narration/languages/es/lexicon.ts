@@ -44,7 +44,7 @@ export const spanishLexicon: Lexicon = {
     clima, educación, deporte*, hermana*, personalidades, infraestructura*,
     antecedentes, contexto, llegar, desplazarse, circular, comprar, comer,
     beber, dormir, seguridad, siguiente destino, sucursales, otras sedes,
-    economía, empresas, sanidad`),
+    economía, empresas, sanidad, geología`),
   preferredHeading: createWordPattern(`historia, origen, orígenes, construcción,
     nombre, toponimia, etimología, arquitectura, descripción, características,
     exterior, fachada*, leyenda*, curiosidades, cultura, patrimonio, monumentos,
@@ -53,7 +53,8 @@ export const spanishLexicon: Lexicon = {
     no debe confundirse, puede referirse, en la imagen, horario*,
     abre todos los días, de lunes a, de martes a, los lunes, la entrada cuesta,
     tarifa*, en el número #, código postal, sitio web, línea* de autobús,
-    línea* de autobuses, estación de metro, estaciones de metro, coordenadas`),
+    línea* de autobuses, estación de metro, estaciones de metro, coordenadas,
+    lo dispuesto en, decreto #, ley #`),
 
   omissions: [
     /(?<=\ben )(?:el|los) (?:números?|n\.?º) \d{1,3}(?:(?:-| y )\d{1,3})? de (?=la (?:actual )?(?:calle|avenida|plaza) )/g,
@@ -70,7 +71,7 @@ export const spanishLexicon: Lexicon = {
     anterior, años después, año después, poco después, más tarde, citad*,
     mencionad*, el proyecto, del proyecto, el concurso, la decisión,
     el incendio, el monarca, los dos, las dos, ambos, ambas, mientras tanto,
-    entretanto`),
+    entretanto, tras la guerra, al mismo, no fue reconstruid*`),
   pronoun: createWordPattern(
     'él, ella, ellos, ellas, le, les, su, sus, también, además',
   ),
@@ -108,5 +109,6 @@ export const spanishLexicon: Lexicon = {
     presupuesto, euros, gestion*, gestión, titularidad, organismo, dependiente,
     adscrit*, contrato, decreto, empleados, dirección general, # visitantes,
     ministerio de cultura, aparcamiento*, metros cuadrados, limita con,
-    réplica*, # visitas, patronato, varias teorías, varias hipótesis`),
+    réplica*, # visitas, patronato, varias teorías, varias hipótesis,
+    se desconoce*, no se sabe, no se conoce*`),
 };

@@ -2,6 +2,7 @@ import type { Templates } from '../templates';
 import {
   addNameArticle,
   describePlace,
+  formatArea,
   formatDirectObject,
   formatDistrict,
   formatPeriod,
@@ -33,10 +34,19 @@ export const spanishTemplates: Templates = {
       gender,
     }),
   describePlace,
-  announceArea: (name) => `Te cuento algo más sobre ${addNameArticle(name)}.`,
+  announceArea: (name) => [
+    `Te cuento algo más sobre ${formatArea(name)}.`,
+    `Aún queda más que contar sobre ${formatArea(name)}.`,
+    `Mientras caminas, sigamos con ${formatArea(name)}.`,
+  ],
 
   sentences: {
-    identity: (_, description) => `Tienes ante ti ${description}.`,
+    identity: (_, description) => [
+      `Tienes ante ti ${description}.`,
+      `Aquí se encuentra ${description}.`,
+      `Tu paseo te ha traído hasta ${description}.`,
+      `Ahora puedes ver ${description}.`,
+    ],
     commemoration: ({ text }, name) =>
       `${text} recuerda ${formatDirectObject(name)}.`,
     depiction: ({ text }, name) =>
@@ -69,10 +79,16 @@ export const spanishTemplates: Templates = {
       `${text} tiene capacidad para ${count} personas.`,
     areaHectares: ({ text }, area) => `${text} ocupa unas ${area} hectáreas.`,
     floorCount: (_, count) => `La construcción tiene ${count} plantas.`,
-    roofShape: (_, roof) => `Si levantas la vista, verás ${roof}.`,
+    roofShape: (_, roof) => [
+      `Si levantas la vista, verás ${roof}.`,
+      `Mira hacia arriba y podrás ver ${roof}.`,
+    ],
     bridgeStructure: (_, structure) => `Por su estructura, es ${structure}.`,
     ruins: () => 'Hoy solo quedan sus ruinas.',
-    inscription: () => 'Si te acercas un poco, encontrarás una inscripción.',
+    inscription: () => [
+      'Si te acercas un poco, encontrarás una inscripción.',
+      'Si miras con atención, descubrirás una inscripción.',
+    ],
     quotedInscription: (_, quotation) => `La inscripción dice: «${quotation}».`,
     formerName: ({ text }, name) => `${text} se llamaba antes «${name}».`,
     alternativeName: ({ text }, name) =>
@@ -87,30 +103,59 @@ export const spanishTemplates: Templates = {
     admission: (_, hasFee) =>
       hasFee ? 'La entrada es de pago.' : 'La entrada es gratuita.',
     wheelchairAccess: ({ text }) => `${text} es accesible en silla de ruedas.`,
+    limitedWheelchairAccess: ({ text }) =>
+      `${text} solo es accesible en parte en silla de ruedas.`,
+    noWheelchairAccess: ({ text }) =>
+      `${text} no es accesible en silla de ruedas.`,
     location: (_, { street, district, town }) => {
       const phrases = [
         street && `junto ${prependA(addNameArticle(street))}`,
         district && formatDistrict(district),
         town && `en ${town}`,
       ];
-      return `Estás ${phrases.filter(Boolean).join(', ')}.`;
+      const address = phrases.filter(Boolean).join(', ');
+      return [
+        `Te encuentras ${address}.`,
+        `En este momento estás ${address}.`,
+        `Para que te sitúes, estamos ${address}.`,
+      ];
     },
     neighbors: [
       (_, { description, distanceM, directionIndex }) =>
-        `A unos ${distanceM} metros al ${DIRECTIONS[directionIndex]} se encuentra ${description}.`,
+        `A unos ${distanceM} metros al ${DIRECTIONS[directionIndex]} de aquí se encuentra ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
         `Si caminas unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, llegarás ${prependA(description)}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Y a unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]} está ${description}.`,
+        `Si tienes tiempo para un desvío, a unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]} está ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Muy cerca, a unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, puedes ver ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Basta con andar unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]} para encontrar ${description}.`,
     ],
   },
 
   closing: {
-    formatLink: (provider, languageName) =>
-      `En ${provider} puedes leer un texto en ${languageName} sobre este lugar, y encontrarás el enlace en la lista de fuentes.`,
-    apology:
-      'Por ahora, eso es todo lo que esta guía puede contarte sobre él en español.',
-    formatInvitation: (provider) =>
-      `${provider} es obra de voluntarios, así que, si descubres algo más mientras estás aquí, puedes añadirlo para quienes pasen por aquí después de ti.`,
+    invitations: [
+      'Las fuentes de esta guía son obra de voluntarios, y cualquier persona que sepa más sobre un lugar puede completarlas.',
+      'Todo lo que oyes lo han reunido voluntarios, así que, si descubres algo nuevo aquí, tú también puedes añadirlo.',
+    ],
+    apologies: [
+      'Por ahora, eso es todo lo que te puedo contar sobre este lugar.',
+      'De momento no sé nada más acerca de este lugar ni de su historia.',
+    ],
+    formatLinks: (provider) => [
+      `El texto completo está en ${provider}, y encontrarás el enlace en la lista de fuentes.`,
+    ],
+    formatForeignLinks: (provider, languageName) => [
+      `${provider} cuenta más en ${languageName}, y encontrarás el enlace en la lista de fuentes.`,
+      `Si sabes leer en ${languageName}, el enlace de la lista de fuentes te lleva a ${provider}.`,
+      `Hay un texto en ${languageName} en ${provider}, con su enlace en la lista de fuentes.`,
+    ],
+    farewells: [
+      'Tómate un momento para mirar a tu alrededor antes de seguir tu camino.',
+      'Quédate aquí todo el tiempo que quieras y sigue el paseo cuando te apetezca.',
+      'Antes de seguir, fíjate en cuál es el detalle que más te llama la atención.',
+      'No hay ninguna prisa, así que tómate tu tiempo para contemplar el lugar.',
+    ],
   },
 };

@@ -65,14 +65,18 @@ export function describePlace(
     : `${addNameArticle(name)}, ${indefiniteNoun}`;
 }
 
-export function formatDistrict(district: string): string {
-  return /^quartier/i.test(district)
-    ? `dans ${addNameArticle(district)}`
-    : `dans le quartier ${district}`;
+const DISTRICT_NOUN = /^(quartier|vieille ville)/i;
+
+export function formatArea(name: string): string {
+  return DISTRICT_NOUN.test(name)
+    ? addNameArticle(name)
+    : name.replace(/^Les? /, (article) => article.toLowerCase());
 }
 
-export function formatTown(town: string): string {
-  return prependA(town.replace(/^Les? /, (article) => article.toLowerCase()));
+export function formatDistrict(district: string): string {
+  return DISTRICT_NOUN.test(district)
+    ? `dans ${formatArea(district)}`
+    : `dans le quartier ${district}`;
 }
 
 function formatUnit({ unit, value }: SinglePeriod): string {

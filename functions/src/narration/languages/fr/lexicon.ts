@@ -41,7 +41,7 @@ export const frenchLexicon: Lexicon = {
     direction, directeurs, climat, enseignement, sport*, jumelage*,
     personnalités, infrastructure*, contexte, aller, circuler, acheter, manger,
     sortir, se loger, communiquer, sécurité, aux environs, succursales,
-    implantations, économie, entreprises, santé`),
+    implantations, économie, entreprises, santé, géologie`),
   preferredHeading: createWordPattern(`histoire, historique, origine*,
     construction, nom, odonymie, toponymie, étymologie, architecture,
     description, extérieur, façade*, légende*, anecdote*, culture, patrimoine,
@@ -52,7 +52,7 @@ export const frenchLexicon: Lexicon = {
     le lundi, le mardi, # h à, tarif*, billets, adresse postale, situé* au #,
     situé* au no, situé* aux #, sis* au, code postal, site web, site internet,
     desservi*, ligne* de bus, ligne* de métro, station* de métro, coordonnées,
-    confondre avec`),
+    confondre avec, décret no, loi no`),
 
   omissions: [
     /(?<=situ(?:e|ée?) |trouve |, )(?:aux? )?(?:n[o°]s? ?)?\d{1,3}(?: bis)?,? (?:de la |du )?(?=(?:(?:grande-)?rue|cours|route|avenue|boulevard|place|quai|impasse|allée|chemin) )/g,
@@ -70,7 +70,8 @@ export const frenchLexicon: Lexicon = {
     les autres, la même, le même, suivant*, précédent*, plus tard, à l'époque,
     le projet, du projet, le concours, la décision, l'incendie, la famille,
     la société, en est, en fut, en était, les deux, des deux, *ait ainsi,
-    *ent ainsi, est ainsi, fut ainsi, entre-temps, entretemps`),
+    *ent ainsi, est ainsi, fut ainsi, entre-temps, entretemps,
+    après la guerre, pas reconstruit*, jamais reconstruit*, au même`),
   pronoun:
     createWordPattern(`il, elle, ils, elles, lui, eux, son, sa, ses, leur,
     leurs, ce, aussi, également`),
@@ -109,5 +110,6 @@ export const frenchLexicon: Lexicon = {
     arrêté, salariés, chef-lieu, secteur, voie publique, fréquentation,
     # visiteurs, stationnement, circulation, sens unique, superficie,
     mètres carrés, m2, est limitée, est prolongée, perpendiculaire*,
-    grande randonnée, réplique*, plusieurs hypothèses`),
+    grande randonnée, réplique*, plusieurs hypothèses, ne connaît pas,
+    ne peut être connu*, n'est pas connu*, est inconnu*, est incertain*`),
 };

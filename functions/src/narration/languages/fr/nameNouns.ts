@@ -21,6 +21,6 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     arc, obélisque, mémorial, monument, buste, tombeau, moulin, jardin, parc,
     square, cimetière, marché, centre, boulevard, quai, passage, chemin, cours,
     parvis, port, escalier, muséum, espace, casino, donjon, nouveau, quartier,
-    traité, ancien, petit, vieux`),
+    traité, ancien, petit, vieux, hôpital`),
   ],
 ];

@@ -2,9 +2,9 @@ import type { Templates } from '../templates';
 import {
   addNameArticle,
   describePlace,
+  formatArea,
   formatDistrict,
   formatPeriod,
-  formatTown,
   getDefiniteNoun,
   inflectParticiple,
   prependA,
@@ -33,10 +33,19 @@ export const frenchTemplates: Templates = {
       gender,
     }),
   describePlace,
-  announceArea: (name) => `Poursuivons la découverte des lieux : ${name}.`,
+  announceArea: (name) => [
+    `Poursuivons la découverte ${prependDe(formatArea(name))}.`,
+    `Il y a encore à dire sur ${formatArea(name)}.`,
+    `Tout en marchant, parlons encore ${prependDe(formatArea(name))}.`,
+  ],
 
   sentences: {
-    identity: (_, description) => `Vous avez devant vous ${description}.`,
+    identity: (_, description) => [
+      `Vous avez devant vous ${description}.`,
+      `Ici se trouve ${description}.`,
+      `Votre promenade vous fait découvrir ${description}.`,
+      `Voici à présent ${description}.`,
+    ],
     commemoration: ({ text }, name) =>
       `${text} perpétue le souvenir ${prependDe(addNameArticle(name))}.`,
     depiction: ({ text }, name) =>
@@ -73,10 +82,16 @@ export const frenchTemplates: Templates = {
     areaHectares: ({ text }, area) =>
       `${text} s’étend sur environ ${area} hectares.`,
     floorCount: (_, count) => `L’édifice compte ${count} niveaux.`,
-    roofShape: (_, roof) => `En levant les yeux, vous verrez ${roof}.`,
+    roofShape: (_, roof) => [
+      `En levant les yeux, vous verrez ${roof}.`,
+      `Regardez vers le haut, et vous apercevrez ${roof}.`,
+    ],
     bridgeStructure: (_, structure) => `Par sa structure, c’est ${structure}.`,
     ruins: () => 'Il n’en reste aujourd’hui que des ruines.',
-    inscription: () => 'En vous approchant, vous y trouverez une inscription.',
+    inscription: () => [
+      'En vous approchant, vous y trouverez une inscription.',
+      'En regardant de près, vous y découvrirez une inscription.',
+    ],
     quotedInscription: (_, quotation) =>
       `On y lit cette inscription : « ${quotation} ».`,
     formerName: ({ text }, name) => `${text} s’appelait autrefois « ${name} ».`,
@@ -93,30 +108,59 @@ export const frenchTemplates: Templates = {
       hasFee ? 'L’entrée est payante.' : 'L’entrée est gratuite.',
     wheelchairAccess: ({ text }) =>
       `${text} est accessible en fauteuil roulant.`,
+    limitedWheelchairAccess: ({ text }) =>
+      `${text} n’est que partiellement accessible en fauteuil roulant.`,
+    noWheelchairAccess: ({ text }) =>
+      `${text} n’est pas accessible en fauteuil roulant.`,
     location: (_, { street, district, town }) => {
       const phrases = [
         street && `près ${prependDe(addNameArticle(street))}`,
         district && formatDistrict(district),
-        town && formatTown(town),
+        town && prependA(formatArea(town)),
       ];
-      return `Vous vous trouvez ${phrases.filter(Boolean).join(', ')}.`;
+      const address = phrases.filter(Boolean).join(', ');
+      return [
+        `Vous vous trouvez ${address}.`,
+        `En ce moment, vous êtes ${address}.`,
+        `Pour vous situer, nous sommes ici ${address}.`,
+      ];
     },
     neighbors: [
       (_, { description, distanceM, directionIndex }) =>
-        `À environ ${distanceM} mètres ${prependA(DIRECTIONS[directionIndex])} se situe ${description}.`,
+        `À environ ${distanceM} mètres ${prependA(DIRECTIONS[directionIndex])} d’ici se situe ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
         `En marchant quelque ${distanceM} mètres vers ${DIRECTIONS[directionIndex]}, vous rejoindrez ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Enfin, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous pourrez voir ${description}.`,
+        `Si vous avez le temps, un détour de ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]} vous fera découvrir ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Tout près, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous pourrez voir ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Il suffit de faire environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour trouver ${description}.`,
     ],
   },
 
   closing: {
-    formatLink: (provider, languageName) =>
-      `Vous pouvez lire un texte en ${languageName} à propos de ce lieu sur ${provider}, et le lien figure dans les sources.`,
-    apology:
-      'Pour le moment, c’est tout ce que ce guide peut vous en dire en français.',
-    formatInvitation: (provider) =>
-      `${provider} est l’œuvre de bénévoles : si vous en apprenez davantage sur place, vous pouvez l’y ajouter pour celles et ceux qui passeront après vous.`,
+    invitations: [
+      'Les sources de ce guide sont écrites par des bénévoles, et toute personne qui en sait davantage peut les compléter.',
+      'Tout ce que vous entendez a été réuni par des bénévoles, et vous pouvez vous aussi y ajouter vos découvertes.',
+    ],
+    apologies: [
+      'Pour le moment, c’est tout ce que je peux vous dire sur ce lieu.',
+      'À ce jour, je n’en sais pas plus sur ce lieu et son histoire.',
+    ],
+    formatLinks: (provider) => [
+      `Le texte complet est sur ${provider}, et le lien figure dans les sources.`,
+    ],
+    formatForeignLinks: (provider, languageName) => [
+      `${provider} en dit plus en ${languageName}, et le lien figure dans les sources.`,
+      `Pour en lire davantage en ${languageName}, suivez le lien vers ${provider} dans les sources.`,
+      `Un texte en ${languageName} vous attend sur ${provider}, avec un lien dans les sources.`,
+    ],
+    farewells: [
+      'Prenez le temps de regarder autour de vous avant de poursuivre votre chemin.',
+      'Restez ici aussi longtemps que vous le souhaitez, et repartez quand bon vous semble.',
+      'Avant de repartir, voyez quel est le détail qui attire en premier votre regard.',
+      'Rien ne presse, alors prenez tout votre temps pour vous imprégner des lieux.',
+    ],
   },
 };

@@ -8,7 +8,7 @@ const NORWEGIAN_NAME_NOUN = createWordPattern(
   *palasset, *festning, *festningen, *tårnet, *muren, *porten, *bro, *broen,
   *bru, *brua, *museet, *teater, *teateret, *teatret, *huset, *gård,
   *gården, *torg, *torget, *plass, *plassen, *parken, *hagen, *statuen,
-  *monumentet`,
+  *monumentet, *tårn, *senteret, *katedralen, *buen`,
 );
 
 const MODIFIERS: Record<PeriodModifier, string> = {

@@ -36,7 +36,8 @@ export const norwegianLexicon: Lexicon = {
     adkomst, atkomst, åpningstider, populærkultur*, film*, medier, media,
     demografi, befolkning*, politikk, administra*, *valg, *valget, klima,
     utdanning, skoler, sport, idrett, vennskaps*, kjente, infrastruktur,
-    bakgrunn, forhistorie, filialer, avdelinger, økonomi, næringsliv, helse*`),
+    bakgrunn, forhistorie, filialer, avdelinger, økonomi, næringsliv, helse*,
+    geologi*`),
   preferredHeading: createWordPattern(`*historie, historikk, opprinnelse,
     bygging*, navn*, etymologi, arkitektur, beskrivelse, eksteriør, utforming,
     bygning*, sagn, kultur, severdigheter, konstruksjon`),
@@ -63,7 +64,7 @@ export const norwegianLexicon: Lexicon = {
     en annen, et annet, de andre, de øvrige, prosjektet, planen, planene,
     forslaget, vedtaket, konkurransen, brannen, angrepet, kongen, familien,
     påfølgende, likeledes, etterfølgende, de to, de tre, av århundret,
-    i mellomtiden`),
+    i mellomtiden, etter krigen, under krigen, ikke gjenopp*, aldri gjenopp*`),
   pronoun: createWordPattern(`den er, den ble, den var, den har, den ligger,
     de er, de ble, de var, de har, dem, dens, dets, deres, også, senere`),
   pronounSubjectPrefix: createPrefixPattern(
@@ -101,5 +102,5 @@ export const norwegianLexicon: Lexicon = {
     ansatte, sammenslå*, slått sammen, grenser, registrert, valgkrets,
     # besøkende, besøkstall*, næringsliv*, regionale, parkering*,
     stortingsmelding, folketall*, kommunene, kvadratmeter, avgrense*,
-    flere teorier, kommuneloven`),
+    flere teorier, kommuneloven, er ukjent, er usikker*, er omstridt`),
 };

@@ -19,10 +19,19 @@ export const norwegianTemplates: Templates = {
   genericNoun: { noun: 'sted', gender: 'neuter' },
   getDefiniteNoun,
   describePlace,
-  announceArea: (name) => `Her kommer litt mer om ${name}.`,
+  announceArea: (name) => [
+    `Her kommer litt mer om ${name}.`,
+    `Det er mer å fortelle om ${name}.`,
+    `Mens du går, kan du høre mer om ${name}.`,
+  ],
 
   sentences: {
-    identity: (_, description) => `Dette er ${description}.`,
+    identity: (_, description) => [
+      `Dette er ${description}.`,
+      `Nå har du kommet til ${description}.`,
+      `Turen har ført deg til ${description}.`,
+      `Her har vi ${description}.`,
+    ],
     commemoration: ({ text }, name) => `${text} er til minne om ${name}.`,
     depiction: ({ text }, name) => `${text} forestiller ${name}.`,
     dedication: ({ text }, name) => `${text} er viet til ${name}.`,
@@ -48,10 +57,16 @@ export const norwegianTemplates: Templates = {
     capacity: ({ text }, count) => `${text} har plass til ${count} mennesker.`,
     areaHectares: ({ text }, area) => `${text} dekker omtrent ${area} hektar.`,
     floorCount: (_, count) => `Bygget har ${count} etasjer over bakken.`,
-    roofShape: (_, roof) => `Løfter du blikket, ser du at bygget har ${roof}.`,
+    roofShape: (_, roof) => [
+      `Løfter du blikket, ser du at bygget har ${roof}.`,
+      `Ser du opp, kan du se at bygget har ${roof}.`,
+    ],
     bridgeStructure: (_, structure) => `Konstruksjonen er ${structure}.`,
     ruins: () => 'I dag er det bare ruiner igjen.',
-    inscription: () => 'Går du nærmere, finner du en inskripsjon.',
+    inscription: () => [
+      'Går du nærmere, finner du en inskripsjon.',
+      'Ser du nøye etter, oppdager du en inskripsjon.',
+    ],
     quotedInscription: (_, quotation) => `Inskripsjonen lyder: «${quotation}».`,
     formerName: ({ text }, name) => `${text} het tidligere ${name}.`,
     alternativeName: ({ text }, name) => `${text} er også kjent som ${name}.`,
@@ -63,30 +78,59 @@ export const norwegianTemplates: Templates = {
     admission: (_, hasFee) =>
       hasFee ? 'Det koster penger å komme inn.' : 'Det er gratis inngang.',
     wheelchairAccess: ({ text }) => `${text} er tilgjengelig med rullestol.`,
+    limitedWheelchairAccess: ({ text }) =>
+      `${text} er bare delvis tilgjengelig med rullestol.`,
+    noWheelchairAccess: ({ text }) =>
+      `${text} er ikke tilgjengelig med rullestol.`,
     location: (_, { street, district, town }) => {
       const phrases = [
         street && `ved ${street}`,
         district && `i området ${district}`,
         town && `i ${town}`,
       ];
-      return `Du er nå ${phrases.filter(Boolean).join(' ')}.`;
+      const address = phrases.filter(Boolean).join(' ');
+      return [
+        `Du er nå ${address}.`,
+        `Akkurat nå befinner du deg ${address}.`,
+        `På denne delen av turen er vi ${address}.`,
+      ];
     },
     neighbors: [
       (_, { description, distanceM, directionIndex }) =>
-        `Omtrent ${distanceM} meter mot ${DIRECTIONS[directionIndex]} finner du ${description}.`,
+        `Omtrent ${distanceM} meter ${DIRECTIONS[directionIndex]} for der du står nå, finner du ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
         `Går du rundt ${distanceM} meter mot ${DIRECTIONS[directionIndex]} herfra, kommer du til ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Og cirka ${distanceM} meter mot ${DIRECTIONS[directionIndex]} har du ${description}.`,
+        `Hvis du har tid til en liten avstikker, finner du ${description} cirka ${distanceM} meter mot ${DIRECTIONS[directionIndex]}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Bare en kort spasertur unna, rundt ${distanceM} meter mot ${DIRECTIONS[directionIndex]}, har du ${description}.`,
+      (_, { description, distanceM, directionIndex }) =>
+        `Herfra er det ikke mer enn omtrent ${distanceM} meter mot ${DIRECTIONS[directionIndex]} til ${description}.`,
     ],
   },
 
   closing: {
-    formatLink: (provider, languageName) =>
-      `Du kan lese om dette stedet på ${languageName} på ${provider}, og lenken dit finner du under Kilder.`,
-    apology:
-      'Foreløpig er dette alt som denne guiden kan fortelle deg om stedet på norsk.',
-    formatInvitation: (provider) =>
-      `${provider} blir skrevet av frivillige, så hvis du finner ut mer mens du er her, kan du skrive det inn, til glede for dem som går forbi etter deg.`,
+    invitations: [
+      'Kildene til denne guiden er skrevet av frivillige, og alle som vet mer om et sted, kan være med og bidra.',
+      'Alt du hører, er samlet inn av frivillige, så hvis du oppdager noe nytt her, kan du legge det til selv.',
+    ],
+    apologies: [
+      'Foreløpig er dette alt jeg har å fortelle deg om akkurat dette stedet.',
+      'Så langt vet jeg ikke mer enn dette om stedet og historien bak det.',
+    ],
+    formatLinks: (provider) => [
+      `Du finner en lenke til hele teksten på ${provider} hvis du ser under Kilder.`,
+    ],
+    formatForeignLinks: (provider, languageName) => [
+      `Det står mer på ${languageName} på ${provider}, og lenken dit finner du under Kilder.`,
+      `Hvis du kan lese ${languageName}, tar lenken under Kilder deg videre til ${provider}.`,
+      `${provider} har mer å fortelle på ${languageName}, og du finner lenken under Kilder.`,
+    ],
+    farewells: [
+      'Ta deg gjerne litt tid til å se deg rundt før du går videre.',
+      'Bli her så lenge du vil, og gå videre når du er klar.',
+      'Før du går videre, kan du se hvilke detaljer du legger merke til.',
+      'Det er ingen hast, så ta deg god tid og la inntrykkene synke inn.',
+    ],
   },
 };

@@ -1,0 +1,48 @@
+import type { Language } from '@hereabouts/contracts';
+import { expect, test } from 'vitest';
+import { buildTypedPlace } from '../../../../tests/support/narrationBuilders';
+import type { PlaceType } from '../../places/placeTypes';
+import { describePlace } from './renderFact';
+
+type NameCase = [Language, string, PlaceType, string];
+
+function describeName(
+  language: Language,
+  name: string,
+  type: PlaceType,
+): string {
+  return describePlace(buildTypedPlace(name, type, language), language);
+}
+
+test.each<NameCase>([
+  ['en', 'Flood Memorial', 'memorial', 'the Flood Memorial'],
+  ['en', 'Memorial Park', 'park', 'Memorial Park'],
+  ['en', 'Marienkirche', 'church', 'the Marienkirche, a church'],
+  ['nb', 'Louvre', 'museum', 'museet Louvre'],
+  ['nb', 'Odéon', 'theatre', 'teatret Odéon'],
+  ['de', 'Altes Rathaus', 'townHall', 'das Alte Rathaus'],
+  ['de', 'Pont Neuf', 'bridge', 'der Pont Neuf, eine Brücke'],
+  ['fr', 'Église Saint-Roch', 'church', 'l’église Saint-Roch'],
+  ['fr', 'La Tour Carrée', 'tower', 'la tour Carrée'],
+  ['es', 'Sky Mirror', 'sculpture', 'la escultura «Sky Mirror»'],
+])('gives a name its article in %s: %s', (language, name, type, expected) => {
+  expect(describeName(language, name, type)).toBe(expected);
+});
+
+test.each<NameCase>([
+  ['en', 'Musée du Sel', 'museum', 'the Musée du Sel'],
+  ['nb', 'Catedral Vieja', 'cathedral', 'Catedral Vieja'],
+  ['de', 'Casa Azul', 'building', 'die Casa Azul'],
+])('omits a redundant type in %s: %s', (language, name, type, expected) => {
+  expect(describeName(language, name, type)).toBe(expected);
+});
+
+test('omits the subtitle of a name', () => {
+  expect(describeName('en', 'Salt Museum - Wend Trust', 'museum')).toBe(
+    'the Salt Museum',
+  );
+});
+
+test('omits a name that the voice cannot read', () => {
+  expect(describeName('en', '浅草寺', 'temple')).toBe('a temple');
+});

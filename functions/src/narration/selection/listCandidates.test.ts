@@ -1,0 +1,71 @@
+import { expect, test } from 'vitest';
+import {
+  buildArticle,
+  buildPlaceSources,
+  buildTypedPlace,
+} from '../../../../tests/support/narrationBuilders';
+import type { Candidate } from './candidate';
+import { listCandidates } from './listCandidates';
+
+const DEFINITION = 'The Mill of the Monks is a watermill in Millbrook.';
+const CONTEXT = 'A granary was added in 1700.';
+
+function getLastCandidate(...lines: string[]): Candidate {
+  const candidates = listCandidates(
+    buildPlaceSources({
+      place: buildTypedPlace('Mill of the Monks', 'mill'),
+      article: buildArticle([DEFINITION, ...lines].join('\n')),
+    }),
+  );
+  return candidates[candidates.length - 1];
+}
+
+test.each([
+  [
+    'does not mention the place',
+    'Six oak posts carry the floor, which is uneven.',
+  ],
+  ['has another subject', 'The loft is higher than the mill.'],
+  ['mentions only a complement of the name', 'The monks are buried in a row.'],
+  ['tells an undated event', 'The mill was closed for a year.'],
+])('a later paragraph that %s depends on the previous one', (_, text) => {
+  expect(
+    getLastCandidate('== History ==', CONTEXT, text).dependencies,
+  ).toMatchObject([{ text: CONTEXT }]);
+});
+
+test('a later paragraph about the present place is independent', () => {
+  expect(
+    getLastCandidate('== History ==', CONTEXT, 'The mill has two wheels.')
+      .dependencies,
+  ).toEqual([]);
+});
+
+test.each(['The mill was never rebuilt.', 'After the war, the mill was sold.'])(
+  'a sentence that presupposes an event depends on it: %s',
+  (text) => {
+    expect(getLastCandidate(CONTEXT, text).dependencies).toMatchObject([
+      { text: CONTEXT },
+    ]);
+  },
+);
+
+test('the body of an article without headings scores below its introduction', () => {
+  const text = 'The mill has two wheels.';
+
+  expect(getLastCandidate(CONTEXT, CONTEXT, CONTEXT, text).score).toBeLessThan(
+    getLastCandidate(text).score,
+  );
+});
+
+test('a statement that something is unknown has a negative score', () => {
+  expect(
+    getLastCandidate('The age of the mill is unknown.').score,
+  ).toBeLessThan(0);
+});
+
+test('a leading connective lowers the score', () => {
+  expect(getLastCandidate('But the mill is damp.').score).toBeLessThan(
+    getLastCandidate('The mill is damp.').score,
+  );
+});
