@@ -35,10 +35,14 @@ export function useRouteTexts(): RouteTexts {
     formatRouteDistance,
     formatRouteFigures({ distanceM, isApproximate, legDistancesM }) {
       const stopCount = legDistancesM.length + 1;
+      const duration = formatDuration(
+        estimateRouteMinutes(distanceM, stopCount),
+      );
       return joinDetails(
         t('routes.stopCount', { count: stopCount }),
         formatRouteDistance(distanceM, isApproximate),
-        formatDuration(estimateRouteMinutes(distanceM, stopCount)),
+        // A wrapping line must not separate the hours from the minutes.
+        duration.replace(' ', '\u00a0'),
       );
     },
     formatRefusal: (refusal) =>

@@ -54,7 +54,7 @@ export const MovingRow = observer(function MovingRow({
         isDragged && {
           zIndex: 1,
           borderRadius: RADII.card,
-          boxShadow: `0 4px 16px 4px ${palette.shadow}`,
+          boxShadow: `0 0 0 1px ${palette.accent}, 0 4px 16px 4px ${palette.shadow}`,
         },
       ]}
     >
