@@ -1,9 +1,22 @@
+import { getLocalUrl } from './addresses';
 import {
   ApiError,
   callableContracts,
   type ApiClient,
   type ApiResponse,
 } from '@hereabouts/contracts';
+
+export async function exchangeCustomToken(token: string): Promise<string> {
+  const response = await fetch(
+    `${getLocalUrl('auth')}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo-key`,
+    {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ token, returnSecureToken: true }),
+    },
+  );
+  return (await response.json()).idToken;
+}
 
 /** Speaks the callable protocol without the app's timeout and retry. */
 export function createHttpApiClient(

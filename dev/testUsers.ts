@@ -1,6 +1,5 @@
 import { findOrCreateAccount } from '../functions/src/accounts/findOrCreateAccount';
-import { getLocalUrl } from './addresses';
-import { createHttpApiClient } from './httpApiClient';
+import { createHttpApiClient, exchangeCustomToken } from './httpApiClient';
 import type { Backend } from './stack/startStack';
 import { createTestEmail } from './testEmail';
 import type { ApiClient, Language, User } from '@hereabouts/contracts';
@@ -8,18 +7,6 @@ import type { ApiClient, Language, User } from '@hereabouts/contracts';
 export interface TestUser extends User {
   idToken: string;
   api: ApiClient;
-}
-
-export async function exchangeCustomToken(token: string): Promise<string> {
-  const response = await fetch(
-    `${getLocalUrl('auth')}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo-key`,
-    {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ token, returnSecureToken: true }),
-    },
-  );
-  return (await response.json()).idToken;
 }
 
 /** Creates a signed-in account without the email round trip. */

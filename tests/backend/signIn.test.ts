@@ -3,8 +3,9 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { getLocalUrl } from '../../dev/addresses';
 import { findLoginCode } from '../../dev/controlClient';
 import { createHttpApiClient } from '../../dev/httpApiClient';
+import { exchangeCustomToken } from '../../dev/httpApiClient';
 import { createTestEmail } from '../../dev/testEmail';
-import { createTestUser, exchangeCustomToken } from '../../dev/testUsers';
+import { createTestUser } from '../../dev/testUsers';
 import {
   CLIENT_IP_LIMIT,
   DAILY_ADDRESS_LIMIT,

@@ -1,4 +1,5 @@
 import type { Route } from 'playwright-core';
+import { warmAskFunctions } from '../../warmUp';
 import { refuseCall } from '../refuseCall';
 import type { ScenePage } from '../ScenePage';
 
@@ -13,6 +14,7 @@ const GERMAN_QUESTIONS = {
 
 export async function runScene(phone: ScenePage): Promise<void> {
   const { t } = phone;
+  await warmAskFunctions('River Palace', phone.language);
   await phone.signIn();
   await phone.waitForText(t('player.here'));
   await phone.pressButton(t('home.startWalk'));

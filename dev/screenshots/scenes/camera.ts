@@ -1,9 +1,11 @@
 import type { Route } from 'playwright-core';
+import { warmCameraFunctions } from '../../warmUp';
 import { refuseCall } from '../refuseCall';
 import type { ScenePage } from '../ScenePage';
 
 export async function runScene(phone: ScenePage): Promise<void> {
   const { t } = phone;
+  await warmCameraFunctions('River Palace', phone.language);
   await phone.signIn();
   await phone.waitForText(t('player.here'));
   await phone.pressButton(t('home.startWalk'));

@@ -19,14 +19,17 @@ export const askMessages = defineMessages({
     offline: 'Answers are looked up online. Your downloaded places still play.',
     intro: {
       title: 'What would you like to know?',
-      message: 'Every answer is read aloud and names its sources.',
+      message:
+        'Every answer is read aloud, and shows the sources it comes from.',
     },
     noPlace: {
-      title: 'Nothing to ask about yet',
-      message: 'Keep walking. You can ask as soon as you reach a place.',
+      title: 'No place nearby yet',
+      message: 'Keep walking. You can ask a question as soon as you reach one.',
     },
     dictation: {
       listening: 'Listening…',
+      listeningHint:
+        'Say your question. It’s sent as soon as you stop talking.',
       noSpeech: 'We didn’t hear anything. Tap Speak to try again.',
       unavailable:
         'Speech recognition isn’t available right now. Type your question instead.',
@@ -60,6 +63,7 @@ export const askMessages = defineMessages({
     },
     dictation: {
       listening: 'Lytter …',
+      listeningHint: 'Si spørsmålet ditt. Det sendes når du slutter å snakke.',
       noSpeech: 'Vi hørte ingenting. Trykk på Snakk for å prøve igjen.',
       unavailable:
         'Talegjenkjenning er ikke tilgjengelig nå. Skriv spørsmålet i stedet.',
@@ -94,6 +98,8 @@ export const askMessages = defineMessages({
     },
     dictation: {
       listening: 'Ich höre zu …',
+      listeningHint:
+        'Stell deine Frage. Sie wird gesendet, sobald du fertig bist.',
       noSpeech: 'Wir haben nichts gehört. Tippe noch einmal auf „Sprechen“.',
       unavailable:
         'Die Spracherkennung ist gerade nicht verfügbar. Tippe deine Frage ein.',
@@ -128,6 +134,8 @@ export const askMessages = defineMessages({
     },
     dictation: {
       listening: 'Je vous écoute…',
+      listeningHint:
+        'Posez votre question. Elle part dès que vous cessez de parler.',
       noSpeech: 'Nous n’avons rien entendu. Touchez Parler pour réessayer.',
       unavailable:
         'La reconnaissance vocale est indisponible. Écrivez plutôt votre question.',
@@ -162,6 +170,7 @@ export const askMessages = defineMessages({
     },
     dictation: {
       listening: 'Escuchando…',
+      listeningHint: 'Di tu pregunta. Se enviará en cuanto dejes de hablar.',
       noSpeech: 'No hemos oído nada. Toca Hablar para intentarlo de nuevo.',
       unavailable:
         'El reconocimiento de voz no está disponible ahora. Escribe tu pregunta.',

@@ -89,5 +89,5 @@ test('explains a denied microphone', async () => {
 test('says when there is no place to ask about', async () => {
   await renderAsk(createTownServices());
 
-  expect(screen.getByText('Nothing to ask about yet')).toBeOnTheScreen();
+  expect(screen.getByText('No place nearby yet')).toBeOnTheScreen();
 });

@@ -1,14 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../../components/feedback/EmptyState';
-import { ErrorState } from '../../../components/feedback/ErrorState';
 import { ScreenTitle } from '../../../components/layout/ScreenTitle';
 import { PlaceThumbnail } from '../../../components/place/PlaceThumbnail';
 import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import type { AskStore } from '../../../stores/questions/AskStore';
 import { SPACING } from '../../../theme/tokens';
+import { AskStatus } from './AskStatus';
 import { DictationBanner } from './DictationBanner';
 import { QuestionCard } from './QuestionCard';
 import { QuestionField } from './QuestionField';
@@ -45,7 +44,7 @@ export const AskHeader = observer(function AskHeader({
       {place && network.isOnline && (
         <SuggestedQuestions ask={ask} placeId={place.id} />
       )}
-      <AskPlaceholder ask={ask} />
+      <AskStatus ask={ask} />
       <QuestionCard ask={ask} />
       {ask.earlierQuestions.length > 0 && (
         <Typography variant="heading" style={styles.historyTitle}>
@@ -56,56 +55,10 @@ export const AskHeader = observer(function AskHeader({
   );
 });
 
-/** Says why nothing can be asked, or introduces the first question. */
-const AskPlaceholder = observer(function AskPlaceholder({
-  ask,
-}: {
-  ask: AskStore;
-}) {
-  const { t } = useTranslation();
-  const { network, questions } = useStores();
-  const isEmpty = !ask.displayedQuestionText && questions.history.length === 0;
-
-  if (!network.isOnline) {
-    return (
-      <View style={isEmpty && styles.placeholder}>
-        <ErrorState
-          errorCode="offline"
-          message={t('ask.offline')}
-          isCompact={!isEmpty}
-        />
-      </View>
-    );
-  }
-  if (!ask.place) {
-    return (
-      <View style={isEmpty && styles.placeholder}>
-        <EmptyState
-          icon="map-marker-question-outline"
-          title={t('ask.noPlace.title')}
-          message={t('ask.noPlace.message')}
-          isCompact={!isEmpty}
-        />
-      </View>
-    );
-  }
-  return isEmpty ? (
-    <View style={styles.placeholder}>
-      <EmptyState
-        icon="chat-question-outline"
-        title={t('ask.intro.title')}
-        message={t('ask.intro.message')}
-        isCompact
-      />
-    </View>
-  ) : null;
-});
-
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
   title: { gap: SPACING.sm },
   place: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   placeName: { flex: 1 },
-  placeholder: { paddingTop: 2 * SPACING.xl },
   historyTitle: { marginVertical: SPACING.sm },
 });

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/feedback/Badge';
 import { Banner } from '../../../components/feedback/Banner';
 import { useStores } from '../../../hooks/useStores';
 import type { DictationStore } from '../../../stores/questions/DictationStore';
@@ -14,16 +13,6 @@ export const DictationBanner = observer(function DictationBanner({
   const { permissions } = useStores();
   const { status } = dictation;
 
-  if (status === 'listening') {
-    // A `Banner` is announced, and the recogniser would hear the screen reader.
-    return (
-      <Badge
-        tone="accentSoft"
-        icon="waveform"
-        label={t('ask.dictation.listening')}
-      />
-    );
-  }
   if (status === 'noSpeech' || status === 'unavailable') {
     return (
       <Banner

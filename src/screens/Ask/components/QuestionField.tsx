@@ -68,7 +68,9 @@ export const QuestionField = observer(function QuestionField({
       <TextField
         label={t('ask.fieldLabel')}
         isLabelHidden
-        placeholder={dictation.isListening ? undefined : t('ask.placeholder')}
+        placeholder={t(
+          dictation.isListening ? 'ask.fieldLabel' : 'ask.placeholder',
+        )}
         value={ask.text}
         onChangeText={(text) => ask.editText(text)}
         onSubmitEditing={() => ask.submitQuestion()}

@@ -6,7 +6,7 @@ import { Skeleton } from '../../../components/feedback/Skeleton';
 import { useRequest } from '../../../hooks/useRequest';
 import { useStores } from '../../../hooks/useStores';
 import type { AskStore } from '../../../stores/questions/AskStore';
-import { RADII, SPACING } from '../../../theme/tokens';
+import { RADII, SCREEN_MARGIN, SPACING } from '../../../theme/tokens';
 
 interface SuggestedQuestionsProps {
   ask: AskStore;
@@ -39,6 +39,9 @@ export const SuggestedQuestions = observer(function SuggestedQuestions({
       />
     ));
 
+  if (ask.dictation.isListening) {
+    return null;
+  }
   if (isLoading) {
     return (
       <ChipGroup style={styles.skeletons}>
@@ -56,7 +59,8 @@ export const SuggestedQuestions = observer(function SuggestedQuestions({
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
     >
       {chips}
     </ScrollView>
@@ -67,5 +71,6 @@ export const SuggestedQuestions = observer(function SuggestedQuestions({
 
 const styles = StyleSheet.create({
   skeletons: { paddingVertical: SPACING.xs },
-  row: { gap: SPACING.sm },
+  row: { marginHorizontal: -SCREEN_MARGIN },
+  rowContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -72,7 +72,9 @@ export const CameraUnavailable = observer(function CameraUnavailable({
           )}
           message={t('camera.noPosition.message')}
         >
-          {locationAction && <Button {...locationAction} />}
+          {locationAction && (
+            <Button icon="crosshairs-gps" {...locationAction} />
+          )}
         </EmptyState>
       );
   }

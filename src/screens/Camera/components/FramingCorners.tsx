@@ -23,11 +23,7 @@ export function FramingCorners(): ReactElement {
       {CORNER_STYLES.map((cornerStyle, index) => (
         <View
           key={index}
-          style={[
-            styles.corner,
-            cornerStyle,
-            { borderColor: palette.markerBorder },
-          ]}
+          style={[styles.corner, cornerStyle, { borderColor: palette.accent }]}
         />
       ))}
     </View>
