@@ -12,22 +12,29 @@ function fitsAnswer({ text }: Passage): boolean {
   return countWords(text) <= ANSWER_WORD_RANGE.max;
 }
 
+function asksForOverview(
+  { words, contentWords, intent }: ParsedQuestion,
+  { matcher }: KnowledgeBase,
+): boolean {
+  const phrase = matcher.findPhrase(words, matcher.vocabulary.overviewPhrases);
+  return (
+    intent === 'more' &&
+    phrase !== null &&
+    contentWords.every((word) => phrase[0].includes(word))
+  );
+}
+
 function listMatches(question: ParsedQuestion, base: KnowledgeBase): Passage[] {
-  const { words, contentWords, keywords, intent } = question;
+  const { words, keywords, intent } = question;
   const { matcher, passages } = base;
+  if (matcher.hasPhrase(words, matcher.vocabulary.smallTalkPhrases)) {
+    return [];
+  }
+  if (asksForOverview(question, base)) {
+    return passages.filter(({ topic }) => topic === 'identity').slice(0, 1);
+  }
   if (keywords.length > 0) {
     return listRankedPassages(question, base);
-  }
-  const overviewPhrase = matcher.findPhrase(
-    words,
-    matcher.vocabulary.overviewPhrases,
-  )?.[0];
-  if (
-    intent === 'more' &&
-    overviewPhrase &&
-    contentWords.every((word) => overviewPhrase.includes(word))
-  ) {
-    return passages.filter(({ topic }) => topic === 'identity');
   }
   return intent ? listIntentPassages(intent, base) : [];
 }
@@ -44,12 +51,20 @@ export function answerQuestion(
     : undefined;
 }
 
-/** One question per intent that the sources answer, each with its own lead. */
+/** One question per intent that has more to say than an earlier one's lead. */
 export function listAnswerableQuestions(base: KnowledgeBase): string[] {
-  const leads = INTENTS.map((intent) =>
-    listIntentPassages(intent, base).find(fitsAnswer),
-  );
-  return INTENTS.filter(
-    (_intent, index) => leads[index] && leads.indexOf(leads[index]) === index,
-  ).map((intent) => base.matcher.vocabulary.intents[intent].suggestion);
+  const questions: string[] = [];
+  const leads: Passage[] = [];
+  for (const intent of INTENTS) {
+    const { suggestion } = base.matcher.vocabulary.intents[intent];
+    const matches = listMatches(
+      parseQuestion(suggestion, base.sources),
+      base,
+    ).filter(fitsAnswer);
+    if (matches.some((passage) => !leads.includes(passage))) {
+      questions.push(suggestion);
+      leads.push(matches[0]);
+    }
+  }
+  return questions;
 }

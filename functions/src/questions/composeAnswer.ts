@@ -7,23 +7,55 @@ import { INTENT_RULES, type Intent, type Topic } from './intents';
 import type { KnowledgeBase } from './knowledgeBase';
 import { createPassage, isRestatedBy, type Passage } from './passages/passage';
 
-/** About 20 seconds. Only sentences that also answer extend an answer to this. */
+/** About 20 seconds of speech. Padding stops at the minimum length instead. */
 const TARGET_WORD_COUNT = 50;
 /** These facts are noise in an answer to any other question. */
 const UNREQUESTED_TOPICS: (Topic | undefined)[] = [
+  'identity',
   'hours',
   'admission',
   'operator',
 ];
+/** These ask for a story, which the rest of a paragraph continues. */
+const NARRATIVE_INTENTS: (Intent | undefined)[] = [
+  'history',
+  'nameOrigin',
+  'more',
+];
 
-/** The passages that directly follow `passage` in its paragraph. */
+/** The passages after `lead` in its paragraph, as far as they stay on its topic. */
 function listContinuations(
-  passage: Passage,
+  [lead, ...otherMatches]: readonly Passage[],
+  intent: Intent | undefined,
   { passages }: KnowledgeBase,
 ): Passage[] {
-  const following = passages.slice(passages.indexOf(passage) + 1);
-  const endIndex = following.findIndex(({ isContinuation }) => !isContinuation);
-  return endIndex < 0 ? following : following.slice(0, endIndex);
+  const continuations: Passage[] = [];
+  for (const passage of passages.slice(passages.indexOf(lead) + 1)) {
+    const isRelated =
+      NARRATIVE_INTENTS.includes(intent) ||
+      passage.subject === 'unresolved' ||
+      otherMatches.includes(passage);
+    if (
+      !passage.isContinuation ||
+      !isRelated ||
+      !hasRoom([lead, ...continuations], passage, TARGET_WORD_COUNT)
+    ) {
+      break;
+    }
+    continuations.push(passage);
+  }
+  return continuations;
+}
+
+function hasRoom(
+  answer: readonly Passage[],
+  passage: Passage,
+  targetWordCount: number,
+): boolean {
+  return (
+    countDraftWords(answer) < targetWordCount &&
+    countDraftWords([...answer, passage]) <= ANSWER_WORD_RANGE.max
+  );
 }
 
 /** The definitions of the people and styles that `passage` names. */
@@ -41,37 +73,48 @@ function listDefinitions(
   );
 }
 
-function canAppend(
-  answer: readonly Passage[],
+/** `Its walls are of brick` can follow a lead whose subject is the place. */
+function listPartDetails(
+  [lead, ...otherMatches]: readonly Passage[],
+  { matcher }: KnowledgeBase,
+): Passage[] {
+  return lead.subject === 'place' && !matcher.vocabulary.hasGenderedPossessives
+    ? otherMatches.filter(({ subject }) => subject === 'part').slice(0, 1)
+    : [];
+}
+
+function isRedundant(
   passage: Passage,
+  answer: readonly Passage[],
   { sources }: KnowledgeBase,
 ): boolean {
-  return (
-    countDraftWords([...answer, passage]) <= ANSWER_WORD_RANGE.max &&
-    !answer.some(
-      ({ text, words, topic }) =>
-        text === passage.text ||
-        (topic === 'identity' && passage.topic === 'identity') ||
-        (passage.topic !== 'neighbors' &&
-          isRestatedBy(passage, words, sources)),
-    )
+  return answer.some(
+    ({ text, words }) =>
+      text === passage.text ||
+      (passage.topic !== 'neighbors' && isRestatedBy(passage, words, sources)),
   );
 }
 
 /** What to say when the answering sentences are too short, best first. */
 function listPadding(
+  lead: Passage,
   intent: Intent | undefined,
   { passages, sources }: KnowledgeBase,
 ): Passage[] {
   const relatedTopics = (intent && INTENT_RULES[intent].relatedTopics) ?? [];
+  const generalPassages = passages.filter(
+    ({ isSelfContained, origin, topic }) =>
+      isSelfContained &&
+      !(origin === 'fact' && UNREQUESTED_TOPICS.includes(topic)),
+  );
   return [
-    ...[...relatedTopics, 'identity'].flatMap((topic) =>
+    ...relatedTopics.flatMap((topic) =>
       passages.filter((passage) => passage.topic === topic),
     ),
-    ...passages.filter(
-      ({ isSelfContained, topic }) =>
-        isSelfContained && !UNREQUESTED_TOPICS.includes(topic),
+    ...generalPassages.filter(
+      ({ paragraphId }) => paragraphId === lead.paragraphId,
     ),
+    ...generalPassages,
     ...listClosingSentences(sources).map((sentence) =>
       createPassage(sentence, 'fact', sources),
     ),
@@ -80,43 +123,33 @@ function listPadding(
 
 /** Leads with the first of `matches`, and continues with related sentences. */
 export function composeAnswer(
-  [lead, ...otherMatches]: readonly Passage[],
+  matches: readonly Passage[],
   intent: Intent | undefined,
   base: KnowledgeBase,
 ): Script {
-  const answer = [lead];
+  const [lead] = matches;
+  const answer = [lead, ...listContinuations(matches, intent, base)];
   const appendPassages = (
     passages: readonly Passage[],
     targetWordCount: number,
   ): void => {
     for (const passage of passages) {
       if (
-        countDraftWords(answer) < targetWordCount &&
-        canAppend(answer, passage, base)
+        hasRoom(answer, passage, targetWordCount) &&
+        !isRedundant(passage, answer, base)
       ) {
         answer.push(passage);
       }
     }
   };
-  for (const passage of listContinuations(lead, base)) {
-    const targetWordCount =
-      otherMatches.includes(passage) || intent === 'history'
-        ? TARGET_WORD_COUNT
-        : ANSWER_WORD_RANGE.min;
-    // After a gap, a pronoun would refer to the wrong sentence.
-    if (
-      countDraftWords(answer) >= targetWordCount ||
-      !canAppend(answer, passage, base)
-    ) {
-      break;
-    }
-    answer.push(passage);
-  }
-  appendPassages(listDefinitions(lead, base), TARGET_WORD_COUNT);
   appendPassages(
-    otherMatches.filter(({ isSelfContained }) => isSelfContained),
+    [
+      ...(answer.length === 1 ? listPartDetails(matches, base) : []),
+      ...listDefinitions(lead, base),
+      ...matches.filter(({ isSelfContained }) => isSelfContained),
+    ],
     TARGET_WORD_COUNT,
   );
-  appendPassages(listPadding(intent, base), ANSWER_WORD_RANGE.min);
+  appendPassages(listPadding(lead, intent, base), ANSWER_WORD_RANGE.min);
   return createScript(base.sources, applyPronouns(answer));
 }

@@ -3,10 +3,14 @@ import { INTENT_RULES, type Intent, type Topic } from './intents';
 import type { KnowledgeBase } from './knowledgeBase';
 import { isVersionOf } from './passages/applyReview';
 import { isRestatedBy, type Passage } from './passages/passage';
+import { listNameWords } from './placeWords';
 import { hasAnswerType } from './ranking/hasAnswerType';
 
 /** An encyclopedia's hours and prices are often historical. */
 const VISIT_INTENTS: Intent[] = ['hours', 'fee'];
+/** `Marble Arch` is no statement about a material. */
+const COMPOUND_NAME = /\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)+/gu;
+const PHRASE_AFTER_NAME = /(?<=(\p{Lu}\p{L}+)), (\p{Ll}+)/gu;
 /** These facts are not what a visitor means by `Tell me more`. */
 const INCIDENTAL_TOPICS: (Topic | undefined)[] = [
   'identity',
@@ -36,16 +40,31 @@ export function hasEvidence(
   ) {
     return false;
   }
-  // The name of the Stone Bridge is no statement about its material.
-  const nameWords = matcher.listWords(sources.place.name);
-  const words = passage.words
-    .join(' ')
-    .replace(nameWords.join(' '), '')
-    .split(' ');
+  // After a colon or a semicolon, a sentence often has another subject.
+  const [mainClause] = passage.text.split(/[:;] /);
+  const text =
+    intent === 'material' ? mainClause.replace(COMPOUND_NAME, '') : mainClause;
   return (
-    matcher.countCueWords(words, evidence) > 0 &&
-    hasAnswerType(passage, evidenceType, nameWords, matcher)
+    matcher.countCueWords(matcher.listWords(text), evidence) > 0 &&
+    hasAnswerType(passage, evidenceType, listNameWords(sources), matcher)
   );
+}
+
+/** In `It resembles Marble Arch, built in 1827`, the date is another place's. */
+function removeForeignClauses(
+  passage: Passage,
+  { matcher, sources }: KnowledgeBase,
+): Passage {
+  const nameWords = listNameWords(sources);
+  const attachment = [...passage.text.matchAll(PHRASE_AFTER_NAME)].find(
+    ([, name, nextWord]) =>
+      !nameWords.includes(matcher.listWords(name)[0]) &&
+      !matcher.isStopWord(matcher.listWords(nextWord)[0]),
+  );
+  // In a definition, the name before the comma is the town of the place.
+  return attachment && passage.topic !== 'identity'
+    ? { ...passage, text: passage.text.slice(0, attachment.index) }
+    : passage;
 }
 
 function listProseAnswers(intent: Intent, base: KnowledgeBase): Passage[] {
@@ -57,22 +76,22 @@ function listProseAnswers(intent: Intent, base: KnowledgeBase): Passage[] {
   const { headings } = matcher.vocabulary.intents[intent];
   const matches = passages.filter(
     (passage) =>
-      passage.origin !== 'fact' && hasEvidence(passage, intent, base),
+      passage.origin !== 'fact' &&
+      hasEvidence(removeForeignClauses(passage, base), intent, base),
   );
   const sectionMatches = matches.filter(
     (passage) =>
-      (passage.isSelfContained || passage.subject === 'place') &&
+      passage.subject === 'other' &&
       matcher.hasPhrase(
         matcher.listWords(passage.headings.join(' ')),
         headings,
       ),
   );
   return [
+    ...matches.filter(({ subject }) => subject === 'place'),
+    ...matches.filter(({ subject }) => subject === 'part' && isAnsweredByPart),
+    ...sectionMatches.filter(({ isSelfContained }) => isSelfContained),
     ...sectionMatches,
-    ...matches.filter(
-      ({ subject }) =>
-        subject === 'place' || (subject === 'part' && isAnsweredByPart),
-    ),
   ];
 }
 
@@ -108,6 +127,9 @@ export function listIntentPassages(
           ({ words }) =>
             facts[0] && isRestatedBy(facts[0], words, base.sources),
         )
-        .filter(({ subject }) => subject === 'place');
+        .filter(
+          ({ subject, isSelfContained }) =>
+            subject === 'place' && isSelfContained,
+        );
   return [...new Set([...corrections, ...preferredProse, ...facts, ...prose])];
 }

@@ -2,15 +2,18 @@ import type { KnowledgeBase } from './knowledgeBase';
 import { hasEvidence } from './listIntentPassages';
 import type { ParsedQuestion } from './parseQuestion';
 import type { Passage } from './passages/passage';
+import { listNameWords } from './placeWords';
 import { hasAnswerType, isQuantity } from './ranking/hasAnswerType';
 
 /** With up to three keywords, all must occur. A longer question may paraphrase. */
 const MIN_KEYWORD_COVERAGE = 0.75;
 /** A number further than this many words from a keyword counts something else. */
 const MAX_QUANTITY_DISTANCE = 3;
+/** A comma within the first 20 characters only ends an opening: `In 1944,`. */
+const CLAUSE_SEPARATOR = /(?<=.{20})[,;:] /;
 
 function coversKeywords(
-  passage: Passage,
+  passage: Pick<Passage, 'text' | 'headings'>,
   keywords: readonly string[],
   { matcher, sources }: KnowledgeBase,
 ): boolean {
@@ -23,15 +26,11 @@ function coversKeywords(
   return coveredKeywords.length >= MIN_KEYWORD_COVERAGE * keywords.length;
 }
 
-function hasRequestedValue(
+function hasQuantity(
   passage: Passage,
-  { answerType, words, contentWords }: ParsedQuestion,
-  { matcher, sources }: KnowledgeBase,
+  { words, contentWords }: ParsedQuestion,
+  { matcher }: KnowledgeBase,
 ): boolean {
-  if (answerType !== 'quantity') {
-    const knownWords = [...words, ...matcher.listWords(sources.place.name)];
-    return hasAnswerType(passage, answerType, knownWords, matcher);
-  }
   return contentWords
     .flatMap((keyword) => matcher.listKeywordIndexes(passage.words, keyword))
     .flatMap((index) =>
@@ -41,6 +40,49 @@ function hasRequestedValue(
       ),
     )
     .some((word) => !words.includes(word) && isQuantity(word, matcher));
+}
+
+function hasRequestedValue(
+  passage: Passage,
+  question: ParsedQuestion,
+  base: KnowledgeBase,
+): boolean {
+  const { answerType, words, contentWords } = question;
+  const { matcher, sources } = base;
+  if (answerType === 'quantity') {
+    return hasQuantity(passage, question, base);
+  }
+  // One shared word is weak evidence, so the date or name must be in its clause.
+  const texts =
+    contentWords.length === 1 && ['time', 'person'].includes(answerType)
+      ? passage.text
+          .split(CLAUSE_SEPARATOR)
+          .filter((text) =>
+            coversKeywords({ text, headings: [] }, contentWords, base),
+          )
+      : [passage.text];
+  const knownWords = [...words, ...listNameWords(sources)];
+  return texts.some((text) =>
+    hasAnswerType(
+      { text, words: matcher.listWords(text) },
+      answerType,
+      knownWords,
+      matcher,
+    ),
+  );
+}
+
+/** Whether `question` asks who the subject of the definition `passage` is. */
+function isRequestedDefinition(
+  { origin, source }: Passage,
+  { answerType, contentWords }: ParsedQuestion,
+  base: KnowledgeBase,
+): boolean {
+  return (
+    origin === 'linkedSubject' &&
+    answerType === 'person' &&
+    coversKeywords({ text: source.title, headings: [] }, contentWords, base)
+  );
 }
 
 function isEligible(
@@ -67,7 +109,10 @@ function isAnswer(
   if (!coversKeywords(passage, keywords, base)) {
     return false;
   }
-  if (intent && hasEvidence(passage, intent, base)) {
+  if (
+    (intent && hasEvidence(passage, intent, base)) ||
+    isRequestedDefinition(passage, question, base)
+  ) {
     return true;
   }
   return (

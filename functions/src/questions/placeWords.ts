@@ -27,3 +27,12 @@ export function listPlaceStems({
     matcher.listWords(removeBracketedText(names.join(' '))).map(stemWord),
   );
 }
+
+/** The words of the place's and its town's names, which answer no question. */
+export function listNameWords({
+  place,
+  map,
+  language,
+}: PlaceSources): string[] {
+  return MATCHERS[language].listWords([place.name, map?.town].join(' '));
+}

@@ -20,6 +20,8 @@ const STATUES =
 export const germanVocabulary: Vocabulary = {
   stemWord: stemmer,
   transliteration: /(?<=[aou])e/g,
+  hasGenderedPossessives: true,
+  hasInversion: true,
   hasCompounds: true,
   stopWords: [
     ...stopwords,
@@ -45,7 +47,7 @@ export const germanVocabulary: Vocabulary = {
     überhaupt, wohl, schon, eben, halt, bloß, vielleicht, zufällig, wirklich,
     echt, ganz*, ziemlich, eher, bisschen, nochmal, immer, je, jemals, jemand*,
     irgend*, art, sorte, schön*, riesig*, toll*, s, n, ne, nen, is, darüber,
-    davon, daran, drüben, stimmt, kurz, insgesamt`,
+    davon, daran, rein, geworden, drüben, stimmt, kurz, insgesamt`,
   synonyms: [
     'bauen, gebaut, erbaut, errichtet, Bau',
     'fertig, fertiggestellt, vollendet, vollendete',
@@ -63,12 +65,15 @@ export const germanVocabulary: Vocabulary = {
     'Menschen, Leute, Personen, Einwohner',
     'Spitzname, Volksmund',
     'leben, wohnen',
+    'groß, Größe, Hektar, Fläche',
+    'groß, Größe, Meter',
     'wiegt, Gewicht, schwer',
     'barrierefrei, Rollstuhl, rollstuhlgerecht',
   ],
   practicalWords: `wetter, regne*, toilette*, klo, wc, wlan, parken, parkplatz,
     taxi, geldautomat, nächste*, morgen, heute abend, wie spät, essen, kaffee,
     mein*, dein*, bist du, uhr$`,
+  smallTalkPhrases: `bist du$, heißt du, dein name, über dich, alt bin ich, groß bin ich, hat dich`,
   overviewPhrases: `was ist das, was ist dies*, was sehe ich, wo bin ich,
     wo sind wir, wie heißt, was über, etwas über`,
 
@@ -130,7 +135,7 @@ export const germanVocabulary: Vocabulary = {
       cues: [
         `wann, jahr, jahrhundert, zeit, epoche, wie lange & ${BUILD}, fertig*,
           vollendet, stammt, begonnen, eingeweiht, enthüllt, eröffnet`,
-        `wie alt, alter, baujahr, bauzeit, baubeginn, entstehungszeit,
+        `wie alt, alter, baudatum, wie weit zurück, baujahr, bauzeit, baubeginn, entstehungszeit,
           entstehungsjahr, erbauungs*, datier*, von wann ist, welchem jahr*,
           welches jahr*, aus welcher zeit, jahre alt`,
         'wie lange, seit wann, wie viele jahre & steht, gibt, gibts, existiert, besteht',
@@ -209,6 +214,7 @@ export const germanVocabulary: Vocabulary = {
     },
     height: {
       suggestion: 'Wie hoch ist das?',
+      specificWords: 'groß, größe',
       cues: [
         'hoch, *höhe, höher, höchste*, wie viele meter, wie viel meter, wieviel* meter, wie groß, größe',
       ],
@@ -231,7 +237,7 @@ export const germanVocabulary: Vocabulary = {
     fee: {
       suggestion: 'Was kostet der Eintritt?',
       cues: [
-        `eintritt*, kostet, kosten*, gratis, umsonst, *ticket*, preis*, *gebühr*,
+        `eintritt*, kostet, kost, koste, entgelt, kosten*, gratis, umsonst, *ticket*, preis*, *gebühr*,
           zahlen, bezahlen, zahlt, zahle, teuer, ermäßig*, *rabatt*`,
         'brauch*, kaufen & karte*',
       ],
@@ -262,7 +268,7 @@ export const germanVocabulary: Vocabulary = {
     purpose: {
       suggestion: 'Wozu dient das?',
       cues: [
-        '*zweck*, funktion, dient*, gedient, genutzt, benutzt, nutzung, nutzt, wozu, wofür, in betrieb, sinn, aufgabe',
+        '*zweck*, funktion, verwendung, bestimmung, dient*, gedient, genutzt, benutzt, nutzung, nutzt, wozu, wofür, in betrieb, sinn, aufgabe',
         `warum, wieso, weshalb, grund & ${BUILD}, steht`,
         `für wen, für was & ${BUILD}, gut, da`,
         'was war & früher$, ursprünglich, vorher, früher mal',
@@ -276,7 +282,7 @@ export const germanVocabulary: Vocabulary = {
     nearby: {
       suggestion: 'Was gibt es in der Nähe?',
       cues: [
-        `nähe, nahe, umgebung, umkreis, in der gegend, um die ecke, nebenan,
+        `nähe, nahe, nah, nachbarschaft, unweit, umgebung, umkreis, in der gegend, um die ecke, nebenan,
           drumherum, ringsum, rundherum, herum, fußläufig, gehweite, laufweite,
           zu fuß, nahegelegen*`,
         'wohin, was, wo & als nächstes, danach, anschließend, von hier',
@@ -289,8 +295,9 @@ export const germanVocabulary: Vocabulary = {
     },
     more: {
       suggestion: 'Erzähl mir mehr',
+      specificWords: 'heißt',
       cues: [
-        `mehr, weiter*, detail*, einzelheiten, fakt*, fun fact*, info*,
+        `mehr, weiter*, fort, tiefer, war das alles, detail*, einzelheiten, fakt*, fun fact*, info*,
           interessant*, besonder*, ausführlich*, genauer*, wissenswert*, noch was,
           noch etwas, was noch, sonst noch, und dann`,
         'noch & wissen, weißt, erzählen, sagen',

@@ -18,6 +18,8 @@ const STATUES = 'estatua, monumento, memorial, escultura, obra';
 
 export const spanishVocabulary: Vocabulary = {
   stemWord: stemmer,
+  hasGenderedPossessives: false,
+  hasInversion: false,
   hasCompounds: false,
   // The list of @orama/stopwords has content words such as `trabajo` and `largo`.
   stopWords:
@@ -37,7 +39,7 @@ export const spanishVocabulary: Vocabulary = {
     podemos, podría*, quiero, quisiera, gustaría, dame, dar*, tienes, exact*,
     aproximad*, menos, realmente, verdad, realidad, entonces, bastante, mucho,
     poco, poquito, todavía, aún, vez, tipo, clase, cosa*, alguien, bonit*, enorme,
-    precioso, preciosa, delante, enfrente, mismo, acerca, supone, acaso, existe`,
+    precioso, preciosa, delante, enfrente, dentro, mismo, acerca, supone, acaso, existe`,
   synonyms: [
     'construir, construyó, construido, construida, construcción, edificado, erigido, levantado',
     'terminó, terminado, acabado, finalizado, completado',
@@ -55,11 +57,14 @@ export const spanishVocabulary: Vocabulary = {
     'personas, gente, habitantes',
     'apodo, llaman',
     'largo, longitud',
+    'grande, tamaño, hectáreas, superficie',
+    'grande, tamaño, metros',
     'ancho, anchura',
   ],
   practicalWords: `tiempo hace, tiempo hará, llover, baño, aseo*, wifi, aparcar,
     aparcamiento, taxi, cajero, más cercan*, mañana, esta noche, qué hora, comer,
     café, cenar, mi, mis, eres, próximo`,
+  smallTalkPhrases: `años tienes, edad tienes, eres$, te llamas, tu nombre, de ti, te hizo, te creó`,
   overviewPhrases: `qué es esto, qué es eso, qué es este, qué es esta,
     qué estoy viendo, dónde estoy, dónde estamos, háblame de, cómo se llama`,
 
@@ -194,6 +199,7 @@ export const spanishVocabulary: Vocabulary = {
     },
     height: {
       suggestion: '¿Qué altura tiene?',
+      specificWords: 'tamaño, grande',
       cues: [
         'altura, alto, alta, cuánto mide, cuántos metros, tamaño, de grande, tan grande',
       ],
@@ -215,7 +221,7 @@ export const spanishVocabulary: Vocabulary = {
       suggestion: '¿Cuánto cuesta la entrada?',
       cues: [
         `precio, precios, tarifa*, gratis, gratuit*, pagar, paga, de pago, cobra*,
-          cuesta, cuestan, coste, costo, boleto*, billete*, ticket*, caro, cara,
+          cuesta, cuestan, coste, el costo, tiene costo, algún costo, sin costo, boleto*, billete*, ticket*, caro, cara,
           descuento*, cuánto vale*, cuánto sale`,
         `cuánto, libre, necesit*, comprar, sacar, falta & entrada*, ${ENTER}`,
       ],
@@ -258,7 +264,7 @@ export const spanishVocabulary: Vocabulary = {
     nearby: {
       suggestion: '¿Qué hay cerca?',
       cues: [
-        `cerca, cercan*, cerquita, alrededor*, por aquí, por acá, la zona,
+        `cerca, cercan*, a la vuelta, entorno, cerquita, alrededor*, por aquí, por acá, la zona,
           esta zona, al lado, inmediaciones, a pie, andando, el barrio, próximos`,
         'dónde, adónde, qué & ir, voy, vamos, ver, visitar, visito, veo & después, luego, ahora, continuación',
         'qué más, algo más, otros, otras, otro & ver, visitar, sitios, lugares, monumentos',
@@ -268,8 +274,9 @@ export const spanishVocabulary: Vocabulary = {
     },
     more: {
       suggestion: 'Cuéntame más',
+      specificWords: 'llama',
       cues: [
-        `más, sigue, siga, continúa*, detall*, dato*, curios*, anécdota*, info*,
+        `más, sigue, prosigue, eso es todo, siga, continúa*, detall*, dato*, curios*, anécdota*, info*,
           interesante*, especial, amplía*, profundiza*, otra cosa`,
         `qué es esto, qué es eso, qué es este, qué es esta, qué estoy viendo,
           dónde estoy, dónde estamos, háblame, cómo se llama`,

@@ -18,6 +18,8 @@ const STATUES = 'statue, monument, mémorial, sculpture, œuvre';
 
 export const frenchVocabulary: Vocabulary = {
   stemWord: stemmer,
+  hasGenderedPossessives: false,
+  hasInversion: false,
   hasCompounds: false,
   stopWords: [
     ...stopwords,
@@ -41,7 +43,7 @@ export const frenchVocabulary: Vocabulary = {
     pourr*, puis, veux, voudrais, aimerais, donne*, alors, donc, déjà, juste,
     exact*, précis*, environ, peu, vraiment, bien, très, assez, plutôt, tout,
     toute, tous, encore, toujours, jamais, coup, fait, genre, type, sorte, quelque*,
-    chose*, ci, beau, bel, belle, magnifique, énorme, devant, face, comme, vrai,
+    chose*, ci, beau, bel, belle, magnifique, énorme, devant, face, dedans, intérieur, comme, vrai,
     sujet, propos, existe, près, là-bas`,
   synonyms: [
     'construit, construite, construire, construction, bâti, édifié, érigé',
@@ -61,11 +63,13 @@ export const frenchVocabulary: Vocabulary = {
     'surnom, surnomment, surnommé',
     'long, longue, longueur',
     'large, largeur',
+    'superficie, surface, hectares',
     'pèse, poids',
   ],
   practicalWords: `météo, temps fait, pleuvoir, toilettes, wc, wifi, wi-fi, garer,
     parking, taxi, distributeur, plus proche*, demain, ce soir, quelle heure,
     manger, café, déjeuner, dîner, mon, ma, mes, es-tu, prochain*`,
+  smallTalkPhrases: `as-tu$, tu as quel âge, es-tu$, t'appelles, ton nom, de toi, t'a créé, t'a fait`,
   overviewPhrases: `c'est quoi, qu'est-ce que c'est, quel est ce, quel est cet,
     quelle est cette, où suis-je, où sommes-nous, parle-moi de, parlez-moi de,
     comment s'appelle`,
@@ -269,7 +273,7 @@ export const frenchVocabulary: Vocabulary = {
     nearby: {
       suggestion: 'Qu’y a-t-il à proximité ?',
       cues: [
-        `proximité, alentour*, environs, autour, dans le coin, près d'ici, à côté,
+        `proximité, alentour*, voisinage, par ici, environs, autour, dans le coin, près d'ici, à côté,
           pas loin, tout près, dans le quartier, parages, à deux pas, proche*,
           à pied, près de, secteur`,
         'où, que, quoi, qu & aller, voir, visiter, va & ensuite, après, maintenant',
@@ -281,8 +285,9 @@ export const frenchVocabulary: Vocabulary = {
     },
     more: {
       suggestion: 'Dites-m’en plus',
+      specificWords: 'appelle',
       cues: [
-        `plus, davantage, continue*, poursui*, la suite, détail*, anecdote*, info*,
+        `plus, davantage, c'est tout, précision*, continue*, poursui*, la suite, détail*, anecdote*, info*,
           intéressant*, particulier, spécial, d'autre, autre chose, développe*,
           approfondi*, ensuite, ^encore, et après, vas-y`,
         `c'est quoi, qu'est-ce que c'est, quel est ce, quel est cet,

@@ -1,8 +1,5 @@
 import { normalizeText, type Language } from '@hereabouts/contracts';
-import {
-  createWordPattern,
-  parseWordList,
-} from '../../narration/text/wordPatterns';
+import { parseWordList } from '../../narration/text/wordPatterns';
 import { germanVocabulary } from './de';
 import { englishVocabulary } from './en';
 import { spanishVocabulary } from './es';
@@ -91,19 +88,22 @@ export class Matcher {
   }
 
   private getPattern(wordList: WordList): RegExp {
-    let pattern = this.patterns.get(wordList);
-    if (!pattern) {
-      const entries = parseWordList(wordList)
-        .map((entry) =>
-          entry.replace(/[\p{L}'-]+/gu, (word) =>
-            this.listWords(word).join(' '),
-          ),
-        )
-        .sort((first, second) => second.length - first.length);
-      pattern = createWordPattern([...new Set(entries)].join());
-      this.patterns.set(wordList, pattern);
-    }
+    const pattern = this.patterns.get(wordList) ?? this.createPattern(wordList);
+    this.patterns.set(wordList, pattern);
     return pattern;
+  }
+
+  /** Normalized text needs no Unicode case folding, which is slow to compile. */
+  private createPattern(wordList: WordList): RegExp {
+    const alternatives = parseWordList(wordList)
+      .map((entry) =>
+        entry.replace(/[\p{L}'-]+/gu, (word) => this.listWords(word).join(' ')),
+      )
+      .sort((first, second) => second.length - first.length)
+      .map((entry) =>
+        entry.replaceAll('*', '[a-z]*').replaceAll('#', '[0-9]+'),
+      );
+    return new RegExp(String.raw`\b(?:${alternatives.join('|')})\b`);
   }
 }
 

@@ -19,6 +19,8 @@ const STATUES = 'statue, monument, minnesmerke, skulptur, kunstverk, verk';
 export const norwegianVocabulary: Vocabulary = {
   stemWord: stemmer,
   transliteration: /(?<=a)a|(?<=o)e/g,
+  hasGenderedPossessives: true,
+  hasInversion: true,
   hasCompounds: true,
   stopWords: [...stopwords, 'mye', 'hvilket'],
   fillerWords: `takk, hei, hallo, ok, okei, eh, øh, hm, oi, unnskyld, vær, snill,
@@ -27,7 +29,7 @@ export const norwegianVocabulary: Vocabulary = {
     nøyaktig, akkurat, omtrent, cirka, ca, liksom, altså, vel, jo, nok, kanskje,
     forresten, faktisk, virkelig, veldig, ganske, helt, hele, litt, igjen, slags,
     type, sort, fortsatt, fremdeles, ennå, enda, gang, noensinne, flott*, fin,
-    fine, vakre, svære, digre, foran, finnes, fins, tror, herre, derre, sant, må`,
+    fine, vakre, svære, digre, foran, inne, finnes, fins, tror, herre, derre, sant, må`,
   synonyms: [
     'bygge, bygget, bygd, bygde, oppført, reist',
     'ferdig, fullført',
@@ -46,12 +48,15 @@ export const norwegianVocabulary: Vocabulary = {
     'kallenavn, kalles, folkemunne',
     'innbyggere, befolkning, bor',
     'lang, langt, lengde',
+    'stor, stort, størrelse, hektar, dekar, areal',
+    'stor, stort, størrelse, meter',
     'bred, bredt, bredde',
     'veier, vekt, tung',
   ],
   practicalWords: `været, regn, regne, toalett*, do, wifi, parker, parkere,
     parkering*, taxi, drosje, minibank, nærmeste, i morgen, i kveld, er klokka,
     er klokken, spise, kaffe, lunsj, middag, min, mitt, din, er du, neste buss`,
+  smallTalkPhrases: `er du$, heter du, navnet ditt, deg selv, gammel er jeg, høy er jeg, laget deg, lagde deg`,
   overviewPhrases: `hva er dette, hva er det, hva er denne, hva ser jeg,
     hvor er jeg, hvor er vi, fortell om, fortell meg om, hva heter`,
 
@@ -117,7 +122,7 @@ export const norwegianVocabulary: Vocabulary = {
       cues: [
         `når, år, årstall*, århundre*, tid, periode, epoke, hvor lenge, hvor lang tid
           & ${BUILD}, ferdig*, fullført, fra, påbegynt, innvi*, avduk*, åpnet`,
-        `hvor gam*, alder*, byggeår*, årstall*, dater*, hvilket år,
+        `hvor gam*, alder*, byggedato, byggetid*, byggeår*, årstall*, dater*, hvilket år,
           hvilket århundre, hvor langt tilbake`,
         'hvor lenge, hvor mange år, siden når & stått, vært her, eksister*, ligget',
         `^er, ^var, ^stammer, er den, er det & gammel*, gamle, eldre, ny, nytt,
@@ -192,6 +197,7 @@ export const norwegianVocabulary: Vocabulary = {
     },
     height: {
       suggestion: 'Hvor høyt er det?',
+      specificWords: 'stor, stort, størrelse*',
       cues: [
         'høy, høyt, høye, høg*, *høyde*, høyere, høyest*, hvor mange meter, hvor stor, hvor stort, størrelse*, hvor langt opp',
       ],
@@ -212,7 +218,7 @@ export const norwegianVocabulary: Vocabulary = {
     fee: {
       suggestion: 'Hva koster det å komme inn?',
       cues: [
-        `koster, koste, gratis, *billett*, *pris, *prisen, *priser, *prisene,
+        `koster, koste, kostnad*, gratis, *billett*, *pris, *prisen, *priser, *prisene,
           inngangspenge*, *avgift*, entré, betale, betaler, betaling, dyrt,
           *rabatt*, fri inngang, fri adgang`,
         `hvor mye & ${ENTER}, inngang*`,
@@ -244,8 +250,9 @@ export const norwegianVocabulary: Vocabulary = {
     purpose: {
       suggestion: 'Hva brukes det til?',
       cues: [
-        'formål*, funksjon*, hensikt*, brukes, i bruk, bruksområde*, poenget, vitsen, tjent*, fungert*, ment',
+        'formål*, funksjon*, bruken, rolle, meningen, tjener, hensikt*, brukes, i bruk, bruksområde*, poenget, vitsen, tjent*, fungert*, ment',
         'hva, hvordan & brukt*, bruker, benytte*',
+        'hva er dette til, hva er det til, hva er denne til',
         'hva & til$, til for, godt for',
         `hvorfor, grunnen & ${BUILD}, står, ligger`,
         'hvem, hva & bygget for, bygd for',
@@ -271,8 +278,9 @@ export const norwegianVocabulary: Vocabulary = {
     },
     more: {
       suggestion: 'Fortell mer',
+      specificWords: 'heter',
       cues: [
-        `mer, mere, fortsett, fortsette, videre, utdyp*, detalj*, fakta, funfact*,
+        `mer, mere, flere, var det alt, fortsett, fortsette, videre, utdyp*, detalj*, fakta, funfact*,
           fun fact*, info*, interessant*, spesielt, noe annet, hva annet,
           hva ellers, kjent for, dybden, noe spennende`,
         `hva er dette, hva er det, hva er denne, hva ser jeg, hvor er jeg,

@@ -46,6 +46,10 @@ export interface Vocabulary {
   transliteration?: RegExp;
   /** Whether nouns join into one word, as in `Kupferkuppel`. */
   hasCompounds: boolean;
+  /** Whether `its` depends on the gender of the noun that it refers to. */
+  hasGenderedPossessives: boolean;
+  /** Whether the verb precedes the subject after an opening phrase. */
+  hasInversion: boolean;
   stopWords: readonly string[];
   /** Politeness, hesitation and emphasis, which no answer needs to contain. */
   fillerWords: WordList;
@@ -53,6 +57,8 @@ export interface Vocabulary {
   synonyms: WordList[];
   /** Visitors' needs and current affairs, which an encyclopedia cannot answer. */
   practicalWords: WordList;
+  /** Asks about the guide or the visitor, in words that also fit a place. */
+  smallTalkPhrases: WordList;
   /** Asks what the place is, and not for further details. */
   overviewPhrases: WordList;
 

@@ -21,6 +21,10 @@ export function createSubjectDetector(
     !matcher.isStopWord(word) &&
     (placeStems.has(vocabulary.stemWord(word)) ||
       matcher.hasPhrase([word], vocabulary.aspectNouns));
+  const isComplement = (word: string): boolean =>
+    matcher.hasPhrase([word], vocabulary.complementWords);
+  const canPrecedeSubject = (word: string): boolean =>
+    /^\d+$/.test(word) || (vocabulary.hasInversion && finiteVerb.test(word));
 
   function hasPlaceSubject(clause: string): boolean {
     const words = matcher
@@ -31,21 +35,26 @@ export function createSubjectDetector(
     const startIndex = words
       .slice(0, MAX_OPENING_WORD_COUNT + 1)
       .findIndex(isPlaceWord);
-    if (startIndex < 0) {
+    if (
+      startIndex < 0 ||
+      (startIndex > 0 && !canPrecedeSubject(words[startIndex - 1]))
+    ) {
       return false;
     }
-    const previousWord = words[startIndex - 1];
-    const isComplement = (word: string): boolean =>
-      matcher.hasPhrase([word], vocabulary.complementWords);
     const endIndex = words.findIndex(
       (word, index) =>
         index > startIndex && !isPlaceWord(word) && !isComplement(word),
     );
+    // `The church of the abbey` and `Saint Paul` are not Saint Peter's Church.
+    const capitalizedWords = matcher.listWords(
+      clause.match(/\p{Lu}\p{L}+/gu)?.join(' ') ?? '',
+    );
     return (
-      (startIndex === 0 ||
-        /^\d+$/.test(previousWord) ||
-        finiteVerb.test(previousWord)) &&
-      (endIndex < 0 || !isComplement(words[endIndex - 1]))
+      endIndex < 0 ||
+      !(
+        isComplement(words[endIndex - 1]) ||
+        capitalizedWords.includes(words[endIndex])
+      )
     );
   }
 
