@@ -12,6 +12,7 @@ const TARGET_WORD_COUNT = 50;
 /** These facts are noise in an answer to any other question. */
 const UNREQUESTED_TOPICS: (Topic | undefined)[] = [
   'identity',
+  'religion',
   'hours',
   'admission',
   'operator',

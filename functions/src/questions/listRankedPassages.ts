@@ -6,7 +6,7 @@ import { listNameWords } from './placeWords';
 import { hasAnswerType, isQuantity } from './ranking/hasAnswerType';
 
 /** With up to three keywords, all must occur. A longer question may paraphrase. */
-const MIN_KEYWORD_COVERAGE = 0.75;
+const MIN_KEYWORD_SHARE = 0.75;
 /** A number further than this many words from a keyword counts something else. */
 const MAX_QUANTITY_DISTANCE = 3;
 /** A comma within the first 20 characters only ends an opening: `In 1944,`. */
@@ -23,7 +23,7 @@ function coversKeywords(
   const coveredKeywords = keywords.filter(
     (keyword) => matcher.listKeywordIndexes(words, keyword).length > 0,
   );
-  return coveredKeywords.length >= MIN_KEYWORD_COVERAGE * keywords.length;
+  return coveredKeywords.length >= MIN_KEYWORD_SHARE * keywords.length;
 }
 
 function hasQuantity(

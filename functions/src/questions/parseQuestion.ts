@@ -43,12 +43,18 @@ function listContentWords(
   sources: PlaceSources,
 ): string[] {
   const matcher = MATCHERS[sources.language];
-  const { fillerWords, stemWord } = matcher.vocabulary;
+  const { answerTypes, fillerWords, stemWord } = matcher.vocabulary;
   const placeStems = listPlaceStems(sources);
   const townWords = matcher.listWords(sources.map?.town ?? '');
+  // An answer to `In what year…?` has a year, but not the word.
+  const timeWords = matcher
+    .findPhrase(words, answerTypes.time.question)?.[0]
+    .split(' ');
   const meaningfulWords = [...new Set(words)].filter(
     (word) =>
-      !matcher.isStopWord(word) && !matcher.hasPhrase([word], fillerWords),
+      !timeWords?.includes(word) &&
+      !matcher.isStopWord(word) &&
+      !matcher.hasPhrase([word], fillerWords),
   );
   const placeWords = meaningfulWords.filter((word) =>
     placeStems.has(stemWord(word)),

@@ -39,6 +39,7 @@ export const germanVocabulary: Vocabulary = {
     'viele',
     'wieviel',
     'beim',
+    'seit',
   ],
   fillerWords: `bitte, danke, hey, hallo, ok, okay, äh, ähm, hm, oh, ach, na, ja,
     entschuldigung, sag, sage*, erzähl*, weiß*, wissen, wüsste, frage*, ahnung,

@@ -8,7 +8,7 @@ import { norwegianVocabulary } from './nb';
 import type { Cue, Vocabulary, WordList } from './vocabulary';
 
 /** A shorter stem occurs inside unrelated words. */
-const MIN_COMPOUND_PART_LENGTH = 5;
+const MIN_WORD_PART_LENGTH = 5;
 
 /** Applies a vocabulary to text. All methods but `listWords` take its output. */
 export class Matcher {
@@ -76,12 +76,14 @@ export class Matcher {
   listKeywordIndexes(words: readonly string[], keyword: string): number[] {
     const { stemWord, hasCompounds } = this.vocabulary;
     const stems = this.listSynonymStems(keyword);
-    const compoundParts = stems.filter(
-      (stem) => hasCompounds && stem.length >= MIN_COMPOUND_PART_LENGTH,
+    const wordParts = stems.filter(
+      (stem) => stem.length >= MIN_WORD_PART_LENGTH,
     );
     return words.flatMap((word, index) =>
       stems.includes(stemWord(word)) ||
-      compoundParts.some((part) => word.includes(part))
+      wordParts.some((part) =>
+        hasCompounds ? word.includes(part) : word.startsWith(part),
+      )
         ? [index]
         : [],
     );

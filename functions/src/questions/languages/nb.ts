@@ -22,7 +22,7 @@ export const norwegianVocabulary: Vocabulary = {
   hasGenderedPossessives: true,
   hasInversion: true,
   hasCompounds: true,
-  stopWords: [...stopwords, 'mye', 'hvilket'],
+  stopWords: [...stopwords, 'mye', 'hvilket', 'under', 'gjennom', 'hos'],
   fillerWords: `takk, hei, hallo, ok, okei, eh, øh, hm, oi, unnskyld, vær, snill,
     vennligst, fortell*, vet, vite, veit, lurer, lurte, nysgjerrig, aner, anelse,
     peiling, spørre, forklar*, gjerne, lyst, gi, få, får, fikk, fått, egentlig,
