@@ -6,6 +6,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { fetchDestination } from '../../dev/controlClient';
 import { createPhone, launchSignedInApp } from '../support/launchApp';
+import { waitForTabTransition } from '../support/waitForTabTransition';
 
 function advanceSeconds(phone, durationSec: number) {
   return act(() => phone.clock.advanceTime(durationSec * 1000));
@@ -37,6 +38,7 @@ async function searchAndSavePlace(phone, name: string) {
 async function draftRoute() {
   const phone = await createPhone('Untagged building');
   await launchSignedInApp(phone);
+  await waitForTabTransition();
   await advanceSeconds(phone, 1);
   await pressButton(phone, 'Search a place');
   for (const name of STOP_NAMES) {
@@ -44,6 +46,7 @@ async function draftRoute() {
   }
   await pressButton(phone, 'Back');
   fireEvent.press(screen.getByRole('tab', { name: 'Routes' }));
+  await waitForTabTransition();
   await pressButton(phone, 'New route');
   for (const name of STOP_NAMES) {
     fireEvent.press(screen.getByRole('checkbox', { name }));

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeBackend } from './FakeBackend';
 import { renderGuide } from './renderGuide';
+import { waitForTabTransition } from './waitForTabTransition';
 import type { Place } from '@hereabouts/contracts';
 
 /** The whole app on the tab `tabName`, for a user who has saved `places`. */
@@ -13,6 +14,6 @@ export async function renderWithSavedPlaces(
     Promise.all(places.map((place) => app.savedPlaces.savePlace(place))),
   );
   fireEvent.press(screen.getByRole('tab', { name: tabName }));
-  await app.advanceSeconds(0);
+  await waitForTabTransition();
   return app;
 }
