@@ -72,7 +72,7 @@ export const askMessages = defineMessages({
     },
   },
   de: {
-    title: 'Fragen zu diesem Ort',
+    title: 'Fragen zum Ort',
     fieldLabel: 'Deine Frage',
     placeholder: 'Frage eingeben',
     speak: 'Sprechen',

@@ -13,6 +13,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 import type { AskStore } from '../../../stores/questions/AskStore';
+import { useIsStacked } from '../../../theme/textScale';
 import type { Episode } from '@hereabouts/contracts';
 
 /** The pending, failed or selected question, with its answer. */
@@ -102,9 +103,11 @@ const Answer = observer(function Answer({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const answerAction = useAnswerAction(answer);
+  // Large text would push Pause off the screen.
+  const areControlsFirst = useIsStacked();
   return (
     <>
-      <AnswerText answer={answer} />
+      {!areControlsFirst && <AnswerText answer={answer} />}
       <ChipGroup>
         {answerAction && (
           <Chip
@@ -121,6 +124,7 @@ const Answer = observer(function Answer({
           }
         />
       </ChipGroup>
+      {areControlsFirst && <AnswerText answer={answer} />}
     </>
   );
 });
