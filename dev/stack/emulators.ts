@@ -1,11 +1,12 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream } from 'node:fs';
-import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, open, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { getProjectPath } from '../../scripts/projectPaths';
 import { HOST, PORTS, PROJECT_ID } from '../addresses';
+
+const LOG_POLL_INTERVAL_MS = 200;
 
 const EMULATOR_CONFIG = {
   firestore: { rules: 'firestore.rules' },
@@ -40,6 +41,39 @@ async function writeCliConfig(configDirectory: string): Promise<void> {
   );
 }
 
+/**
+ * Sends SIGINT to `child` when the watchdog's stdin closes. The system closes
+ * it however this process ends, also by the SIGKILL that tsx sends to a process
+ * that is too busy to handle a signal at once.
+ */
+function startWatchdog(child: ChildProcess): { stopChild(): void } {
+  const watchdog = spawn('sh', ['-c', `read line; kill -INT ${child.pid}`], {
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+  });
+  child.once('exit', () => watchdog.kill());
+  return { stopChild: () => watchdog.stdin.destroy() };
+}
+
+async function waitUntilReady(
+  child: ChildProcess,
+  logPath: string,
+): Promise<void> {
+  while (child.exitCode === null && child.signalCode === null) {
+    const log = await readFile(logPath, 'utf8');
+    if (log.includes('Failed to load function definition')) {
+      throw new Error(`the functions did not load; see ${logPath}`);
+    }
+    if (log.includes('All emulators ready')) {
+      return;
+    }
+    await waitForTimeout(LOG_POLL_INTERVAL_MS);
+  }
+  throw new Error(
+    `firebase exited with code ${child.exitCode}; see ${logPath}`,
+  );
+}
+
 /** Runs the Firebase CLI in `directory`, and resolves when it is ready. */
 export async function startEmulators(
   directory: string,
@@ -54,6 +88,9 @@ export async function startEmulators(
     join(directory, 'firestore.rules'),
   );
   await writeCliConfig(directory);
+  const logPath = join(directory, 'emulators.log');
+  // Unlike a pipe, a file stays writable while the CLI outlives this process.
+  const log = await open(logPath, 'w');
   const child = spawn(
     'firebase',
     [
@@ -67,7 +104,7 @@ export async function startEmulators(
       cwd: directory,
       // A second SIGINT, such as the terminal's, would orphan the Java process.
       detached: true,
-      stdio: ['ignore', 'pipe', 'pipe'],
+      stdio: ['ignore', log.fd, log.fd],
       env: {
         ...process.env,
         XDG_CONFIG_HOME: directory,
@@ -80,27 +117,9 @@ export async function startEmulators(
     },
   );
   const exit = once(child, 'exit');
-  const stopChild = (): boolean => child.killed || child.kill('SIGINT');
-  process.once('exit', stopChild);
-
-  const logPath = join(directory, 'emulators.log');
-  const log = createWriteStream(logPath);
-  child.stdout.pipe(log);
-  child.stderr.pipe(log);
-  await new Promise<void>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      if (line.includes('Failed to load function definition')) {
-        reject(new Error(`the functions did not load; see ${logPath}`));
-      } else if (line.includes('All emulators ready')) {
-        resolve();
-      }
-    });
-    child.once('exit', (exitCode) =>
-      reject(
-        new Error(`firebase exited with code ${exitCode}; see ${logPath}`),
-      ),
-    );
-  });
+  const { stopChild } = startWatchdog(child);
+  await log.close();
+  await waitUntilReady(child, logPath);
   return {
     async close() {
       stopChild();
