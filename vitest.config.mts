@@ -1,8 +1,18 @@
 import { defineConfig } from 'vitest/config';
 
-function defineProject(name: string, include: string[]) {
+function defineProject(
+  name: string,
+  include: string[],
+  { isolate = true } = {},
+) {
   return {
-    test: { name, include, testTimeout: 120_000, hookTimeout: 120_000 },
+    test: {
+      name,
+      include,
+      isolate,
+      testTimeout: 120_000,
+      hookTimeout: 120_000,
+    },
   };
 }
 
@@ -18,7 +28,10 @@ export default defineConfig({
         '{benchmarks,contracts,dev,functions,scripts}/**/*.test.{ts,tsx}',
         'tests/native/**/*.test.ts',
       ]),
-      defineProject('backend', ['tests/{backend,rules}/**/*.test.ts']),
+      // Each file has its own backend, so a worker loads the modules only once.
+      defineProject('backend', ['tests/{backend,rules}/**/*.test.ts'], {
+        isolate: false,
+      }),
       defineProject('browser', ['tests/browser/**/*.test.ts']),
     ],
   },

@@ -4,6 +4,7 @@ import type { ProviderUrls } from '../../functions/src/core/config';
 import type { Dependencies } from '../../functions/src/core/dependencies';
 import { connectFirestore } from '../../functions/src/core/firebase';
 import { createSmtpMailer } from '../../functions/src/core/mailer';
+import { DEFAULT_TIMEOUTS_MS } from '../../functions/src/core/timeouts';
 import { PROJECT_ID } from '../addresses';
 import {
   createFileMediaStore,
@@ -45,6 +46,7 @@ export function createDevDependencies(settings: DevSettings): DevDependencies {
       functionsBaseUrl,
       operatorContact: settings.operatorContact,
       providerUrls: settings.providerUrls,
+      timeoutsMs: DEFAULT_TIMEOUTS_MS,
       serverSecret: 'development-secret',
       assetDirectory: settings.assetDirectory,
       webApp: { apiKey: 'demo-key', projectId: PROJECT_ID, authEmulatorUrl },

@@ -2,7 +2,7 @@ import express from 'express';
 import { loadCorpus } from '../corpus/loadCorpus';
 import { createSampleTown } from '../sample/createSampleTown';
 import { startHttpServer, type RunningServer } from '../stack/httpServer';
-import type { Tour } from './dataset';
+import type { Dataset, Tour } from './dataset';
 import { createImageRouter } from './images';
 import { createMediaWikiRouter } from './mediaWiki/router';
 import { createOsrmRouter } from './osrm/router';
@@ -30,6 +30,9 @@ export interface ProviderServer extends RunningServer {
   setFaults(faults: ProviderFaults): void;
 }
 
+/** Takes a second to build, so the servers of one process share it. */
+let sampleTown: Dataset | undefined;
+
 /** Serves the sample town, or the corpus in `corpusDirectory`. */
 export async function startProviderServer(
   port: number,
@@ -37,7 +40,7 @@ export async function startProviderServer(
 ): Promise<ProviderServer> {
   const dataset = corpusDirectory
     ? loadCorpus(corpusDirectory)
-    : createSampleTown();
+    : (sampleTown ??= createSampleTown());
   const requests: ProviderRequest[] = [];
   let faults: ProviderFaults = {};
   const app = express();

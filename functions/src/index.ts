@@ -12,6 +12,7 @@ import { PUBLIC_PROVIDER_URLS } from './core/config';
 import type { Dependencies } from './core/dependencies';
 import { connectFirestore } from './core/firebase';
 import { createSmtpMailer } from './core/mailer';
+import { DEFAULT_TIMEOUTS_MS } from './core/timeouts';
 import { createFunctions } from './createFunctions';
 import { createFirestoreMediaStore } from './media/firestoreMediaStore';
 
@@ -51,6 +52,7 @@ function createDependencies(): Dependencies {
         osrm: osrmUrl.value(),
         vectorTiles: vectorTileUrl.value(),
       },
+      timeoutsMs: DEFAULT_TIMEOUTS_MS,
       serverSecret: serverSecret.value(),
       assetDirectory: join(__dirname, 'assets'),
       webApp: { apiKey: webApiKey.value(), projectId },

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createTestUser } from '../../dev/testUsers';
+import { getDestination } from '../../dev/testWalks';
 import { setUpBackend } from '../support/backend';
 import { createBlankImage, createVisitorPhoto } from '../support/cameraPhotos';
 import { getOutcome } from '../support/getOutcome';
-import { getDestination, loadPlaceAt } from '../support/placeQueries';
+import { PROVIDER_FAULTS, runWithFault } from '../support/providerFaults';
 
 const backend = await setUpBackend();
 const { mediaStore } = backend.dependencies;
@@ -12,8 +13,7 @@ const { api } = await createTestUser(backend);
 const cathedralPhoto = await createVisitorPhoto('cathedral.jpg');
 const wallPhoto = await createBlankImage().jpeg().toBuffer();
 
-async function identifyPhotoAt(destinationName, photo, walkId = randomUUID()) {
-  await loadPlaceAt(backend, destinationName);
+function identifyPhotoAt(destinationName, photo, walkId = randomUUID()) {
   return api.callFunction('identifyPhoto', {
     id: randomUUID(),
     walkId,
@@ -58,10 +58,21 @@ test('does not name a place from the position alone', async () => {
   ).toBeNull();
 });
 
-test('reports a failure when no reference photo loads', async () => {
-  backend.providerServer.setFaults({ images: { status: 500 } });
+test.each(PROVIDER_FAULTS)(
+  'reports a failure when the image host %s',
+  async (_description, fault) => {
+    const call = runWithFault(backend, ['images'], fault, () =>
+      identifyPhotoAt('Roman Aqueduct', wallPhoto),
+    );
 
-  expect(await getOutcome(identifyPhotoAt('Roman Aqueduct', wallPhoto))).toBe(
+    expect(await getOutcome(call)).toBe('sourcesUnavailable');
+  },
+);
+
+test('reports a failure when a partial result has no place with a photo', async () => {
+  backend.providerServer.setFaults({ overpass: { status: 500 } });
+
+  expect(await getOutcome(identifyPhotoAt('Open fields', wallPhoto))).toBe(
     'sourcesUnavailable',
   );
 });

@@ -3,11 +3,12 @@ import { expect, test, vi } from 'vitest';
 import { getSlotCollection } from '../../functions/src/episodes/episodeDocuments';
 import { getCachedEpisode } from '../../functions/src/episodes/getCachedEpisode';
 import { getEpisodesById } from '../../functions/src/episodes/getEpisodesById';
-import { setUpBackend } from '../support/backend';
+import { overrideTimeouts, setUpBackend } from '../support/backend';
 import { buildSourceRef } from '../support/builders';
 import { DAY_MS } from '@hereabouts/contracts';
 
-const { dependencies } = await setUpBackend();
+const backend = await setUpBackend();
+const { dependencies } = backend;
 
 function buildContent(text) {
   const script = {
@@ -51,6 +52,52 @@ async function cacheEpisode({
   recipe.composeContent.mockResolvedValue(buildContent(sourceText));
   return { episode, recipe };
 }
+
+/** Starts a generation that stalls, with an expired lease, until it is resumed. */
+async function startStalledGeneration(recipe) {
+  overrideTimeouts(backend, { lease: 0 });
+  let resolveContent;
+  const stall = new Promise((resolve) =>
+    recipe.composeContent.mockImplementationOnce(() => {
+      resolve();
+      return new Promise((resolveLater) => (resolveContent = resolveLater));
+    }),
+  );
+  const generation = loadEpisode(recipe);
+  await stall;
+  return {
+    resumeGeneration() {
+      resolveContent(buildContent('The mill is late.'));
+      return generation;
+    },
+  };
+}
+
+test('takes over from a generation that died holding its lease', async () => {
+  const recipe = buildRecipe();
+  await startStalledGeneration(recipe);
+
+  expect(await loadEpisode(recipe)).toMatchObject({ version: 1 });
+});
+
+test('a generation that outlives its lease returns its successor’s episode', async () => {
+  const recipe = buildRecipe();
+  const { resumeGeneration } = await startStalledGeneration(recipe);
+  const episode = await loadEpisode(recipe);
+
+  expect(await resumeGeneration()).toEqual(episode);
+});
+
+test('a generation that outlives its lease leaves no audio behind', async () => {
+  const recipe = buildRecipe();
+  const { resumeGeneration } = await startStalledGeneration(recipe);
+  await loadEpisode(recipe);
+  const keys = await dependencies.mediaStore.listKeys();
+
+  await resumeGeneration();
+
+  expect(await dependencies.mediaStore.listKeys()).toEqual(keys);
+});
 
 test('concurrent requests generate an episode once', async () => {
   const recipe = buildRecipe();

@@ -47,6 +47,16 @@ test('does not serve an object with a private key', async () => {
   expect(response.status).toBe(404);
 });
 
+test('a media store failure is not cacheable', async () => {
+  await dependencies.mediaStore.setFault({ isFailing: true });
+
+  const { status, headers } = await fetch(
+    dependencies.mediaStore.getUrl(createPublicMediaKey('mp3')),
+  );
+
+  expect([status, headers.get('Cache-Control')]).toEqual([500, 'no-store']);
+});
+
 test('the Firestore store returns the bytes that were put', async () => {
   await firestoreMediaStore.put('stored.mp3', Uint8Array.of(1, 2, 3));
 

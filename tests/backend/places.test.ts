@@ -1,11 +1,12 @@
 import { expect, test, vi } from 'vitest';
 import { createTestUser } from '../../dev/testUsers';
+import { getDestination } from '../../dev/testWalks';
 import { getPlace } from '../../functions/src/places/getPlaces';
 import { listNearbyPlaces } from '../../functions/src/places/listNearbyPlaces';
 import { listSights } from '../../functions/src/places/listSights';
 import { searchPlaces } from '../../functions/src/places/searchPlaces';
 import { setUpBackend } from '../support/backend';
-import { getDestination, loadPlaceAt } from '../support/placeQueries';
+import { loadPlaceAt } from '../support/placeQueries';
 import {
   getBounds,
   getDistanceToPlaceM,

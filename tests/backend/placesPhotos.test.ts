@@ -1,10 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { PHOTOS } from '../../dev/sample/photoFiles';
-import {
-  getPhotoUrl,
-  type PhotoSize,
-} from '../../functions/src/places/photos/photoUrls';
+import { getPhotoUrl } from '../../functions/src/places/photos/photoUrls';
 import { listReferencePhotos } from '../../functions/src/places/referencePhotos';
 import { downloadImage } from '../../functions/src/providers/images';
 import { setUpBackend } from '../support/backend';
@@ -12,10 +9,7 @@ import { loadPlaceAt } from '../support/placeQueries';
 
 const backend = await setUpBackend();
 const { dependencies, providerServer, functionsBaseUrl } = backend;
-
-function getUrl({ name }: { name: string }, size: PhotoSize = 'photo') {
-  return getPhotoUrl(dependencies.config, { fileName: name, size });
-}
+const palace = await loadPlaceAt(backend, 'River Palace');
 
 function countDownloads() {
   return providerServer.requests.filter(({ provider }) => provider === 'images')
@@ -23,7 +17,7 @@ function countDownloads() {
 }
 
 test('serves a photo as an immutable JPEG', async () => {
-  const response = await fetch(getUrl(PHOTOS.riverPalace));
+  const response = await fetch(palace.photoUrl);
 
   expect(Object.fromEntries(response.headers)).toMatchObject({
     'content-type': 'image/jpeg',
@@ -32,30 +26,39 @@ test('serves a photo as an immutable JPEG', async () => {
 });
 
 test('serves a thumbnail 250 px wide', async () => {
-  const response = await fetch(getUrl(PHOTOS.riverPalace, 'thumbnail'));
+  const response = await fetch(palace.thumbnailUrl);
 
   const { width } = await sharp(await response.arrayBuffer()).metadata();
   expect(width).toBe(250);
 });
 
 test('downloads a photo once for concurrent requests of both sizes', async () => {
+  const { photoUrl, thumbnailUrl } = await loadPlaceAt(
+    backend,
+    'Lindenfurt Cathedral',
+  );
   const downloadCount = countDownloads();
 
-  await Promise.all([
-    fetch(getUrl(PHOTOS.cathedral)),
-    fetch(getUrl(PHOTOS.cathedral, 'thumbnail')),
-  ]);
+  await Promise.all([fetch(photoUrl), fetch(thumbnailUrl)]);
 
   expect(countDownloads()).toBe(downloadCount + 1);
 });
 
-test('refuses a URL that was signed with another secret', async () => {
-  const url = getPhotoUrl(
-    { ...dependencies.config, serverSecret: 'other' },
-    { fileName: PHOTOS.riverPalace.name, size: 'photo' },
-  );
+test('a photo URL does not depend on the server secret', () => {
+  const config = { ...dependencies.config, serverSecret: 'rotated' };
 
-  expect((await fetch(url)).status).toBe(404);
+  expect(getPhotoUrl(config, PHOTOS.riverPalace.name, 'photo')).toBe(
+    palace.photoUrl,
+  );
+});
+
+test('sends no provider request for a file that no stored place shows', async () => {
+  const requestCount = providerServer.requests.length;
+  const url = getPhotoUrl(dependencies.config, 'Other.jpg', 'photo');
+
+  const { status } = await fetch(url);
+
+  expect([status, providerServer.requests.length]).toEqual([404, requestCount]);
 });
 
 test('refuses to download from an origin that is not an image host', async () => {
@@ -65,19 +68,18 @@ test('refuses to download from an origin that is not an image host', async () =>
 });
 
 test('serves a photo after an earlier download was malformed', async () => {
+  const { photoUrl } = await loadPlaceAt(backend, 'Roman Basilica');
   providerServer.setFaults({ images: { isMalformed: true } });
-  const failedResponse = await fetch(getUrl(PHOTOS.basilica));
+  const failedResponse = await fetch(photoUrl);
   providerServer.setFaults({});
 
-  const response = await fetch(getUrl(PHOTOS.basilica));
+  const response = await fetch(photoUrl);
 
   expect([failedResponse.status, response.status]).toEqual([503, 200]);
 });
 
 test('lists a place’s photo as a camera reference', async () => {
-  const { id } = await loadPlaceAt(backend, 'River Palace');
-
-  expect(await listReferencePhotos(dependencies, id)).toMatchObject([
+  expect(await listReferencePhotos(dependencies, palace.id)).toMatchObject([
     { id: PHOTOS.riverPalace.name },
   ]);
 });

@@ -55,13 +55,15 @@ test('identifies the app and its operator', async () => {
 });
 
 test('retries a request that times out', async () => {
-  const { dependencies } = await serveReplies(() => {}, {
-    elements: [{ type: 'node', id: 1, lat: 50, lon: 8 }],
-  });
+  const reply = { elements: [{ type: 'node', id: 1, lat: 50, lon: 8 }] };
+  const { dependencies } = await serveReplies(reply, reply);
+  dependencies.config.timeoutsMs = { ...config.timeoutsMs, overpass: 0 };
 
-  const { matches } = await fetchElements(dependencies, '');
+  const request = fetchElements(dependencies, '');
+  // Only the first attempt, which has already started, has no time.
+  dependencies.config.timeoutsMs = config.timeoutsMs;
 
-  expect(matches).toMatchObject([{ id: 'node/1' }]);
+  expect((await request).matches).toHaveLength(1);
 });
 
 test('blocks every Wikimedia API on every instance after a 429', async () => {

@@ -1,15 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import { initializeApp } from 'firebase-admin/app';
-import { beforeAll, describe, expect, test } from 'vitest';
-import type {
-  ProviderFault,
-  ProviderName,
-} from '../../dev/providers/providerFaults';
-import { connectFirestore } from '../../functions/src/core/firebase';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import type { ProviderName } from '../../dev/providers/providerFaults';
 import { loadPlaceSources } from '../../functions/src/places/loadPlaceSources';
 import { searchPlaces } from '../../functions/src/places/searchPlaces';
-import { setUpBackend } from '../support/backend';
+import {
+  createEmptyBackend,
+  overrideTimeouts,
+  setUpBackend,
+} from '../support/backend';
 import { listPlacesNear, loadPlaceAt } from '../support/placeQueries';
+import {
+  PROVIDER_FAULTS,
+  runWithFault,
+  STALL_FAULT,
+} from '../support/providerFaults';
+import { HOUR_MS, SECOND_MS } from '@hereabouts/contracts';
 
 const PROVIDERS: ProviderName[] = [
   'overpass',
@@ -18,39 +22,25 @@ const PROVIDERS: ProviderName[] = [
   'wikidata',
   'commons',
 ];
-const FAULTS: [string, ProviderFault][] = [
-  ['answers 500', { status: 500 }],
-  ['answers 429', { status: 429 }],
-  ['sends malformed data', { isMalformed: true }],
-  ['times out', { delayMs: 60_000 }],
-];
 const SOURCES_UNAVAILABLE = { code: 'sourcesUnavailable' };
 
 const sharedBackend = await setUpBackend();
 
-// Loading the lazily imported libraries must not count against a test's deadline.
-beforeAll(async () => {
-  await loadPlaceAt(sharedBackend, 'River Palace');
+afterEach(() => {
+  vi.useRealTimers();
 });
 
-/** A separate database keeps a late request from filling the next test's caches. */
-function createEmptyBackend() {
-  const projectId = `demo-${randomUUID().slice(0, 8)}`;
-  const firestore = connectFirestore(initializeApp({ projectId }, projectId));
-  return {
-    ...sharedBackend,
-    dependencies: { ...sharedBackend.dependencies, firestore },
-  };
-}
-
-describe.each(FAULTS)('when a provider %s', (_name, fault) => {
+describe.each(PROVIDER_FAULTS)('when a provider %s', (_description, fault) => {
   test.each(PROVIDERS)(
     'lists a partial result without %s',
     async (provider) => {
-      const backend = createEmptyBackend();
-      backend.providerServer.setFaults({ [provider]: fault });
+      const backend = createEmptyBackend(sharedBackend);
 
-      expect(await listPlacesNear(backend, 'River Palace')).toMatchObject({
+      const response = await runWithFault(backend, [provider], fault, () =>
+        listPlacesNear(backend, 'River Palace'),
+      );
+
+      expect(response).toMatchObject({
         isPartial: true,
         places: expect.arrayContaining([
           expect.objectContaining({ name: 'River Palace' }),
@@ -60,19 +50,45 @@ describe.each(FAULTS)('when a provider %s', (_name, fault) => {
   );
 
   test('throws sourcesUnavailable if all the others do too', async () => {
-    const backend = createEmptyBackend();
-    backend.providerServer.setFaults({ all: fault });
+    const backend = createEmptyBackend(sharedBackend);
 
-    await expect(listPlacesNear(backend, 'River Palace')).rejects.toMatchObject(
-      SOURCES_UNAVAILABLE,
+    const call = runWithFault(backend, PROVIDERS, fault, () =>
+      listPlacesNear(backend, 'River Palace'),
     );
+
+    await expect(call).rejects.toMatchObject(SOURCES_UNAVAILABLE);
+  });
+});
+
+test('lists an empty partial result while every provider is late', async () => {
+  const backend = createEmptyBackend(sharedBackend);
+  backend.providerServer.setFaults({ all: STALL_FAULT });
+  overrideTimeouts(backend, { places: 0 });
+
+  expect(await listPlacesNear(backend, 'River Palace')).toEqual({
+    places: [],
+    areas: [],
+    isPartial: true,
+  });
+});
+
+test('the retry after 2 s gets the replies that were late', async () => {
+  const backend = createEmptyBackend(sharedBackend);
+  overrideTimeouts(backend, { places: 0 });
+  await listPlacesNear(backend, 'River Palace');
+  overrideTimeouts(backend, { places: HOUR_MS });
+
+  vi.setSystemTime(Date.now() + 2 * SECOND_MS);
+
+  expect(await listPlacesNear(backend, 'River Palace')).toMatchObject({
+    isPartial: false,
   });
 });
 
 test.each(PROVIDERS.filter((provider) => provider !== 'commons'))(
   'refuses to load sources while %s fails',
   async (provider) => {
-    const backend = createEmptyBackend();
+    const backend = createEmptyBackend(sharedBackend);
     backend.providerServer.setFaults({ [provider]: { status: 500 } });
     const { places } = await listPlacesNear(backend, 'River Palace');
 
@@ -83,7 +99,7 @@ test.each(PROVIDERS.filter((provider) => provider !== 'commons'))(
 );
 
 test('loads sources while only photo credits fail', async () => {
-  const backend = createEmptyBackend();
+  const backend = createEmptyBackend(sharedBackend);
   backend.providerServer.setFaults({ commons: { status: 500 } });
   const { id } = await loadPlaceAt(backend, 'River Palace');
 
@@ -93,7 +109,7 @@ test('loads sources while only photo credits fail', async () => {
 });
 
 test('completes a place from a partial result under the same id', async () => {
-  const backend = createEmptyBackend();
+  const backend = createEmptyBackend(sharedBackend);
   backend.providerServer.setFaults({ overpass: { status: 500 } });
   const { places } = await listPlacesNear(backend, 'River Palace');
   backend.providerServer.setFaults({});
@@ -105,7 +121,7 @@ test('completes a place from a partial result under the same id', async () => {
 });
 
 test('throws sourcesUnavailable from search when Wikipedia fails', async () => {
-  const { dependencies, providerServer } = createEmptyBackend();
+  const { dependencies, providerServer } = createEmptyBackend(sharedBackend);
   providerServer.setFaults({ wikipedia: { status: 500 } });
 
   await expect(

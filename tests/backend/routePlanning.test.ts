@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import type { ProviderName } from '../../dev/providers/providerFaults';
 import { createTestUser } from '../../dev/testUsers';
-import { setUpBackend } from '../support/backend';
+import { overrideTimeouts, setUpBackend } from '../support/backend';
+import { PROVIDER_FAULTS, runWithFault } from '../support/providerFaults';
 import {
   decodePath,
   estimateRouteGeometry,
@@ -85,6 +86,14 @@ describe('suggestRoute', () => {
       code: 'tooFewPlaces',
     });
   });
+
+  test('does not report an outage as too few places', async () => {
+    providerServer.setFaults({ overpass: { status: 500 } });
+
+    await expect(suggestRoute(60, { lat: 11, lon: 11 })).rejects.toMatchObject({
+      code: 'sourcesUnavailable',
+    });
+  });
 });
 
 describe('measureRoute', () => {
@@ -108,9 +117,22 @@ describe('measureRoute', () => {
     expect(countRequests('osrm')).toBe(previousCount);
   });
 
-  test('falls back to the straight-line estimate when routing fails', async () => {
-    const places = [stops[1], stops[0]];
-    providerServer.setFaults({ osrm: { status: 500 } });
+  test.each(PROVIDER_FAULTS)(
+    'returns the straight-line estimate when the router %s',
+    async (_description, fault) => {
+      const places = [stops[1], stops[0]];
+
+      const measured = await runWithFault(backend, ['osrm'], fault, () =>
+        measureRoute(places),
+      );
+
+      expect(measured).toEqual(estimateRouteGeometry(places));
+    },
+  );
+
+  test('returns the straight-line estimate when the router is late', async () => {
+    const places = [stops[3], stops[0]];
+    overrideTimeouts(backend, { routing: 0 });
 
     expect(await measureRoute(places)).toEqual(estimateRouteGeometry(places));
   });

@@ -4,6 +4,7 @@ import { createTestUser } from '../../dev/testUsers';
 import { renderStaticMap } from '../../functions/src/maps/renderStaticMap';
 import { createTileToken } from '../../functions/src/maps/tileToken';
 import { setUpBackend } from '../support/backend';
+import { PROVIDER_FAULTS, runWithFault } from '../support/providerFaults';
 import {
   DAY_MS,
   formatTileUrl,
@@ -110,19 +111,23 @@ test('refuses an expired token and says how to renew it', async () => {
   ]);
 });
 
-test.each([
-  { x: 3, fault: { status: 500 } },
-  { x: 4, fault: { isMalformed: true } },
-])('does not cache the provider fault $fault', async ({ x, fault }) => {
-  const tile = { z: 14, x, y: 3 };
-  providerServer.setFaults({ vectorTiles: fault });
-  const failedResponse = await fetchTile(tile);
-  providerServer.setFaults({});
+test.each(PROVIDER_FAULTS)(
+  'refuses a tile only while the provider %s',
+  async (description, fault) => {
+    const x = PROVIDER_FAULTS.findIndex(([name]) => name === description);
+    const tile = { z: 14, x, y: 3 };
+    const failedResponse = await runWithFault(
+      backend,
+      ['vectorTiles'],
+      fault,
+      () => fetchTile(tile),
+    );
 
-  const response = await fetchTile(tile);
+    const response = await fetchTile(tile);
 
-  expect([failedResponse.status, response.status]).toEqual([503, 200]);
-});
+    expect([failedResponse.status, response.status]).toEqual([503, 200]);
+  },
+);
 
 test('draws a line on a static map', async () => {
   const png = await renderStaticMap(dependencies, {

@@ -1,20 +1,11 @@
 import type { Backend } from '../../dev/stack/startStack';
+import { getDestination } from '../../dev/testWalks';
 import { listNearbyPlaces } from '../../functions/src/places/listNearbyPlaces';
 import {
   listPlacesInRange,
   loadCompleteCell,
 } from '../../functions/src/places/loadCell';
 import type { Language } from '@hereabouts/contracts';
-
-export function getDestination({ providerServer }: Backend, name: string) {
-  const destination = providerServer.tour.destinations.find(
-    (entry) => entry.name === name,
-  );
-  if (!destination) {
-    throw new Error(`the sample tour has no destination named ${name}`);
-  }
-  return destination.position;
-}
 
 export function listPlacesNear(
   backend: Backend,
@@ -27,7 +18,7 @@ export function listPlacesNear(
   });
 }
 
-/** Waits for every provider, so the result does not depend on the machine's speed. */
+/** Bypasses a cached partial result. */
 export async function loadPlaceAt(
   backend: Backend,
   destinationName: string,

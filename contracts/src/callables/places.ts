@@ -12,7 +12,7 @@ export const placeContracts = {
       places: z.array(placeSchema),
       /** The surrounding neighbourhood and town, smallest first. */
       areas: z.array(placeSchema),
-      /** The nearest known place when `places` is empty. */
+      /** The nearest known place when a complete result has no `places`. */
       nearestSight: placeSchema.optional(),
       /** A provider failed or was late, so a later call may return more. */
       isPartial: z.boolean(),

@@ -9,6 +9,8 @@ import { changeSchema, emptySchema } from './common';
 export const MAX_REJECTION_REASON_LENGTH = 500;
 /** Several times the length of the longest sentence that is easy to hear. */
 export const MAX_SENTENCE_LENGTH = 1000;
+/** Several times the number of sources that an episode has. */
+const MAX_CITED_SOURCE_COUNT = 50;
 
 /** A report as a reviewer sees it, which is without its author. */
 export const queuedReportSchema = errorReportSchema.extend({
@@ -26,6 +28,7 @@ const correctedSentenceSchema = z.object({
   sourceIndexes: z
     .array(z.int().min(0))
     .min(1)
+    .max(MAX_CITED_SOURCE_COUNT)
     .overwrite((indexes) => [...new Set(indexes)]),
 });
 export type CorrectedSentence = z.infer<typeof correctedSentenceSchema>;

@@ -9,6 +9,7 @@ import {
   ROUTE_STOP_RANGE,
 } from '../limits';
 import { placeIdSchema } from './place';
+import { timestampSchema } from './timestamp';
 
 /** Walking distance per straight-line distance, used without a router. */
 export const DETOUR_FACTOR = 1.3;
@@ -51,7 +52,7 @@ export const routeSchema = routeGeometrySchema.extend({
   name: routeNameSchema,
   origin: z.enum(['user', 'suggested']),
   stopPlaceIds: stopPlaceIdsSchema,
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
 });
 export type Route = z.infer<typeof routeSchema>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { languageSchema } from '../language';
 import { LOGIN_CODE_LENGTH, MAX_EMAIL_LENGTH } from '../limits';
 import { placeIdSchema } from './place';
+import { timestampSchema } from './timestamp';
 
 export const emailSchema = z
   .string()
@@ -42,12 +43,12 @@ export const DEFAULT_PREFERENCES: Preferences = {
 export const userSchema = preferencesSchema.extend({
   id: z.string(),
   email: z.string(),
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
 
 export const savedPlaceSchema = z.object({
   placeId: placeIdSchema,
-  savedAt: z.iso.datetime(),
+  savedAt: timestampSchema,
 });
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;

@@ -3,6 +3,7 @@ import { languageSchema } from '../language';
 import { MAX_TITLE_LENGTH, MAX_WALK_EPISODE_COUNT } from '../limits';
 import { placeIdSchema } from './place';
 import { polylineSchema } from './route';
+import { timestampSchema } from './timestamp';
 
 export const walkSessionSchema = z.object({
   id: z.uuid(),
@@ -10,8 +11,8 @@ export const walkSessionSchema = z.object({
   /** The name of the route or the area. Absent when neither is known. */
   title: z.string().max(MAX_TITLE_LENGTH).optional(),
   language: languageSchema,
-  startedAt: z.iso.datetime(),
-  endedAt: z.iso.datetime().optional(),
+  startedAt: timestampSchema,
+  endedAt: timestampSchema.optional(),
   /** Place and area episodes, in playback order. */
   playedEpisodeIds: z.array(z.uuid()).max(MAX_WALK_EPISODE_COUNT),
   /** Narrated places, without areas, in playback order. */

@@ -4,6 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import { deleteDocuments } from '../core/deleteDocuments';
 import type { Dependencies } from '../core/dependencies';
 import { DOCUMENT_FORMAT_VERSION, getUserReference } from '../core/firebase';
+import { hasErrorCode } from '../core/hasErrorCode';
 import { deleteUserReports } from '../reports/deleteUserReports';
 import { getShareCollection } from '../shares/shareDocuments';
 import { deleteCameraPhotos } from '../walks/deleteCameraPhotos';
@@ -23,7 +24,7 @@ async function deleteAuthUser(
   try {
     await auth.deleteUser(userId);
   } catch (error) {
-    if ((error as { code?: unknown }).code !== 'auth/user-not-found') {
+    if (!hasErrorCode(error, ['auth/user-not-found'])) {
       throw error;
     }
   }

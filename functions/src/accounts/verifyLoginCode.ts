@@ -10,6 +10,7 @@ import {
   type DocumentReference,
 } from 'firebase-admin/firestore';
 import type { Dependencies } from '../core/dependencies';
+import { hasErrorCode } from '../core/hasErrorCode';
 import { isSignatureEqual } from '../core/hashes';
 import { enforceRateLimit } from '../core/rateLimit';
 import { findOrCreateAccount } from './findOrCreateAccount';
@@ -35,7 +36,7 @@ async function recordAttempt(
   try {
     await reference.update({ attempts: FieldValue.arrayUnion(attempt) });
   } catch (error) {
-    if ((error as { code?: unknown }).code === GrpcStatus.NOT_FOUND) {
+    if (hasErrorCode(error, [GrpcStatus.NOT_FOUND])) {
       return undefined;
     }
     throw error;

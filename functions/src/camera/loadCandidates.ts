@@ -2,7 +2,7 @@ import { ApiError, DAY_MS, type ParsedRequest } from '@hereabouts/contracts';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../core/dependencies';
 import { getCachedValue } from '../core/sharedCache';
-import { listNearbyPlaces } from '../places/listNearbyPlaces';
+import { listPlacesInRange, loadCell } from '../places/loadCell';
 import {
   listReferencePhotos,
   type ReferencePhoto,
@@ -23,10 +23,22 @@ const DOWNLOAD_CONCURRENCY = 2;
 
 async function listCandidateIds(
   dependencies: Dependencies,
-  request: ParsedRequest<'prepareCamera'>,
+  { position, language }: ParsedRequest<'prepareCamera'>,
 ): Promise<string[]> {
-  const { places } = await listNearbyPlaces(dependencies, request);
-  const photographed = places.filter(({ photoUrl }) => photoUrl);
+  const { value: cell, missingSources } = await loadCell(
+    dependencies,
+    position,
+    language,
+  );
+  const photographed = listPlacesInRange(cell, position)
+    .map(({ place }) => place)
+    .filter(({ photoUrl }) => photoUrl);
+  if (photographed.length === 0 && missingSources.length > 0) {
+    throw new ApiError(
+      'sourcesUnavailable',
+      `missing sources: ${missingSources.join(', ')}`,
+    );
+  }
   const landmarks = photographed
     .slice(NEAREST_CANDIDATE_COUNT)
     .sort((left, right) => right.importance - left.importance)

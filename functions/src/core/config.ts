@@ -1,3 +1,5 @@
+import type { TimeoutsMs } from './timeouts';
+
 export interface ProviderUrls {
   /** A wiki's base URL, with `{language}` in place of the wiki's code. */
   wikipedia: string;
@@ -31,7 +33,8 @@ export interface Config {
   /** The operator's URL or email address, sent to providers in User-Agent. */
   operatorContact: string;
   providerUrls: ProviderUrls;
-  /** The key of every HMAC: login codes, tile tokens and counter ids. */
+  timeoutsMs: TimeoutsMs;
+  /** The key of every HMAC: login codes, tile tokens, counter ids, hidden zones. */
   serverSecret: string;
   /** Contains `fonts/`, and `web/` with the assets of the two web pages. */
   assetDirectory: string;

@@ -3,6 +3,7 @@ import {
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
+import { hasErrorCode } from './hasErrorCode';
 
 /** Bounds the number of concurrent deletions. */
 const PAGE_SIZE = 200;
@@ -15,10 +16,11 @@ async function deleteUnchangedDocument({
   try {
     await ref.delete({ lastUpdateTime: updateTime });
   } catch (error) {
-    const { code } = error as { code?: unknown };
     if (
-      code !== GrpcStatus.FAILED_PRECONDITION &&
-      code !== GrpcStatus.NOT_FOUND
+      !hasErrorCode(error, [
+        GrpcStatus.FAILED_PRECONDITION,
+        GrpcStatus.NOT_FOUND,
+      ])
     ) {
       throw error;
     }

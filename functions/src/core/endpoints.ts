@@ -23,7 +23,11 @@ import { z } from 'zod';
 import { authorizeCaller, type Role } from './authorization';
 import type { Dependencies } from './dependencies';
 import { convertToHttpsError } from './httpErrors';
-import { enforceRateLimit, type RateLimit } from './rateLimit';
+import {
+  createInstanceRateLimiter,
+  enforceRateLimit,
+  type RateLimit,
+} from './rateLimit';
 
 /** Lazy, because secrets are readable only while a function runs. */
 export type DependencyProvider = () => Dependencies;
@@ -42,6 +46,11 @@ interface CallableOptions extends RuntimeOptions {
   /** Per user. */
   rateLimit: RateLimit;
   role?: Role;
+}
+
+interface HttpOptions extends RuntimeOptions {
+  /** Per client IP address and instance. Many phones can share an address. */
+  rateLimit: RateLimit;
 }
 
 type Handler<Name extends CallableName, Caller> = (
@@ -130,28 +139,37 @@ export function getClientIp(request: Request): string {
 
 /** A GET endpoint. A thrown `ApiError` becomes a plain-text error response. */
 export function defineHttpEndpoint(
-  options: RuntimeOptions,
+  { rateLimit, ...options }: HttpOptions,
   handleRequest: (
     dependencies: Dependencies,
     request: Request,
     response: Response,
   ) => Promise<void>,
 ): Endpoint {
-  return (getDependencies) =>
-    onRequest({ ...DEFAULT_OPTIONS, ...options }, async (request, response) => {
-      response.set('X-Content-Type-Options', 'nosniff');
-      if (request.method !== 'GET' && request.method !== 'HEAD') {
-        response.set('Allow', 'GET, HEAD').sendStatus(405);
-        return;
-      }
-      try {
-        await handleRequest(getDependencies(), request, response);
-      } catch (error) {
-        const { httpErrorCode, message } = convertToHttpsError(error);
-        response.set('Cache-Control', 'no-store');
-        response.status(httpErrorCode.status).type('text/plain').send(message);
-      }
-    });
+  return (getDependencies) => {
+    const enforceClientLimit = createInstanceRateLimiter(rateLimit);
+    return onRequest(
+      { ...DEFAULT_OPTIONS, ...options },
+      async (request, response) => {
+        response.set('X-Content-Type-Options', 'nosniff');
+        if (request.method !== 'GET' && request.method !== 'HEAD') {
+          response.set('Allow', 'GET, HEAD').sendStatus(405);
+          return;
+        }
+        try {
+          enforceClientLimit(getClientIp(request));
+          await handleRequest(getDependencies(), request, response);
+        } catch (error) {
+          const { httpErrorCode, message } = convertToHttpsError(error);
+          response.set('Cache-Control', 'no-store');
+          response
+            .status(httpErrorCode.status)
+            .type('text/plain')
+            .send(message);
+        }
+      },
+    );
+  };
 }
 
 export function defineScheduledJob(

@@ -6,13 +6,12 @@ import {
   type WriteResult,
 } from 'firebase-admin/firestore';
 import type { Dependencies } from './dependencies';
+import { hasErrorCode } from './hasErrorCode';
 import { computeHash } from './hashes';
 
-/** Covers a provider timeout, its retry and speech synthesis. */
-const LEASE_DURATION_MS = 30_000;
 const POLL_INTERVAL_MS = 150;
 
-const CONFLICT_CODES: unknown[] = [
+const CONFLICT_CODES = [
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.NOT_FOUND,
@@ -40,7 +39,7 @@ async function getWriteTime(
   try {
     return (await write).writeTime;
   } catch (error) {
-    if (CONFLICT_CODES.includes((error as { code?: unknown }).code)) {
+    if (hasErrorCode(error, CONFLICT_CODES)) {
       return undefined;
     }
     throw error;
@@ -49,9 +48,10 @@ async function getWriteTime(
 
 async function acquireLease(
   lease: DocumentReference,
+  durationMs: number,
 ): Promise<Timestamp | undefined> {
   const snapshot = await lease.get();
-  const fields = { expiresAt: new Date(Date.now() + LEASE_DURATION_MS) };
+  const fields = { expiresAt: new Date(Date.now() + durationMs) };
   if (!snapshot.exists) {
     return getWriteTime(lease.create(fields));
   }
@@ -77,7 +77,10 @@ export async function runWithLease<Result>(
     if (result !== undefined) {
       return result;
     }
-    const lastUpdateTime = await acquireLease(lease);
+    const lastUpdateTime = await acquireLease(
+      lease,
+      dependencies.config.timeoutsMs.lease,
+    );
     if (lastUpdateTime) {
       try {
         // The previous holder may have finished since the read above.

@@ -8,6 +8,22 @@ export interface RateLimit {
   windowMs: number;
 }
 
+function getWindowEndMs({ windowMs }: RateLimit): number {
+  return (Math.floor(Date.now() / windowMs) + 1) * windowMs;
+}
+
+function assertWithinLimit(
+  count: number,
+  { maxCount, windowMs }: RateLimit,
+): void {
+  if (count > maxCount) {
+    throw new ApiError(
+      'rateLimited',
+      `rate limit of ${maxCount} calls per ${windowMs} ms exceeded`,
+    );
+  }
+}
+
 /**
  * Counts one use of `key` in a fixed window that all instances share. The
  * increment precedes the read, so concurrent calls cannot exceed the limit and
@@ -16,26 +32,42 @@ export interface RateLimit {
 export async function enforceRateLimit(
   { config, firestore }: Dependencies,
   key: string,
-  { maxCount, windowMs }: RateLimit,
+  rateLimit: RateLimit,
 ): Promise<void> {
-  const windowEndMs = (Math.floor(Date.now() / windowMs) + 1) * windowMs;
+  const windowEndMs = getWindowEndMs(rateLimit);
   const counter = firestore
     .collection('rateLimits')
     .doc(
       computeSignature(
         config,
         'rateLimit',
-        `${key}/${windowMs}/${windowEndMs}`,
+        `${key}/${rateLimit.windowMs}/${windowEndMs}`,
       ),
     );
   await counter.set(
     { count: FieldValue.increment(1), expiresAt: new Date(windowEndMs) },
     { merge: true },
   );
-  if ((await counter.get()).get('count') > maxCount) {
-    throw new ApiError(
-      'rateLimited',
-      `rate limit of ${maxCount} calls per ${windowMs} ms exceeded`,
-    );
-  }
+  assertWithinLimit((await counter.get()).get('count'), rateLimit);
+}
+
+/**
+ * Returns a function that counts one use of `key` in this instance's memory.
+ * A map loads dozens of tiles at once, which would contend for a shared counter
+ * and cost more in Firestore writes than the tiles themselves.
+ */
+export function createInstanceRateLimiter(
+  rateLimit: RateLimit,
+): (key: string) => void {
+  const counts = new Map<string, number>();
+  let windowEndMs = 0;
+  return (key) => {
+    if (Date.now() >= windowEndMs) {
+      counts.clear();
+      windowEndMs = getWindowEndMs(rateLimit);
+    }
+    const count = (counts.get(key) ?? 0) + 1;
+    counts.set(key, count);
+    assertWithinLimit(count, rateLimit);
+  };
 }

@@ -1,6 +1,7 @@
 import { deserialize, serialize } from 'node:v8';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { DocumentReference } from 'firebase-admin/firestore';
+import LruCache from 'lru-cache';
 import type { Dependencies } from './dependencies';
 import { computeHash } from './hashes';
 import { createInstanceState } from './instanceState';
@@ -18,30 +19,13 @@ interface MemoryEntry {
   expiresAtMs: number;
 }
 
-const getMemory = createInstanceState(() => ({
-  entries: new Map<string, MemoryEntry>(),
-  byteCount: 0,
-}));
-
-/** Evicts in insertion order. */
-function storeInMemory(
-  dependencies: Dependencies,
-  key: string,
-  entry: MemoryEntry,
-): void {
-  const memory = getMemory(dependencies);
-  memory.byteCount +=
-    entry.byteCount - (memory.entries.get(key)?.byteCount ?? 0);
-  memory.entries.delete(key);
-  memory.entries.set(key, entry);
-  for (const [oldestKey, { byteCount }] of memory.entries) {
-    if (memory.byteCount <= MAX_MEMORY_BYTES) {
-      break;
-    }
-    memory.entries.delete(oldestKey);
-    memory.byteCount -= byteCount;
-  }
-}
+const getMemoryCache = createInstanceState(
+  () =>
+    new LruCache<string, MemoryEntry>({
+      max: MAX_MEMORY_BYTES,
+      length: ({ byteCount }, key) => byteCount + key.length,
+    }),
+);
 
 function getCacheReference(
   { firestore }: Dependencies,
@@ -57,9 +41,10 @@ export async function readCacheEntries<Value>(
   dependencies: Dependencies,
   keys: string[],
 ): Promise<Map<string, Value>> {
+  const memoryCache = getMemoryCache(dependencies);
   const values = new Map<string, Value>();
   for (const key of keys) {
-    const entry = getMemory(dependencies).entries.get(key);
+    const entry = memoryCache.get(key);
     if (entry && entry.expiresAtMs > Date.now()) {
       values.set(key, entry.value as Value);
     }
@@ -76,11 +61,7 @@ export async function readCacheEntries<Value>(
     if (expiresAtMs > Date.now()) {
       const bytes = gunzipSync(snapshots[index].get('bytes'));
       const value: Value = deserialize(bytes);
-      storeInMemory(dependencies, key, {
-        value,
-        byteCount: bytes.length + key.length,
-        expiresAtMs,
-      });
+      memoryCache.set(key, { value, byteCount: bytes.length, expiresAtMs });
       values.set(key, value);
     }
   });
@@ -94,14 +75,11 @@ export async function writeCacheEntries(
   lifetimeMs: number,
 ): Promise<void> {
   const expiresAtMs = Date.now() + lifetimeMs;
+  const memoryCache = getMemoryCache(dependencies);
   const batch = dependencies.firestore.batch();
   for (const [key, value] of entries) {
     const bytes = serialize(value);
-    storeInMemory(dependencies, key, {
-      value,
-      byteCount: bytes.length + key.length,
-      expiresAtMs,
-    });
+    memoryCache.set(key, { value, byteCount: bytes.length, expiresAtMs });
     const compressedBytes = gzipSync(bytes);
     if (compressedBytes.length <= MAX_DOCUMENT_BYTES) {
       batch.set(getCacheReference(dependencies, key), {

@@ -17,6 +17,7 @@ import {
   getSlotCollection,
   readEpisodeDocuments,
   type EpisodeDocument,
+  type RecordedEpisode,
   type SlotDocument,
 } from './episodeDocuments';
 import { listSpokenTexts, recordEpisode } from './recordEpisode';
@@ -61,10 +62,10 @@ async function attachDocument(
   return { slot, document };
 }
 
-function isFresh(slot: SlotDocument, recipe: EpisodeRecipe): boolean {
+function isFresh(slot: SlotDocument, generatorVersion: number): boolean {
   return (
     slot.isReviewed ||
-    (slot.generatorVersion >= recipe.generatorVersion &&
+    (slot.generatorVersion >= generatorVersion &&
       Date.now() - slot.checkedAtMs < SOURCE_CHECK_INTERVAL_MS)
   );
 }
@@ -81,6 +82,30 @@ async function hasSameNarration(
       script.sentences.map(({ text }, index) => [text, spokenTexts[index]]),
     )
   );
+}
+
+/**
+ * During synthesis, a reviewer or the next holder of an expired lease may have
+ * written the slot. Then this stores nothing and returns their slot.
+ */
+function storeSlot(
+  dependencies: Dependencies,
+  slotId: string,
+  slot: SlotDocument,
+  recorded: RecordedEpisode | undefined,
+): Promise<SlotDocument | undefined> {
+  const reference = getSlotCollection(dependencies).doc(slotId);
+  return dependencies.firestore.runTransaction(async (transaction) => {
+    const storedSlot = (await transaction.get(reference)).data();
+    if (storedSlot && isFresh(storedSlot, slot.generatorVersion)) {
+      return storedSlot;
+    }
+    if (recorded) {
+      createEpisodeDocuments(dependencies, transaction, recorded);
+    }
+    transaction.set(reference, slot);
+    return undefined;
+  });
 }
 
 /** A superseded version stays published, because past walks refer to it. */
@@ -117,24 +142,14 @@ async function rebuildSlot(
     isReviewed: false,
   };
 
-  const slotReference = getSlotCollection(dependencies).doc(slotId);
-  const reviewedSlot = await dependencies.firestore.runTransaction(
-    async (transaction) => {
-      // A reviewer may have resolved a report during synthesis.
-      const storedSlot = (await transaction.get(slotReference)).data();
-      if (storedSlot?.isReviewed) {
-        return storedSlot;
-      }
-      if (recorded) {
-        createEpisodeDocuments(dependencies, transaction, recorded);
-      }
-      transaction.set(slotReference, slot);
-      return undefined;
-    },
-  );
-  return reviewedSlot
-    ? attachDocument(dependencies, reviewedSlot)
-    : { slot, document };
+  const concurrentSlot = await storeSlot(dependencies, slotId, slot, recorded);
+  if (!concurrentSlot) {
+    return { slot, document };
+  }
+  if (recorded) {
+    await dependencies.mediaStore.delete(recorded.document.audioKey);
+  }
+  return attachDocument(dependencies, concurrentSlot);
 }
 
 /** Generates an episode once for all users, and rebuilds it when it is stale. */
@@ -150,7 +165,9 @@ export async function getCachedEpisode(
     key: `episode/${slotId}`,
     async readResult() {
       const state = await readSlotState(dependencies, slotId);
-      return state && isFresh(state.slot, recipe) ? state : undefined;
+      return state && isFresh(state.slot, recipe.generatorVersion)
+        ? state
+        : undefined;
     },
     async generateResult() {
       const previous = await readSlotState(dependencies, slotId);

@@ -1,20 +1,25 @@
 import type { ApiResponse, ParsedRequest } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
-import { composeScripts, GENERATOR_VERSION } from '../narration/composeScripts';
-import { listFactSentences } from '../narration/facts/listFactSentences';
-import { getPlace } from '../places/getPlaces';
+import { getPlaceType } from '../places/candidates/classifyCandidate';
 import { loadPlaceSources } from '../places/loadPlaceSources';
+import { getPlaceRecord } from '../places/placeRecords';
+import { getCategory } from '../places/placeTypes';
 import { getCachedEpisode } from './getCachedEpisode';
 
 export async function getEpisode(
   dependencies: Dependencies,
   { placeId, language, partIndex }: ParsedRequest<'getEpisode'>,
 ): Promise<ApiResponse<'getEpisode'>> {
-  const { category } = await getPlace(dependencies, placeId, language);
+  // Narration loads a native addon, which would delay every function's start.
+  const { composeScripts, GENERATOR_VERSION } =
+    await import('../narration/composeScripts');
+  const { listFactSentences } =
+    await import('../narration/facts/listFactSentences');
+  const record = await getPlaceRecord(dependencies, placeId);
   return getCachedEpisode(dependencies, {
     placeId,
     language,
-    kind: category === 'area' ? 'area' : 'place',
+    kind: getCategory(getPlaceType(record)) === 'area' ? 'area' : 'place',
     partIndex,
     generatorVersion: GENERATOR_VERSION,
     async composeContent() {

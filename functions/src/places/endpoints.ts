@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@hereabouts/contracts';
+import { HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
 import { defineCallable, defineHttpEndpoint } from '../core/endpoints';
 import { getPlaces } from './getPlaces';
 import { listNearbyPlaces } from './listNearbyPlaces';
@@ -22,5 +22,8 @@ export const placeEndpoints = {
     { rateLimit: { maxCount: 300, windowMs: HOUR_MS } },
     searchPlaces,
   ),
-  getPlacePhoto: defineHttpEndpoint({ cors: true }, servePlacePhoto),
+  getPlacePhoto: defineHttpEndpoint(
+    { cors: true, rateLimit: { maxCount: 3000, windowMs: MINUTE_MS } },
+    servePlacePhoto,
+  ),
 };

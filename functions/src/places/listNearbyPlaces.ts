@@ -11,7 +11,7 @@ import { getCellBounds, REGION_SIZE_M } from './cells';
 import { convertArticlesToPlaces } from './convertArticlesToPlaces';
 import { listPlacesInRange, loadCell, sortByDistance } from './loadCell';
 import { listAreasAt } from './map/surroundingAreas';
-import { getCollectedResult, INTERACTIVE_TIMEOUT_MS } from './partialResults';
+import { getCollectedResult } from './partialResults';
 
 type NearbyRequest = ParsedRequest<'listNearbyPlaces'>;
 
@@ -52,7 +52,7 @@ export async function listNearbyPlaces(
   request: NearbyRequest,
 ): Promise<ApiResponse<'listNearbyPlaces'>> {
   const { position, language } = request;
-  const deadlineMs = Date.now() + INTERACTIVE_TIMEOUT_MS;
+  const deadlineMs = Date.now() + dependencies.config.timeoutsMs.places;
   const { value: cell, missingSources } = await loadCell(
     dependencies,
     position,
@@ -64,7 +64,7 @@ export async function listNearbyPlaces(
     areas: listAreasAt(cell.areas, position),
     isPartial: missingSources.length > 0,
   };
-  if (places.length > 0) {
+  if (places.length > 0 || response.isPartial) {
     return response;
   }
   const regionPlaces = await listRegionPlaces(

@@ -2,7 +2,6 @@ import {
   getBounds,
   getBoundsCenter,
   padBounds,
-  SECOND_MS,
   type Bounds,
   type Language,
   type Place,
@@ -17,10 +16,8 @@ import { mergeCandidates } from './candidates/mergeCandidates';
 import { alignBoundsToCells } from './cells';
 import { isAreaElement } from './map/elementTypes';
 import { listAreasAt } from './map/surroundingAreas';
-import { getCollectedResult } from './partialResults';
+import { getCollectedResult, hasAllText } from './partialResults';
 
-/** A wide query is slow, but must end before the app's second timeout at 16 s. */
-const TIMEOUT_MS = 12 * SECOND_MS;
 /** Three batches each for Wikidata and Commons. */
 const MAX_SIGHT_COUNT = 150;
 /** Geosearch refuses a box larger than 20 × 20 km. */
@@ -30,6 +27,8 @@ export interface Sights {
   places: Place[];
   /** The neighbourhood and town at the centre of the bounds, smallest first. */
   areas: Place[];
+  /** A provider failed or was late, so places may be missing. */
+  isPartial: boolean;
 }
 
 function clampBounds(bounds: Bounds): Bounds {
@@ -67,10 +66,10 @@ export async function listSights(
 ): Promise<Sights> {
   const bounds = alignBoundsToCells(clampBounds(requestedBounds));
   const key = `sights/${language}/${JSON.stringify(bounds)}`;
-  const { value: cell } = await getCollectedResult(
+  const { value: cell, missingSources } = await getCollectedResult(
     dependencies,
     key,
-    TIMEOUT_MS,
+    dependencies.config.timeoutsMs.sights,
     async (collector) => {
       const discovery = await discoverCandidates(
         dependencies,
@@ -93,5 +92,6 @@ export async function listSights(
       (first, second) => second.importance - first.importance,
     ),
     areas: listAreasAt(cell.areas, getBoundsCenter(requestedBounds)),
+    isPartial: !hasAllText(missingSources),
   };
 }

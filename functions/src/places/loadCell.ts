@@ -3,7 +3,6 @@ import {
   CANDIDATE_RADIUS_M,
   getDistanceToPlaceM,
   padBounds,
-  SECOND_MS,
   type Bounds,
   type Language,
   type Place,
@@ -13,16 +12,13 @@ import type { Dependencies } from '../core/dependencies';
 import { buildCellQuery } from '../providers/overpassQueries';
 import { buildCell, type Cell } from './buildCell';
 import { discoverCandidates } from './candidates/discoverCandidates';
-import type { SourceCollector, SourceName } from './candidates/SourceCollector';
+import type { SourceCollector } from './candidates/SourceCollector';
 import { CELL_SIZE_M, getCellBounds } from './cells';
 import {
   getCollectedResult,
-  INTERACTIVE_TIMEOUT_MS,
+  hasAllText,
   type CollectedResult,
 } from './partialResults';
-
-/** Covers a provider timeout and its retry, and ends before the lease does. */
-const COMPLETE_TIMEOUT_MS = 22 * SECOND_MS;
 
 export interface PlaceDistance {
   place: Place;
@@ -47,7 +43,7 @@ async function buildPaddedCell(
   return buildCell(dependencies, collector, discovery, language);
 }
 
-/** Returns what the providers have delivered within `INTERACTIVE_TIMEOUT_MS`. */
+/** Returns what the providers have delivered within `timeoutsMs.places`. */
 export function loadCell(
   dependencies: Dependencies,
   position: Position,
@@ -57,13 +53,9 @@ export function loadCell(
   return getCollectedResult(
     dependencies,
     `cell/${language}/${JSON.stringify(bounds)}`,
-    INTERACTIVE_TIMEOUT_MS,
+    dependencies.config.timeoutsMs.places,
     (collector) => buildPaddedCell(dependencies, collector, bounds, language),
   );
-}
-
-function hasAllText(missingSources: Iterable<SourceName>): boolean {
-  return [...missingSources].every((source) => source === 'photos');
 }
 
 /** Waits for slow providers. Throws `sourcesUnavailable` if more than photos is missing. */
@@ -86,7 +78,7 @@ export async function loadCompleteCell(
   const { value } = await getCollectedResult(
     dependencies,
     key,
-    COMPLETE_TIMEOUT_MS,
+    dependencies.config.timeoutsMs.completeCell,
     async (collector) => {
       const cell = await buildPaddedCell(
         dependencies,

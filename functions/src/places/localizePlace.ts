@@ -53,11 +53,8 @@ export async function localizePlace(
     ...geometry,
     ...(await getCountry(geometry, language)),
     importance: computeImportance(record),
-    photoUrl:
-      photo && getPhotoUrl(config, { fileName: photo.fileName, size: 'photo' }),
-    thumbnailUrl:
-      photo &&
-      getPhotoUrl(config, { fileName: photo.fileName, size: 'thumbnail' }),
+    photoUrl: photo && getPhotoUrl(config, photo.fileName, 'photo'),
+    thumbnailUrl: photo && getPhotoUrl(config, photo.fileName, 'thumbnail'),
     photoCredit: photo?.credit,
     wikidataId,
     wikiTitle: getArticleTitles(record)[wikiCode],

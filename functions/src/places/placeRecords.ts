@@ -16,6 +16,8 @@ export interface PlaceDocument {
   placeId: string;
   /** JSON, because map tags are not all valid Firestore field names. */
   recordJson?: string;
+  /** The id of the record's photo, as a field that can be queried. */
+  photoId?: string;
 }
 
 export interface StoredPlaceDocument extends PlaceDocument {
@@ -80,4 +82,16 @@ export async function getPlaceRecord(
     throw new ApiError('notFound', 'no stored place has this placeId');
   }
   return record;
+}
+
+export async function findRecordByPhotoId(
+  { firestore }: Dependencies,
+  photoId: string,
+): Promise<PlaceRecord | undefined> {
+  const { docs } = await firestore
+    .collection('places')
+    .where('photoId', '==', photoId)
+    .limit(1)
+    .get();
+  return parseRecord(docs.at(0)?.data() as PlaceDocument | undefined);
 }

@@ -13,7 +13,7 @@ import {
 } from '../providers/wikipedia';
 import { listWikiCodes } from './candidates/discoverCandidates';
 import { convertArticlesToPlaces } from './convertArticlesToPlaces';
-import { getCollectedResult, INTERACTIVE_TIMEOUT_MS } from './partialResults';
+import { getCollectedResult } from './partialResults';
 
 const MAX_RESULT_COUNT = 15;
 
@@ -59,7 +59,7 @@ export async function searchPlaces(
   const { value: places } = await getCollectedResult(
     dependencies,
     key,
-    INTERACTIVE_TIMEOUT_MS,
+    dependencies.config.timeoutsMs.places,
     async (collector) => {
       const articles = await findArticles(dependencies, query, language);
       return convertArticlesToPlaces(

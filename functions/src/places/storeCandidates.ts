@@ -2,9 +2,11 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../core/dependencies';
 import { DOCUMENT_FORMAT_VERSION } from '../core/firebase';
+import { hasErrorCode } from '../core/hasErrorCode';
 import { createInstanceState } from '../core/instanceState';
 import { listIdentityKeys, type Candidate } from './candidates/candidate';
 import { areCompatible, combineCandidates } from './candidates/mergeCandidates';
+import { getPhotoId } from './photos/photoUrls';
 import {
   getPlaceReference,
   parseRecord,
@@ -16,7 +18,7 @@ import {
 
 /** Each conflict means that another instance has stored some of the same places. */
 const MAX_ATTEMPT_COUNT = 6;
-const CONFLICT_CODES: unknown[] = [
+const CONFLICT_CODES = [
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ABORTED,
@@ -58,7 +60,11 @@ function registerCandidate(
     id: placeId,
     ...combineCandidates(candidate, storedRecord ?? candidate),
   };
-  documents.set(placeId, { placeId, recordJson: JSON.stringify(record) });
+  documents.set(placeId, {
+    placeId,
+    recordJson: JSON.stringify(record),
+    photoId: record.photo && getPhotoId(record.photo.fileName),
+  });
   for (const key of keys.filter((identityKey) => !documents.has(identityKey))) {
     documents.set(key, { placeId });
   }
@@ -76,12 +82,13 @@ async function writeCandidates(
     registerCandidate(documents, candidate),
   );
   const batch = dependencies.firestore.batch();
-  for (const [key, { placeId, recordJson }] of documents) {
+  for (const [key, { placeId, recordJson, photoId }] of documents) {
     const reference = getPlaceReference(dependencies, key);
     const fields = {
       formatVersion: DOCUMENT_FORMAT_VERSION,
       placeId,
       recordJson,
+      photoId,
     };
     const storedDocument = storedDocuments.get(key);
     if (!storedDocument) {
@@ -109,9 +116,7 @@ export function storeCandidates(
       try {
         return await writeCandidates(dependencies, candidates);
       } catch (error) {
-        const isConflict = CONFLICT_CODES.includes(
-          (error as { code?: unknown }).code,
-        );
+        const isConflict = hasErrorCode(error, CONFLICT_CODES);
         if (!isConflict || attemptCount === MAX_ATTEMPT_COUNT) {
           throw error;
         }

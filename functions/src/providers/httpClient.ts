@@ -5,7 +5,6 @@ import type { z } from 'zod';
 import type { Dependencies } from '../core/dependencies';
 import { createInstanceState } from '../core/instanceState';
 
-const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 /** Overpass sends no `Retry-After` and requires a pause of this length. */
 const DEFAULT_BLOCK_SEC = 30;
 const MAX_BLOCK_SEC = 3600;
@@ -112,7 +111,7 @@ function enqueueRequest(
   request: ProviderRequest,
 ): Promise<Reply | undefined> {
   const { provider } = request;
-  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const signal = AbortSignal.timeout(dependencies.config.timeoutsMs[provider]);
   const queues = getQueues(dependencies);
   queues[provider] ??= pLimit(PROVIDERS[provider].concurrency);
   return queues[provider](async () => {
@@ -140,7 +139,7 @@ export async function fetchBytes(
   if (!reply) {
     throw new ProviderError(
       provider,
-      `two timeouts of ${REQUEST_TIMEOUT_MS} ms`,
+      `two timeouts of ${dependencies.config.timeoutsMs[provider]} ms`,
     );
   }
   const { ok, status } = reply.response;

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@hereabouts/contracts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
 import { SYNC_RATE_LIMIT } from '../accounts/syncRateLimit';
 import { defineCallable, defineHttpEndpoint } from '../core/endpoints';
 import { getReportReview } from './getReportReview';
@@ -38,5 +38,8 @@ export const reportEndpoints = {
     { ...reviewerOptions, memory: '1GiB' },
     resolveReport,
   ),
-  reviewConsole: defineHttpEndpoint({ cors: true }, serveConsole),
+  reviewConsole: defineHttpEndpoint(
+    { cors: true, rateLimit: { maxCount: 600, windowMs: MINUTE_MS } },
+    serveConsole,
+  ),
 };

@@ -17,7 +17,11 @@ export async function listNarratedSights(
   bounds: Bounds,
   language: Language,
 ): Promise<Sights> {
-  const { places, areas } = await listSights(dependencies, bounds, language);
+  const { places, areas, isPartial } = await listSights(
+    dependencies,
+    bounds,
+    language,
+  );
   const records = await readPlaceRecords(
     dependencies,
     places.map(({ id }) => id),
@@ -25,5 +29,9 @@ export async function listNarratedSights(
   const narratedIds = new Set(
     records.filter(hasArticleOrListing).map(({ id }) => id),
   );
-  return { places: places.filter(({ id }) => narratedIds.has(id)), areas };
+  return {
+    places: places.filter(({ id }) => narratedIds.has(id)),
+    areas,
+    isPartial,
+  };
 }

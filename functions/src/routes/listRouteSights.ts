@@ -1,4 +1,5 @@
 import {
+  ApiError,
   decodePath,
   getBounds,
   getDistanceToPlaceM,
@@ -22,11 +23,17 @@ export async function listRouteSights(
 ): Promise<ApiResponse<'listRouteSights'>> {
   const stops = await readStopPositions(dependencies, stopPlaceIds);
   const path = pathPolyline ? decodePath(pathPolyline) : stops;
-  const { places, areas } = await listNarratedSights(
+  const { places, areas, isPartial } = await listNarratedSights(
     dependencies,
     padBounds(getBounds(stops), SEARCH_PADDING_M),
     language,
   );
+  if (isPartial && places.length === 0) {
+    throw new ApiError(
+      'sourcesUnavailable',
+      'a provider failed or was late, and the others returned no places',
+    );
+  }
   const sights = places.filter(
     (place) =>
       !stopPlaceIds.includes(place.id) &&

@@ -3,7 +3,6 @@ import {
   DAY_MS,
   encodePath,
   estimateRouteGeometry,
-  SECOND_MS,
   type ParsedRequest,
   type Position,
   type RouteGeometry,
@@ -16,8 +15,6 @@ import { fetchWalkingRoute } from '../providers/osrm';
 import { readStopPositions } from './readStopPositions';
 
 const CACHE_LIFETIME_MS = 30 * DAY_MS;
-/** The estimate must reach the app before its 8 s timeout. */
-const ROUTING_TIMEOUT_MS = 6 * SECOND_MS;
 
 /**
  * Falls back to the straight-line estimate when routing fails or is late. A
@@ -34,7 +31,9 @@ export async function measureStops(
         lifetimeMs: CACHE_LIFETIME_MS,
         loadValue: () => fetchWalkingRoute(dependencies, stops),
       }),
-      waitForTimeout(ROUTING_TIMEOUT_MS, null, { ref: false }),
+      waitForTimeout(dependencies.config.timeoutsMs.routing, null, {
+        ref: false,
+      }),
     ]);
     return geometry ?? estimateRouteGeometry(stops);
   } catch (error) {

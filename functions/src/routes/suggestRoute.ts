@@ -76,7 +76,7 @@ export async function suggestRoute(
   dependencies: Dependencies,
   { position, durationMinutes, language }: ParsedRequest<'suggestRoute'>,
 ): Promise<ApiResponse<'suggestRoute'>> {
-  const { places, areas } = await listNarratedSights(
+  const { places, areas, isPartial } = await listNarratedSights(
     dependencies,
     getSearchBounds(position, durationMinutes),
     language,
@@ -88,6 +88,12 @@ export async function suggestRoute(
     stopCount,
     detourFactor: DETOUR_FACTOR,
   });
+  if (!suggestion && isPartial) {
+    throw new ApiError(
+      'sourcesUnavailable',
+      'a provider failed or was late, and the others returned too few places',
+    );
+  }
   if (!suggestion) {
     throw new ApiError(
       'tooFewPlaces',

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@hereabouts/contracts';
+import { HOUR_MS, MINUTE_MS } from '@hereabouts/contracts';
 import { defineCallable, defineHttpEndpoint } from '../core/endpoints';
 import { serveSharedWalk } from './serveSharedWalk';
 import { shareWalk, stopSharingWalk } from './shareWalk';
@@ -9,7 +9,11 @@ export const shareEndpoints = {
   shareWalk: defineCallable('shareWalk', options, shareWalk),
   stopSharingWalk: defineCallable('stopSharingWalk', options, stopSharingWalk),
   sharedWalk: defineHttpEndpoint(
-    { cors: true, memory: '1GiB' },
+    {
+      cors: true,
+      memory: '1GiB',
+      rateLimit: { maxCount: 600, windowMs: MINUTE_MS },
+    },
     serveSharedWalk,
   ),
 };

@@ -15,6 +15,8 @@ const TIMEOUT_FRACTIONS: Record<SourceName, number> = {
 /** Collects provider results under one deadline, and records which are missing. */
 export class SourceCollector {
   readonly missingSources = new Set<SourceName>();
+  /** A request was still pending at its deadline, as opposed to failing. */
+  hasLateSource = false;
   private readonly startMs = Date.now();
   private readonly timeoutMs: number;
 
@@ -35,7 +37,10 @@ export class SourceCollector {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<undefined>((resolve) => {
       timer = setTimeout(
-        () => resolve(undefined),
+        () => {
+          this.hasLateSource = true;
+          resolve(undefined);
+        },
         Math.max(0, deadlineMs - Date.now()),
       );
     });

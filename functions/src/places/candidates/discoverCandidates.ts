@@ -47,7 +47,10 @@ function selectListings(
   });
 }
 
-/** Asks the map, the encyclopedia and the travel guide in parallel. */
+/**
+ * Queries the map, the encyclopedia and the travel guide in parallel. Throws
+ * `sourcesUnavailable` when all fail, but not while one may still answer.
+ */
 export async function discoverCandidates(
   dependencies: Dependencies,
   collector: SourceCollector,
@@ -83,11 +86,9 @@ export async function discoverCandidates(
       ),
     ),
   ]);
-  if ([features, ...articleLists, ...listingLists].every((result) => !result)) {
-    throw new ApiError(
-      'sourcesUnavailable',
-      'every place provider failed or timed out',
-    );
+  const hasResult = [features, ...articleLists, ...listingLists].some(Boolean);
+  if (!hasResult && !collector.hasLateSource) {
+    throw new ApiError('sourcesUnavailable', 'every place provider failed');
   }
   const { sights = [], areas = [] } = features ?? {};
   const candidates = [

@@ -1,44 +1,32 @@
+import { z } from 'zod';
 import type { Config } from '../../core/config';
-import { computeSignature, isSignatureEqual } from '../../core/hashes';
+import { computeHash } from '../../core/hashes';
 
 export const PHOTO_SIZES = ['photo', 'thumbnail'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
-export interface PhotoRequest {
-  /** A Commons file name. */
-  fileName: string;
-  size: PhotoSize;
+const PATH_PATTERN = /^\/(?<size>\w+)-(?<photoId>[0-9a-f]{32})\.jpg$/;
+
+const photoRequestSchema = z.object({
+  photoId: z.string(),
+  size: z.enum(PHOTO_SIZES),
+});
+export type PhotoRequest = z.infer<typeof photoRequestSchema>;
+
+/** 128 bits, because each response carries hundreds of photo URLs. */
+export function getPhotoId(fileName: string): string {
+  return computeHash(fileName).slice(0, 32);
 }
 
-function getPhotoPath(
-  config: Config,
-  { fileName, size }: PhotoRequest,
+/** Phones and shares store the URL, so it depends on no secret and never expires. */
+export function getPhotoUrl(
+  { functionsBaseUrl }: Config,
+  fileName: string,
+  size: PhotoSize,
 ): string {
-  const encodedName = Buffer.from(fileName).toString('base64url');
-  const signature = computeSignature(
-    config,
-    'placePhoto',
-    `${size}/${fileName}`,
-  );
-  // 128 bits cannot be guessed, and each response carries hundreds of these URLs.
-  return `/${size}/${encodedName}/${signature.slice(0, 32)}.jpg`;
+  return `${functionsBaseUrl}/getPlacePhoto/${size}-${getPhotoId(fileName)}.jpg`;
 }
 
-/** The URL is signed and never expires. */
-export function getPhotoUrl(config: Config, request: PhotoRequest): string {
-  return `${config.functionsBaseUrl}/getPlacePhoto${getPhotoPath(config, request)}`;
-}
-
-/** Returns `undefined` for a `path` that `getPhotoUrl` did not produce. */
-export function parsePhotoPath(
-  config: Config,
-  path: string,
-): PhotoRequest | undefined {
-  const [, sizeName, encodedName = ''] = path.split('/');
-  const size = PHOTO_SIZES.find((name) => name === sizeName);
-  const fileName = Buffer.from(encodedName, 'base64url').toString();
-  return size &&
-    isSignatureEqual(path, getPhotoPath(config, { fileName, size }))
-    ? { fileName, size }
-    : undefined;
+export function parsePhotoPath(path: string): PhotoRequest | undefined {
+  return photoRequestSchema.safeParse(PATH_PATTERN.exec(path)?.groups).data;
 }

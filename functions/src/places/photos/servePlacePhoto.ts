@@ -1,12 +1,12 @@
 import { ApiError } from '@hereabouts/contracts';
 import type { Request, Response } from 'express';
 import type { Dependencies } from '../../core/dependencies';
-import { computeHash } from '../../core/hashes';
 import { runWithLease } from '../../core/lease';
 import { IMMUTABLE_CACHE_CONTROL } from '../../media/serveMedia';
 import { PHOTO_WIDTH_PX } from '../../providers/commons';
 import { ProviderError } from '../../providers/httpClient';
 import { downloadImage } from '../../providers/images';
+import { findRecordByPhotoId } from '../placeRecords';
 import { getPhotos } from '../wikimediaCache';
 import {
   parsePhotoPath,
@@ -23,8 +23,8 @@ const WIDTHS_PX: Record<PhotoSize, number> = {
 const MAX_HEIGHT_TO_WIDTH_RATIO = 2;
 const JPEG_QUALITY = 78;
 
-function getMediaKey({ fileName, size }: PhotoRequest): string {
-  return `place-${size}-${computeHash(fileName)}.jpg`;
+function getMediaKey({ photoId, size }: PhotoRequest): string {
+  return `place-${size}-${photoId}.jpg`;
 }
 
 async function resizeImage(image: Buffer, widthPx: number): Promise<Buffer> {
@@ -43,21 +43,34 @@ async function resizeImage(image: Buffer, widthPx: number): Promise<Buffer> {
   }
 }
 
-/** Stores every size from one download, and returns the requested one. */
-async function storePhoto(
+/** Only the photo of a stored place is downloaded, so this is no proxy for Commons. */
+async function downloadPhoto(
   dependencies: Dependencies,
-  { fileName, size }: PhotoRequest,
+  photoId: string,
 ): Promise<Buffer> {
+  const record = await findRecordByPhotoId(dependencies, photoId);
+  if (!record?.photo) {
+    throw new ApiError('notFound', `no stored place has photoId ${photoId}`);
+  }
+  const { fileName } = record.photo;
   const photo = (await getPhotos(dependencies, [fileName])).get(fileName);
   if (!photo) {
     throw new ApiError('notFound', 'the file is no longer on Commons');
   }
-  const original = await downloadImage(dependencies, photo.url);
+  return downloadImage(dependencies, photo.url);
+}
+
+/** Stores every size from one download, and returns the requested one. */
+async function storePhoto(
+  dependencies: Dependencies,
+  { photoId, size }: PhotoRequest,
+): Promise<Buffer> {
+  const original = await downloadPhoto(dependencies, photoId);
   const images = await Promise.all(
     PHOTO_SIZES.map(async (storedSize) => {
       const image = await resizeImage(original, WIDTHS_PX[storedSize]);
       await dependencies.mediaStore.put(
-        getMediaKey({ fileName, size: storedSize }),
+        getMediaKey({ photoId, size: storedSize }),
         image,
       );
       return image;
@@ -71,12 +84,12 @@ export async function servePlacePhoto(
   request: Request,
   response: Response,
 ): Promise<void> {
-  const photoRequest = parsePhotoPath(dependencies.config, request.path);
+  const photoRequest = parsePhotoPath(request.path);
   if (!photoRequest) {
-    throw new ApiError('notFound', 'the photo path has no valid signature');
+    throw new ApiError('notFound', 'path must be /{size}-{photoId}.jpg');
   }
   const image = await runWithLease(dependencies, {
-    key: `placePhoto/${photoRequest.fileName}`,
+    key: `placePhoto/${photoRequest.photoId}`,
     readResult: () => dependencies.mediaStore.get(getMediaKey(photoRequest)),
     generateResult: () => storePhoto(dependencies, photoRequest),
   });
