@@ -8,6 +8,8 @@ export function useScreenOptions(
   return {
     headerShown: false,
     presentation: 'card',
+    // A back swipe from anywhere would compete with sliders and maps on iOS.
+    fullScreenGestureEnabled: false,
     animation: useReducedMotion() ? 'fade' : animation,
   };
 }

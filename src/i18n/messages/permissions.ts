@@ -13,7 +13,7 @@ export const permissionsMessages = defineMessages({
     backgroundLocation: {
       title: 'Keep your phone in your pocket',
       message:
-        'Allow location all the time, and stories start with the screen off too. Hereabouts uses this only during a walk.',
+        'Hereabouts uses your location to start stories during a walk, even when the app is closed or not in use. Allow it all the time, and your screen can stay off.',
     },
     notifications: {
       title: 'Follow your walk on the lock screen',
@@ -43,7 +43,7 @@ export const permissionsMessages = defineMessages({
     backgroundLocation: {
       title: 'La telefonen ligge i lomma',
       message:
-        'Tillat posisjon hele tiden, så starter historiene også når skjermen er av. Hereabouts bruker dette bare under en tur.',
+        'Hereabouts bruker posisjonen din til å starte historier under en tur, også når appen er lukket eller ikke i bruk. Tillat det hele tiden, så kan skjermen være av.',
     },
     notifications: {
       title: 'Følg turen på låseskjermen',
@@ -73,7 +73,7 @@ export const permissionsMessages = defineMessages({
     backgroundLocation: {
       title: 'Lass dein Handy in der Tasche',
       message:
-        'Erlaube den Standort immer, dann beginnen Geschichten auch bei gesperrtem Handy. Hereabouts nutzt das nur beim Spaziergang.',
+        'Hereabouts nutzt deinen Standort, um beim Spaziergang Geschichten zu starten, auch wenn die App geschlossen ist oder nicht verwendet wird. Wähle dafür „Immer“.',
     },
     notifications: {
       title: 'Dein Guide auf dem Sperrbildschirm',
@@ -103,7 +103,7 @@ export const permissionsMessages = defineMessages({
     backgroundLocation: {
       title: 'Gardez votre téléphone en poche',
       message:
-        'Autorisez toujours la localisation, et les récits démarrent même écran éteint. Hereabouts ne s’en sert que pendant une balade.',
+        'Hereabouts utilise votre position pour lancer les récits pendant une balade, même quand l’application est fermée ou inutilisée. Autorisez-la toujours pour laisser l’écran éteint.',
     },
     notifications: {
       title: 'Suivez la balade sur l’écran verrouillé',
@@ -133,7 +133,7 @@ export const permissionsMessages = defineMessages({
     backgroundLocation: {
       title: 'Lleva el teléfono en el bolsillo',
       message:
-        'Permite siempre la ubicación y las historias empezarán también con la pantalla apagada. Hereabouts solo lo usa durante un paseo.',
+        'Hereabouts usa tu ubicación para iniciar las historias durante un paseo, incluso con la aplicación cerrada o sin usar. Permítelo siempre y podrás apagar la pantalla.',
     },
     notifications: {
       title: 'Sigue el paseo en la pantalla de bloqueo',

@@ -25,7 +25,7 @@ export const SeekBar = observer(function SeekBar() {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('player.position')}
       aria-valuetext={t('player.positionValue', { position, duration })}
       aria-disabled={isDisabled}

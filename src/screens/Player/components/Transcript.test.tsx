@@ -45,7 +45,7 @@ test('seeks to a sentence that is tapped', async () => {
 
   await app.pressButton(SENTENCES[2]);
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: '0:13 of 0:16',
   });
 });
@@ -53,11 +53,11 @@ test('seeks to a sentence that is tapped', async () => {
 test('lets a screen reader seek in steps of 10 s', async () => {
   await renderNarration();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: '0:10 of 0:16',
   });
 });
@@ -102,7 +102,7 @@ test('progress renders only the seek bar and the two sentences whose highlight c
   const expectedElements = [
     screen.getByRole('button', { name: SENTENCES[0] }),
     screen.getByRole('button', { name: SENTENCES[1] }),
-    screen.getByRole('slider'),
+    screen.getByRole('adjustable'),
   ].flatMap(listHostElements);
   const renderedElements = listHostElements(screen.root).filter(
     (element) => element.props !== previousProps.get(element),
