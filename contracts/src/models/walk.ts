@@ -13,6 +13,8 @@ export const walkSessionSchema = z.object({
   language: languageSchema,
   startedAt: timestampSchema,
   endedAt: timestampSchema.optional(),
+  /** The time between start and end in which the app was closed or suspended. */
+  inactiveMs: z.number().min(0).optional(),
   /** Place and area episodes, in playback order. */
   playedEpisodeIds: z.array(z.uuid()).max(MAX_WALK_EPISODE_COUNT),
   /** Narrated places, without areas, in playback order. */
