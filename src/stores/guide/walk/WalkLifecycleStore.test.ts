@@ -4,6 +4,8 @@ import {
   launchWalk,
 } from '../../../../tests/support/guide';
 import { buildPlaceAt, getPosition } from '../../../../tests/support/positions';
+import { getWalkDurationMinutes } from '../../../walk/walkDuration';
+import { DAY_MS, MINUTE_MS } from '@hereabouts/contracts';
 
 const mill = buildPlaceAt('Mill', 0, 30);
 const quarter = buildPlaceAt('Quarter', 0, 0, { category: 'area' });
@@ -16,10 +18,10 @@ async function launchShortWalk() {
   return app;
 }
 
-async function relaunchAfterKill() {
+async function relaunchAfterKill(closedDurationMs = DAY_MS) {
   const { rootStore, services } = await launchShortWalk();
   rootStore.stop();
-  services.clock.skipTime(3_600_000);
+  services.clock.skipTime(closedDurationMs);
   return launchGuide(services);
 }
 
@@ -78,7 +80,38 @@ test('narrates a place again on the next walk', async () => {
   expect(app.playedTitles).toEqual(['Mill', 'Mill']);
 });
 
+test('excludes the time in which the system suspended the app from the duration', async () => {
+  const app = await launchWalk();
+  await app.advanceSeconds(60);
+  app.services.clock.skipTime(DAY_MS);
+
+  await app.walkLifecycle.endWalk();
+
+  expect(getWalkDurationMinutes(app.walkLifecycle.summary!)).toBe(1);
+});
+
 describe('after a kill', () => {
+  test.each([MINUTE_MS, DAY_MS])(
+    'excludes %d ms in which the app was closed from the duration',
+    async (closedDurationMs) => {
+      const app = await relaunchAfterKill(closedDurationMs);
+
+      await app.walkLifecycle.continueWalk();
+
+      expect(app.walk.durationMs).toBe(42_000);
+    },
+  );
+
+  test('saves the duration of a continued walk without the interruption', async () => {
+    const app = await relaunchAfterKill();
+    await app.walkLifecycle.continueWalk();
+    await app.advanceSeconds(18);
+
+    await app.walkLifecycle.endWalk();
+
+    expect(app.walkHistory.items.map(getWalkDurationMinutes)).toEqual([1]);
+  });
+
   test('offers the interrupted walk', async () => {
     const { walkLifecycle } = await relaunchAfterKill();
 

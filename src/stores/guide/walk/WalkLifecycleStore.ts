@@ -165,6 +165,7 @@ export class WalkLifecycleStore {
         id: createUuid(),
         startedAtMs: services.clock.getTimeMs(),
         updatedAtMs: services.clock.getTimeMs(),
+        inactiveMs: 0,
         playedEpisodes: [],
         reachedStopIds: [],
         pathPolyline: '',
@@ -183,8 +184,7 @@ export class WalkLifecycleStore {
   private activateInterruptedRecord(): void {
     const { walk } = this.context;
     if (this.interruptedRecord) {
-      walk.setRecord(this.interruptedRecord);
-      walk.updateRecord();
+      walk.resumeRecord(this.interruptedRecord);
       this.interruptedRecord = undefined;
     }
   }

@@ -11,11 +11,15 @@ import {
 import {
   decodePath,
   encodePath,
+  MINUTE_MS,
   type Episode,
   type Place,
   type Position,
   type WalkSession,
 } from '@hereabouts/contracts';
+
+/** A running app updates its walk far more often, even on a locked phone. */
+const MIN_SUSPENSION_MS = 5 * MINUTE_MS;
 
 /** What has happened on the walk in progress. */
 export class WalkStore {
@@ -44,8 +48,12 @@ export class WalkStore {
     return this.recordedPath.positions;
   }
 
+  /** Without the time in which the app was closed or suspended. */
   get durationMs(): number {
-    return this.record ? this.record.updatedAtMs - this.record.startedAtMs : 0;
+    const { record } = this;
+    return record
+      ? record.updatedAtMs - record.startedAtMs - record.inactiveMs
+      : 0;
   }
 
   hasPlayed(place: Place, partIndex = 0): boolean {
@@ -66,14 +74,28 @@ export class WalkStore {
     };
   }
 
+  /** Activates the record of a previous launch. */
+  resumeRecord(record: WalkRecord): void {
+    const elapsedMs = this.getElapsedMs(record);
+    this.setRecord({
+      ...record,
+      updatedAtMs: record.updatedAtMs + elapsedMs,
+      inactiveMs: record.inactiveMs + elapsedMs,
+    });
+  }
+
   /** Also advances `updatedAtMs`. Does nothing outside a walk. */
   updateRecord(changes: Partial<WalkRecord> = {}): void {
-    if (this.record) {
-      const updatedAtMs = Math.max(
-        this.record.updatedAtMs,
-        this.context.services.clock.getTimeMs(),
-      );
-      this.record = { ...this.record, ...changes, updatedAtMs };
+    const { record } = this;
+    if (record) {
+      const elapsedMs = this.getElapsedMs(record);
+      const suspendedMs = elapsedMs >= MIN_SUSPENSION_MS ? elapsedMs : 0;
+      this.record = {
+        ...record,
+        ...changes,
+        updatedAtMs: record.updatedAtMs + elapsedMs,
+        inactiveMs: record.inactiveMs + suspendedMs,
+      };
     }
   }
 
@@ -98,5 +120,10 @@ export class WalkStore {
         placeIdentity: getPlaceIdentity(place),
       }),
     });
+  }
+
+  /** Never negative, although the phone's clock can be set back. */
+  private getElapsedMs({ updatedAtMs }: WalkRecord): number {
+    return Math.max(0, this.context.services.clock.getTimeMs() - updatedAtMs);
   }
 }

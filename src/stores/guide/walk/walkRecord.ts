@@ -12,7 +12,7 @@ import {
 const playedEpisodeSchema = episodeSchema
   .pick({ id: true, kind: true, placeId: true, partIndex: true })
   .extend({ placeIdentity: z.string() });
-export type PlayedEpisode = z.infer<typeof playedEpisodeSchema>;
+type PlayedEpisode = z.infer<typeof playedEpisodeSchema>;
 
 /** What the phone stores of a walk in progress. */
 export const walkRecordSchema = z.object({
@@ -21,6 +21,7 @@ export const walkRecordSchema = z.object({
   title: z.string().optional(),
   startedAtMs: z.number(),
   updatedAtMs: z.number(),
+  inactiveMs: z.number().default(0),
   playedEpisodes: z.array(playedEpisodeSchema),
   reachedStopIds: z.array(placeIdSchema),
   pathPolyline: polylineSchema,
@@ -52,6 +53,7 @@ export function createWalkSession(
     title: record.title?.slice(0, MAX_TITLE_LENGTH),
     language,
     startedAt: new Date(record.startedAtMs).toISOString(),
+    inactiveMs: record.inactiveMs,
     playedEpisodeIds: episodes.map(({ id }) => id),
     playedPlaceIds: episodes
       .filter(({ kind }) => kind !== 'area')
