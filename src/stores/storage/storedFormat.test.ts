@@ -2,8 +2,21 @@ import {
   createTestServices,
   launchStores,
   setNetwork,
+  waitUntilIdle,
 } from '../../../tests/support/stores';
 import formatVersion1 from './formatVersion1.json';
+import { RecordStorage } from './RecordStorage';
+
+test('the fixture has a record of every collection', async () => {
+  const openCollection = jest.spyOn(RecordStorage.prototype, 'openCollection');
+  const keys = Object.keys(formatVersion1.records);
+
+  await launchStores();
+
+  expect(new Set(openCollection.mock.calls.map(([name]) => name))).toEqual(
+    new Set(keys.map((key) => /^(?:device|users\/user-1)\/(\w+)/.exec(key)[1])),
+  );
+});
 
 // The fixture is what released phones hold. Never edit it to make a test pass.
 describe('a phone with format version 1', () => {
@@ -39,6 +52,30 @@ describe('a phone with format version 1', () => {
     ['downloads', [{ state: 'queued' }, { state: 'ready' }]],
   ])('keeps its %s', (storeName, expectedItems) => {
     expect(stores[storeName].items).toMatchObject(expectedItems);
+  });
+
+  test('keeps its interrupted walk', () => {
+    expect(stores.walkLifecycle.interruptedWalk).toMatchObject({
+      title: 'Evening walk',
+      playedPlaceIds: ['way/1'],
+    });
+  });
+
+  test('keeps the questions of its interrupted walk', async () => {
+    await stores.walkLifecycle.continueWalk();
+
+    expect(stores.questions.history).toMatchObject([
+      { text: 'When was this built?' },
+    ]);
+  });
+
+  test('does not offer a permission a second time', async () => {
+    phone.services.permissions.statuses.notifications = 'requestable';
+
+    stores.walkLifecycle.continueWalk();
+    await waitUntilIdle(phone);
+
+    expect(stores.permissions.pendingExplanation).toBeUndefined();
   });
 
   test('keeps its places', () => {
