@@ -1,14 +1,7 @@
-import {
-  computedStruct,
-  makeAutoObservable,
-  reaction,
-  runInAction,
-} from 'mobx';
-import { z } from 'zod';
+import { computedStruct, makeAutoObservable, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import { selectAreaPart, type AreaPart } from '../../../walk/areaSelection';
 import type { LibraryContext } from '../../library/libraryStores';
-import type { Collection } from '../../storage/RecordStorage';
 import type { AudioOutputStore } from '../audio/AudioOutputStore';
 import type { NarrationLoader } from '../audio/NarrationLoader';
 import type { Narration, PlayerStore } from '../audio/PlayerStore';
@@ -17,6 +10,7 @@ import type { LocationStore } from '../location/LocationStore';
 import type { NearbyStore } from '../location/NearbyStore';
 import { combineSubscriptions, runEffectWhile } from '../subscriptions';
 import type { GuideStore } from './GuideStore';
+import { HeardAreaParts } from './HeardAreaParts';
 import type { WalkStore } from './WalkStore';
 import {
   MAX_AREA_PART_COUNT,
@@ -28,8 +22,6 @@ const AREA_DELAY_MS = 60 * SECOND_MS;
 /** Leaves time for a slow call and its retry. */
 const PREFETCH_DELAY_MS = 40 * SECOND_MS;
 const PART_INDEXES = [...Array(MAX_AREA_PART_COUNT).keys()];
-
-const heardPartSchema = z.object({ key: z.string(), heardAtMs: z.number() });
 
 type Context = LibraryContext & {
   audioOutput: AudioOutputStore;
@@ -45,19 +37,14 @@ type Context = LibraryContext & {
 /** Fills long silences with episodes about the neighbourhood and the town. */
 export class AreaEpisodeStore {
   private phase: 'waiting' | 'prefetching' | 'due' = 'waiting';
-  private readonly heardAtMsByKey = new Map<string, number>();
   /** Skipped until the next reconnect or walk. */
   private readonly failedAreaIds = new Set<string>();
-  private readonly collection: Collection<z.infer<typeof heardPartSchema>>;
+  private readonly heardParts: HeardAreaParts;
   private unsubscribe?: Unsubscribe;
 
   constructor(private readonly context: Context) {
-    this.collection = context.storage.openCollection(
-      'heardAreaParts',
-      heardPartSchema,
-    );
-    makeAutoObservable<this, 'collection' | 'context' | 'nextPart'>(this, {
-      collection: false,
+    this.heardParts = new HeardAreaParts(context);
+    makeAutoObservable<this, 'context' | 'nextPart'>(this, {
       context: false,
       nextPart: computedStruct,
     });
@@ -86,7 +73,7 @@ export class AreaEpisodeStore {
         );
   }
 
-  private get mustYield(): boolean {
+  private get isPreempted(): boolean {
     const { guide, player, preferences } = this.context;
     return (
       player.narration?.trigger === 'silence' &&
@@ -96,27 +83,22 @@ export class AreaEpisodeStore {
   }
 
   async start(): Promise<void> {
-    const heardParts = await this.collection.readAllRecords();
-    runInAction(() => {
-      heardParts.forEach(({ key, heardAtMs }) =>
-        this.heardAtMsByKey.set(key, heardAtMs),
-      );
-      this.unsubscribe = combineSubscriptions(
-        this.fillSilences(),
-        this.yieldToPlaces(),
-        this.skipFailedAreas(),
-        this.context.player.completions.addListener((narration) =>
-          this.markHeard(narration),
-        ),
-      );
-    });
+    await this.heardParts.start();
+    this.unsubscribe = combineSubscriptions(
+      this.watchSilence(),
+      this.watchPreemption(),
+      this.watchFailures(),
+      this.context.player.completions.addListener((narration) =>
+        this.handleCompletion(narration),
+      ),
+    );
   }
 
   stop(): void {
     this.unsubscribe?.();
   }
 
-  private fillSilences(): Unsubscribe {
+  private watchSilence(): Unsubscribe {
     const { narrationLoader, player } = this.context;
     return combineSubscriptions(
       runEffectWhile(
@@ -142,21 +124,21 @@ export class AreaEpisodeStore {
   }
 
   /** An area episode ends after its current sentence, or before its first. */
-  private yieldToPlaces(): Unsubscribe {
+  private watchPreemption(): Unsubscribe {
     const { audioOutput, player } = this.context;
     return combineSubscriptions(
       runEffectWhile(
-        () => this.mustYield && audioOutput.channels.narration,
+        () => this.isPreempted && audioOutput.channels.narration,
         (playback) => playback.onSentenceGap(() => player.cancelNarration()),
       ),
       reaction(
-        () => this.mustYield && player.status === 'preparing',
+        () => this.isPreempted && player.status === 'preparing',
         (isCancellable) => isCancellable && player.cancelNarration(),
       ),
     );
   }
 
-  private skipFailedAreas(): Unsubscribe {
+  private watchFailures(): Unsubscribe {
     const { network, player, walk } = this.context;
     return combineSubscriptions(
       reaction(
@@ -203,21 +185,13 @@ export class AreaEpisodeStore {
         area,
         partIndex,
         isPlayedInWalk: walk.hasPlayed(area, partIndex),
-        heardAtMs: this.heardAtMsByKey.get(this.getPartKey(area, partIndex)),
+        heardAtMs: this.heardParts.getHeardAtMs(area, partIndex),
       }));
   }
 
-  /** Each language has its own article, and so its own parts. */
-  private getPartKey(area: Place, partIndex: number): string {
-    return `${this.context.preferences.values.language}/${partIndex}/${area.id}`;
-  }
-
-  private markHeard({ place, partIndex = 0 }: Narration): void {
+  private handleCompletion({ place, partIndex = 0 }: Narration): void {
     if (place.category === 'area') {
-      const key = this.getPartKey(place, partIndex);
-      const heardAtMs = this.context.deadlineClock.getTimeMs();
-      this.heardAtMsByKey.set(key, heardAtMs);
-      this.collection.writeRecord(key, { key, heardAtMs });
+      this.heardParts.markPartHeard(place, partIndex);
     }
   }
 }
