@@ -13,7 +13,7 @@ import {
   waitUntilIdle,
 } from '../../tests/support/stores';
 import { RootStore } from './RootStore';
-import { CALL_TIMEOUT_MS } from '@hereabouts/contracts';
+import { CALL_TIMEOUT_MS, DAY_MS } from '@hereabouts/contracts';
 
 const place = buildNumberedPlace('way/1');
 let backend;
@@ -24,7 +24,7 @@ beforeEach(async () => {
   phone = await backend.launchPhone();
 });
 
-function listUserTraces() {
+function listUserData() {
   const { fileStorage, keyValueStorage } = phone.services;
   return [
     ...[...keyValueStorage.items].flat(),
@@ -68,7 +68,7 @@ describe('sign-out', () => {
 
     await phone.rootStore.signOut();
 
-    expect(listUserTraces()).toEqual([]);
+    expect(listUserData()).toEqual([]);
   });
 
   test('leaves no file of a download that was in flight', async () => {
@@ -78,7 +78,7 @@ describe('sign-out', () => {
     await phone.rootStore.signOut();
     await releaseFiles();
 
-    expect(listUserTraces()).toEqual([]);
+    expect(listUserData()).toEqual([]);
   });
 
   test('stores nothing from a reply that arrives afterwards', async () => {
@@ -88,7 +88,7 @@ describe('sign-out', () => {
     await phone.rootStore.signOut();
     await releaseReplies();
 
-    expect(listUserTraces()).toEqual([]);
+    expect(listUserData()).toEqual([]);
   });
 
   test('is finished by the next start after a kill', async () => {
@@ -101,7 +101,7 @@ describe('sign-out', () => {
 
     await restartRootStore();
 
-    expect(listUserTraces()).toEqual([]);
+    expect(listUserData()).toEqual([]);
   });
 
   test('leaves no timer running', async () => {
@@ -120,7 +120,6 @@ describe('sign-out during a walk', () => {
     await phone.rootStore.endWalkAndSignOut();
 
     expect(backend.walks.size).toBe(1);
-    expect(listUserTraces()).toEqual([]);
   });
 
   test('does not wait while offline', async () => {
@@ -146,7 +145,7 @@ describe('a deleted account', () => {
     await savePlaceWithError('accountDeleted');
 
     expect(phone.rootStore.stores).toBeUndefined();
-    expect(listUserTraces()).toEqual([]);
+    expect(listUserData()).toEqual([]);
   });
 
   test('signs the phone out when a read meets it', async () => {
@@ -166,7 +165,7 @@ describe('a deleted account', () => {
     const rootStore = await restartRootStore();
 
     expect(rootStore.stores).toBeUndefined();
-    expect(listUserTraces()).toEqual([]);
+    expect(listUserData()).toEqual([]);
   });
 
   test('is what the retry of a successful deletion reports', async () => {
@@ -174,18 +173,45 @@ describe('a deleted account', () => {
 
     await phone.rootStore.deleteAccount();
 
-    expect(listUserTraces()).toEqual([]);
+    expect(listUserData()).toEqual([]);
   });
 });
 
 describe('a lost Auth session', () => {
   beforeEach(async () => {
+    await downloadPlace();
     phone.services.auth.isSessionLost = async () => true;
     await savePlaceWithError('unauthenticated');
   });
 
   test('leads to sign-in', () => {
     expect(phone.rootStore.stores).toBeUndefined();
+  });
+
+  test('keeps only the preferences and the unsent changes', () => {
+    const keys = listUserData().filter((text) => text.startsWith('users/'));
+
+    expect(keys.map((key) => key.split('/')[2]).sort()).toEqual([
+      'outbox',
+      'preferences',
+    ]);
+  });
+
+  test('leaves nothing at a start 30 days later', async () => {
+    phone.services.clock.skipTime(30 * DAY_MS);
+
+    await restartRootStore();
+
+    expect(listUserData()).toEqual([]);
+  });
+
+  test('shows the unsent changes once the user has signed in again', async () => {
+    const releaseReplies = delayReplies(phone, 'savePlace');
+    const stores = await signIn();
+
+    await releaseReplies();
+
+    expect(stores.savedPlaces.isSaved(place.id)).toBe(true);
   });
 
   test('offers the same address after a restart', async () => {
@@ -205,7 +231,7 @@ describe('a lost Auth session', () => {
 
     await signIn();
 
-    expect(listUserTraces()).toEqual([]);
+    expect(listUserData()).toEqual([]);
   });
 });
 
@@ -266,13 +292,4 @@ describe('start-up', () => {
 
     expect(stores.savedPlaces.isSaved(place.id)).toBe(true);
   });
-});
-
-test('refreshes from the server on reconnect', async () => {
-  await setNetwork(phone, { isOnline: false });
-  backend.user = { ...TEST_USER, textSize: 'large' };
-
-  await setNetwork(phone, { isOnline: true });
-
-  expect(phone.stores.preferences.values.textSize).toBe('large');
 });

@@ -11,10 +11,12 @@ import type { Unsubscribe } from '../services/system';
 import { applyTimeout } from '../utils/timeout';
 import { SessionStore, USERS_NAMESPACE } from './account/SessionStore';
 import { UserServices } from './account/UserServices';
+import { AppStateStore } from './AppStateStore';
 import { runInBackground } from './backgroundTask';
 import { createStores, type Stores } from './createStores';
 import { NetworkStore } from './NetworkStore';
 import { RecordStorage } from './storage/RecordStorage';
+import { SyncScheduler } from './SyncScheduler';
 import { ToastStore } from './ToastStore';
 import {
   CALL_TIMEOUT_MS,
@@ -31,15 +33,18 @@ import {
 export class RootStore {
   readonly i18n = createI18n();
   readonly toasts = new ToastStore();
+  readonly appState: AppStateStore;
   readonly network: NetworkStore;
   readonly session: SessionStore;
   /** The signed-in user's stores. */
   stores: Stores | undefined = undefined;
   isReady = false;
   private userServices?: UserServices;
-  private subscriptions: Unsubscribe[] = [];
+  private syncScheduler?: SyncScheduler;
+  private stopWatchingLanguage?: Unsubscribe;
 
   constructor(readonly services: Services) {
+    this.appState = new AppStateStore(services.appLifecycle);
     this.network = new NetworkStore(services.connectivity);
     this.session = new SessionStore(services, (namespace) =>
       this.createStorage(namespace),
@@ -58,35 +63,26 @@ export class RootStore {
   }
 
   async start(): Promise<void> {
+    this.appState.start();
     await Promise.all([this.network.start(), this.session.start()]);
     if (this.session.user) {
       this.setStores(await this.startUserStores(this.session.user));
     }
     runInAction(() => {
-      this.subscriptions = [
-        reaction(
-          () => this.language,
-          (language) => this.i18n.changeLanguage(language),
-          { fireImmediately: true },
-        ),
-        reaction(
-          // After a refusal, the refresh restores the server's version.
-          () => [this.network.isOnline, this.stores?.outbox.refusalCount],
-          () => this.refreshFromServer(),
-          { fireImmediately: true },
-        ),
-        this.services.appLifecycle.onChange(
-          (isForeground) => isForeground && this.refreshFromServer(),
-        ),
-      ];
+      this.stopWatchingLanguage = reaction(
+        () => this.language,
+        (language) => this.i18n.changeLanguage(language),
+        { fireImmediately: true },
+      );
       this.isReady = true;
     });
   }
 
   stop(): void {
-    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.stopWatchingLanguage?.();
     this.stopUserStores();
     this.network.stop();
+    this.appState.stop();
   }
 
   /**
@@ -137,19 +133,13 @@ export class RootStore {
     await this.signOut();
   }
 
-  /** A failed refresh keeps the local state; the next one tries again. */
+  /** Syncs at the user's request. Never rejects. */
   async refreshFromServer(): Promise<void> {
-    if (!this.stores || !this.network.isOnline) {
-      return;
-    }
-    await Promise.all(
-      this.stores.startOrder.map((store) =>
-        runInBackground(store.refreshFromServer?.(), this.services),
-      ),
-    );
+    await this.syncScheduler?.syncStores();
   }
 
   private async handleCallError(errorCode: ApiErrorCode): Promise<void> {
+    this.syncScheduler?.recordCallFailure();
     if (errorCode === 'accountDeleted') {
       await this.signOut();
     } else if (errorCode === 'unauthenticated') {
@@ -178,12 +168,13 @@ export class RootStore {
   }
 
   private async startUserStores(user: User): Promise<Stores> {
-    const { i18n, network, services, toasts } = this;
+    const { appState, i18n, network, services, toasts } = this;
     const namespace = `${USERS_NAMESPACE}/${user.id}`;
     this.userServices = new UserServices(services, (errorCode) =>
       runInBackground(this.handleCallError(errorCode), services),
     );
     const stores = createStores({
+      appState,
       i18n,
       network,
       services: this.userServices.services,
@@ -204,15 +195,20 @@ export class RootStore {
     // A reply to the outbox can end the session while later stores start.
     if (!this.session.user) {
       this.stopUserStores();
+      return;
     }
+    this.syncScheduler = new SyncScheduler(stores);
+    this.syncScheduler.start();
   }
 
   private stopUserStores(): void {
+    this.syncScheduler?.stop();
     this.userServices?.close();
     this.stores?.storage.close();
     [...(this.stores?.startOrder ?? [])]
       .reverse()
       .forEach((store) => store.stop?.());
+    this.syncScheduler = undefined;
     this.userServices = undefined;
     this.stores = undefined;
     this.toasts.dismissToast();

@@ -1,20 +1,18 @@
 import type { i18n } from 'i18next';
 import type { Services } from '../services/services';
+import type { AppStateStore } from './AppStateStore';
 import type { NetworkStore } from './NetworkStore';
 import type { RecordStorage } from './storage/RecordStorage';
 import type { ToastStore } from './ToastStore';
 import type { User } from '@hereabouts/contracts';
 
-/** What every store can use. */
-export interface AppContext {
+/** What the stores of a signed-in user can use. */
+export interface UserContext {
   services: Services;
   i18n: i18n;
+  appState: AppStateStore;
   network: NetworkStore;
   toasts: ToastStore;
-}
-
-/** What the stores of a signed-in user can use. */
-export interface UserContext extends AppContext {
   user: User;
   /** Deleted at sign-out. */
   storage: RecordStorage;
@@ -26,7 +24,7 @@ export interface UserContext extends AppContext {
 export interface StoreLifecycle {
   /** Reads local state and subscribes. Must not wait for the network. */
   start?(): Promise<void> | void;
-  /** Fetches the server's state: at start, on reconnect and in the foreground. */
+  /** Fetches the server's state. `SyncScheduler` decides when. */
   refreshFromServer?(): Promise<void>;
   /** Releases every timer and subscription, and keeps stored state. */
   stop?(): void;

@@ -7,12 +7,11 @@ import {
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { Unsubscribe } from '../../services/system';
+import { getRetryDelayMs } from '../../utils/retryDelay';
 import type { UserContext } from '../context';
 import type { Collection } from '../storage/RecordStorage';
 import {
   getErrorCode,
-  MINUTE_MS,
-  SECOND_MS,
   type ApiErrorCode,
   type ApiRequest,
 } from '@hereabouts/contracts';
@@ -48,8 +47,6 @@ const FINAL_ERROR_CODES: ApiErrorCode[] = [
   'notFound',
   'permissionDenied',
 ];
-const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const MAX_CONCURRENT_REQUEST_COUNT = 3;
 
 /** The persistent queue through which every change reaches the server. */
@@ -113,7 +110,7 @@ export class OutboxStore {
     name: Name,
     request: ChangeRequest<Name>,
   ): Promise<void> {
-    this.markChanged(recordKey);
+    this.markRecordChanged(recordKey);
     const entry = {
       changeId: createUuid(),
       sequenceNumber: this.lastSequenceNumber,
@@ -127,7 +124,7 @@ export class OutboxStore {
   }
 
   /** Protects a record from the replies of refreshes that are under way. */
-  markChanged(recordKey: string): void {
+  markRecordChanged(recordKey: string): void {
     this.lastSequenceNumber += 1;
     this.latestChanges.set(recordKey, this.lastSequenceNumber);
   }
@@ -220,16 +217,12 @@ export class OutboxStore {
       return;
     }
     const failureCount = this.failureCounts.get(changeId) ?? 0;
-    const delayMs = Math.min(
-      FIRST_RETRY_DELAY_MS * 2 ** failureCount,
-      MAX_RETRY_DELAY_MS,
-    );
     this.failureCounts.set(changeId, failureCount + 1);
     this.retryTimers.set(
       changeId,
       this.context.services.clock.startTimer(
         () => this.retryEntry(changeId),
-        delayMs,
+        getRetryDelayMs(failureCount),
       ),
     );
   }

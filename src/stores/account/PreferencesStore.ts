@@ -22,6 +22,12 @@ export class PreferencesStore {
     });
   }
 
+  /** Whether the Wi-Fi setting allows a transfer that the user did not ask for. */
+  get canAutoDownload(): boolean {
+    const { isOnline, isWifi } = this.context.network;
+    return isOnline && (isWifi || !this.values.isWifiOnly);
+  }
+
   async start(): Promise<void> {
     const storedValues = await this.collection.readRecord('current');
     runInAction(() => Object.assign(this.values, storedValues));

@@ -8,6 +8,7 @@ import { runInBackground } from '../backgroundTask';
 import type { Collection, RecordStorage } from '../storage/RecordStorage';
 import {
   CALL_TIMEOUT_MS,
+  DAY_MS,
   languageSchema,
   userSchema,
   type Language,
@@ -17,10 +18,17 @@ import {
 /** The key prefix and the directory under which each user's data lies. */
 export const USERS_NAMESPACE = 'users';
 
+/** What the server cannot restore after a lost session. */
+const UNSENT_COLLECTION_NAMES = ['activeWalk', 'outbox', 'preferences'];
+/** The period within which a deleted account's data must be gone. */
+const EXPIRED_SESSION_LIFETIME_MS = 30 * DAY_MS;
+
 const sessionSchema = z.object({
   status: z.enum(['signedOut', 'signedIn', 'expired', 'signingOut']),
   /** Whose data is on the phone, while `signedIn` or `expired`. */
   user: userSchema.optional(),
+  /** When the status last became `expired`. */
+  expiredAtMs: z.number().optional(),
   signInLanguage: languageSchema,
   isLanguagePicked: z.boolean(),
 });
@@ -33,7 +41,7 @@ export class SessionStore {
     signInLanguage: 'en',
     isLanguagePicked: false,
   };
-  private signOutCompletion = Promise.resolve();
+  private pendingDeletion = Promise.resolve();
   private readonly collection: Collection<Session>;
 
   constructor(
@@ -80,6 +88,8 @@ export class SessionStore {
     });
     if (stored?.status === 'signingOut') {
       await this.clearSession(stored.signInLanguage);
+    } else if (stored?.status === 'expired') {
+      await this.restoreExpiredSession(stored);
     }
   }
 
@@ -105,7 +115,7 @@ export class SessionStore {
       code,
       language: this.signInLanguage,
     });
-    await this.signOutCompletion;
+    await this.pendingDeletion;
     await applyTimeout(auth.signIn(customToken), 2 * CALL_TIMEOUT_MS, clock);
     const ownStorage = this.createStorage(`${USERS_NAMESPACE}/${user.id}`);
     if (!(await ownStorage.hasRecords())) {
@@ -119,18 +129,46 @@ export class SessionStore {
     return user;
   }
 
-  /** Keeps the user's data, unsent changes included, for the next sign-in. */
-  expireSession(signInLanguage: Language): Promise<void> {
-    return this.saveSession({ status: 'expired', signInLanguage });
+  /**
+   * Keeps only the unsent changes for the next sign-in. Auth reports a deleted
+   * account and a lost session alike, so the other data is deleted.
+   */
+  expireSession(
+    signInLanguage: Language,
+    expiredAtMs = this.services.clock.getTimeMs(),
+  ): Promise<void> {
+    return this.trackDeletion(this.runExpiry(signInLanguage, expiredAtMs));
   }
 
   /** Deletes the user's data. After a kill or a failure, `start` finishes it. */
   clearSession(signInLanguage: Language): Promise<void> {
-    this.signOutCompletion = runInBackground(
-      this.runSignOut(signInLanguage),
-      this.services,
+    return this.trackDeletion(this.runSignOut(signInLanguage));
+  }
+
+  /** The next sign-in waits for `deletion`, which would remove its data too. */
+  private trackDeletion(deletion: Promise<void>): Promise<void> {
+    this.pendingDeletion = runInBackground(deletion, this.services);
+    return this.pendingDeletion;
+  }
+
+  /** Repeats the deletion, which a kill may have interrupted. */
+  private restoreExpiredSession(session: Session): Promise<void> {
+    const timeMs = this.services.clock.getTimeMs();
+    const { signInLanguage, expiredAtMs = timeMs } = session;
+    return timeMs - expiredAtMs < EXPIRED_SESSION_LIFETIME_MS
+      ? this.expireSession(signInLanguage, expiredAtMs)
+      : this.clearSession(signInLanguage);
+  }
+
+  private async runExpiry(
+    signInLanguage: Language,
+    expiredAtMs: number,
+  ): Promise<void> {
+    const { user } = this.session;
+    await this.saveSession({ status: 'expired', expiredAtMs, signInLanguage });
+    await this.deleteUserData(
+      user && UNSENT_COLLECTION_NAMES.map((name) => `${user.id}/${name}`),
     );
-    return this.signOutCompletion;
   }
 
   private async runSignOut(signInLanguage: Language): Promise<void> {
@@ -145,8 +183,8 @@ export class SessionStore {
     await this.saveSession({ status: 'signedOut' });
   }
 
-  private async deleteUserData(): Promise<void> {
-    await this.createStorage(USERS_NAMESPACE).deleteAllRecords();
+  private async deleteUserData(keptPaths?: readonly string[]): Promise<void> {
+    await this.createStorage(USERS_NAMESPACE).deleteAllRecords(keptPaths);
     await this.services.fileStorage.deletePath(USERS_NAMESPACE);
   }
 

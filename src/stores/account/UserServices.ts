@@ -1,4 +1,5 @@
 import type { Services } from '../../services/services';
+import type { DeviceSynthesizer } from '../../services/speech';
 import type { FileStorage } from '../../services/storage';
 import {
   ApiError,
@@ -19,6 +20,7 @@ export class UserServices {
     this.services = {
       ...services,
       api: this.wrapApi(services.api),
+      deviceSynthesizer: this.wrapSynthesizer(services.deviceSynthesizer),
       fileStorage: this.wrapFileStorage(services.fileStorage),
     };
   }
@@ -49,23 +51,38 @@ export class UserServices {
     };
   }
 
-  /** A download that ends after `close` would outlive the sign-out's deletion. */
+  private wrapSynthesizer(synthesizer: DeviceSynthesizer): DeviceSynthesizer {
+    return {
+      synthesizeToFile: (text, language, path) =>
+        this.guardFileWrite(path, () =>
+          synthesizer.synthesizeToFile(text, language, path),
+        ),
+    };
+  }
+
   private wrapFileStorage(fileStorage: FileStorage): FileStorage {
     return {
-      downloadFile: async (url, path) => {
-        if (!this.isClosed) {
-          const sizeBytes = await fileStorage.downloadFile(url, path);
-          if (!this.isClosed) {
-            return sizeBytes;
-          }
-          await fileStorage.deletePath(path);
-        }
-        throw new ApiError('unauthenticated', 'download ended by sign-out');
-      },
+      downloadFile: (url, path) =>
+        this.guardFileWrite(path, () => fileStorage.downloadFile(url, path)),
       listFiles: (directory) => fileStorage.listFiles(directory),
       deletePath: (path) => fileStorage.deletePath(path),
       getUri: (path) => fileStorage.getUri(path),
       getFreeBytes: () => fileStorage.getFreeBytes(),
     };
+  }
+
+  /** A write that ends after `close` would outlive the sign-out's deletion. */
+  private async guardFileWrite(
+    path: string,
+    writeFile: () => Promise<number>,
+  ): Promise<number> {
+    if (!this.isClosed) {
+      const result = await writeFile();
+      if (!this.isClosed) {
+        return result;
+      }
+      await this.services.fileStorage.deletePath(path);
+    }
+    throw new ApiError('unauthenticated', 'file write ended by sign-out');
   }
 }

@@ -1,4 +1,5 @@
 import { observable, runInAction } from 'mobx';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Collection } from '../storage/RecordStorage';
 import type { ManifestContext } from './manifestContext';
@@ -27,6 +28,8 @@ export class EpisodeArchive {
     deep: false,
   });
   private storedIds = new Set<string>();
+  /** Concurrent runs would each request the same episodes. */
+  private readonly runExclusiveTask = pLimit(1);
   private readonly collection: Collection<Entry>;
 
   constructor(
@@ -80,7 +83,7 @@ export class EpisodeArchive {
     await this.fetchEpisodes(this.listMissingIds(ids));
   }
 
-  /** Requests the referenced episodes that are not on the phone. */
+  /** Requests the missing ones only if the Wi-Fi setting allows it. */
   async storeReferencedEpisodes(): Promise<void> {
     const ids = [...this.references.ids].filter(
       (id) => !this.storedIds.has(id),
@@ -91,7 +94,11 @@ export class EpisodeArchive {
         this.setEpisode(id, episode);
       }
     }
-    await this.fetchEpisodes(this.listMissingIds(ids));
+    if (this.context.preferences.canAutoDownload) {
+      await this.runExclusiveTask(() =>
+        this.fetchEpisodes(this.listMissingIds(ids)),
+      );
+    }
   }
 
   async deleteUnreferencedRecords(): Promise<void> {

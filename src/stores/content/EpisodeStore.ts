@@ -2,7 +2,7 @@ import { observable, reaction, runInAction } from 'mobx';
 import type { Unsubscribe } from '../../services/system';
 import { runInBackground } from '../backgroundTask';
 import { EpisodeArchive } from './EpisodeArchive';
-import type { EpisodeLookup } from './manifest';
+import { getLookupKey, type EpisodeLookup } from './manifest';
 import type { ManifestContext } from './manifestContext';
 import type { MediaFileStore } from './MediaFileStore';
 import { ReferenceSet } from './ReferenceSet';
@@ -20,14 +20,6 @@ const LOOKUP_LIFETIME_MS = 6 * HOUR_MS;
 interface CachedLookup {
   lookup: EpisodeLookup;
   expiresAtMs: number;
-}
-
-function getLookupKey(
-  placeId: string,
-  language: Language,
-  partIndex: number,
-): string {
-  return `${language}/${partIndex}/${placeId}`;
 }
 
 /** Episodes by place and by id, from memory, downloads or the server. */

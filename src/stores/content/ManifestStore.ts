@@ -7,6 +7,7 @@ import {
 import type { UserContext } from '../context';
 import type { Collection } from '../storage/RecordStorage';
 import {
+  getLookupKey,
   getTargetKey,
   listMediaUrls,
   manifestSchema,
@@ -14,7 +15,12 @@ import {
   type EpisodeLookup,
   type Manifest,
 } from './manifest';
-import type { Episode, Language, Place } from '@hereabouts/contracts';
+import {
+  LANGUAGES,
+  type Episode,
+  type Language,
+  type Place,
+} from '@hereabouts/contracts';
 
 /** Indexes are also read outside reactions, where MobX would rebuild them. */
 const cachedIndex = computed({ keepAlive: true });
@@ -26,14 +32,18 @@ export class ManifestStore {
 
   constructor({ storage }: UserContext) {
     this.collection = storage.openCollection('manifests', manifestSchema);
-    makeAutoObservable<this, 'collection' | 'manifests'>(this, {
-      collection: false,
-      manifests: observableShallow,
-      episodesById: cachedIndex,
-      mediaUrls: cachedIndex,
-      placesById: cachedIndex,
-      tileKeys: cachedIndex,
-    });
+    makeAutoObservable<this, 'collection' | 'lookupsByKey' | 'manifests'>(
+      this,
+      {
+        collection: false,
+        manifests: observableShallow,
+        episodesById: cachedIndex,
+        lookupsByKey: cachedIndex,
+        mediaUrls: cachedIndex,
+        placesById: cachedIndex,
+        tileKeys: cachedIndex,
+      },
+    );
   }
 
   /** Oldest first, so that the newest copy wins in each index. */
@@ -67,6 +77,18 @@ export class ManifestStore {
     return new Set(this.items.flatMap(({ tileKeys }) => tileKeys));
   }
 
+  /** Every location fix looks up every candidate. */
+  private get lookupsByKey(): Map<string, EpisodeLookup> {
+    return new Map(
+      this.items.flatMap(({ language, lookups }) =>
+        lookups.map((lookup) => [
+          getLookupKey(lookup.placeId, language, lookup.partIndex),
+          lookup,
+        ]),
+      ),
+    );
+  }
+
   getManifest(target: DownloadTarget): Manifest | undefined {
     return this.manifests.get(getTargetKey(target));
   }
@@ -77,13 +99,11 @@ export class ManifestStore {
     partIndex: number,
     language?: Language,
   ): EpisodeLookup | undefined {
-    return this.items
-      .filter((manifest) => !language || manifest.language === language)
-      .flatMap(({ lookups }) => lookups)
-      .findLast(
-        (lookup) =>
-          lookup.placeId === placeId && lookup.partIndex === partIndex,
-      );
+    return (language ? [language] : LANGUAGES)
+      .map((code) =>
+        this.lookupsByKey.get(getLookupKey(placeId, code, partIndex)),
+      )
+      .find((lookup) => lookup !== undefined);
   }
 
   async start(): Promise<void> {

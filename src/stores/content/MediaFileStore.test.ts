@@ -67,12 +67,18 @@ test('switches an image to its file when the connection ends', async () => {
   expect(media.getUri(PHOTO_URL)).toMatch(/^file:/);
 });
 
-test('switches audio to its file at once', async () => {
-  media.getUri(AUDIO_URL);
+test('offers no new photo from the server in the background', () => {
+  phone.services.appLifecycle.setForeground(false);
 
-  await media.loadFile(AUDIO_URL);
+  expect(media.getUri(PHOTO_URL)).toBeUndefined();
+});
 
-  expect(media.getUri(AUDIO_URL)).toMatch(/^file:/);
+test('does not prefetch a photo that a screen has loaded', async () => {
+  media.getUri(PHOTO_URL);
+
+  await media.prefetchPhoto(PHOTO_URL);
+
+  expect(media.hasFile(PHOTO_URL)).toBe(false);
 });
 
 test('evicts the least recently loaded file from a full cache', async () => {

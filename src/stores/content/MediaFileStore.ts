@@ -1,13 +1,12 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { ManifestContext } from './manifestContext';
 import { ReferenceSet } from './ReferenceSet';
+import { RemoteImageSet } from './RemoteImageSet';
 import { RequestDeduplicator } from './RequestDeduplicator';
 import { getSum } from '@hereabouts/contracts';
 
 /** Audio and photos of about 100 prefetched places. */
 export const MAX_CACHE_BYTES = 50_000_000;
-
-const AUDIO_EXTENSION = '.mp3';
 
 /** iOS selects an audio decoder by the file's extension. */
 function getExtension(url: string): string {
@@ -25,11 +24,12 @@ export class MediaFileStore {
   private readonly sizesByPath = new Map<string, number>();
   /** Hashing a URL on every render would be too slow for lists. */
   private readonly pathsByUrl = new Map<string, string>();
-  private readonly remotelyShownUrls = new Set<string>();
+  private readonly remoteImages: RemoteImageSet;
   private readonly requests = new RequestDeduplicator<void>();
   private readonly directory: string;
 
   constructor(private readonly context: ManifestContext) {
+    this.remoteImages = new RemoteImageSet(context.appState);
     this.directory = `${context.fileDirectory}/media`;
     this.references.addSource(() => [...context.manifests.mediaUrls]);
   }
@@ -49,25 +49,33 @@ export class MediaFileStore {
     return this.sizesByPath.get(this.getPath(url));
   }
 
+  getFileUri(url: string): string | undefined {
+    const { fileStorage } = this.context.services;
+    return this.hasFile(url)
+      ? fileStorage.getUri(this.getPath(url))
+      : undefined;
+  }
+
   /**
-   * The local file when present, and else `url`. An image that was shown from
-   * `url` keeps it while online, because changing its source would flicker.
+   * Observable. The source of an image: its file, else `url`, which is withheld
+   * in the background. An image that was shown from `url` keeps it while
+   * online, because changing its source would flicker.
    */
-  getUri(url: string): string {
-    const { network, services } = this.context;
-    // Read first, so that an observer renders again when the connection ends.
-    const { isOnline } = network;
-    if (!this.hasFile(url)) {
-      if (getExtension(url) !== AUDIO_EXTENSION) {
-        this.remotelyShownUrls.add(url);
-      }
-      return url;
+  getUri(url: string): string | undefined {
+    const isShownRemotely =
+      this.context.network.isOnline && this.remoteImages.hasUrl(url);
+    if (isShownRemotely || !this.hasFile(url)) {
+      return this.remoteImages.requestUrl(url);
     }
-    if (isOnline && this.remotelyShownUrls.has(url)) {
-      return url;
+    this.remoteImages.deleteUrl(url);
+    return this.getFileUri(url);
+  }
+
+  /** Skips a photo that a screen has put in the image cache. Never rejects. */
+  async prefetchPhoto(url: string): Promise<void> {
+    if (!this.remoteImages.hasUrl(url)) {
+      await this.loadFile(url).catch(() => undefined);
     }
-    this.remotelyShownUrls.delete(url);
-    return services.fileStorage.getUri(this.getPath(url));
   }
 
   /** Downloads the file unless it is present, and resolves with its local URI. */

@@ -104,3 +104,18 @@ test('a download in the previous language does not replace a stored place', asyn
 
   expect(stores.places.getPlace(place.id).name).toBe('way/1 in de');
 });
+
+test('does not request an unknown place again at each save', async () => {
+  const { services, stores } = phone;
+  services.api.handlers.getPlaces = () => ({ places: [] });
+  await stores.savedPlaces.restoreSavedPlace({
+    placeId: 'way/404',
+    savedAt: '2027-01-01T12:00:00.000Z',
+  });
+  await waitUntilIdle(phone);
+
+  await stores.savedPlaces.savePlace(place);
+  await waitUntilIdle(phone);
+
+  expect(services.api.listRequests('getPlaces')).toHaveLength(1);
+});

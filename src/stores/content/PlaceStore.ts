@@ -1,64 +1,72 @@
 import { compareStructural, observable, reaction, runInAction } from 'mobx';
 import pLimit from 'p-limit';
-import { z } from 'zod';
 import type { Unsubscribe } from '../../services/system';
 import { runInBackground } from '../backgroundTask';
-import type { Collection } from '../storage/RecordStorage';
 import type { ManifestContext } from './manifestContext';
+import { PlaceRecords, type PlaceEntry } from './PlaceRecords';
 import { ReferenceSet } from './ReferenceSet';
 import { RequestDeduplicator } from './RequestDeduplicator';
 import {
-  languageSchema,
   MAX_BATCH_SIZE,
-  placeSchema,
   splitIntoChunks,
   type Language,
   type Place,
 } from '@hereabouts/contracts';
 
-const entrySchema = z.object({ language: languageSchema, place: placeSchema });
-type Entry = z.infer<typeof entrySchema>;
-
 /** More than the candidates of a day's walk in a dense city. */
 const MAX_UNREFERENCED_PLACE_COUNT = 5000;
 
-/**
- * Places by id. Those in `references` are loaded without being asked for and
- * are stored on the phone; the others stay in memory only.
- */
+/** Places by id. Those that no other store refers to stay in memory only. */
 export class PlaceStore {
+  /** Stored on the phone, and loaded in the current language without a request. */
   readonly references = new ReferenceSet();
-  private readonly entries = observable.map<string, Entry>([], { deep: false });
-  /** The entries that are known to equal their stored record. */
-  private readonly storedEntries = new Map<string, Entry>();
+  /** Stored on the phone, but too many to load before `loadPlaces` asks. */
+  readonly lazyReferences = new ReferenceSet();
+  private readonly entries = observable.map<string, PlaceEntry>([], {
+    deep: false,
+  });
   private readonly requests = new RequestDeduplicator<void>();
   /** Concurrent loads would each read the same records. */
-  private readonly runExclusively = pLimit(1);
-  private readonly collection: Collection<Entry>;
-  private stopWatchingReferences?: Unsubscribe;
+  private readonly runExclusiveTask = pLimit(1);
+  private readonly records: PlaceRecords;
+  private subscriptions: Unsubscribe[] = [];
 
   constructor(private readonly context: ManifestContext) {
-    this.collection = context.storage.openCollection('places', entrySchema);
+    this.records = new PlaceRecords(context.storage);
   }
 
-  start(): void {
-    this.stopWatchingReferences = reaction(
-      () => [
-        this.references.ids,
-        this.language,
-        this.context.manifests.placesById,
-      ],
-      () => runInBackground(this.loadReferencedPlaces(), this.context.services),
-    );
+  async start(): Promise<void> {
+    const { manifests, services } = this.context;
+    await this.records.start();
+    this.subscriptions = [
+      reaction(
+        () => this.references.ids,
+        (ids, previousIds) => {
+          const addedIds = [...ids].filter((id) => !previousIds.has(id));
+          runInBackground(this.loadReferencedPlaces(addedIds), services);
+        },
+      ),
+      reaction(
+        () => [this.language, manifests.placesById],
+        () => runInBackground(this.loadReferencedPlaces(), services),
+      ),
+      reaction(
+        () => this.lazyReferences.ids,
+        () => runInBackground(this.storeLazyPlaces(), services),
+      ),
+    ];
   }
 
   stop(): void {
-    this.stopWatchingReferences?.();
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
   async refreshFromServer(): Promise<void> {
-    await this.deleteUnreferencedRecords();
+    await this.records.deleteEntries(
+      this.records.listIds().filter((id) => !this.isReferenced(id)),
+    );
     await this.loadReferencedPlaces();
+    await this.storeLazyPlaces();
   }
 
   /** Observable. In another language until the current one has been loaded. */
@@ -105,7 +113,7 @@ export class PlaceStore {
     return this.context.preferences.values.language;
   }
 
-  private getEntry(placeId: string): Entry | undefined {
+  private getEntry(placeId: string): PlaceEntry | undefined {
     const entries = [
       this.entries.get(placeId),
       this.context.manifests.placesById.get(placeId),
@@ -115,13 +123,17 @@ export class PlaceStore {
     );
   }
 
+  private isReferenced(id: string): boolean {
+    return this.references.ids.has(id) || this.lazyReferences.ids.has(id);
+  }
+
   private listMissingIds(placeIds: readonly string[]): string[] {
     return [...new Set(placeIds)].filter(
       (placeId) => this.getEntry(placeId)?.language !== this.language,
     );
   }
 
-  private setEntry(entry: Entry): void {
+  private setEntry(entry: PlaceEntry): void {
     const previous = this.entries.get(entry.place.id);
     const isLateReply =
       entry.language !== this.language && previous?.language === this.language;
@@ -152,45 +164,43 @@ export class PlaceStore {
   /** Reads in batches, so that a large library does not block rendering. */
   private async readStoredPlaces(placeIds: readonly string[]): Promise<void> {
     for (const batch of splitIntoChunks(placeIds, MAX_BATCH_SIZE)) {
-      await this.runExclusively(() => this.readStoredBatch(batch));
+      await this.runExclusiveTask(() => this.readStoredBatch(batch));
     }
   }
 
   private async readStoredBatch(placeIds: readonly string[]): Promise<void> {
-    const entries = await this.collection.readRecords(
+    const entries = await this.records.readEntries(
       this.listMissingIds(placeIds.filter((id) => !this.entries.has(id))),
     );
     runInAction(() =>
       entries
         .filter(({ place }) => !this.entries.has(place.id))
-        .forEach((entry) => {
-          this.entries.set(entry.place.id, entry);
-          this.storedEntries.set(entry.place.id, entry);
-        }),
+        .forEach((entry) => this.entries.set(entry.place.id, entry)),
     );
   }
 
-  private async loadReferencedPlaces(): Promise<void> {
-    const placeIds = [...this.references.ids];
+  private async loadReferencedPlaces(
+    placeIds = [...this.references.ids],
+  ): Promise<void> {
     await this.readStoredPlaces(placeIds);
     this.storeReferencedPlaces(placeIds);
     await this.fetchMissingPlaces(placeIds);
   }
 
-  private storeReferencedPlaces(placeIds: readonly string[]): void {
-    for (const id of placeIds) {
-      const entry = this.references.ids.has(id) && this.getEntry(id);
-      if (entry && entry !== this.storedEntries.get(id)) {
-        this.storedEntries.set(id, entry);
-        this.collection.writeRecord(id, entry);
-      }
+  private async storeLazyPlaces(): Promise<void> {
+    const placeIds = [...this.lazyReferences.ids].filter(
+      (id) => !this.records.hasEntry(id),
+    );
+    this.storeReferencedPlaces(placeIds);
+    if (this.context.preferences.canAutoDownload) {
+      await this.fetchMissingPlaces(placeIds);
     }
   }
 
-  private async deleteUnreferencedRecords(): Promise<void> {
-    const storedIds = await this.collection.listIds();
-    const unusedIds = storedIds.filter((id) => !this.references.ids.has(id));
-    unusedIds.forEach((id) => this.storedEntries.delete(id));
-    await this.collection.deleteRecords(unusedIds);
+  private storeReferencedPlaces(placeIds: readonly string[]): void {
+    placeIds
+      .filter((id) => this.isReferenced(id))
+      .flatMap((id) => this.getEntry(id) ?? [])
+      .forEach((entry) => this.records.writeEntry(entry));
   }
 }

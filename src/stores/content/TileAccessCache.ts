@@ -1,12 +1,12 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { z } from 'zod';
 import type { Unsubscribe } from '../../services/system';
+import { getRetryDelayMs } from '../../utils/retryDelay';
 import { runInBackground } from '../backgroundTask';
 import type { UserContext } from '../context';
 import type { Collection } from '../storage/RecordStorage';
 import { RequestDeduplicator } from './RequestDeduplicator';
 import {
-  SECOND_MS,
   tileAccessSchema,
   type ColorScheme,
   type TileAccess,
@@ -15,14 +15,12 @@ import {
 const entrySchema = tileAccessSchema.extend({ renewAtMs: z.number() });
 type Entry = z.infer<typeof entrySchema>;
 
-/** The map stays blank without a token, so a failed renewal is soon repeated. */
-const RETRY_DELAY_MS = 30 * SECOND_MS;
-
 /** The signed tile URLs, renewed halfway through their lifetime. */
 export class TileAccessCache {
   private entry: Entry | undefined = undefined;
   private isStopped = false;
   private cancelTimer?: Unsubscribe;
+  private unsubscribe?: Unsubscribe;
   private readonly requests = new RequestDeduplicator<TileAccess>();
   private readonly collection: Collection<Entry>;
 
@@ -37,10 +35,16 @@ export class TileAccessCache {
 
   async start(): Promise<void> {
     this.setEntry(await this.collection.readRecord('current'));
+    this.unsubscribe = reaction(
+      () => this.canRenew,
+      (canRenew) => (canRenew ? this.renewAccess(0) : this.cancelTimer?.()),
+      { fireImmediately: true },
+    );
   }
 
   stop(): void {
     this.isStopped = true;
+    this.unsubscribe?.();
     this.cancelTimer?.();
   }
 
@@ -56,13 +60,15 @@ export class TileAccessCache {
 
   /** Rejects with an `ApiError`. */
   async loadAccess(): Promise<TileAccess> {
-    try {
-      return this.entry && this.getTimeUntilRenewalMs() > 0
-        ? this.entry
-        : await this.requests.runRequest('access', () => this.fetchAccess());
-    } finally {
-      this.scheduleRenewal();
-    }
+    return this.entry && this.getTimeUntilRenewalMs() > 0
+      ? this.entry
+      : this.requests.runRequest('access', () => this.fetchAccess());
+  }
+
+  /** No map needs a token in the background; a download loads its own. */
+  private get canRenew(): boolean {
+    const { appState, network } = this.context;
+    return !this.isStopped && appState.isForeground && network.isOnline;
   }
 
   private getTimeUntilRenewalMs(): number {
@@ -80,13 +86,22 @@ export class TileAccessCache {
     return entry;
   }
 
-  private scheduleRenewal(): void {
-    const { network, services } = this.context;
+  private async renewAccess(retryCount: number): Promise<void> {
+    await runInBackground(this.loadAccess(), this.context.services);
+    const remainingMs = this.getTimeUntilRenewalMs();
+    if (remainingMs > 0) {
+      this.scheduleRenewal(remainingMs, 0);
+    } else {
+      this.scheduleRenewal(getRetryDelayMs(retryCount), retryCount + 1);
+    }
+  }
+
+  private scheduleRenewal(delayMs: number, retryCount: number): void {
     this.cancelTimer?.();
-    if (!this.isStopped && network.isOnline) {
-      this.cancelTimer = services.clock.startTimer(
-        () => runInBackground(this.loadAccess(), services),
-        Math.max(this.getTimeUntilRenewalMs(), RETRY_DELAY_MS),
+    if (this.canRenew) {
+      this.cancelTimer = this.context.services.clock.startTimer(
+        () => this.renewAccess(retryCount),
+        delayMs,
       );
     }
   }

@@ -8,7 +8,7 @@ import {
   restartStores,
   waitUntilIdle,
 } from '../../../tests/support/stores';
-import { DAY_MS, getBounds, listTiles } from '@hereabouts/contracts';
+import { DAY_MS, getBounds, HOUR_MS, listTiles } from '@hereabouts/contracts';
 
 const place = buildNumberedPlace('way/1');
 let phone;
@@ -86,6 +86,42 @@ test('renews the tile access halfway through its lifetime', async () => {
   await phone.services.clock.advanceTime(DAY_MS / 2);
 
   expect(countAccessCalls()).toBe(2);
+});
+
+test('backs off while the renewal of the tile access fails', async () => {
+  failCalls(phone, 'getTileAccess', 'internal');
+
+  await phone.services.clock.advanceTime(DAY_MS / 2 + HOUR_MS);
+
+  expect(countAccessCalls()).toBe(20);
+});
+
+describe('in the background', () => {
+  const tile = { z: 3, x: 4, y: 2 };
+
+  test('does not renew the tile access', async () => {
+    phone.services.appLifecycle.setForeground(false);
+
+    await phone.services.clock.advanceTime(DAY_MS);
+
+    expect(countAccessCalls()).toBe(1);
+  });
+
+  test('offers no new tile from the server', () => {
+    phone.services.appLifecycle.setForeground(false);
+
+    expect(phone.stores.tiles.getTileImage(tile, 'dark')).toBeUndefined();
+  });
+
+  test('keeps a tile that is showing', () => {
+    const expectedImage = phone.stores.tiles.getTileImage(tile, 'dark');
+
+    phone.services.appLifecycle.setForeground(false);
+
+    expect(phone.stores.tiles.getTileImage(tile, 'dark')).toEqual(
+      expectedImage,
+    );
+  });
 });
 
 test('offers no URL with an expired token', async () => {

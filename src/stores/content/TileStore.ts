@@ -1,5 +1,6 @@
 import type { TileSource } from '../../services/mapView';
 import type { ManifestContext } from './manifestContext';
+import { RemoteImageSet } from './RemoteImageSet';
 import { TileAccessCache } from './TileAccessCache';
 import {
   formatTileUrl,
@@ -37,10 +38,12 @@ function getSmallestTile(position: Position): TileCoordinate {
 /** Map tiles from downloads and from the server. */
 export class TileStore {
   private readonly access: TileAccessCache;
+  private readonly remoteImages: RemoteImageSet;
   private readonly directory: string;
 
   constructor(private readonly context: ManifestContext) {
     this.access = new TileAccessCache(context);
+    this.remoteImages = new RemoteImageSet(context.appState);
     this.directory = `${context.fileDirectory}/tiles`;
   }
 
@@ -52,21 +55,21 @@ export class TileStore {
     this.access.stop();
   }
 
-  async refreshFromServer(): Promise<void> {
-    await this.access.loadAccess();
-  }
-
   /**
-   * Observable. Prefers a downloaded file to the server. Offline, it falls back
-   * to the other style and then to the nearest downloaded lower zoom.
+   * Observable. Prefers a downloaded file to the server. Offline and in the
+   * background, it falls back to the other style and then to a lower zoom.
    */
   getTileImage(
     tile: TileCoordinate,
     colorScheme: ColorScheme,
   ): TileImage | undefined {
     const urlTemplate = this.access.getUrlTemplate(colorScheme);
-    return urlTemplate && !this.isDownloaded(tile, colorScheme)
-      ? { uri: formatTileUrl(urlTemplate, tile), tile, colorScheme }
+    const uri =
+      urlTemplate &&
+      !this.isDownloaded(tile, colorScheme) &&
+      this.remoteImages.requestUrl(formatTileUrl(urlTemplate, tile));
+    return uri
+      ? { uri, tile, colorScheme }
       : this.findDownloadedImage(tile, colorScheme);
   }
 

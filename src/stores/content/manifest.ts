@@ -6,9 +6,10 @@ import {
   placeIdSchema,
   placeSchema,
   polylineSchema,
+  type Language,
 } from '@hereabouts/contracts';
 
-export const downloadTargetSchema = z.object({
+const downloadTargetSchema = z.object({
   type: z.enum(['place', 'route']),
   id: z.string(),
 });
@@ -51,6 +52,14 @@ export type DownloadContent = Pick<Manifest, 'places' | 'areas' | 'lookups'>;
 
 export function getTargetKey({ type, id }: DownloadTarget): string {
   return `${type}/${id}`;
+}
+
+export function getLookupKey(
+  placeId: string,
+  language: Language,
+  partIndex: number,
+): string {
+  return `${language}/${partIndex}/${placeId}`;
 }
 
 export function listAudioUrls({ lookups }: DownloadContent): string[] {

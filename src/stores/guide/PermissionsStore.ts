@@ -9,7 +9,7 @@ import type { Unsubscribe } from '../../services/system';
 import type { UserContext } from '../context';
 import type { Collection } from '../storage/RecordStorage';
 
-export interface PermissionExplanation {
+interface PermissionExplanation {
   name: PermissionName;
   /** Accepting opens the system settings instead of the system prompt. */
   needsSettings: boolean;

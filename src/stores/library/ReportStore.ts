@@ -12,10 +12,7 @@ import {
   type ReportInput,
 } from '@hereabouts/contracts';
 
-export type ReportDraft = Pick<
-  ReportInput,
-  'sentenceIndexes' | 'category' | 'note'
->;
+type ReportDraft = Pick<ReportInput, 'sentenceIndexes' | 'category' | 'note'>;
 
 export interface ReportItem extends Omit<ErrorReport, 'state'> {
   state: ErrorReport['state'] | 'waitingToSend';

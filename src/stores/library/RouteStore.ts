@@ -26,7 +26,7 @@ export interface RouteDraft {
   stops: readonly Place[];
 }
 
-export interface NewRouteDraft extends RouteDraft {
+interface NewRouteDraft extends RouteDraft {
   origin?: Route['origin'];
   /** The geometry of `stops` in this order, when a suggestion supplied it. */
   geometry?: RouteGeometry;
@@ -35,7 +35,7 @@ export interface NewRouteDraft extends RouteDraft {
 export type RouteRefusal = NameRefusal | StopRefusal | 'routeDeleted';
 
 /** After a refusal, nothing has changed. */
-export type RouteResult =
+type RouteResult =
   | { route: Route; refusal?: undefined }
   | { route?: undefined; refusal: RouteRefusal };
 

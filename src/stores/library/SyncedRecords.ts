@@ -118,7 +118,9 @@ export class SyncedRecords<Value> {
 
   /** Stores a change that the server has accepted outside the outbox. */
   saveAcceptedRecord(value: Value): Promise<void> {
-    this.context.outbox.markChanged(this.getRecordKey(this.type.getId(value)));
+    this.context.outbox.markRecordChanged(
+      this.getRecordKey(this.type.getId(value)),
+    );
     return this.writeValue(value);
   }
 

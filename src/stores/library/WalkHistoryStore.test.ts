@@ -6,6 +6,7 @@ import {
 import {
   delayReplies,
   failCalls,
+  launchStores,
   restartOffline,
   restartStores,
   setNetwork,
@@ -25,7 +26,7 @@ beforeEach(async () => {
   phone = await backend.launchPhone();
   walkHistory = phone.stores.walkHistory;
   walk = buildWalk({
-    playedPlaceIds: ['way/1'],
+    playedPlaceIds: ['way/1', 'way/2'],
     playedEpisodeIds: [backend.getEpisode('way/1').id],
   });
 });
@@ -74,6 +75,30 @@ describe('transcripts', () => {
     expect(await readTranscripts(offlinePhone)).toEqual([]);
   });
 
+  test('are not fetched in advance on mobile data', async () => {
+    const services = backend.createServices();
+    services.connectivity.setState({ isWifi: false });
+
+    await launchStores(services);
+
+    expect(services.api.listRequests('getEpisodesById')).toEqual([]);
+  });
+
+  test('are fetched once when a sync overlaps their request', async () => {
+    const episodeIds = [backend.getEpisode('way/3').id];
+    const releaseReplies = delayReplies(phone, 'getEpisodesById');
+    await saveWalks([buildWalk({ playedEpisodeIds: episodeIds })]);
+
+    phone.rootStore.refreshFromServer();
+    await waitUntilIdle(phone);
+    await releaseReplies();
+
+    expect(phone.services.api.listRequests('getEpisodesById')).toEqual([
+      { episodeIds: walk.playedEpisodeIds },
+      { episodeIds },
+    ]);
+  });
+
   test('are not read during start-up', async () => {
     const getItems = jest.spyOn(phone.services.keyValueStorage, 'getItems');
 
@@ -89,6 +114,39 @@ describe('transcripts', () => {
 
     const keys = await phone.services.keyValueStorage.listKeys();
     expect(keys.join()).not.toMatch('/episodes/');
+  });
+});
+
+describe('the places of a past walk', () => {
+  beforeEach(() => saveWalks([walk]));
+
+  test('are available offline when the walk is opened', async () => {
+    const offlinePhone = await restartOffline(phone);
+
+    await offlinePhone.stores.walkHistory.loadWalkContent(walk);
+    await waitUntilIdle(offlinePhone);
+
+    expect(
+      offlinePhone.stores.places.getPlaces(walk.playedPlaceIds),
+    ).toHaveLength(2);
+  });
+
+  test('are not read during start-up, except the first', async () => {
+    const { stores } = await restartOffline(phone);
+
+    expect(stores.places.getPlaces(walk.playedPlaceIds)).toMatchObject([
+      { id: 'way/1' },
+    ]);
+  });
+
+  test('are not fetched at a change of language, except the first', async () => {
+    await phone.stores.preferences.updatePreferences({ language: 'de' });
+    await waitUntilIdle(phone);
+
+    expect(phone.services.api.listRequests('getPlaces').at(-1)).toEqual({
+      placeIds: ['way/1'],
+      language: 'de',
+    });
   });
 });
 

@@ -34,7 +34,13 @@ export class WalkHistoryStore {
       getId: ({ id }) => id,
     });
     makeAutoObservable<this, 'context'>(this, { context: false });
+    // A walk's row can show the photo of its first place.
     context.places.references.addSource(() =>
+      this.storedWalks.flatMap(({ playedPlaceIds }) =>
+        playedPlaceIds.slice(0, 1),
+      ),
+    );
+    context.places.lazyReferences.addSource(() =>
       this.storedWalks.flatMap(({ playedPlaceIds }) => playedPlaceIds),
     );
     context.episodes.references.addSource(() =>

@@ -1,6 +1,6 @@
 import { makeAutoObservable, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
-import type { LocationStore } from '../location/LocationStore';
+import type { AppStateStore } from '../../AppStateStore';
 import { combineSubscriptions } from '../subscriptions';
 import type { WalkStore } from '../walk/WalkStore';
 import {
@@ -10,7 +10,7 @@ import {
 } from './EpisodeChannel';
 import type { Episode } from '@hereabouts/contracts';
 
-type Context = ChannelContext & { location: LocationStore; walk: WalkStore };
+type Context = ChannelContext & { appState: AppStateStore; walk: WalkStore };
 
 /** Plays what Ask and Camera say. The narration waits and resumes afterwards. */
 export class AnswerPlayerStore {
@@ -49,7 +49,7 @@ export class AnswerPlayerStore {
   }
 
   start(): void {
-    const { audioOutput, interruptions, location, walk } = this.context;
+    const { appState, audioOutput, interruptions, walk } = this.context;
     this.unsubscribe = combineSubscriptions(
       reaction(
         () => interruptions.interruption,
@@ -65,7 +65,7 @@ export class AnswerPlayerStore {
       ),
       // In a pocket, a paused answer would silence the rest of the walk.
       reaction(
-        () => this.pausePosition !== undefined && !location.isForeground,
+        () => this.pausePosition !== undefined && !appState.isForeground,
         (isPausedInBackground) => isPausedInBackground && this.stopAnswer(),
       ),
     );

@@ -38,7 +38,7 @@ export class AudioOutputStore {
     return this.isPaused || this.isInterrupted;
   }
 
-  get audiblePlayback(): Playback | undefined {
+  private get audiblePlayback(): Playback | undefined {
     const { notice, narration } = this.channels;
     if (this.context.interruptions.interruption === 'call') {
       return undefined;

@@ -28,7 +28,7 @@ export class DeviceVoice {
   /** By language and text, least recently used first. */
   private readonly files = new Map<string, VoiceFile>();
   /** The engine handles one sentence at a time. */
-  private readonly runExclusively = pLimit(1);
+  private readonly runExclusiveTask = pLimit(1);
   private backoffEndMs = 0;
 
   constructor(
@@ -42,11 +42,6 @@ export class DeviceVoice {
   /** Deletes the files of the previous launch. */
   start(): Promise<void> {
     return this.deletePath(this.directory);
-  }
-
-  /** A prefetch that outlives sign-out must write no further file. */
-  stop(): void {
-    this.backoffEndMs = Infinity;
   }
 
   /** One segment per text, or `undefined` when the voice fails on any of them. */
@@ -83,7 +78,7 @@ export class DeviceVoice {
       return file;
     };
     // A finished file must not wait behind another episode's synthesis.
-    return this.files.has(key) ? loadFile() : this.runExclusively(loadFile);
+    return this.files.has(key) ? loadFile() : this.runExclusiveTask(loadFile);
   }
 
   private async writeFile(

@@ -52,6 +52,9 @@ export class EpisodeChannel {
     this.job = job;
     try {
       const episode = await job.loadEpisode();
+      if (job !== this.job) {
+        return;
+      }
       if (!episode) {
         this.finishJob(job, 'noEpisode');
         return;

@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = SECOND_MS;
 const OTHER_AUDIO_DURATION_MS = 5 * SECOND_MS;
 
 /** `headphones`: they were disconnected. */
-export type Interruption = 'call' | 'headphones' | 'otherAudio';
+type Interruption = 'call' | 'headphones' | 'otherAudio';
 
 /** Detects what silences the guide without the user's Pause. */
 export class InterruptionStore {

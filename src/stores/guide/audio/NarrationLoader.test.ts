@@ -115,3 +115,21 @@ test('deletes the voice files at the next launch', async () => {
 
   expect(services.fileStorage.files.size).toBe(0);
 });
+
+test('leaves no voice file that was being written at sign-out', async () => {
+  const services = createServicesWithVoice();
+  const { clock, deviceSynthesizer, fileStorage } = services;
+  deviceSynthesizer.synthesizeToFile = async (text, _language, path) => {
+    await new Promise<void>((resolve) => clock.startTimer(resolve, 1000));
+    await fileStorage.writeFile(path, new Blob([text]));
+    return 2000;
+  };
+  const app = await launchGuide(services);
+  app.deviceVoice.synthesizeTexts(['The mill is old.'], 'en');
+  await app.advanceSeconds(0);
+
+  await app.rootStore.signOut();
+  await app.advanceSeconds(1);
+
+  expect(fileStorage.files.size).toBe(0);
+});

@@ -84,14 +84,21 @@ export class NarrationLoader {
     return [services.audioPlayer.chime, ...(sideSegments ?? [])];
   }
 
+  /** The audio player shares no image cache, so it gets no full photo's URL. */
+  getArtworkUri({ photoUrl, thumbnailUrl }: Place): string | undefined {
+    const { media } = this.context;
+    return (
+      (photoUrl && media.getFileUri(photoUrl)) ??
+      (thumbnailUrl && media.getFileUri(thumbnailUrl)) ??
+      thumbnailUrl
+    );
+  }
+
   /** Never rejects: playback repeats a failed step and shows its error. */
   async prefetchNarration(place: Place, partIndex = 0): Promise<void> {
     const episode = await this.loadEpisode(place, partIndex).catch(() => null);
     if (episode) {
-      await Promise.allSettled([
-        this.loadAudio(episode),
-        place.photoUrl && this.context.media.loadFile(place.photoUrl),
-      ]);
+      await this.loadAudio(episode).catch(() => undefined);
     }
   }
 }

@@ -136,3 +136,24 @@ test('says so when a requested place has no episode', async () => {
 
   expect(app.toasts.toast?.message).toBe('There’s no story about Mill yet.');
 });
+
+test('gives the lock screen the thumbnail of a photo that is not on the phone', async () => {
+  const thumbnailUrl = 'http://127.0.0.1/mill-thumbnail.jpg';
+  const photoUrl = 'http://127.0.0.1/mill.jpg';
+  const app = await launchGuide(createTownServices({ places: [mill] }));
+
+  app.player.playPlace({ ...mill, photoUrl, thumbnailUrl });
+  await app.advanceSeconds(0);
+
+  expect(app.services.audioPlayer.activeRequest?.artworkUri).toBe(thumbnailUrl);
+});
+
+test('loads no audio for a narration that was skipped while it was prepared', async () => {
+  const app = await launchGuide(createTownServices({ places: [mill] }));
+  app.player.playPlace(mill);
+
+  app.player.skipNarration();
+  await app.advanceSeconds(0);
+
+  expect(app.services.fileStorage.files.size).toBe(0);
+});

@@ -14,7 +14,7 @@ import {
 import type { Episode, Place } from '@hereabouts/contracts';
 
 /** `paused` covers the user's Pause, an interruption and a hold. */
-export type PlayerStatus = 'idle' | 'preparing' | 'playing' | 'paused';
+type PlayerStatus = 'idle' | 'preparing' | 'playing' | 'paused';
 
 export interface Narration {
   place: Place;
@@ -114,12 +114,12 @@ export class PlayerStore {
 
   /** Replaces the current narration at the user's request, and ends a pause. */
   playPlace(place: Place): void {
-    this.playManually({ place });
+    this.startManualNarration({ place });
   }
 
   /** Like `playPlace`, for a given version of the episode of `place`. */
   playEpisode(episode: Episode, place: Place): void {
-    this.playManually({ place, episode, partIndex: episode.partIndex });
+    this.startManualNarration({ place, episode, partIndex: episode.partIndex });
   }
 
   pausePlayback(): void {
@@ -145,24 +145,20 @@ export class PlayerStore {
       this.seekToPosition(0);
       this.resumePlayback();
     } else if (this.lastNarration) {
-      this.playManually(this.lastNarration);
+      this.startManualNarration(this.lastNarration);
     }
   }
 
   retryNarration(): void {
     if (this.failedNarration) {
-      this.playManually(this.failedNarration);
+      this.startManualNarration(this.failedNarration);
     }
-  }
-
-  dismissFailure(): void {
-    this.failedNarration = undefined;
   }
 
   /** Stops the narration and forgets the pause, the last one and any failure. */
   closePlayer(): void {
     this.cancelNarration();
-    this.dismissFailure();
+    this.failedNarration = undefined;
     this.lastNarration = undefined;
     this.lastEpisode = undefined;
     this.context.audioOutput.setPaused(false);
@@ -183,12 +179,12 @@ export class PlayerStore {
 
   /** Replaces the current narration, and leaves a pause in force. */
   startNarration(narration: Narration): void {
-    const { location, media, narrationLoader } = this.context;
+    const { location, narrationLoader } = this.context;
     const { place, partIndex, episode, trigger } = narration;
     this.narration = narration;
-    this.dismissFailure();
+    this.failedNarration = undefined;
     this.channel.startJob({
-      artworkUri: place.photoUrl && media.getUri(place.photoUrl),
+      artworkUri: narrationLoader.getArtworkUri(place),
       loadEpisode: async () =>
         episode ?? narrationLoader.loadEpisode(place, partIndex),
       getSide: () =>
@@ -205,7 +201,7 @@ export class PlayerStore {
     this.narration = undefined;
   }
 
-  private playManually(narration: Narration): void {
+  private startManualNarration(narration: Narration): void {
     this.startNarration({ ...narration, trigger: undefined });
     this.resumePlayback();
   }

@@ -14,7 +14,7 @@ import { findMinimum, type Preferences } from '@hereabouts/contracts';
 
 type Voice = Preferences['voice'];
 
-export interface VoiceSample {
+interface VoiceSample {
   voice: Voice;
   /** `unavailable`: no installed voice, or no episode within reach. */
   status: 'preparing' | 'playing' | 'unavailable';

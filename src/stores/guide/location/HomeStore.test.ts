@@ -108,3 +108,14 @@ test('shows the nearest download offline', async () => {
     nearestDownload: { place: castle },
   });
 });
+
+test('does not prefetch the photo that the screen loads itself', async () => {
+  const photoUrl = 'http://127.0.0.1/mill.jpg';
+  const app = await launchGuide(
+    createTownServices({ places: [{ ...mill, photoUrl }] }),
+  );
+
+  await app.standAt(0, 5);
+
+  expect(app.media.hasFile(photoUrl)).toBe(false);
+});

@@ -11,7 +11,7 @@ import type { NarrationLoader } from '../audio/NarrationLoader';
 import type { WalkStore } from '../walk/WalkStore';
 import type { LocationProblem, LocationStore } from './LocationStore';
 import type { NearbyStore } from './NearbyStore';
-import type { ApiErrorCode, Place } from '@hereabouts/contracts';
+import type { ApiErrorCode, ApiResponse, Place } from '@hereabouts/contracts';
 
 export type HomeState =
   | { kind: 'locationNeeded'; problem: LocationProblem }
@@ -73,7 +73,7 @@ export class HomeStore {
   private get stateWithoutCandidates(): HomeState {
     const { nearby, network } = this.context;
     const { serverResponse, downloadedResponse } = nearby;
-    const nearestDownload = this.measurePlace(downloadedResponse?.nearestSight);
+    const nearestDownload = this.measureNearestSight(downloadedResponse);
     if (!network.isOnline) {
       return { kind: 'offline', nearestDownload };
     }
@@ -93,9 +93,7 @@ export class HomeStore {
     return {
       kind: 'nothingNearby',
       town: nearby.areas.at(-1),
-      nearestSight: this.measurePlace(
-        serverResponse.nearestSight ?? serverResponse.places.at(0),
-      ),
+      nearestSight: this.measureNearestSight(serverResponse),
     };
   }
 
@@ -121,7 +119,11 @@ export class HomeStore {
     this.unsubscribe?.();
   }
 
-  private measurePlace(place: Place | undefined): Candidate | undefined {
+  /** The user may have left the range of `response.places` since the request. */
+  private measureNearestSight(
+    response: ApiResponse<'listNearbyPlaces'> | undefined,
+  ): Candidate | undefined {
+    const place = response?.nearestSight ?? response?.places.at(0);
     const distanceM = place && this.context.location.getDistanceM(place);
     return place && distanceM !== undefined ? { place, distanceM } : undefined;
   }

@@ -27,7 +27,7 @@ import {
 const WEAK_SIGNAL_DELAY_MS = 15 * SECOND_MS;
 const LOST_SIGNAL_DELAY_MS = 60 * SECOND_MS;
 
-export type LocationSignal = 'searching' | 'good' | 'weak' | 'lost';
+type LocationSignal = 'searching' | 'good' | 'weak' | 'lost';
 
 /** Something that only the user can fix. See `PermissionStatus`. */
 export type LocationProblem =
@@ -47,7 +47,6 @@ export class LocationStore {
   position: Position | undefined = undefined;
   track: Track | undefined = undefined;
   signal: LocationSignal = 'searching';
-  isForeground = true;
   private areServicesOff = false;
   private accurateFixAtMs = 0;
   private cancelSignalTimer?: Unsubscribe;
@@ -86,6 +85,10 @@ export class LocationStore {
       : undefined;
   }
 
+  get isForeground(): boolean {
+    return this.context.appState.isForeground;
+  }
+
   get isWatching(): boolean {
     return this.watchMode !== undefined;
   }
@@ -102,14 +105,9 @@ export class LocationStore {
   }
 
   start(): void {
-    this.unsubscribe = combineSubscriptions(
-      this.context.services.appLifecycle.onChange((isForeground) =>
-        this.setForeground(isForeground),
-      ),
-      runEffectWhile(
-        () => this.watchMode,
-        (watchMode) => this.startWatch(watchMode),
-      ),
+    this.unsubscribe = runEffectWhile(
+      () => this.watchMode,
+      (watchMode) => this.startWatch(watchMode),
     );
   }
 
@@ -129,10 +127,6 @@ export class LocationStore {
     }
     const fix = getLastFix(this.track);
     return getSide(fix, this.headingDeg, getNearestPlacePoint(fix, place));
-  }
-
-  private setForeground(isForeground: boolean): void {
-    this.isForeground = isForeground;
   }
 
   private startWatch(watchMode: WatchMode): Unsubscribe {

@@ -1,3 +1,4 @@
+import { autorun } from 'mobx';
 import {
   createTownServices,
   downloadPlace,
@@ -132,4 +133,14 @@ test('does not refresh on a reconnect in the background outside a walk', async (
   app.services.connectivity.setState({ isOnline: true });
 
   expect(countRequests(app)).toBe(1);
+});
+
+test('searches the downloads every 100 m instead of on every fix', async () => {
+  const app = await launchWalk();
+  const responses = new Set([app.nearby.downloadedResponse]);
+  autorun(() => responses.add(app.nearby.downloadedResponse));
+
+  await app.moveTo(250);
+
+  expect(responses.size).toBe(3);
 });

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { computed, makeAutoObservable, observableRef, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import {
   mergePlaces,
@@ -45,6 +45,12 @@ type Context = LibraryContext & {
   routeProgress: RouteProgressStore;
 };
 
+function isWithinRefreshDistance(left?: Position, right?: Position): boolean {
+  return left && right
+    ? getDistanceM(left, right) < REFRESH_DISTANCE_M
+    : left === right;
+}
+
 /** The places and areas around the user, from the server and from downloads. */
 export class NearbyStore {
   isLoading = false;
@@ -56,7 +62,11 @@ export class NearbyStore {
   private unsubscribe?: Unsubscribe;
 
   constructor(private readonly context: Context) {
-    makeAutoObservable<this, 'context' | 'reply' | 'request'>(this, {
+    makeAutoObservable<
+      this,
+      'coarsePosition' | 'context' | 'reply' | 'request'
+    >(this, {
+      coarsePosition: computed({ equals: isWithinRefreshDistance }),
       context: false,
       reply: observableRef,
       request: observableRef,
@@ -99,8 +109,15 @@ export class NearbyStore {
   }
 
   get downloadedResponse(): NearbyResponse | undefined {
-    const { downloads, location } = this.context;
-    return location.position && downloads.listNearbyPlaces(location.position);
+    const { downloads } = this.context;
+    return (
+      this.coarsePosition && downloads.listNearbyPlaces(this.coarsePosition)
+    );
+  }
+
+  /** Changes every 100 m, so that a fix does not measure every download. */
+  private get coarsePosition(): Position | undefined {
+    return this.context.location.position;
   }
 
   private get isRefreshDue(): boolean {

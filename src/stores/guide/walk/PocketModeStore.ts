@@ -26,13 +26,13 @@ type Context = AccountContext & {
 export class PocketModeStore {
   private hasServiceFailed = false;
   /** An update or a stop must not overtake the service's start. */
-  private readonly runExclusively = pLimit(1);
+  private readonly runExclusiveTask = pLimit(1);
   private unsubscribe?: Unsubscribe;
 
   constructor(private readonly context: Context) {
-    makeAutoObservable<this, 'context' | 'notification' | 'runExclusively'>(
+    makeAutoObservable<this, 'context' | 'notification' | 'runExclusiveTask'>(
       this,
-      { context: false, notification: computedStruct, runExclusively: false },
+      { context: false, notification: computedStruct, runExclusiveTask: false },
     );
   }
 
@@ -129,7 +129,7 @@ export class PocketModeStore {
   /** Resolves with whether `operation` succeeded. */
   private async callService(operation: () => Promise<void>): Promise<boolean> {
     try {
-      await this.runExclusively(operation);
+      await this.runExclusiveTask(operation);
       return true;
     } catch (error) {
       this.context.services.crashReporter.reportError(error);

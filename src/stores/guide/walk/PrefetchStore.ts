@@ -1,21 +1,24 @@
 import { compareShallow, computed, makeAutoObservable, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import {
-  selectPrefetchPlaces,
   canTriggerSoon,
+  isTriggerImminent,
+  selectPrefetchPlaces,
 } from '../../../walk/prefetchSelection';
-import type { AccountContext } from '../../account/accountStores';
+import type { ContentContext } from '../../content/contentStores';
+import type { InterruptionStore } from '../audio/InterruptionStore';
 import type { NarrationLoader } from '../audio/NarrationLoader';
 import type { PlayerStore } from '../audio/PlayerStore';
 import type { LocationStore } from '../location/LocationStore';
-import { runEffectWhile } from '../subscriptions';
+import { combineSubscriptions, runEffectWhile } from '../subscriptions';
 import type { GuideStore } from './GuideStore';
 import type { RouteProgressStore } from './RouteProgressStore';
 import type { WalkStore } from './WalkStore';
 import type { Place } from '@hereabouts/contracts';
 
-type Context = AccountContext & {
+type Context = ContentContext & {
   guide: GuideStore;
+  interruptions: InterruptionStore;
   location: LocationStore;
   narrationLoader: NarrationLoader;
   player: PlayerStore;
@@ -34,11 +37,20 @@ export class PrefetchStore {
     });
   }
 
+  private get canPrefetch(): boolean {
+    const { interruptions, location, player } = this.context;
+    return (
+      // A narration that the user is waiting for gets the network to itself.
+      player.status !== 'preparing' &&
+      !player.isPaused &&
+      interruptions.interruption !== 'call' &&
+      canTriggerSoon(location.track)
+    );
+  }
+
   private get places(): Place[] {
-    const { guide, location, player, routeProgress } = this.context;
-    // A narration that the user is waiting for gets the network to itself.
-    const isUserWaiting = player.status === 'preparing';
-    if (isUserWaiting || player.isPaused || !canTriggerSoon(location.track)) {
+    const { guide, routeProgress } = this.context;
+    if (!this.canPrefetch) {
       return [];
     }
     const places = new Set([
@@ -47,6 +59,31 @@ export class PrefetchStore {
       routeProgress.nextStop?.place,
     ]);
     return [...places].filter((place) => place !== undefined);
+  }
+
+  /** The place that will probably start within seconds. */
+  private get imminentPlace(): Place | undefined {
+    const { guide, player } = this.context;
+    const isNarrationEnding =
+      !player.episode ||
+      player.sentenceIndex === player.episode.sentences.length - 1;
+    if (!this.canPrefetch || !isNarrationEnding) {
+      return undefined;
+    }
+    return (
+      guide.pendingPlace ??
+      guide.unplayedCandidates.find(isTriggerImminent)?.place
+    );
+  }
+
+  /**
+   * A photo costs far more data than a text, so it is fetched late. In the
+   * background, only the lock screen shows it.
+   */
+  private get photoUrl(): string | undefined {
+    return this.context.appState.isForeground
+      ? this.imminentPlace?.photoUrl
+      : this.imminentPlace?.thumbnailUrl;
   }
 
   /** A new value makes every selected place worth preparing again. */
@@ -59,21 +96,30 @@ export class PrefetchStore {
   start(): void {
     this.unsubscribe = runEffectWhile(
       () => this.prefetchKey,
-      () =>
-        reaction(
-          () => this.places,
-          (places, previousPlaces) =>
-            places
-              .filter((place) => !previousPlaces?.includes(place))
-              .forEach((place) =>
-                this.context.narrationLoader.prefetchNarration(place),
-              ),
-          { fireImmediately: true },
-        ),
+      () => this.startPrefetching(),
     );
   }
 
   stop(): void {
     this.unsubscribe?.();
+  }
+
+  private startPrefetching(): Unsubscribe {
+    const { media, narrationLoader } = this.context;
+    return combineSubscriptions(
+      reaction(
+        () => this.places,
+        (places, previousPlaces) =>
+          places
+            .filter((place) => !previousPlaces?.includes(place))
+            .forEach((place) => narrationLoader.prefetchNarration(place)),
+        { fireImmediately: true },
+      ),
+      reaction(
+        () => this.photoUrl,
+        (url) => url && media.prefetchPhoto(url),
+        { fireImmediately: true },
+      ),
+    );
   }
 }

@@ -56,21 +56,30 @@ test('reports the bytes that have arrived', async () => {
   expect(progress.totalBytes).toBeGreaterThan(2000);
 });
 
-test('runs one download at a time', async () => {
-  const releaseFiles = delayFiles(phone);
-  await downloadPlace();
-  await downloads.downloadPlace(otherPlace, 'light');
-  expect(downloads.items).toMatchObject([
-    { state: 'downloading' },
-    { state: 'queued' },
-  ]);
+describe('a second download', () => {
+  let releaseFiles;
 
-  await releaseFiles();
+  beforeEach(async () => {
+    releaseFiles = delayFiles(phone);
+    await downloadPlace();
+    await downloads.downloadPlace(otherPlace, 'light');
+  });
 
-  expect(downloads.items).toMatchObject([
-    { state: 'ready' },
-    { state: 'ready' },
-  ]);
+  test('waits for the first', () => {
+    expect(downloads.items).toMatchObject([
+      { state: 'downloading' },
+      { state: 'queued' },
+    ]);
+  });
+
+  test('runs after the first', async () => {
+    await releaseFiles();
+
+    expect(downloads.items).toMatchObject([
+      { state: 'ready' },
+      { state: 'ready' },
+    ]);
+  });
 });
 
 test('a cancelled download does not finish and leaves no tiles', async () => {
@@ -196,6 +205,12 @@ describe('a failure', () => {
 
   test('to prepare an episode fails the download', async () => {
     failCalls(phone, 'getEpisode', 'sourcesUnavailable');
+
+    expect((await downloadPlace()).state).toBe('failed');
+  });
+
+  test('to read the free space fails the download', async () => {
+    jest.spyOn(fileStorage, 'getFreeBytes').mockRejectedValue(new Error('EIO'));
 
     expect((await downloadPlace()).state).toBe('failed');
   });

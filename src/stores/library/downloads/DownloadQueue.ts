@@ -30,7 +30,7 @@ export class DownloadQueue {
   private active: { job: DownloadJob; transfer: DownloadTransfer } | undefined =
     undefined;
   /** A cleanup during a transfer would delete the tiles that it has fetched. */
-  private readonly runExclusively = pLimit(1);
+  private readonly runExclusiveTask = pLimit(1);
   private readonly collection: Collection<DownloadJob>;
   private stopWatchingJobs?: Unsubscribe;
 
@@ -39,13 +39,13 @@ export class DownloadQueue {
     this.collection = storage.openCollection('downloadJobs', downloadJobSchema);
     makeAutoObservable<
       this,
-      'active' | 'collection' | 'context' | 'jobsByKey' | 'runExclusively'
+      'active' | 'collection' | 'context' | 'jobsByKey' | 'runExclusiveTask'
     >(this, {
       active: observableRef,
       collection: false,
       context: false,
       jobsByKey: observableShallow,
-      runExclusively: false,
+      runExclusiveTask: false,
     });
     media.references.addSource(() => this.active?.transfer.mediaUrls ?? []);
   }
@@ -94,7 +94,7 @@ export class DownloadQueue {
   deleteUnusedFiles(oldManifest: Manifest | undefined): void {
     const { media, services, tiles } = this.context;
     const urls = oldManifest ? listMediaUrls(oldManifest) : [];
-    const cleanup = this.runExclusively(async () => {
+    const cleanup = this.runExclusiveTask(async () => {
       await media.deleteUnreferencedFiles(urls);
       await tiles.deleteUnreferencedTiles();
     });
@@ -121,7 +121,7 @@ export class DownloadQueue {
       const transfer = new DownloadTransfer(this.context);
       this.active = { job, transfer };
       runInBackground(
-        this.runExclusively(() => this.runJob(job, transfer)),
+        this.runExclusiveTask(() => this.runJob(job, transfer)),
         this.context.services,
       );
     }
@@ -134,7 +134,7 @@ export class DownloadQueue {
     try {
       await this.completeJob(job, transfer);
     } catch {
-      const isStorageFull = await transfer.isStorageFull();
+      const isStorageFull = await transfer.isStorageFull().catch(() => false);
       if (!transfer.isCancelled) {
         const failure = isStorageFull ? 'storageFull' : 'interrupted';
         await this.saveJob({ ...job, failure });

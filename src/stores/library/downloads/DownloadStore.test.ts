@@ -206,7 +206,7 @@ describe('after a language change', () => {
     expect(await loadPlayableEpisode(phone)).toMatchObject({ language: 'en' });
   });
 
-  test('the update replaces the old version and its audio', async () => {
+  test('the update replaces the old version', async () => {
     await downloads.updateDownload(routeTarget, 'light');
 
     const offlinePhone = await restartOffline(phone);
@@ -214,9 +214,15 @@ describe('after a language change', () => {
     expect(await loadPlayableEpisode(offlinePhone)).toMatchObject({
       language: 'de',
     });
-    expect(
-      offlinePhone.stores.media.hasFile(backend.getEpisode(place.id).audioUrl),
-    ).toBe(false);
+  });
+
+  test('the update deletes the old audio', async () => {
+    const { audioUrl } = backend.getEpisode(place.id);
+    await downloads.updateDownload(routeTarget, 'light');
+
+    const { stores } = await restartOffline(phone);
+
+    expect(stores.media.hasFile(audioUrl)).toBe(false);
   });
 
   test('cancelling the update keeps the old version', async () => {
@@ -242,7 +248,7 @@ describe('a reviewer’s decision', () => {
     );
   });
 
-  test('on mobile data, the text is corrected and the audio waits for Wi-Fi', async () => {
+  test('on mobile data, the text is corrected', async () => {
     await setNetwork(phone, { isWifi: false });
     const correction = backend.correctEpisode(place.id);
 
@@ -251,6 +257,14 @@ describe('a reviewer’s decision', () => {
     expect(stores.episodes.getLookup(place.id, 'en').episode).toEqual(
       correction,
     );
+  });
+
+  test('on mobile data, the corrected audio waits for Wi-Fi', async () => {
+    await setNetwork(phone, { isWifi: false });
+    backend.correctEpisode(place.id);
+
+    const { stores } = await restartStores(phone);
+
     expect(stores.downloads.items).toMatchObject([
       { waitingFor: 'wifi', isPlayable: true },
     ]);

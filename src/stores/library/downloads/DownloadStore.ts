@@ -11,11 +11,7 @@ import {
 } from '../../content/manifest';
 import { getTimestamp, sortNewestFirst } from '../timestamps';
 import { describeDownload, type Download } from './describeDownload';
-import {
-  getWaitReason,
-  type DownloadContext,
-  type DownloadJob,
-} from './downloadJob';
+import type { DownloadContext, DownloadJob } from './downloadJob';
 import { DownloadQueue } from './DownloadQueue';
 import {
   listDownloadedPlaces,
@@ -110,12 +106,12 @@ export class DownloadStore {
 
   /** Fetches the photos that finished downloads lack, without changing their state. */
   async refreshFromServer(): Promise<void> {
-    const { manifests, media } = this.context;
+    const { manifests, media, preferences } = this.context;
     const missingUrls = manifests.items
       .flatMap(listPhotoUrls)
       .filter((url) => !media.hasFile(url));
     for (const url of missingUrls) {
-      if (!getWaitReason(this.context, { allowsMobileData: false })) {
+      if (preferences.canAutoDownload) {
         await media.loadFile(url).catch(() => undefined);
       }
     }

@@ -42,11 +42,12 @@ export function getCurrentRequest(
 /** What keeps a queued job from running, apart from the jobs before it. */
 export function getWaitReason(
   { network, preferences }: DownloadContext,
-  job: Pick<DownloadJob, 'allowsMobileData'>,
+  job: DownloadJob,
 ): 'connection' | 'wifi' | undefined {
   if (!network.isOnline) {
     return 'connection';
   }
-  const needsWifi = preferences.values.isWifiOnly && !job.allowsMobileData;
-  return needsWifi && !network.isWifi ? 'wifi' : undefined;
+  return job.allowsMobileData || preferences.canAutoDownload
+    ? undefined
+    : 'wifi';
 }

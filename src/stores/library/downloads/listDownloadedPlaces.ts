@@ -1,9 +1,9 @@
+import { rankCandidates } from '../../../walk/candidates';
 import type { Manifest } from '../../content/manifest';
 import {
   CANDIDATE_RADIUS_M,
   decodePath,
   getDistanceToPathM,
-  getDistanceToPlaceM,
   type ApiResponse,
   type Place,
   type Position,
@@ -27,14 +27,10 @@ export function listDownloadedPlaces(
   manifests: readonly Manifest[],
   position: Position,
 ): ApiResponse<'listNearbyPlaces'> {
-  const sights = removeDuplicatePlaces(
-    manifests.flatMap(({ places }) => places),
-  )
-    .map((place) => ({
-      place,
-      distanceM: getDistanceToPlaceM(position, place),
-    }))
-    .sort((left, right) => left.distanceM - right.distanceM);
+  const sights = rankCandidates(
+    removeDuplicatePlaces(manifests.flatMap(({ places }) => places)),
+    position,
+  );
   const places = sights
     .filter(({ distanceM }) => distanceM <= CANDIDATE_RADIUS_M)
     .map(({ place }) => place);
