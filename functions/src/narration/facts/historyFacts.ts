@@ -31,6 +31,8 @@ const STRUCTURE_CATEGORIES: PlaceCategory[] = [
 const WORLD_HERITAGE_IDS = ['Q9259', 'Q43113623'];
 /** Capitalized words and particles. Any other name may be a foreign phrase. */
 const PERSONAL_NAME = /^(?:(?:\p{Lu}\S*|de|von|van|der|da|di|of|av)(?: |$))+$/u;
+/** Excludes identifiers such as `oldMill`, and lists. */
+const SINGLE_NAME = /^\p{Lu}[^,]*$/u;
 
 /** The names of the people or events in `relation` to the place. */
 function readSubjectNames(
@@ -224,7 +226,7 @@ export function describeNames({
     ).filter(({ value }) => {
       const name = normalizeText(value);
       return (
-        /^\p{Lu}/u.test(value) &&
+        SINGLE_NAME.test(value) &&
         !name.includes(currentName) &&
         name
           .split(' ')

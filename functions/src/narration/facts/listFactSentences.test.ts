@@ -122,6 +122,7 @@ describe('grammar', () => {
   test.each([
     ['Alter Markt', 'am Alten Markt'],
     ['Berliner Straße', 'an der Berliner Straße'],
+    ['Danziger Platz', 'am Danziger Platz'],
     ['Am Graben', 'an der Straße „Am Graben“'],
   ])('puts the German street %s in the dative', (street, expected) => {
     expect(
@@ -186,7 +187,7 @@ describe('unusable values', () => {
     ).toEqual([]);
   });
 
-  test.each(['Water-Mill Wend', 'oldMill'])(
+  test.each(['Water-Mill Wend', 'oldMill', 'Mills I, II'])(
     'ignores the alternative name %s',
     (name) => {
       expect(
@@ -197,6 +198,15 @@ describe('unusable values', () => {
       ).toEqual([]);
     },
   );
+
+  test('does not say that an opera house has a theatre', () => {
+    expect(
+      listTexts('purpose', {
+        place: buildTypedPlace('Royal Opera', 'operaHouse'),
+        map: buildMapFacts({ building: 'yes', amenity: 'theatre' }),
+      }),
+    ).toEqual([]);
+  });
 
   test('omits a denomination that the name states', () => {
     expect(

@@ -1,7 +1,7 @@
 import { countWords, LOCALE_TAGS, normalizeText } from '@hereabouts/contracts';
 import { PROPERTIES } from '../../places/itemProperties';
 import type { PlaceSources } from '../../places/placeSources';
-import { includesType } from '../names/includesType';
+import { includesType, isType } from '../names/includesType';
 import { listTerms } from '../selection/terms';
 import { cleanParagraph } from '../text/cleanParagraph';
 import { isSpeakableSentence } from '../text/isSpeakableSentence';
@@ -39,9 +39,12 @@ export function describePurpose({
     map?.tags.amenity === 'place_of_worship'
       ? [...denominations, ...readTerms(sources, 'religion', 'religion')]
       : [];
-  const uses = map?.tags.building
-    ? readTerms(sources, 'currentUse', 'tourism', 'amenity', 'office')
-    : [];
+  const type = getTypeNoun(place, language);
+  // The map tags every opera house as a theatre.
+  const uses =
+    map?.tags.building && !isType(type, 'operaHouse')
+      ? readTerms(sources, 'currentUse', 'tourism', 'amenity', 'office')
+      : [];
   const isAbsentFromName = ({ value }: SourcedValue<string>): boolean =>
     !listTerms(value, language).some((term) =>
       normalizeText(place.name).includes(term),
@@ -49,7 +52,6 @@ export function describePurpose({
   const themes = readTerms(sources, 'museumTheme', 'museum').filter(
     isAbsentFromName,
   );
-  const type = getTypeNoun(place, language);
   return [
     ...renderFact(
       'religion',

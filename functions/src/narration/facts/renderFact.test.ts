@@ -46,3 +46,7 @@ test('omits the subtitle of a name', () => {
 test('omits a name that the voice cannot read', () => {
   expect(describeName('en', '浅草寺', 'temple')).toBe('a temple');
 });
+
+test('omits a name that is only a type', () => {
+  expect(describeName('es', 'Museum', 'museum')).toBe('un museo');
+});

@@ -1,4 +1,4 @@
-import type { Language, Place } from '@hereabouts/contracts';
+import { LANGUAGES, type Language, type Place } from '@hereabouts/contracts';
 import type { PlaceSources } from '../../places/placeSources';
 import {
   capitalizeText,
@@ -35,7 +35,11 @@ export function getTypeNoun(place: Place, language: Language): TypeNoun {
 
 export function describePlace(place: Place, language: Language): string {
   const type = getTypeNoun(place, language);
-  const name = cleanName(place.name);
+  // An unnamed place is called by its type, perhaps in the local language.
+  const isUnnamed = LANGUAGES.some((nameLanguage) =>
+    findTypeNoun(place.name, nameLanguage),
+  );
+  const name = isUnnamed ? undefined : cleanName(place.name);
   // `La Tour Carrée` is inflected like `Tour Carrée`, instead of being quoted.
   const bareName = name?.replace(LEADING_ARTICLE, '') ?? '';
   const isInflectable = findNameNoun(bareName) && includesType(bareName, type);

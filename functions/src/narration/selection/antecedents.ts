@@ -48,8 +48,11 @@ function hasOwnContext(
   const { text, section, headings, sentenceIndex } = sentence;
   const mentionsPlace = maskedText.includes(PLACE_TOKEN);
   const opensParagraph = sentenceIndex === 0;
+  const isDated = findYear(text) !== undefined;
+  // `The tower was 50 metres high` is true of a time that was given before.
+  const needsDate = !isDated && lexicon.pastVerb.test(text);
   if (isInIntroduction(sentence)) {
-    return opensParagraph || mentionsPlace;
+    return mentionsPlace || (opensParagraph && !needsDate);
   }
   if (opensSection) {
     // A subsection can be about a detail that only its heading names.
@@ -59,9 +62,7 @@ function hasOwnContext(
       lexicon.preferredHeading.test(section)
     );
   }
-  const isDated = findYear(text) !== undefined;
-  if (!isDated && lexicon.pastVerb.test(text)) {
-    // `The tower was 50 metres high` is true of a time that its section gave.
+  if (needsDate) {
     return false;
   }
   // A town's name is in most sentences, whatever they are about.

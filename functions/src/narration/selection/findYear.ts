@@ -1,7 +1,7 @@
 import { parseRomanNumeral } from '../../speech/spokenText/romanNumerals';
 import type { ArticleSentence } from '../text/parseArticle';
 
-const YEAR = /(?<![\d.,])\b(?:1\d{3}|20\d{2})(?!\d)/;
+const YEAR = /(?<![\d.,])\b(?:1\d{3}|20\d{2})(?!\d| (?:k?m\b|k?m2|m[eè]t[er]))/;
 /** Norwegian writes a century like a year: `1300-tallet`. */
 const ARABIC_CENTURY = /\b\d{1,2}(?=(?:st|nd|rd|th)[ -]century|\. Jahrhundert)/;
 const ROMAN_CENTURY = /\b[IVX]{1,5}(?=er? siècle)|(?<=siglo )[IVX]{1,5}\b/i;

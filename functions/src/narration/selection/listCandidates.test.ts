@@ -41,14 +41,15 @@ test('a later paragraph about the present place is independent', () => {
   ).toEqual([]);
 });
 
-test.each(['The mill was never rebuilt.', 'After the war, the mill was sold.'])(
-  'a sentence that presupposes an event depends on it: %s',
-  (text) => {
-    expect(getLastCandidate(CONTEXT, text).dependencies).toMatchObject([
-      { text: CONTEXT },
-    ]);
-  },
-);
+test.each([
+  'The mill was never rebuilt.',
+  'Brandt Hall was a fine house.',
+  'After the war, the mill was sold.',
+])('a sentence that presupposes an event depends on it: %s', (text) => {
+  expect(getLastCandidate(CONTEXT, text).dependencies).toMatchObject([
+    { text: CONTEXT },
+  ]);
+});
 
 test('the body of an article without headings scores below its introduction', () => {
   const text = 'The mill has two wheels.';
@@ -68,4 +69,10 @@ test('a leading connective lowers the score', () => {
   expect(getLastCandidate('But the mill is damp.').score).toBeLessThan(
     getLastCandidate('The mill is damp.').score,
   );
+});
+
+test('a measurement is not a year', () => {
+  expect(
+    getLastCandidate('The mill has a floor of 1450 m².').year,
+  ).toBeUndefined();
 });

@@ -57,7 +57,7 @@ export function scoreSentence(
     [sentenceIndex === 0, 0.5],
     [maskedText.slice(0, SUBJECT_LENGTH).includes(PLACE_TOKEN), 0.5],
     // A sentence with `but` starts a turn of the story that may not fit.
-    [lexicon.connectivePrefix.test(text), -0.5],
+    [lexicon.connectivePrefix.test(text), -1.25],
     [roles.length > 0, 1],
     [roles.length > 1, 0.5],
     [lexicon.lowInterestPhrase.test(text) || /[%€$£]/.test(text), -3.5],

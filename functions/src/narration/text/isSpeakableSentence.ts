@@ -18,7 +18,8 @@ const DEFECT_PATTERNS = {
   isoDate: /\d{4}-\d\d-\d\d/,
   /** The gap that a template leaves when the extract omits its text. */
   omittedText: / [.,]|[,:;][.,;]|« ?»|""|“”/,
-  omittedNumber: /[\p{Ll}.] (?:km|k?m[²2])[ .,]/u,
+  omittedNumber:
+    /[\p{Ll}.] (?:km|k?m[²2])[ .,]|\b(?:mit|rund) (?:Millionen|Einwohner|Quadrat\w*meter)/u,
 };
 
 function countMatches(text: string, pattern: RegExp): number {

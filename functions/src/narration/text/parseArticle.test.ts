@@ -48,6 +48,10 @@ test.each([
   expect(sentences.map((sentence) => sentence.text)).toEqual([FIRST_SENTENCE]);
 });
 
+test('omits a sentence whose number came from a template', () => {
+  expect(parseArticle('Wend ist eine Stadt mit Einwohnern.', 'de')).toEqual([]);
+});
+
 test('resumes after a list', () => {
   const sentences = parseArticle(
     `The owners were:\nJohn Smith\n${FIRST_SENTENCE}`,

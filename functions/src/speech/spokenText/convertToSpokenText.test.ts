@@ -42,6 +42,7 @@ const CONVERSIONS = {
     ['bl.a. 20 000 m²', 'blant annet 20000 kvadratmeter'],
   ],
   de: [
+    ['des deutschen Königs Otto II.', 'des deutschen Königs Otto des zweiten.'],
     ['die Lagerhalle IV.', 'die Lagerhalle 4.'],
     ['die Rue Albert II im Süden', 'die Rue Albert der zweite im Süden'],
     [
@@ -65,6 +66,7 @@ const CONVERSIONS = {
     ['z. B. St. Martin', 'zum Beispiel Sankt Martin'],
   ],
   fr: [
+    ['à l’échelle 1/20', 'à l’échelle 1 sur 20'],
     ['à 6h30', 'à 6 heures 30'],
     ['30 km/h', '30 kilomètres-heure'],
     ['le quai Henri-IV', 'le quai Henri quatre'],
@@ -78,6 +80,7 @@ const CONVERSIONS = {
     ['3,5 km', '3,5 kilomètres'],
   ],
   es: [
+    ['St. Martin Nr. 2', 'San Martin número 2'],
     ['el III conde', 'el tercer conde'],
     ['la IV duquesa', 'la cuarta duquesa'],
     ['Carlos III', 'Carlos tercero'],

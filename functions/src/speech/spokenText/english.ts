@@ -58,7 +58,7 @@ export const englishRules: Rule[] = [
     'Jr\\.': 'Junior',
     'ca?\\.(?= \\d)': 'around',
     'approx\\.': 'approximately',
-    '[Nn]o\\.(?= \\d)': 'number',
+    '[Nn][or]\\.(?= \\d)': 'number',
     'e\\.g\\.': 'for example',
     'i\\.e\\.': 'that is',
     'etc\\.': 'and so on',

@@ -30,7 +30,7 @@ export const frenchRules: Rule[] = [
     Mme: 'Madame',
     Mgr: 'Monseigneur',
     'Dr\\.?(?= \\p{Lu})': 'docteur',
-    '[Nn][o°º](?= \\d)': 'numéro',
+    '(?:[Nn][o°º]|Nr\\.)(?= \\d)': 'numéro',
     'env\\.': 'environ',
     'etc\\.': 'et cetera',
     '(?:av\\.|avant) J\\.-?C\\.?': 'avant Jésus-Christ',
@@ -41,6 +41,10 @@ export const frenchRules: Rule[] = [
   createRule(
     /(\d{1,2}) ?h ?(\d\d)/u,
     ([, hours, minutes]) => `${hours} heures ${minutes}`,
+  ),
+  createRule(
+    /(?<!\/)(\d)\/(\d+)(?!\/)/u,
+    ([, dividend, divisor]) => `${dividend} sur ${divisor}`,
   ),
   createUnitRule({
     'km/h': ['un kilomètre-heure', 'kilomètres-heure'],

@@ -65,7 +65,7 @@ function findCase(textBefore: string, name: string): GrammaticalCase {
     if (GENITIVE_WORD.test(word)) {
       return 'genitive';
     }
-    if (!/^\p{Lu}\p{L}+$|(?:isch|lich|ig|er)en$/u.test(word)) {
+    if (!/^\p{Lu}\p{L}+$|(?:sch|lich|ig|er)en$/u.test(word)) {
       break;
     }
   }

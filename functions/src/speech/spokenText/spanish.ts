@@ -34,13 +34,14 @@ function formatRomanNumeral(numeral: string, isFeminine = false): string {
 export const spanishRules: Rule[] = [
   joinDigitGroups,
   ...createAbbreviationRules({
+    'St\\.': 'San',
     'Sta\\.': 'Santa',
     'Sto\\.': 'Santo',
     'Ntra\\.': 'Nuestra',
     'Sra\\.': 'Señora',
     'Sr\\.': 'señor',
     'Dr\\.': 'doctor',
-    '[Nn]\\.?[º°]|núm\\.': 'número',
+    '[Nn]\\.?[º°]|núm\\.|Nr\\.': 'número',
     'aprox\\.': 'aproximadamente',
     'ca?\\.(?= \\d)': 'hacia',
     'p\\. ?ej\\.': 'por ejemplo',

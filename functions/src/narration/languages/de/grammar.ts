@@ -18,7 +18,7 @@ const NEUTER_FOREIGN_NOUN = createPrefixPattern(`musée, museo, palais, grand
   muséum, monasterio, real monasterio, ancien hôtel, hôpital`);
 /** Adjectives from place names, such as `Berliner`, are not inflected. */
 const INFLECTED_ADJECTIVE =
-  /^(alt|neu|groß|klein|hoh|lang|breit|ober|unter|rot|weiß|schwarz|grün|golden|erst|zweit|\p{L}+(?:isch|lich|ig)|deutsch)e[rs]?$/iu;
+  /^(alt|neu|groß|klein|hoh|lang|breit|ober|unter|rot|weiß|schwarz|grün|golden|erst|zweit|\p{L}+(?:isch|lich|malig)|heilig|deutsch)e[rs]?$/iu;
 
 export function getDefiniteNoun({ noun, gender }: TypeNoun): string {
   return `${ARTICLES.nominative[gender]} ${noun}`;

@@ -135,7 +135,7 @@ export const germanTemplates: Templates = {
       'Mehr als das weiß ich über diesen Ort und seine Geschichte bisher nicht.',
     ],
     formatLinks: (provider) => [
-      `Den ganzen Text gibt es bei ${provider}, und den Link findest du unter „Quellen“.`,
+      `Nachlesen kannst du bei ${provider}, und den Link dazu findest du unter „Quellen“.`,
     ],
     formatForeignLinks: (provider, languageName) => [
       `Bei ${provider} steht mehr dazu auf ${languageName}, und den Link findest du unter „Quellen“.`,

@@ -54,7 +54,7 @@ export const englishLexicon: Lexicon = {
     located at #, situated at #, postcode, postal code, telephone number,
     website, nearest station, metro stations, métro stations, is served by,
     bus line*, bus route*, coordinates, metro station, métro station,
-    pursuant to`),
+    pursuant to, by metro, by bus, by tram`),
 
   omissions: [
     /(?<=\bat )(?:No\. |number )?\d{1,3}[a-z]?,? (?=\p{Lu}\p{Ll}|rue |avenue )/gu,
@@ -115,5 +115,5 @@ export const englishLexicon: Lexicon = {
     bounded by, intersection of, replica*, modeled on, modelled on,
     several theories, various theories, podcast*, online, management, staff of,
     chairman, is disputed, are disputed, is * disputed, are * disputed,
-    is unclear, is uncertain, is unknown, is not known`),
+    is unclear, is uncertain, is unknown, is not known, head office`),
 };

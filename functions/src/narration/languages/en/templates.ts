@@ -23,7 +23,8 @@ export const englishTemplates: Templates = {
   terms: englishTerms,
   pronouns: { masculine: 'it', feminine: 'it', neuter: 'it' },
   genericNoun: { noun: 'place', gender: 'neuter' },
-  getDefiniteNoun: ({ noun }) => `the ${noun}`,
+  getDefiniteNoun: ({ noun }) =>
+    `the ${noun.replace(/^(historic|memorial) /, '')}`,
   describePlace,
   announceArea: (name) => [
     `Here is a little more about ${formatArea(name)}.`,
@@ -129,7 +130,7 @@ export const englishTemplates: Templates = {
       'So far, I know no more than this about the place and its story.',
     ],
     formatLinks: (provider) => [
-      `You will find a link to the whole text on ${provider} under Sources.`,
+      `You can read about it on ${provider}, and the link is under Sources.`,
     ],
     formatForeignLinks: (provider, languageName) => [
       `There is more about it in ${languageName} on ${provider}, with a link under Sources.`,

@@ -144,7 +144,7 @@ export const spanishTemplates: Templates = {
       'De momento no sé nada más acerca de este lugar ni de su historia.',
     ],
     formatLinks: (provider) => [
-      `El texto completo está en ${provider}, y encontrarás el enlace en la lista de fuentes.`,
+      `${provider} le dedica un texto, y encontrarás el enlace en la lista de fuentes.`,
     ],
     formatForeignLinks: (provider, languageName) => [
       `${provider} cuenta más en ${languageName}, y encontrarás el enlace en la lista de fuentes.`,

@@ -1,7 +1,10 @@
 import type { Gender } from '../../../places/placeTypes';
 import { createPrefixPattern } from '../../text/wordPatterns';
 
-/** Includes adjectives that precede the noun and show its gender. */
+/**
+ * Includes adjectives that precede the noun and show its gender. French elides
+ * the article of `opéra`, and the other languages treat it as feminine.
+ */
 export const frenchNameNouns: [Gender, RegExp][] = [
   [
     'feminine',
@@ -12,12 +15,12 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     passerelle, île, rue, ruelle, avenue, allée, impasse, place, cour, route,
     promenade, cité, rotonde, montée, nouvelle, esplanade, rampe, guerre,
     bataille, révolution, libération, résistance, inondation, crue, ancienne,
-    petite, vieille, première, seconde`),
+    petite, vieille, première, seconde, opéra`),
   ],
   [
     'masculine',
     createPrefixPattern(`musée, palais, château, hôtel, pavillon, couvent,
-    cloître, oratoire, théâtre, opéra, collège, lycée, institut, pont, aqueduc,
+    cloître, oratoire, théâtre, collège, lycée, institut, pont, aqueduc,
     arc, obélisque, mémorial, monument, buste, tombeau, moulin, jardin, parc,
     square, cimetière, marché, centre, boulevard, quai, passage, chemin, cours,
     parvis, port, escalier, muséum, espace, casino, donjon, nouveau, quartier,

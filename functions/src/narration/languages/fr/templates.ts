@@ -149,7 +149,7 @@ export const frenchTemplates: Templates = {
       'À ce jour, je n’en sais pas plus sur ce lieu et son histoire.',
     ],
     formatLinks: (provider) => [
-      `Le texte complet est sur ${provider}, et le lien figure dans les sources.`,
+      `${provider} lui consacre un texte, dont le lien figure dans la liste des sources.`,
     ],
     formatForeignLinks: (provider, languageName) => [
       `${provider} en dit plus en ${languageName}, et le lien figure dans les sources.`,

@@ -102,5 +102,6 @@ export const norwegianLexicon: Lexicon = {
     ansatte, sammenslå*, slått sammen, grenser, registrert, valgkrets,
     # besøkende, besøkstall*, næringsliv*, regionale, parkering*,
     stortingsmelding, folketall*, kommunene, kvadratmeter, avgrense*,
-    flere teorier, kommuneloven, er ukjent, er usikker*, er omstridt`),
+    flere teorier, kommuneloven, er ukjent, er usikker*, er omstridt,
+    *direktør*, direksjon*`),
 };

@@ -119,7 +119,7 @@ export const norwegianTemplates: Templates = {
       'Så langt vet jeg ikke mer enn dette om stedet og historien bak det.',
     ],
     formatLinks: (provider) => [
-      `Du finner en lenke til hele teksten på ${provider} hvis du ser under Kilder.`,
+      `Du kan også lese om stedet på ${provider}, og lenken finner du under Kilder.`,
     ],
     formatForeignLinks: (provider, languageName) => [
       `Det står mer på ${languageName} på ${provider}, og lenken dit finner du under Kilder.`,
