@@ -102,7 +102,7 @@ describe.each(LANGUAGES)('with a single fact in %s', (language) => {
   const base = createKnowledgeBase(
     buildPlaceSources({
       language,
-      place: buildTypedPlace('Sankt Olav', 'church', language),
+      place: buildTypedPlace('Sankt Olav', 'statue', language),
       map: buildMapFacts({ height: '34' }),
     }),
   );

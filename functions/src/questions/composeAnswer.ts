@@ -2,10 +2,10 @@ import { ANSWER_WORD_RANGE } from '@hereabouts/contracts';
 import { createScript } from '../narration/createScript';
 import { applyPronouns, countDraftWords } from '../narration/draft';
 import { listClosingSentences } from '../narration/facts/listClosingSentences';
-import type { Script } from '../narration/script';
+import type { Script, SourcedSentence } from '../narration/script';
 import { INTENT_RULES, type Intent, type Topic } from './intents';
 import type { KnowledgeBase } from './knowledgeBase';
-import { createPassage, isRestatedBy, type Passage } from './passages/passage';
+import { isRestatedBy, type Passage } from './passages/passage';
 
 /** About 20 seconds of speech. Padding stops at the minimum length instead. */
 const TARGET_WORD_COUNT = 50;
@@ -100,7 +100,7 @@ function isRedundant(
 function listPadding(
   lead: Passage,
   intent: Intent | undefined,
-  { passages, sources }: KnowledgeBase,
+  { passages }: KnowledgeBase,
 ): Passage[] {
   const relatedTopics = (intent && INTENT_RULES[intent].relatedTopics) ?? [];
   const generalPassages = passages.filter(
@@ -116,10 +116,19 @@ function listPadding(
       ({ paragraphId }) => paragraphId === lead.paragraphId,
     ),
     ...generalPassages,
-    ...listClosingSentences(sources).map((sentence) =>
-      createPassage(sentence, 'fact', sources),
-    ),
   ];
+}
+
+/** The fewest closing sentences that bring `answer` to the minimum length. */
+function listEnding(
+  answer: readonly Passage[],
+  { sources }: KnowledgeBase,
+): SourcedSentence[] {
+  return listClosingSentences(sources).filter(
+    (_sentence, index, sentences) =>
+      countDraftWords([...answer, ...sentences.slice(index + 1)]) <
+      ANSWER_WORD_RANGE.min,
+  );
 }
 
 /** Leads with the first of `matches`, and continues with related sentences. */
@@ -152,5 +161,8 @@ export function composeAnswer(
     TARGET_WORD_COUNT,
   );
   appendPassages(listPadding(lead, intent, base), ANSWER_WORD_RANGE.min);
-  return createScript(base.sources, applyPronouns(answer));
+  return createScript(base.sources, [
+    ...applyPronouns(answer),
+    ...listEnding(answer, base),
+  ]);
 }
