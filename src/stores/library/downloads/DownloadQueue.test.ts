@@ -121,6 +121,14 @@ describe('on mobile data', () => {
     expect(fileStorage.files.size).toBe(0);
   });
 
+  test('the place of a waiting download stays on the phone', async () => {
+    await downloadPlace();
+
+    const { stores } = await restartOffline(phone);
+
+    expect(stores.places.getPlace(place.id)).toEqual(place);
+  });
+
   test.each([
     ['Wi-Fi returns', () => setNetwork(phone, { isWifi: true })],
     ['the user chooses Download now', () => downloads.allowMobileData(target)],

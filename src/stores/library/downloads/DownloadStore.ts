@@ -39,6 +39,10 @@ export class DownloadStore {
       context: false,
       subscriptions: false,
     });
+    // The Library shows a place's photo before its download has finished.
+    context.places.references.addSource(() =>
+      this.queue.jobs.flatMap(({ request }) => request.stopPlaceIds),
+    );
   }
 
   /** Newest first. */
@@ -118,6 +122,7 @@ export class DownloadStore {
   }
 
   downloadPlace(place: Place, colorScheme: ColorScheme): Promise<void> {
+    this.context.places.addMissingPlaces([place]);
     return this.enqueueDownload({
       target: { type: 'place', id: place.id },
       title: place.name,
