@@ -35,9 +35,9 @@ export const commonMessages = defineMessages({
     sources: 'Sources',
     adaptationNotice:
       'This text is shortened and adapted from these sources, and shared under CC BY-SA 4.0.',
-    placeCount_zero: '{{count}} places',
-    placeCount_one: '{{count}} place',
-    placeCount_other: '{{count}} places',
+    placeCount_zero: '{{count}}\u00a0places',
+    placeCount_one: '{{count}}\u00a0place',
+    placeCount_other: '{{count}}\u00a0places',
   },
   nb: {
     tabs: {
@@ -69,9 +69,9 @@ export const commonMessages = defineMessages({
     sources: 'Kilder',
     adaptationNotice:
       'Teksten er forkortet og bearbeidet fra disse kildene, og deles under CC BY-SA 4.0.',
-    placeCount_zero: '{{count}} steder',
-    placeCount_one: '{{count}} sted',
-    placeCount_other: '{{count}} steder',
+    placeCount_zero: '{{count}}\u00a0steder',
+    placeCount_one: '{{count}}\u00a0sted',
+    placeCount_other: '{{count}}\u00a0steder',
   },
   de: {
     tabs: {
@@ -103,9 +103,9 @@ export const commonMessages = defineMessages({
     sources: 'Quellen',
     adaptationNotice:
       'Dieser Text ist eine gekürzte Bearbeitung dieser Quellen und steht unter CC BY-SA 4.0.',
-    placeCount_zero: '{{count}} Orte',
-    placeCount_one: '{{count}} Ort',
-    placeCount_other: '{{count}} Orte',
+    placeCount_zero: '{{count}}\u00a0Orte',
+    placeCount_one: '{{count}}\u00a0Ort',
+    placeCount_other: '{{count}}\u00a0Orte',
   },
   fr: {
     tabs: {
@@ -137,9 +137,9 @@ export const commonMessages = defineMessages({
     sources: 'Sources',
     adaptationNotice:
       'Ce texte, abrégé et adapté de ces sources, est partagé sous licence CC BY-SA 4.0.',
-    placeCount_zero: '{{count}} lieu',
-    placeCount_one: '{{count}} lieu',
-    placeCount_other: '{{count}} lieux',
+    placeCount_zero: '{{count}}\u00a0lieu',
+    placeCount_one: '{{count}}\u00a0lieu',
+    placeCount_other: '{{count}}\u00a0lieux',
   },
   es: {
     tabs: {
@@ -171,8 +171,8 @@ export const commonMessages = defineMessages({
     sources: 'Fuentes',
     adaptationNotice:
       'Este texto es una adaptación abreviada de estas fuentes y se comparte bajo CC BY-SA 4.0.',
-    placeCount_zero: '{{count}} lugares',
-    placeCount_one: '{{count}} lugar',
-    placeCount_other: '{{count}} lugares',
+    placeCount_zero: '{{count}}\u00a0lugares',
+    placeCount_one: '{{count}}\u00a0lugar',
+    placeCount_other: '{{count}}\u00a0lugares',
   },
 });
