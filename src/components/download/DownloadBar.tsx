@@ -83,16 +83,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: SPACING.lg,
-    rowGap: SPACING.xs,
+    rowGap: SPACING.sm,
   },
-  status: { flexGrow: 1 },
+  // The status takes the free width, unless the actions have their own line.
+  status: { flexGrow: 100 },
   actions: {
+    flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+    justifyContent: 'space-around',
     columnGap: SPACING.md,
   },
 });

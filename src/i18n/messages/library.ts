@@ -134,8 +134,8 @@ export const libraryMessages = defineMessages({
       },
     },
     olderWalks: 'Ältere anzeigen',
-    downloadSummary_one: '{{count}} Download · {{size}} auf diesem Handy',
-    downloadSummary_other: '{{count}} Downloads · {{size}} auf diesem Handy',
+    downloadSummary_one: '{{count}} Download · {{size}} belegt',
+    downloadSummary_other: '{{count}} Downloads · {{size}} belegt',
     downloadType: {
       route: 'Route',
       place: 'Ort',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/feedback/Badge';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/layout/Section';
 import { StackScreen } from '../../components/layout/StackScreen';
@@ -10,7 +11,6 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Logo } from '../../components/Logo';
 import { Typography } from '../../components/Typography';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { joinDetails } from '../../i18n/format';
 import { SPACING } from '../../theme/tokens';
 import { listCreditSections } from './listCreditSections';
 
@@ -37,7 +37,8 @@ export function AboutScreen(): ReactElement {
                 role="link"
                 title={name}
                 titleVariant="bodyStrong"
-                subtitle={joinDetails(description, license)}
+                subtitle={description}
+                detail={license ? <Badge tone="muted" label={license} /> : null}
                 trailing={
                   <Icon name="open-in-new" size={18} color="textMuted" />
                 }

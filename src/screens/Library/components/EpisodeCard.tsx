@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../../components/controls/Chip';
 import { Banner } from '../../../components/feedback/Banner';
 import { IconLabel } from '../../../components/IconLabel';
@@ -9,14 +8,13 @@ import { Card } from '../../../components/lists/Card';
 import { ListRow } from '../../../components/lists/ListRow';
 import { PlaceThumbnail } from '../../../components/place/PlaceThumbnail';
 import { SourcesChip } from '../../../components/sources/SourcesChip';
-import { Typography } from '../../../components/Typography';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStores } from '../../../hooks/useStores';
 import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme/tokens';
-import { usePalette } from '../../../theme/usePalette';
 import { useEpisodePlayback } from '../useEpisodePlayback';
+import { EpisodeText } from './EpisodeText';
 import { MINUTE_MS, SECOND_MS, type Episode } from '@hereabouts/contracts';
 
 interface EpisodeCardProps {
@@ -30,7 +28,6 @@ export const EpisodeCard = observer(function EpisodeCard({
   isCorrected,
 }: EpisodeCardProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const navigation = useAppNavigation();
   const { formatDuration } = useFormat();
   const place = useStores().places.getPlace(episode.placeId);
@@ -55,22 +52,10 @@ export const EpisodeCard = observer(function EpisodeCard({
             label={t('library.walk.corrected')}
           />
         )}
-        <Typography variant="transcript">
-          {episode.sentences.map(({ text }, index) => (
-            <Fragment key={index}>
-              {index > 0 && ' '}
-              <Text
-                style={
-                  index === sentenceIndex && {
-                    backgroundColor: palette.accentSoft,
-                  }
-                }
-              >
-                {text}
-              </Text>
-            </Fragment>
-          ))}
-        </Typography>
+        <EpisodeText
+          sentences={episode.sentences}
+          highlightedIndex={sentenceIndex}
+        />
         <ChipGroup>
           <SourcesChip sources={episode.sources} />
           <Chip

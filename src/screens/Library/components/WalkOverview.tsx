@@ -30,4 +30,4 @@ export const WalkOverview = observer(function WalkOverview({
   );
 });
 
-const styles = StyleSheet.create({ map: { height: 240 } });
+const styles = StyleSheet.create({ map: { height: 260 } });
