@@ -64,7 +64,10 @@ export class PhonePage {
       .getByText(text)
       .filter({ visible: true })
       .first()
-      .evaluate((element) => element.scrollIntoView());
+      .evaluate((element) => {
+        element.style.scrollMarginTop = '24px';
+        element.scrollIntoView();
+      });
   }
 
   /** For a short label, which a sentence of the transcript can contain too. */
