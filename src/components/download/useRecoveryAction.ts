@@ -27,7 +27,7 @@ export function useRecoveryAction(
     case 'storageFull':
       return {
         icon: 'refresh',
-        label: t('common.retry'),
+        label: t('downloads.retry'),
         onPress: () => downloads.retryDownload(target),
       };
     case 'outdated':

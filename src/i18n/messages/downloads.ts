@@ -4,6 +4,7 @@ export const downloadsMessages = defineMessages({
   en: {
     download: 'Download',
     downloadNow: 'Download now',
+    retry: 'Retry',
     update: 'Update',
     cancel: 'Cancel download',
     delete: 'Delete download',
@@ -27,6 +28,7 @@ export const downloadsMessages = defineMessages({
   nb: {
     download: 'Last ned',
     downloadNow: 'Last ned nå',
+    retry: 'Prøv igjen',
     update: 'Oppdater',
     cancel: 'Avbryt nedlastingen',
     delete: 'Slett nedlastingen',
@@ -50,6 +52,7 @@ export const downloadsMessages = defineMessages({
   de: {
     download: 'Download',
     downloadNow: 'Jetzt laden',
+    retry: 'Nochmal',
     update: 'Aktualisieren',
     cancel: 'Download abbrechen',
     delete: 'Download löschen',
@@ -73,6 +76,7 @@ export const downloadsMessages = defineMessages({
   fr: {
     download: 'Télécharger',
     downloadNow: 'Lancer maintenant',
+    retry: 'Réessayer',
     update: 'Mettre à jour',
     cancel: 'Annuler le téléchargement',
     delete: 'Supprimer le téléchargement',
@@ -96,6 +100,7 @@ export const downloadsMessages = defineMessages({
   es: {
     download: 'Descargar',
     downloadNow: 'Descargar ahora',
+    retry: 'Reintentar',
     update: 'Actualizar',
     cancel: 'Cancelar la descarga',
     delete: 'Eliminar la descarga',
