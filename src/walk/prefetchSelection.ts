@@ -7,8 +7,8 @@ import { SECOND_MS, type Place } from '@hereabouts/contracts';
 const MAX_DISTANCE_TO_TRIGGER_M = 60;
 /** The user can turn either way, but each further place costs mobile data. */
 const PREFETCH_COUNT = 2;
-/** About 10 s of walking. Few places come this close without triggering. */
-const MAX_IMMINENT_DISTANCE_M = 15;
+/** About 7 s of walking. Few places come this close without triggering. */
+const MAX_IMMINENT_DISTANCE_M = 10;
 /** Covers one call, and excludes most stops at traffic lights. */
 const MAX_REMAINING_COOLDOWN_MS = 10 * SECOND_MS;
 

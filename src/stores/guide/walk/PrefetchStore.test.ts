@@ -18,7 +18,7 @@ function listStoredPhotoUrls({
 test('has the audio and the photo on the phone before the trigger', async () => {
   const app = await launchWalk(createTownServices({ places: [gate] }));
 
-  await app.moveTo(450);
+  await app.moveTo(454);
 
   expect(
     [...app.services.fileStorage.files.keys()]

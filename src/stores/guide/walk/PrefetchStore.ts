@@ -14,7 +14,10 @@ import { combineSubscriptions, runEffectWhile } from '../subscriptions';
 import type { GuideStore } from './GuideStore';
 import type { RouteProgressStore } from './RouteProgressStore';
 import type { WalkStore } from './WalkStore';
-import type { Place } from '@hereabouts/contracts';
+import { SECOND_MS, type Place } from '@hereabouts/contracts';
+
+/** Enough for one photo. Earlier, a nearer place often replaces the pending one. */
+const PHOTO_LEAD_TIME_MS = 4 * SECOND_MS;
 
 type Context = ContentContext & {
   guide: GuideStore;
@@ -61,13 +64,16 @@ export class PrefetchStore {
     return [...places].filter((place) => place !== undefined);
   }
 
+  /** Also true between narrations. */
+  private get isNarrationEnding(): boolean {
+    const { durationMs, positionMs } = this.context.player;
+    return durationMs - positionMs <= PHOTO_LEAD_TIME_MS;
+  }
+
   /** The place that will probably start within seconds. */
   private get imminentPlace(): Place | undefined {
-    const { guide, player } = this.context;
-    const isNarrationEnding =
-      !player.episode ||
-      player.sentenceIndex === player.episode.sentences.length - 1;
-    if (!this.canPrefetch || !isNarrationEnding) {
+    const { guide } = this.context;
+    if (!this.canPrefetch || !this.isNarrationEnding) {
       return undefined;
     }
     return (
