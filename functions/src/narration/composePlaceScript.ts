@@ -9,7 +9,7 @@ import {
   type DraftSentence,
 } from './draft';
 import type { FactSentence } from './facts/factSentence';
-import { listClosingSentences } from './facts/listClosingSentences';
+import { listPaddingSentences } from './facts/listClosingSentences';
 import { listFactSentences } from './facts/listFactSentences';
 import type { Script } from './script';
 import { countSentenceWords, type Candidate } from './selection/candidate';
@@ -86,7 +86,7 @@ export function composePlaceScript(sources: PlaceSources): Script | undefined {
   if (!isLongEnough(sentences)) {
     sentences = appendEnding(
       composeSentences(candidates, facts, -Infinity, sources),
-      listClosingSentences(sources),
+      listPaddingSentences(sources),
     );
   }
   return isLongEnough(sentences)

@@ -57,13 +57,13 @@ export function padSentences(
   );
 }
 
-/** Appends the shortest suffix of `ending` that reaches the minimum length. */
+/** Appends as much of `ending` as the minimum length needs, its first sentence last. */
 export function appendEnding(
   sentences: readonly DraftSentence[],
   ending: readonly DraftSentence[],
 ): DraftSentence[] {
   const result = [...sentences];
-  for (const sentence of [...ending].reverse()) {
+  for (const sentence of ending) {
     if (!isLongEnough(result)) {
       result.splice(sentences.length, 0, sentence);
     }

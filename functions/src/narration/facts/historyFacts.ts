@@ -1,8 +1,9 @@
-import { normalizeText, type PlaceCategory } from '@hereabouts/contracts';
+import type { PlaceCategory } from '@hereabouts/contracts';
 import { PROPERTIES } from '../../places/itemProperties';
 import type { LinkedSubject, PlaceSources } from '../../places/placeSources';
 import { cleanName } from '../names/cleanName';
 import { findNameNoun } from '../names/findNameNoun';
+import { isDistinctName } from '../names/isDistinctName';
 import type { FactSentence } from './factSentence';
 import { convertTimeToPeriod, parseDateTag } from './parsePeriod';
 import { getExactYear, type Period } from './period';
@@ -31,8 +32,6 @@ const STRUCTURE_CATEGORIES: PlaceCategory[] = [
 const WORLD_HERITAGE_IDS = ['Q9259', 'Q43113623'];
 /** Capitalized words and particles. Any other name may be a foreign phrase. */
 const PERSONAL_NAME = /^(?:(?:\p{Lu}\S*|de|von|van|der|da|di|of|av)(?: |$))+$/u;
-/** Excludes identifiers such as `oldMill`, and lists. */
-const SINGLE_NAME = /^\p{Lu}[^,]*$/u;
 
 /** The names of the people or events in `relation` to the place. */
 function readSubjectNames(
@@ -218,21 +217,11 @@ export function describeNames({
       readLabels(sources, PROPERTIES.dedicatedTo),
     ),
   ];
-  const currentName = normalizeText(sources.place.name);
   const readOtherNames = (...keys: string[]): SourcedValue<string>[] =>
     readNameTags(
       sources,
       ...keys.flatMap((key) => [`${key}:${sources.language}`, key]),
-    ).filter(({ value }) => {
-      const name = normalizeText(value);
-      return (
-        SINGLE_NAME.test(value) &&
-        !name.includes(currentName) &&
-        name
-          .split(' ')
-          .some((word) => !currentName.replaceAll(' ', '').includes(word))
-      );
-    });
+    ).filter(({ value }) => isDistinctName(value, sources.place.name));
   return [
     ...nameOrigins.slice(0, 1),
     ...renderFact(

@@ -10,7 +10,10 @@ import {
   buildArticle,
   buildPlaceSources,
 } from '../../../../tests/support/narrationBuilders';
-import { listClosingSentences } from './listClosingSentences';
+import {
+  listClosingSentences,
+  listPaddingSentences,
+} from './listClosingSentences';
 
 const MIN_IDENTITY_WORD_COUNT = 3;
 const foreignSources = [buildSourceRef({ language: 'it' })];
@@ -19,7 +22,7 @@ test.each(LANGUAGES)('fills an episode in any wording in %s', (language) => {
   const wordCounts = Array.from({ length: 200 }, (_, index) => {
     const place = buildPlace({ id: `node/${index}` });
     const sources = buildPlaceSources({ language, place, foreignSources });
-    return countWords(joinSentences(listClosingSentences(sources)));
+    return countWords(joinSentences(listPaddingSentences(sources)));
   });
 
   expect(

@@ -25,22 +25,31 @@ function formatLinks(source: SourceDocument, language: Language): string[] {
     : closing.formatLinks(source.provider);
 }
 
-/**
- * The last resort of a place whose facts and surroundings do not fill the
- * minimum length. Every suffix of the result is a coherent ending.
- */
+/** Sentences about the sources themselves, starting with the most useful. */
 export function listClosingSentences(sources: PlaceSources): SourcedSentence[] {
   const { place, language } = sources;
   const { closing } = TEMPLATES[language];
   const documents = listSourceDocuments(sources);
   const source = documents.find(isProse) ?? documents[0];
   return [
-    closing.invitations,
-    closing.apologies,
     ...(isProse(source) ? [formatLinks(source, language)] : []),
-    closing.farewells,
+    closing.apologies,
+    closing.invitations,
   ].map((variants, index) => ({
     text: selectVariant(variants, `${place.id}/${index}`),
     source,
   }));
+}
+
+/** The last resort of an episode that its facts and surroundings do not fill. */
+export function listPaddingSentences(sources: PlaceSources): SourcedSentence[] {
+  const sentences = listClosingSentences(sources);
+  const { farewells } = TEMPLATES[sources.language].closing;
+  return [
+    {
+      text: selectVariant(farewells, sources.place.id),
+      source: sentences[0].source,
+    },
+    ...sentences,
+  ];
 }

@@ -187,7 +187,7 @@ describe('unusable values', () => {
     ).toEqual([]);
   });
 
-  test.each(['Water-Mill Wend', 'oldMill', 'Mills I, II'])(
+  test.each(['Water-Mill Wend', 'Watermill of Wynd', 'oldMill', 'Mills I, II'])(
     'ignores the alternative name %s',
     (name) => {
       expect(
@@ -199,14 +199,17 @@ describe('unusable values', () => {
     },
   );
 
-  test('does not say that an opera house has a theatre', () => {
-    expect(
-      listTexts('purpose', {
-        place: buildTypedPlace('Royal Opera', 'operaHouse'),
-        map: buildMapFacts({ building: 'yes', amenity: 'theatre' }),
-      }),
-    ).toEqual([]);
-  });
+  test.each(['operaHouse', 'museum'] as const)(
+    'omits the current use of the type %s',
+    (type) => {
+      expect(
+        listTexts('purpose', {
+          place: buildTypedPlace('Apollo', type),
+          map: buildMapFacts({ building: 'yes', amenity: 'theatre' }),
+        }),
+      ).toEqual([]);
+    },
+  );
 
   test('omits a denomination that the name states', () => {
     expect(

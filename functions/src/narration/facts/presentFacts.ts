@@ -40,9 +40,10 @@ export function describePurpose({
       ? [...denominations, ...readTerms(sources, 'religion', 'religion')]
       : [];
   const type = getTypeNoun(place, language);
-  // The map tags every opera house as a theatre.
+  const isTypedByUse =
+    place.category === 'museum' || isType(type, 'operaHouse');
   const uses =
-    map?.tags.building && !isType(type, 'operaHouse')
+    map?.tags.building && !isTypedByUse
       ? readTerms(sources, 'currentUse', 'tourism', 'amenity', 'office')
       : [];
   const isAbsentFromName = ({ value }: SourcedValue<string>): boolean =>

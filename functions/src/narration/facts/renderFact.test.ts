@@ -22,6 +22,7 @@ test.each<NameCase>([
   ['nb', 'Odéon', 'theatre', 'teatret Odéon'],
   ['de', 'Altes Rathaus', 'townHall', 'das Alte Rathaus'],
   ['de', 'Pont Neuf', 'bridge', 'der Pont Neuf, eine Brücke'],
+  ['de', 'Panorama Die Brücke', 'museum', 'das Museum „Panorama Die Brücke“'],
   ['fr', 'Église Saint-Roch', 'church', 'l’église Saint-Roch'],
   ['fr', 'La Tour Carrée', 'tower', 'la tour Carrée'],
   ['es', 'Sky Mirror', 'sculpture', 'la escultura «Sky Mirror»'],

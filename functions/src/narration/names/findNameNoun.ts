@@ -22,10 +22,10 @@ function matchNoun(
   return match && { language, gender: match[0] };
 }
 
-/** A German noun ends a compound, and precedes any lowercase preposition. */
+/** A German noun ends a compound, and precedes any preposition or subtitle. */
 function findGermanNoun(name: string): NameNoun | undefined {
   return name
-    .split(/ \p{Ll}/u)[0]
+    .split(/ (?:\p{Ll}|D(?:er|ie|as) )/u)[0]
     .split(' ')
     .map((word) =>
       matchNoun(word.slice(word.lastIndexOf('-') + 1), 'de', germanNameNouns),

@@ -45,7 +45,7 @@ test.each([
   'The mill was never rebuilt.',
   'Brandt Hall was a fine house.',
   'After the war, the mill was sold.',
-])('a sentence that presupposes an event depends on it: %s', (text) => {
+])('a sentence that presupposes its context depends on it: %s', (text) => {
   expect(getLastCandidate(CONTEXT, text).dependencies).toMatchObject([
     { text: CONTEXT },
   ]);
@@ -75,4 +75,12 @@ test('a measurement is not a year', () => {
   expect(
     getLastCandidate('The mill has a floor of 1450 m².').year,
   ).toBeUndefined();
+});
+
+test('omits a surname whose full name was cut from a long sentence', () => {
+  const longSentence = `The mill has ${'very '.repeat(30)}thick walls; its door has a lion by Emil Hart.`;
+
+  expect(
+    getLastCandidate(`${longSentence} The cat is by Hart too.`).text,
+  ).not.toContain('cat');
 });

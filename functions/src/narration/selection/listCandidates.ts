@@ -91,12 +91,16 @@ function listSourceCandidates(
       sentence === definition ||
       (isListing && index === 0) ||
       isSelfContained(sentences, index, maskedText, place, lexicon);
-    const dependencies = resolveDependencies(
-      [
-        ...(introductions.get(sentence) ?? []),
-        ...(isIndependent ? [] : [findAntecedent(sentences, index, lexicon)]),
-      ].map((antecedent) => antecedent && candidates.get(antecedent)),
-    );
+    const antecedents = (introductions.get(sentence) ?? []).map((fullName) => {
+      const candidate = candidates.get(fullName.sentence);
+      // Shortening may have cut the name.
+      return candidate?.text.includes(fullName.word) ? candidate : undefined;
+    });
+    if (!isIndependent) {
+      const antecedent = findAntecedent(sentences, index, lexicon);
+      antecedents.push(antecedent && candidates.get(antecedent));
+    }
+    const dependencies = resolveDependencies(antecedents);
     if (dependencies) {
       candidates.set(sentence, {
         ...sentence,

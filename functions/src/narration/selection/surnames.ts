@@ -21,14 +21,14 @@ function listNameOccurrences(sentence: ArticleSentence): NameOccurrence[] {
 }
 
 /**
- * Maps each sentence that calls people by their surnames to the sentences that
- * gave their full names. A surname is a capitalized word that first occurs
+ * Maps each sentence that calls people by their surnames to the occurrences of
+ * their full names. A surname is a capitalized word that first occurs
  * after another one and never follows an article.
  */
 export function mapSurnameIntroductions(
   sentences: readonly ArticleSentence[],
   lexicon: Lexicon,
-): Map<ArticleSentence, ArticleSentence[]> {
+): Map<ArticleSentence, NameOccurrence[]> {
   const occurrences = sentences.flatMap(listNameOccurrences);
   const commonNouns = new Set(
     occurrences
@@ -42,7 +42,7 @@ export function mapSurnameIntroductions(
     !lexicon.functionWords.includes(previousWord.toLowerCase());
 
   const firstOccurrences = new Map<string, NameOccurrence>();
-  const introductions = new Map<ArticleSentence, ArticleSentence[]>();
+  const introductions = new Map<ArticleSentence, NameOccurrence[]>();
   for (const occurrence of occurrences) {
     const { sentence, word } = occurrence;
     const first =
@@ -58,7 +58,7 @@ export function mapSurnameIntroductions(
     ) {
       introductions.set(sentence, [
         ...(introductions.get(sentence) ?? []),
-        first.sentence,
+        first,
       ]);
     }
   }

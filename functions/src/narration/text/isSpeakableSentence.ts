@@ -16,6 +16,7 @@ const DEFECT_PATTERNS = {
   phoneticSymbol: /[\u0250-\u02ba\u02bd-\u02ff]|\p{M}/u,
   coordinates: /\d° ?\d{1,2} ?[′'’]|\d ?° ?[NS]\b/,
   isoDate: /\d{4}-\d\d-\d\d/,
+  danglingInitials: /\p{Ll} (?:\p{Lu}\.){2,}$/u,
   /** The gap that a template leaves when the extract omits its text. */
   omittedText: / [.,]|[,:;][.,;]|« ?»|""|“”/,
   omittedNumber:

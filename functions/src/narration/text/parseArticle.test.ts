@@ -20,6 +20,7 @@ test('gives each sentence its section and paragraph', () => {
 test.each([
   ['a cut-off sentence', 'It was built in the'],
   ['a sentence that is cut off at an abbreviation', 'It is dedicated to St.'],
+  ['a sentence that is cut off at initials', 'It was restored by A.M.'],
   ['an unbalanced bracket', 'It was built (in 1850.'],
   ['markup', 'It is {{convert|5|m}} high.'],
   ['a pronunciation guide', 'It is pronounced /ˈmɪl/ locally.'],
