@@ -1,7 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { when } from 'mobx';
 import { warmAskFunctions } from '../../dev/warmUp';
-import { pressControl } from '../support/interactions';
+import {
+  pressControl,
+  runUntilIdle,
+  setConnectivity,
+} from '../support/interactions';
+import { createPhone, launchSignedInApp } from '../support/launchApp';
+import { saveRoute } from '../support/sampleTown';
 import { startWalkAt } from '../support/startWalkAt';
+
+/** The server renders every tile of the download. */
+const DOWNLOAD_TIMEOUT_MS = 300_000;
 
 beforeAll(() => warmAskFunctions('Lindenfurt Cathedral', 'en'));
 
@@ -25,3 +35,34 @@ test('acceptance check 5: "When was this built?" gets an answer with audio and a
     screen.getByRole('button', { name: /^Sources · [1-9]/ }),
   ).toBeOnTheScreen();
 });
+
+async function startDownloadedRouteOffline() {
+  const phone = await createPhone('River Palace');
+  const { stores } = (await launchSignedInApp(phone)).rootStore;
+  const { downloads, routes, walkLifecycle } = stores;
+  await runUntilIdle(phone, async () => {
+    await saveRoute(phone, stores, 'Old Town', [
+      'River Palace',
+      'Lindenfurt Cathedral',
+    ]);
+    await downloads.downloadRoute(routes.items[0], 'light');
+    await when(() => downloads.items[0].state === 'ready');
+  });
+  await setConnectivity(phone, { isOnline: false });
+  await runUntilIdle(phone, () => walkLifecycle.startWalk(routes.items[0]));
+  return phone;
+}
+
+test(
+  'acceptance check 8: Ask needs a connection while a downloaded route plays offline',
+  async () => {
+    const phone = await startDownloadedRouteOffline();
+    await pressControl(phone, 'button', 'Open player');
+
+    await pressControl(phone, 'button', 'Ask');
+
+    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+    expect(phone.audioPlayer.activeRequest?.title).toBe('River Palace');
+  },
+  DOWNLOAD_TIMEOUT_MS,
+);

@@ -28,8 +28,7 @@ export const askMessages = defineMessages({
     },
     dictation: {
       listening: 'Listening…',
-      listeningHint:
-        'Say your question. It’s sent as soon as you stop talking.',
+      listeningHint: 'Your question is sent when you pause.',
       noSpeech: 'We didn’t hear anything. Tap Speak to try again.',
       unavailable:
         'Speech recognition isn’t available right now. Type your question instead.',
