@@ -72,6 +72,7 @@ test('a reviewer’s correction of an offline report reaches the download', asyn
       reports.items[0].id,
       buildCorrection(CORRECTED_SENTENCE),
     );
+    phone.appLifecycle.setForeground(false);
     phone.appLifecycle.setForeground(true);
   });
   killApp();
