@@ -150,6 +150,10 @@ function splitFullNames({
     .map((name) => ({ value: name, source }));
 }
 
+function getSurname(name: string): string {
+  return name.slice(name.lastIndexOf(' ') + 1);
+}
+
 export function describeCreators({
   sources,
   templates,
@@ -169,7 +173,7 @@ export function describeCreators({
     );
   const architects = readCreators(PROPERTIES.architect, 'architect');
   const artists = readCreators(PROPERTIES.creator, 'artist_name').filter(
-    ({ value }) => value !== architects[0]?.value,
+    ({ value }) => getSurname(value) !== getSurname(architects[0]?.value ?? ''),
   );
   // An institution would need an article, so only people are named.
   const readPeople = (propertyId: string): SourcedValue<string>[] =>

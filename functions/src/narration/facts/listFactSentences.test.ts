@@ -187,17 +187,20 @@ describe('unusable values', () => {
     ).toEqual([]);
   });
 
-  test.each(['Water-Mill Wend', 'Watermill of Wynd', 'oldMill', 'Mills I, II'])(
-    'ignores the alternative name %s',
-    (name) => {
-      expect(
-        listTexts('otherName', {
-          place: buildTypedPlace('Watermill of Wend', 'mill'),
-          map: buildMapFacts({ alt_name: name }),
-        }),
-      ).toEqual([]);
-    },
-  );
+  test.each([
+    'Water-Mill Wend',
+    'Watermill of Wynd',
+    'Great Watermill of Wendel',
+    'oldMill',
+    'Mills I, II',
+  ])('ignores the alternative name %s', (name) => {
+    expect(
+      listTexts('otherName', {
+        place: buildTypedPlace('Watermill of Wend', 'mill'),
+        map: buildMapFacts({ alt_name: name }),
+      }),
+    ).toEqual([]);
+  });
 
   test.each(['operaHouse', 'museum'] as const)(
     'omits the current use of the type %s',
@@ -294,4 +297,13 @@ test('enumerates comma-separated architects', () => {
       map: buildMapFacts({ architect: 'Anna Brandt, Emil Hart' }),
     }),
   ).toEqual(['The church was designed by Anna Brandt and Emil Hart.']);
+});
+
+test('names a creator once', () => {
+  const map = buildMapFacts({
+    architect: 'Emil Otto Hart',
+    artist_name: 'Emil Hart',
+  });
+
+  expect(listTexts('creator', { map })).toHaveLength(1);
 });

@@ -3,19 +3,30 @@ import { listWords } from '../text/words';
 
 /** Excludes identifiers such as `oldMill`, and lists. */
 const SINGLE_NAME = /^\p{Lu}[^,]*$/u;
+/** Shorter words are mostly articles and prepositions. */
+const STEM_LENGTH = 4;
 
 /** Spellings of one name differ mostly in vowels and spaces. */
 function getConsonants(text: string): string {
   return normalizeText(text).replace(/[aeiouy ]/g, '');
 }
 
-/** Whether a listener hears `otherName` as different from `name`. */
+function includesSimilarWord(name: string, word: string): boolean {
+  return (
+    getConsonants(name).includes(getConsonants(word)) ||
+    normalizeText(name).includes(normalizeText(word).slice(0, STEM_LENGTH))
+  );
+}
+
+/** Whether at least half of the words of `otherName` are new to a listener. */
 export function isDistinctName(otherName: string, name: string): boolean {
+  const words = listWords(otherName).filter(
+    (word) => word.length >= STEM_LENGTH,
+  );
+  const newWords = words.filter((word) => !includesSimilarWord(name, word));
   return (
     SINGLE_NAME.test(otherName) &&
     !normalizeText(otherName).includes(normalizeText(name)) &&
-    listWords(otherName).some(
-      (word) => !getConsonants(name).includes(getConsonants(word)),
-    )
+    newWords.length >= Math.max(1, words.length / 2)
   );
 }

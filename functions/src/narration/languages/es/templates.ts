@@ -30,7 +30,7 @@ export const spanishTemplates: Templates = {
   genericNoun: { noun: 'lugar', gender: 'masculine' },
   getDefiniteNoun: ({ noun, gender }) =>
     getDefiniteNoun({
-      noun: noun.replace(/ (histórico|conmemorativ[oa])$/, ''),
+      noun: noun.replace(/ (histórico|conmemorativ[oa]|a los caídos)$/, ''),
       gender,
     }),
   describePlace,
