@@ -61,14 +61,14 @@ export class DictationStore {
   }
 
   private async runSession(): Promise<void> {
-    const { answerPlayer, location, services } = this.context;
+    const { answerPlayer, appState, services } = this.context;
     this.setStatus('listening');
     const releaseHold = answerPlayer.holdGuide();
     await answerPlayer.waitForSilence();
     if (this.isListening) {
       this.startRecognizer();
     }
-    await when(() => !this.isListening || !location.isForeground);
+    await when(() => !this.isListening || !appState.isForeground);
     this.endSession('idle');
     await runInBackground(services.speechRecognizer.stopListening(), services);
     if (this.status === 'finished') {

@@ -18,7 +18,7 @@ export const Viewfinder = observer(function Viewfinder({
 }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const { location, services } = useStores();
+  const { appState, services } = useStores();
   const cameraRef = useRef<CameraHandle>(null);
   return (
     <CameraLayout
@@ -26,7 +26,7 @@ export const Viewfinder = observer(function Viewfinder({
         <>
           <services.CameraView
             ref={cameraRef}
-            isActive={isFocused && location.isForeground}
+            isActive={isFocused && appState.isForeground}
             onError={() => camera.markCameraFailed()}
           />
           <FramingCorners />

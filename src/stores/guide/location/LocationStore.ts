@@ -85,23 +85,19 @@ export class LocationStore {
       : undefined;
   }
 
-  get isForeground(): boolean {
-    return this.context.appState.isForeground;
-  }
-
   get isWatching(): boolean {
     return this.watchMode !== undefined;
   }
 
   private get watchMode(): WatchMode | undefined {
-    const { permissions, walk } = this.context;
+    const { appState, permissions, walk } = this.context;
     if (!permissions.isGranted('location')) {
       return undefined;
     }
     if (walk.isActive && permissions.isGranted('backgroundLocation')) {
       return 'background';
     }
-    return walk.isActive || this.isForeground ? 'foreground' : undefined;
+    return walk.isActive || appState.isForeground ? 'foreground' : undefined;
   }
 
   start(): void {
