@@ -1,10 +1,12 @@
-import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 import type { NetworkState } from '../../src/services/system';
+import { waitForTabTransition } from './waitForTabTransition';
+import { SECOND_MS } from '@hereabouts/contracts';
 
-/** Exceeds the real timer with which the tab navigator ends a transition. */
-const TAB_TRANSITION_MS = 100;
+export function advanceSeconds(phone, durationSec: number) {
+  return act(() => phone.clock.advanceTime(durationSec * SECOND_MS));
+}
 
 /** Runs `changeState`, and waits for the work that it starts and that needs no timer. */
 export function runUntilIdle(phone, changeState: () => unknown) {
@@ -18,9 +20,9 @@ export function runUntilIdle(phone, changeState: () => unknown) {
 export async function pressControl(phone, role: Role, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   if (role === 'tab') {
-    await act(() => setTimeout(TAB_TRANSITION_MS));
+    await waitForTabTransition();
   }
-  await act(() => phone.clock.advanceTime(0));
+  await advanceSeconds(phone, 0);
 }
 
 export function setConnectivity(phone, state: Partial<NetworkState>) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, configure } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import {
@@ -15,8 +15,6 @@ import { createTestEmail } from '../../dev/testEmail';
 import { RootStore } from '../../src/stores/RootStore';
 import { createFakeCameraView, FakeMapView } from './fakeViews';
 import { renderApp } from './renderApp';
-
-configure({ asyncUtilTimeout: 45_000 });
 
 const cleanups = [];
 afterEach(async () => {

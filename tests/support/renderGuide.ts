@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { createTownServices, launchGuide } from './guide';
+import { pressControl } from './interactions';
 import { renderApp } from './renderApp';
 
 /** The whole app on simulated time and a scripted API, at the origin. */
@@ -16,10 +17,8 @@ export async function renderGuide(services = createTownServices()) {
     await act(() => app.moveTo(eastM));
   }
 
-  /** Also waits for the work that the press starts and that needs no timer. */
-  async function pressButton(name: string | RegExp) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceSeconds(0);
+  function pressButton(name: string | RegExp) {
+    return pressControl(services, 'button', name);
   }
 
   await advanceSeconds(0);

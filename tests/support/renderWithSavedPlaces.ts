@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { FakeBackend } from './FakeBackend';
+import { pressControl } from './interactions';
 import { renderGuide } from './renderGuide';
-import { waitForTabTransition } from './waitForTabTransition';
 import type { Place } from '@hereabouts/contracts';
 
 /** The whole app on the tab `tabName`, for a user who has saved `places`. */
@@ -13,7 +13,6 @@ export async function renderWithSavedPlaces(
   await act(() =>
     Promise.all(places.map((place) => app.savedPlaces.savePlace(place))),
   );
-  fireEvent.press(screen.getByRole('tab', { name: tabName }));
-  await waitForTabTransition();
+  await pressControl(app.services, 'tab', tabName);
   return app;
 }

@@ -1,13 +1,14 @@
 import { act } from '@testing-library/react-native';
 import { fetchDestination } from '../../dev/controlClient';
+import { SECOND_MS } from '@hereabouts/contracts';
 
 /** A jump is accepted after three fixes, and the speed is known after 15 s. */
-const ARRIVAL_MS = 20_000;
+export const ARRIVAL_SEC = 20;
 
 export function moveToDestination(phone, destinationName: string) {
   return act(async () => {
     phone.walker.jumpToPosition(await fetchDestination(destinationName));
-    await phone.clock.advanceTime(ARRIVAL_MS);
+    await phone.clock.advanceTime(ARRIVAL_SEC * SECOND_MS);
   });
 }
 

@@ -1,12 +1,11 @@
-import { act } from '@testing-library/react-native';
-import { pressControl } from './interactions';
+import { advanceSeconds, pressControl } from './interactions';
 import { createPhone, launchSignedInApp } from './launchApp';
 
 /** A new user's phone, with the player open at a sight of the sample town. */
 export async function startWalkAt(destinationName: string) {
   const phone = await createPhone(destinationName);
   await launchSignedInApp(phone);
-  await act(() => phone.clock.advanceTime(0));
+  await advanceSeconds(phone, 0);
   await pressControl(phone, 'button', 'Start walk');
   return phone;
 }

@@ -4,54 +4,36 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { fetchDestination } from '../../dev/controlClient';
+import { advanceSeconds, pressControl } from '../support/interactions';
 import { createPhone, launchSignedInApp } from '../support/launchApp';
-import { waitForTabTransition } from '../support/waitForTabTransition';
-
-function advanceSeconds(phone, durationSec: number) {
-  return act(() => phone.clock.advanceTime(durationSec * 1000));
-}
-
-async function pressButton(phone, name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceSeconds(phone, 0);
-}
-
-async function moveToDestination(phone, destinationName: string) {
-  await act(async () =>
-    phone.walker.jumpToPosition(await fetchDestination(destinationName)),
-  );
-  await advanceSeconds(phone, 20);
-}
+import { moveToDestination } from '../support/sampleTown';
 
 const STOP_NAMES = ['Roman Basilica', 'Imperial Baths'];
 
 async function searchAndSavePlace(phone, name: string) {
   fireEvent.changeText(screen.getByLabelText('Sight or town'), name);
   await advanceSeconds(phone, 1);
-  await pressButton(phone, name);
-  await pressButton(phone, 'Save');
-  await pressButton(phone, 'Back');
+  await pressControl(phone, 'button', name);
+  await pressControl(phone, 'button', 'Save');
+  await pressControl(phone, 'button', 'Back');
 }
 
 /** Saves `STOP_NAMES` and enters them as a named route, without saving it. */
 async function draftRoute() {
   const phone = await createPhone('Untagged building');
   await launchSignedInApp(phone);
-  await waitForTabTransition();
   await advanceSeconds(phone, 1);
-  await pressButton(phone, 'Search a place');
+  await pressControl(phone, 'button', 'Search a place');
   for (const name of STOP_NAMES) {
     await searchAndSavePlace(phone, name);
   }
-  await pressButton(phone, 'Back');
-  fireEvent.press(screen.getByRole('tab', { name: 'Routes' }));
-  await waitForTabTransition();
-  await pressButton(phone, 'New route');
+  await pressControl(phone, 'button', 'Back');
+  await pressControl(phone, 'tab', 'Routes');
+  await pressControl(phone, 'button', 'New route');
   for (const name of STOP_NAMES) {
     fireEvent.press(screen.getByRole('checkbox', { name }));
   }
-  await pressButton(phone, 'Continue · 2 stops');
+  await pressControl(phone, 'button', 'Continue · 2 stops');
   fireEvent.changeText(screen.getByLabelText('Route name'), 'Roman walk');
   return phone;
 }
@@ -67,7 +49,7 @@ test('acceptance check 7: a route of two saved places shows its new order and it
       { state: State.END, translationY: 80 },
     ]),
   );
-  await pressButton(phone, 'Save route');
+  await pressControl(phone, 'button', 'Save route');
 
   expect(
     screen.getByRole('button', { name: '1. Imperial Baths' }),
@@ -80,7 +62,7 @@ test('acceptance check 7: a route of two saved places shows its new order and it
 
 test('acceptance check 9: a place off the route still plays', async () => {
   const phone = await draftRoute();
-  await pressButton(phone, 'Save route');
+  await pressControl(phone, 'button', 'Save route');
   fireEvent.press(screen.getByLabelText('Start'));
   await advanceSeconds(phone, 1);
   expect(screen.getByText('0 of 2 stops', { exact: false })).toBeOnTheScreen();

@@ -1,42 +1,24 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fetchDestination } from '../../dev/controlClient';
+import { act, screen } from '@testing-library/react-native';
 import { listAudioTitles } from '../support/guide';
+import { advanceSeconds, pressControl } from '../support/interactions';
 import {
   createPhone,
   launchApp,
   launchSignedInApp,
 } from '../support/launchApp';
+import { ARRIVAL_SEC, moveToDestination } from '../support/sampleTown';
 
 const PALACE_SENTENCE = /^The River Palace is a Renaissance residence/;
-/** A jump is accepted after three fixes, and the speed is known after 15 s. */
-const ARRIVAL_SEC = 20;
 /** An area episode starts after 60 s of silence. */
 const LONG_SILENCE_SEC = 70;
-
-function advanceSeconds(phone, durationSec: number) {
-  return act(() => phone.clock.advanceTime(durationSec * 1000));
-}
-
-/** Also waits for the calls and downloads that the press starts. */
-async function pressButton(phone, name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceSeconds(phone, 0);
-}
 
 async function startWalk(destinationName: string, preferences = {}) {
   const phone = await createPhone(destinationName);
   const { rootStore, killApp } = await launchSignedInApp(phone);
   await act(() => rootStore.stores.preferences.updatePreferences(preferences));
   await advanceSeconds(phone, ARRIVAL_SEC);
-  await pressButton(phone, 'Start walk');
+  await pressControl(phone, 'button', 'Start walk');
   return { phone, killApp, stores: rootStore.stores };
-}
-
-async function moveToDestination(phone, destinationName: string) {
-  await act(async () =>
-    phone.walker.jumpToPosition(await fetchDestination(destinationName)),
-  );
-  await advanceSeconds(phone, ARRIVAL_SEC);
 }
 
 test('acceptance check 2: a place 30 m away plays, with its transcript and sources', async () => {
@@ -44,7 +26,7 @@ test('acceptance check 2: a place 30 m away plays, with its transcript and sourc
 
   expect(phone.audioPlayer.activeRequest?.title).toBe('River Palace');
   expect(screen.getByText(PALACE_SENTENCE)).toBeOnTheScreen();
-  await pressButton(phone, /^Sources/);
+  await pressControl(phone, 'button', /^Sources/);
   expect(
     screen.getAllByRole('link', { name: /^Wikipedia/ })[0],
   ).toHaveTextContent(/River Palace/);
@@ -52,9 +34,9 @@ test('acceptance check 2: a place 30 m away plays, with its transcript and sourc
 
 test('acceptance check 3: a place that is reached again does not replay', async () => {
   const { phone } = await startWalk('River Palace');
-  await pressButton(phone, 'Skip');
+  await pressControl(phone, 'button', 'Skip');
   await moveToDestination(phone, 'Lindenfurt Cathedral');
-  await pressButton(phone, 'Skip');
+  await pressControl(phone, 'button', 'Skip');
 
   await moveToDestination(phone, 'River Palace');
 
@@ -102,10 +84,10 @@ test('a walk continues after a kill without repeating its places', async () => {
   killApp();
   await launchApp(phone);
 
-  await pressButton(phone, 'Continue walk');
+  await pressControl(phone, 'button', 'Continue walk');
   await advanceSeconds(phone, ARRIVAL_SEC);
   await moveToDestination(phone, 'Lindenfurt Cathedral');
-  await pressButton(phone, 'End walk');
+  await pressControl(phone, 'button', 'End walk');
 
   expect(listAudioTitles(phone)).toEqual([
     'River Palace',

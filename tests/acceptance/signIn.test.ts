@@ -6,8 +6,8 @@ import {
   launchApp,
   launchSignedInApp,
 } from '../support/launchApp';
-import { waitForTabTransition } from '../support/renderApp';
 import { createTestServices } from '../support/stores';
+import { waitForTabTransition } from '../support/waitForTabTransition';
 import { ApiError, type ApiErrorCode } from '@hereabouts/contracts';
 
 function submitEmail(email: string) {
