@@ -1,7 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createTownServices } from '../../tests/support/guide';
 import { renderWalk } from '../../tests/support/renderGuide';
 import type { PermissionStatus } from '../services/permissions';
+
+afterEach(() => jest.restoreAllMocks());
 
 function startWalk(backgroundLocation: PermissionStatus) {
   const services = createTownServices();
@@ -26,7 +29,23 @@ test('Continue shows the system prompt', async () => {
   expect(app.permissions.statuses.backgroundLocation).toBe('granted');
 });
 
-test('Not now starts the walk without the permission', async () => {
+test('Continue is the only button before the system prompt on iOS', async () => {
+  await startWalk('requestable');
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Continue');
+});
+
+test('dismissing the explanation shows the system prompt on iOS', async () => {
+  const app = await startWalk('requestable');
+
+  fireEvent(screen.getByRole('heading'), 'accessibilityEscape');
+  await app.advanceSeconds(0);
+
+  expect(app.permissions.statuses.backgroundLocation).toBe('granted');
+});
+
+test('Not now starts the walk without the permission on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const app = await startWalk('requestable');
 
   await app.pressButton('Not now');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../hooks/useStores';
 import type { PermissionName } from '../services/permissions';
 import { useIsStacked } from '../theme/textScale';
+import { canSkipSystemPrompt } from './canSkipSystemPrompt';
 import { Button } from './controls/Button';
 import { Banner } from './feedback/Banner';
 import { RingedIcon } from './feedback/RingedIcon';
@@ -26,24 +27,25 @@ export const PermissionSheet = observer(function PermissionSheet() {
   const explanation = permissions.pendingExplanation;
   // The default never shows, because a closing sheet keeps its last content.
   const { name = 'location', needsSettings } = explanation ?? {};
+  const canDecline = needsSettings || canSkipSystemPrompt();
   return (
     <BottomSheet
       isVisible={explanation !== undefined}
       title={t(`permissions.${name}.title`)}
-      onClose={() => permissions.answerExplanation(false)}
+      onClose={() => permissions.answerExplanation(!canDecline)}
       footer={
         <>
           <Button
-            label={t(
-              needsSettings ? 'common.openSettings' : 'permissions.continue',
-            )}
+            label={t(needsSettings ? 'common.openSettings' : 'common.continue')}
             onPress={() => permissions.answerExplanation(true)}
           />
-          <Button
-            variant="muted"
-            label={t('permissions.notNow')}
-            onPress={() => permissions.answerExplanation(false)}
-          />
+          {canDecline && (
+            <Button
+              variant="muted"
+              label={t('permissions.notNow')}
+              onPress={() => permissions.answerExplanation(false)}
+            />
+          )}
         </>
       }
     >

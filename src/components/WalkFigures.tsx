@@ -13,6 +13,7 @@ export function WalkFigures({ walk }: { walk: WalkSession }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatNumber } = useFormat();
   const isStacked = useIsStacked();
+  const placeCount = walk.playedPlaceIds.length;
   const figures = [
     { label: t('home.walk.distance'), value: formatDistance(walk.distanceM) },
     {
@@ -20,8 +21,11 @@ export function WalkFigures({ walk }: { walk: WalkSession }): ReactElement {
       value: formatDuration(getWalkDurationMinutes(walk)),
     },
     {
-      label: t('home.walk.places'),
-      value: formatNumber(walk.playedPlaceIds.length),
+      // A stacked label precedes its value, so it does not agree with it.
+      label: isStacked
+        ? t('home.walk.places_other')
+        : t('home.walk.places', { count: placeCount }),
+      value: formatNumber(placeCount),
     },
   ];
   return (

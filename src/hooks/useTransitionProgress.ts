@@ -3,9 +3,12 @@ import { Animated, Easing } from 'react-native';
 import { ANIMATION_DURATION_MS } from '../theme/tokens';
 import { useReducedMotion } from './useReducedMotion';
 
-/** Starts at 0, and animates to 1 while `isActive` and back to 0 otherwise. */
-export function useTransitionProgress(isActive: boolean): Animated.Value {
-  const [progress] = useState(() => new Animated.Value(0));
+/** Animates to 1 while `isActive`, and to 0 otherwise. */
+export function useTransitionProgress(
+  isActive: boolean,
+  initialProgress = 0,
+): Animated.Value {
+  const [progress] = useState(() => new Animated.Value(initialProgress));
   const isMotionReduced = useReducedMotion();
   useEffect(() => {
     const animation = Animated.timing(progress, {

@@ -26,7 +26,7 @@ test('uses the decimal separator of the language', () => {
 test.each([
   [0.2, '1\u00a0min'],
   [59.7, '1\u00a0h'],
-  [72, '1\u00a0h 12\u00a0min'],
+  [72, '1\u00a0h\u00a012\u00a0min'],
 ])('formats a duration of %d minutes as %s', (durationMinutes, expected) => {
   expect(formatDuration(durationMinutes, 'en')).toBe(expected);
 });

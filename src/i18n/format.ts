@@ -52,7 +52,7 @@ export function formatDuration(
   ]
     .filter(({ value }) => value > 0)
     .map(({ value, unit }) => formatQuantity(value, unit, language))
-    .join(' ');
+    .join(NO_BREAK_SPACE);
 }
 
 /** `1:09`, for a playback position or a countdown. */

@@ -1,4 +1,4 @@
-export const FONTS = {
+const FONTS = {
   serif: 'Bitter-Regular',
   serifBold: 'Bitter-Bold',
   sans: 'SourceSans3-Regular',

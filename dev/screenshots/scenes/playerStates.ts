@@ -110,7 +110,7 @@ async function captureRoute(phone: ScenePage): Promise<void> {
   await page.getByRole('alert').waitFor({ state: 'detached' });
   await phone.captureScreen('player-route-finished');
   await phone.pressButton(t('player.endWalk'));
-  await phone.pressButton(t('home.walk.done'));
+  await phone.pressButton(t('common.done'));
 }
 
 async function captureWarnings(phone: ScenePage): Promise<void> {

@@ -28,7 +28,7 @@ async function captureEditor(phone: ScenePage): Promise<void> {
   }
   await phone.captureScreen('route-editor-stops');
 
-  await phone.pressButton(t('routes.editor.continue'));
+  await phone.pressButton(t('common.continue'));
   await phone.pressButton(t('routes.editor.save'));
   await phone.captureScreen('route-editor-blank-name');
 

@@ -20,10 +20,10 @@ async function captureNarration(phone: ScenePage): Promise<void> {
   await phone.pressButton(t('home.startWalk'));
   await phone.waitForText(t('permissions.backgroundLocation.title'));
   await phone.captureScreen('permission-background-location');
-  await phone.pressButton(t('permissions.continue'));
+  await phone.pressButton(t('common.continue'));
   await phone.waitForText(t('permissions.notifications.title'));
   await phone.captureScreen('permission-notifications');
-  await phone.pressButton(t('permissions.continue'));
+  await phone.pressButton(t('common.continue'));
 
   const { path } = await fetchTour();
   await page.evaluate(
@@ -73,7 +73,11 @@ async function captureWalkEnd(phone: ScenePage): Promise<void> {
   await phone.waitForText(t('home.walk.interrupted'));
   await phone.captureScreen('home-walk-interrupted');
 
+  await phone.setPermission('location', 'requestable');
   await phone.pressButton(t('home.walk.continue'));
+  await phone.waitForText(t('permissions.location.title'));
+  await phone.captureScreen('permission-location');
+  await phone.pressExactButton(t('common.continue'));
   await phone.waitForText(t('player.hide'));
   await phone.pressButton(t('player.endWalk'));
   await phone.waitForText(t('home.walk.finished'));

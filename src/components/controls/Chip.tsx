@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { getFloatingStyle, TONES, type Tone } from '../../theme/surfaces';
-import { useIsStacked } from '../../theme/textScale';
+import { useIsStacked, useTextScale } from '../../theme/textScale';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Icon, type IconName } from '../Icon';
@@ -61,6 +61,9 @@ export function Chip({
           variant="label"
           color={foreground}
           maxScale={isFloating ? MAX_FLOATING_TEXT_SCALE : undefined}
+          // A second line would cover the content below the floating header.
+          numberOfLines={isFloating ? 1 : undefined}
+          adjustsFontSizeToFit={isFloating}
           style={styles.label}
         >
           {label}
@@ -70,10 +73,11 @@ export function Chip({
   );
 }
 
-/** Floats above a photo or a map. A stacked layout omits the icon to save width. */
+/** Floats above a photo or a map. Enlarged text or a narrow screen omits the icon. */
 export function PillButton({ icon, ...props }: PillButtonProps): ReactElement {
   const isStacked = useIsStacked();
-  return <Chip tone="surface" icon={isStacked ? undefined : icon} {...props} />;
+  const hasIcon = useTextScale() <= 1 && !isStacked;
+  return <Chip tone="surface" icon={hasIcon ? icon : undefined} {...props} />;
 }
 
 export function ChipGroup({ style, ...viewProps }: ViewProps): ReactElement {

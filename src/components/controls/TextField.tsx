@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTextScale } from '../../theme/textScale';
 import { getFontStyle } from '../../theme/textVariants';
 import { MIN_BUTTON_HEIGHT, RADII, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Icon, type IconName } from '../Icon';
 import { Typography } from '../Typography';
+import { FieldError } from './FieldError';
 
 interface TextFieldProps extends Omit<
   TextInputProps,
@@ -40,7 +40,6 @@ export function TextField({
   const { fontFamily, fontSize } = getFontStyle('body', useTextScale());
   const characterCount = inputProps.value.length;
   const validBorderColor = isFocused ? palette.text : palette.border;
-  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
@@ -87,11 +86,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {errorMessage ? (
-        <Typography role="alert" variant="label" color="danger">
-          {errorMessage}
-        </Typography>
-      ) : null}
+      <FieldError message={errorMessage} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { usePalette } from '../../theme/usePalette';
 
@@ -7,7 +7,7 @@ interface BackgroundFadeProps {
   /** The edge of the parent at which the gradient is opaque. */
   edge: 'top' | 'bottom';
   height: number;
-  opacity?: number;
+  opacity?: number | Animated.AnimatedInterpolation<number>;
 }
 
 /** A gradient from the background colour to transparent. */
@@ -19,7 +19,7 @@ export function BackgroundFade({
   const { background } = usePalette();
   const gradientId = useId();
   return (
-    <View style={[styles.fade, { [edge]: 0, height, opacity }]}>
+    <Animated.View style={[styles.fade, { [edge]: 0, height, opacity }]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
@@ -37,7 +37,7 @@ export function BackgroundFade({
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
-    </View>
+    </Animated.View>
   );
 }
 

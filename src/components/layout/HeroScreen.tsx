@@ -8,7 +8,8 @@ import { ScreenFooter } from './ScreenFooter';
 
 /** The sheet covers this much of the hero, so credits need it as their inset. */
 export const HERO_OVERLAP = RADII.sheet;
-const MIN_HERO_HEIGHT = 180;
+/** Below the floating header. Fits two map markers above each other. */
+const MIN_UNCOVERED_HERO_HEIGHT = 128;
 const BACKDROP_FADE_DISTANCE = 40;
 
 interface HeroScreenProps {
@@ -39,11 +40,12 @@ export function HeroScreen({
   const insets = useSafeAreaInsets();
   const [scrollY] = useState(() => new Animated.Value(0));
   const isHeroFlexible = heroHeight === undefined;
+  const headerHeight = insets.top + FLOATING_HEADER_HEIGHT;
   // Content scrolls only when a flexible hero has shrunk to its minimum.
-  const sheetTop = heroHeight ?? MIN_HERO_HEIGHT;
+  const sheetTop = heroHeight ?? headerHeight + MIN_UNCOVERED_HERO_HEIGHT;
   const fadeStartY = Math.max(
     0,
-    sheetTop - insets.top - FLOATING_HEADER_HEIGHT - BACKDROP_FADE_DISTANCE,
+    sheetTop - headerHeight - BACKDROP_FADE_DISTANCE,
   );
   const paddingBottom = SCREEN_MARGIN + (footer ? 0 : insets.bottom);
 

@@ -20,6 +20,8 @@ interface StackScreenProps {
   title?: string;
   subtitle?: ReactNode;
   backLink?: keyof typeof BACK_LINK_ICONS;
+  /** Replaces closing the screen, for a step that returns to an earlier one. */
+  onBack?(): void;
   /** A control opposite the back link. */
   headerAction?: ReactNode;
   /** False when a child, such as a FlashList, scrolls and pads its own end. */
@@ -33,6 +35,7 @@ export function StackScreen({
   title,
   subtitle,
   backLink = 'back',
+  onBack,
   headerAction,
   isScrollable,
   footer,
@@ -47,7 +50,7 @@ export function StackScreen({
           variant="text"
           icon={BACK_LINK_ICONS[backLink]}
           label={t(`common.${backLink}`)}
-          onPress={navigation.goBack}
+          onPress={onBack ?? navigation.goBack}
           style={styles.backLink}
         />
         {headerAction}
@@ -56,7 +59,7 @@ export function StackScreen({
         {title ? <ScreenTitle title={title} subtitle={subtitle} /> : null}
         {children}
       </ScreenBody>
-      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+      {footer && <ScreenFooter isRaised>{footer}</ScreenFooter>}
     </ScreenFrame>
   );
 }

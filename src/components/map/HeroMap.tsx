@@ -7,10 +7,14 @@ import { StaticMap } from './StaticMap';
 /** A `StaticMap` whose content clears the buttons and the sheet of a `HeroScreen`. */
 export function HeroMap(props: ComponentProps<typeof StaticMap>): ReactElement {
   const insets = useSafeAreaInsets();
+  // The map's own padding clears half of the header. A map that follows the
+  // user needs that padding for markers that drift between two fits.
+  const headerInset = props.userPosition
+    ? FLOATING_HEADER_HEIGHT
+    : FLOATING_HEADER_HEIGHT / 2;
   return (
     <StaticMap
-      // The map's own padding covers the other half.
-      topInset={insets.top + FLOATING_HEADER_HEIGHT / 2}
+      topInset={insets.top + headerInset}
       bottomInset={HERO_OVERLAP}
       {...props}
     />

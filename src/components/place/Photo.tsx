@@ -15,6 +15,9 @@ import { usePalette } from '../../theme/usePalette';
 import { CreditPill } from './CreditPill';
 import type { PhotoCredit } from '@hereabouts/contracts';
 
+/** Wikimedia Commons' English name. Other licences have language-neutral codes. */
+const PUBLIC_DOMAIN_LICENSE = 'Public domain';
+
 interface PhotoProps {
   /** The remote URL. A copy on the phone is used when there is one. */
   url: string | undefined;
@@ -64,7 +67,12 @@ export const Photo = observer(function Photo({
       {credit && (
         <CreditPill
           label={t('common.photoCredit', {
-            credit: joinDetails(credit.author, credit.license),
+            credit: joinDetails(
+              credit.author,
+              credit.license === PUBLIC_DOMAIN_LICENSE
+                ? t('common.publicDomain')
+                : credit.license,
+            ),
           })}
           url={credit.url}
           bottomInset={bottomInset}

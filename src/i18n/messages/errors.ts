@@ -25,7 +25,7 @@ export const errorsMessages = defineMessages<Record<ApiErrorCode, string>>({
     internal: 'We ran into a problem. Try again in a moment.',
   },
   nb: {
-    offline: 'Du er frakoblet. Koble til internett og prøv igjen.',
+    offline: 'Du er uten nett. Koble til og prøv igjen.',
     timeout: 'Det tok for lang tid. Sjekk tilkoblingen og prøv igjen.',
     unauthenticated: 'Innloggingen er utløpt. Logg ut og inn igjen.',
     accountDeleted: 'Denne kontoen er slettet.',
@@ -38,7 +38,7 @@ export const errorsMessages = defineMessages<Record<ApiErrorCode, string>>({
     sourcesUnavailable: 'Kildene våre svarer ikke. Prøv igjen om litt.',
     wrongCode: 'Koden stemmer ikke. Sjekk den og prøv igjen.',
     expiredCode: 'Koden er utløpt. Be om en ny.',
-    tooManyAttempts: 'For mange feil forsøk. Be om en ny kode.',
+    tooManyAttempts: 'For mange mislykkede forsøk. Be om en ny kode.',
     mailFailed: 'Vi fikk ikke sendt e-posten. Sjekk adressen og prøv igjen.',
     tooFewPlaces:
       'Det er for få steder her til en rute. Prøv et annet startpunkt.',

@@ -132,7 +132,7 @@ export const guideMessages = defineMessages({
       walking: 'Sigue caminando',
       walkingHint: 'La próxima historia empieza sola.',
       pause: 'Pausa',
-      play: 'Reproducir',
+      play: 'Escuchar',
       endWalk: 'Terminar paseo',
     },
   },

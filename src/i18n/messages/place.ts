@@ -67,7 +67,7 @@ export const placeMessages = defineMessages({
     around: 'Aux alentours',
     aroundFailed: 'Impossible de charger les lieux alentour.',
     showOnMap: 'Voir sur la carte',
-    suggestRoute: 'Suggérer un itinéraire d’ici',
+    suggestRoute: 'Suggérer un itinéraire depuis ce lieu',
   },
   es: {
     save: 'Guardar',

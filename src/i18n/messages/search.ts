@@ -15,7 +15,7 @@ export const searchMessages = defineMessages({
   nb: {
     fieldLabel: 'Severdighet eller by',
     clear: 'Tøm',
-    tooLong: 'Bruk maks {{maxLength}} tegn.',
+    tooLong: 'Bruk høyst {{maxLength}} tegn.',
     idleTitle: 'Hvor går turen?',
     idleMessage:
       'Finn et sted hvor som helst i verden, hør historien og planlegg en tur i området.',

@@ -20,7 +20,7 @@ export const signInMessages = defineMessages({
   },
   nb: {
     tagline:
-      'Legg mobilen i lomma og hør historien om hvert sted du går forbi.',
+      'Legg telefonen i lomma og hør historien om hvert sted du går forbi.',
     emailLabel: 'E-post',
     emailPlaceholder: 'navn@example.com',
     invalidEmail: 'Skriv inn en adresse som navn@example.com.',
@@ -71,7 +71,7 @@ export const signInMessages = defineMessages({
   },
   es: {
     tagline:
-      'Guarda el móvil en el bolsillo y escucha la historia de cada lugar por el que pasas.',
+      'Guarda el teléfono en el bolsillo y escucha la historia de cada lugar por el que pasas.',
     emailLabel: 'Correo electrónico',
     emailPlaceholder: 'nombre@example.com',
     invalidEmail: 'Escribe una dirección como nombre@example.com.',

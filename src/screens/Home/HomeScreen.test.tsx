@@ -71,12 +71,12 @@ test('Retry loads the places after the server was unreachable', async () => {
 });
 
 describe('location permission', () => {
-  test('Use my location leads to the current place', async () => {
+  test('Continue leads to the current place', async () => {
     const services = createServices();
     services.permissions.statuses.location = 'requestable';
     const app = await renderGuide(services);
 
-    await app.pressButton('Use my location');
+    await app.pressButton('Continue');
 
     expect(screen.getByRole('heading')).toHaveTextContent('Old Mill');
   });

@@ -7,6 +7,8 @@ import type { Unsubscribe } from '../../services/system';
 import { SECOND_MS, type Sentence } from '@hereabouts/contracts';
 
 const RESUME_DELAY_MS = 5 * SECOND_MS;
+/** The gradient at each edge of the transcript: about one line of text. */
+export const FADE_HEIGHT = 28;
 
 interface TranscriptScroll {
   listRef: RefObject<FlashListRef<Sentence> | null>;
@@ -17,15 +19,16 @@ interface TranscriptScroll {
   resumeFollowingAfterDelay(): void;
 }
 
-/** Leaves a third of the free height above the sentence, so a tall one fits too. */
+/** Leaves a third of the free height above the sentence, and at least the fade. */
 function getScrollOffset(list: FlashListRef<Sentence>, index: number): number {
   const layout = list.getLayout(index);
   // The first sentence keeps the list's header in view.
   if (!layout || index === 0) {
     return 0;
   }
-  const freeHeight = Math.max(0, list.getWindowSize().height - layout.height);
-  return Math.max(0, list.getFirstItemOffset() + layout.y - freeHeight / 3);
+  const freeHeight = list.getWindowSize().height - layout.height;
+  const topMargin = Math.max(FADE_HEIGHT, freeHeight / 3);
+  return Math.max(0, list.getFirstItemOffset() + layout.y - topMargin);
 }
 
 /** Follows the current sentence without rendering the list again. */

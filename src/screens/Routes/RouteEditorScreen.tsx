@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { SkeletonList } from '../../components/feedback/SkeletonList';
@@ -53,9 +53,10 @@ const RouteEditor = observer(function RouteEditor(options: RouteDraftOptions) {
   const navigation = useAppNavigation();
   const stores = useStores();
   const [draft] = useState(() => new RouteDraftStore(stores, options));
-  const [isPicking, setIsPicking] = useState(
-    options.stops.length < ROUTE_STOP_RANGE.min,
+  const [step, setStep] = useState<'pickStops' | 'form' | 'addStops'>(
+    options.stops.length < ROUTE_STOP_RANGE.min ? 'pickStops' : 'form',
   );
+  const showForm = useCallback(() => setStep('form'), []);
   const { isNew, savedRoute } = draft;
 
   useEffect(() => {
@@ -68,10 +69,14 @@ const RouteEditor = observer(function RouteEditor(options: RouteDraftOptions) {
 
   return (
     <>
-      {isPicking ? (
-        <StopPickerStep draft={draft} onContinue={() => setIsPicking(false)} />
+      {step === 'form' ? (
+        <RouteFormStep draft={draft} onAddStops={() => setStep('addStops')} />
       ) : (
-        <RouteFormStep draft={draft} onAddStops={() => setIsPicking(true)} />
+        <StopPickerStep
+          draft={draft}
+          onContinue={showForm}
+          onBack={step === 'addStops' ? showForm : undefined}
+        />
       )}
       <DiscardChangesSheet hasChanges={draft.hasUnsavedChanges} />
     </>

@@ -1,3 +1,4 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,14 +35,17 @@ export const SuggestRouteScreen = observer(function SuggestRouteScreen({
   const discardSuggestion = useCallback(() => setSuggestion(undefined), []);
   const placeId = route.params?.placeId;
   const startPlace = placeId ? places.getPlace(placeId) : undefined;
-  const start =
+  const getStart = (): Position | undefined =>
     startPlace ?? (location.problem ? undefined : location.position);
+  // Reading `position` directly would render the screen at each location fix.
+  const hasStart = computed(() => getStart() !== undefined).get();
 
-  const request = useAction(async (position: Position) =>
-    setSuggestion(
-      await fetchRouteSuggestion(stores, position, durationMinutes),
-    ),
-  );
+  const request = useAction(async () => {
+    const start = getStart();
+    if (start) {
+      setSuggestion(await fetchRouteSuggestion(stores, start, durationMinutes));
+    }
+  });
 
   if (suggestion) {
     return (
@@ -81,8 +85,8 @@ export const SuggestRouteScreen = observer(function SuggestRouteScreen({
               request.isBusy ? 'routes.suggest.busy' : 'routes.suggest.submit',
             )}
             isBusy={request.isBusy}
-            isDisabled={!start}
-            onPress={() => start && request.runAction(start)}
+            isDisabled={!hasStart}
+            onPress={request.runAction}
           />
         </>
       }

@@ -59,6 +59,16 @@ describe('a stored route', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('Back returns from Add stops to the form', async () => {
+    const app = await openStoredRoute();
+    await app.pressButton('Edit');
+    await app.pressButton('Add stops');
+
+    await app.pressButton('Back');
+
+    expect(screen.getByLabelText('Route name')).toHaveDisplayValue('Stroll');
+  });
+
   test('saving an edit returns to the route', async () => {
     const app = await openStoredRoute();
     await app.pressButton('Edit');

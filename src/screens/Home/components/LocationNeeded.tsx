@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { canSkipSystemPrompt } from '../../../components/canSkipSystemPrompt';
 import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import type { IconName } from '../../../components/Icon';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { SearchButton } from '../../../components/place/SearchButton';
 import { useStores } from '../../../hooks/useStores';
 import type { LocationProblem } from '../../../stores/guide/location/LocationStore';
 
@@ -21,7 +22,6 @@ const REASON_ICONS: Record<Reason, IconName> = {
 
 export function LocationNeeded({ reason }: { reason: Reason }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { permissions } = useStores();
   const needsSettings = reason !== 'requestable' && reason !== 'noSignal';
   return (
@@ -34,8 +34,7 @@ export function LocationNeeded({ reason }: { reason: Reason }): ReactElement {
         >
           {reason === 'requestable' && (
             <Button
-              icon="crosshairs-gps"
-              label={t('home.allowLocation')}
+              label={t('common.continue')}
               onPress={() => permissions.showSystemPrompt('location')}
             />
           )}
@@ -46,12 +45,9 @@ export function LocationNeeded({ reason }: { reason: Reason }): ReactElement {
               onPress={() => permissions.openSettings()}
             />
           )}
-          <Button
-            variant="muted"
-            icon="magnify"
-            label={t('home.search')}
-            onPress={() => navigation.navigate('Search')}
-          />
+          {(reason !== 'requestable' || canSkipSystemPrompt()) && (
+            <SearchButton />
+          )}
         </EmptyState>
       </ScreenBody>
     </ScreenFrame>

@@ -39,7 +39,7 @@ export function WalkSummary({ walk }: { walk: WalkSession }): ReactElement {
         />
         <Button
           variant="muted"
-          label={t('home.walk.done')}
+          label={t('common.done')}
           onPress={() => walkLifecycle.dismissSummary()}
         />
       </ButtonRow>

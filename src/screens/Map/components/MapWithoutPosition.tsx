@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { StackScreen } from '../../../components/layout/StackScreen';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { SearchButton } from '../../../components/place/SearchButton';
 import { useLocationAction } from '../../../hooks/useLocationAction';
 import { useStores } from '../../../hooks/useStores';
 
 /** Replaces the map while neither a position nor a place gives it a centre. */
 export const MapWithoutPosition = observer(function MapWithoutPosition() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { problem } = useStores().location;
   const locationAction = useLocationAction();
   return (
@@ -21,12 +20,7 @@ export const MapWithoutPosition = observer(function MapWithoutPosition() {
         message={t('mapSheet.searchHint')}
       >
         {locationAction && <Button {...locationAction} />}
-        <Button
-          variant="muted"
-          icon="magnify"
-          label={t('home.search')}
-          onPress={() => navigation.navigate('Search')}
-        />
+        <SearchButton />
       </EmptyState>
     </StackScreen>
   );

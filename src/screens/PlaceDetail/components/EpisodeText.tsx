@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
+import { TranscriptSentence } from '../../../components/player/TranscriptSentence';
 import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens';
-import { TranscriptSentence } from '../../Player/components/TranscriptSentence';
 import { type Episode } from '@hereabouts/contracts';
 
 /** While the episode plays, its sentences behave as in the player. */
@@ -17,12 +17,7 @@ export const EpisodeText = observer(function EpisodeText({
     <View style={isPlaying && styles.transcript}>
       {episode.sentences.map(({ text }, index) =>
         isPlaying ? (
-          <TranscriptSentence
-            key={index}
-            text={text}
-            index={index}
-            onSeek={() => undefined}
-          />
+          <TranscriptSentence key={index} text={text} index={index} />
         ) : (
           <Typography key={index} variant="transcript" style={styles.sentence}>
             {text}

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { Banner } from '../../../components/feedback/Banner';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { SkeletonList } from '../../../components/feedback/SkeletonList';
 import { Section } from '../../../components/layout/Section';
 import { ListGroup } from '../../../components/lists/ListGroup';
@@ -48,11 +48,7 @@ export const PlacesAround = observer(function PlacesAround({
     <Section title={t('place.around')}>
       {isLoading && <SkeletonList rowCount={2} />}
       {errorCode && stores.network.isOnline && (
-        <Banner
-          tone="accentSoft"
-          message={t('place.aroundFailed')}
-          action={{ label: t('common.retry'), onPress: retryRequest }}
-        />
+        <RetryBanner message={t('place.aroundFailed')} onRetry={retryRequest} />
       )}
       {bestKnownPlaces.length > 0 && (
         <ListGroup style={styles.list}>

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
+import { useLocationAction } from '../../../hooks/useLocationAction';
 import { useStores } from '../../../hooks/useStores';
 
 const INTERRUPTION_ICONS = {
@@ -44,17 +45,15 @@ export const WarningBanners = observer(function WarningBanners() {
 
 const LocationBanner = observer(function LocationBanner() {
   const { t } = useTranslation();
-  const { location, permissions } = useStores();
-  if (location.problem) {
+  const { location } = useStores();
+  const locationAction = useLocationAction();
+  if (locationAction) {
     return (
       <Banner
         tone="danger"
         icon="map-marker-off-outline"
         message={t('player.warning.noLocation')}
-        action={{
-          label: t('common.openSettings'),
-          onPress: () => permissions.openSettings(),
-        }}
+        action={locationAction}
       />
     );
   }

@@ -105,7 +105,7 @@ function ShareAction(appearance: Appearance): ReactElement {
     <IconAction
       {...appearance}
       icon="share-variant-outline"
-      label={t('player.share')}
+      label={t('share.share')}
       isBusy={isBusy}
       onPress={runAction}
     />

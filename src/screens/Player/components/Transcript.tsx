@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { BackgroundFade } from '../../../components/layout/BackgroundFade';
+import { TranscriptSentence } from '../../../components/player/TranscriptSentence';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens';
-import { useTranscriptScroll } from '../useTranscriptScroll';
-import { TranscriptSentence } from './TranscriptSentence';
+import { FADE_HEIGHT, useTranscriptScroll } from '../useTranscriptScroll';
 import type { Sentence } from '@hereabouts/contracts';
 
 /** Covers the longest episode, so a seek scrolls to a measured sentence. */
@@ -22,6 +22,13 @@ export function Transcript({
   footer,
 }: TranscriptProps): ReactElement {
   const scroll = useTranscriptScroll();
+  const [scrollY] = useState(() => new Animated.Value(0));
+  // The top fade would obscure the header of a list that has not scrolled.
+  const topFadeOpacity = scrollY.interpolate({
+    inputRange: [0, SPACING.sm],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
   return (
     <View style={styles.transcript}>
       <FlashList
@@ -42,11 +49,18 @@ export function Transcript({
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         onContentSizeChange={scroll.scrollToCurrentSentence}
+        onScroll={({ nativeEvent }) =>
+          scrollY.setValue(nativeEvent.contentOffset.y)
+        }
         onScrollBeginDrag={scroll.suspendFollowing}
         onScrollEndDrag={scroll.resumeFollowingAfterDelay}
       />
-      <BackgroundFade edge="top" height={SPACING.sm} />
-      <BackgroundFade edge="bottom" height={SPACING.lg} />
+      <BackgroundFade
+        edge="top"
+        height={FADE_HEIGHT}
+        opacity={topFadeOpacity}
+      />
+      <BackgroundFade edge="bottom" height={FADE_HEIGHT} />
     </View>
   );
 }
@@ -59,5 +73,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
-  footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  footer: { paddingTop: SPACING.sm, paddingBottom: FADE_HEIGHT },
 });

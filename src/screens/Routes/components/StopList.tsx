@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/feedback/Badge';
-import { Banner } from '../../../components/feedback/Banner';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { SkeletonList } from '../../../components/feedback/SkeletonList';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { PlaceRow } from '../../../components/place/PlaceRow';
@@ -34,10 +34,9 @@ export const StopList = observer(function StopList({
   return (
     <>
       {errorCode && (
-        <Banner
-          tone="accentSoft"
+        <RetryBanner
           message={t(`errors.${errorCode}`)}
-          action={{ label: t('common.retry'), onPress: retryRequest }}
+          onRetry={retryRequest}
         />
       )}
       <ListGroup>

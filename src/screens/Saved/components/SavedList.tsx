@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../../components/feedback/Banner';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { SkeletonList } from '../../../components/feedback/SkeletonList';
 import { ListGroupItem } from '../../../components/lists/ListGroup';
 import { PlaceRow } from '../../../components/place/PlaceRow';
@@ -25,10 +25,9 @@ export const SavedList = observer(function SavedList() {
   return (
     <>
       {errorCode && (
-        <Banner
-          tone="accentSoft"
+        <RetryBanner
           message={t(`errors.${errorCode}`)}
-          action={{ label: t('common.retry'), onPress: retryRequest }}
+          onRetry={retryRequest}
         />
       )}
       <FlashList

@@ -5,6 +5,7 @@ import { EmptyState } from '../../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../../components/feedback/ErrorState';
 import { SkeletonList } from '../../../../components/feedback/SkeletonList';
 import { StackScreen } from '../../../../components/layout/StackScreen';
+import { useHardwareBack } from '../../../../hooks/useHardwareBack';
 import { usePlaces } from '../../../../hooks/usePlaces';
 import { useStores } from '../../../../hooks/useStores';
 import { joinDetails } from '../../../../i18n/format';
@@ -17,11 +18,14 @@ import { ROUTE_STOP_RANGE } from '@hereabouts/contracts';
 interface StopPickerStepProps {
   draft: RouteDraftStore;
   onContinue(): void;
+  /** Returns to the form. Absent when the picker is the first step. */
+  onBack?(): void;
 }
 
 export const StopPickerStep = observer(function StopPickerStep({
   draft,
   onContinue,
+  onBack,
 }: StopPickerStepProps) {
   const { t } = useTranslation();
   const { savedPlaces } = useStores();
@@ -30,10 +34,12 @@ export const StopPickerStep = observer(function StopPickerStep({
   const isLoading =
     request.isLoading || savedPlaces.firstLoad.status === 'pending';
   const stopCount = draft.stops.length;
+  const backLink = onBack ? 'back' : 'cancel';
+  useHardwareBack(onBack);
 
   if (draft.selectablePlaces.length < ROUTE_STOP_RANGE.min) {
     return (
-      <StackScreen backLink="cancel" title={t('routes.new')}>
+      <StackScreen backLink={backLink} onBack={onBack} title={t('routes.new')}>
         {isLoading && <SkeletonList />}
         {errorCode && (
           <ErrorState errorCode={errorCode} onRetry={retryRequest} />
@@ -56,14 +62,15 @@ export const StopPickerStep = observer(function StopPickerStep({
   }
   return (
     <StackScreen
-      backLink="cancel"
+      backLink={backLink}
+      onBack={onBack}
       isScrollable={false}
       footer={
         <>
           <RefusalBanner refusal={draft.refusal} />
           <Button
             label={joinDetails(
-              t('routes.editor.continue'),
+              t('common.continue'),
               stopCount > 0 && t('routes.stopCount', { count: stopCount }),
             )}
             onPress={() => draft.validateStops() && onContinue()}

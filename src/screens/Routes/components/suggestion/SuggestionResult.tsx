@@ -1,14 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { Button } from '../../../../components/controls/Button';
 import { ButtonRow } from '../../../../components/controls/ButtonRow';
 import { Banner } from '../../../../components/feedback/Banner';
 import { IconLabel } from '../../../../components/IconLabel';
 import { useAction } from '../../../../hooks/useAction';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useHardwareBack } from '../../../../hooks/useHardwareBack';
 import { useStores } from '../../../../hooks/useStores';
 import { type RouteSuggestion } from '../../../../stores/planning/fetchRouteSuggestion';
 import { useIsStacked } from '../../../../theme/textScale';
@@ -31,18 +29,7 @@ export const SuggestionResult = observer(function SuggestionResult({
   const stopPlaceIds = stops.map(({ id }) => id);
   const origin = 'suggested';
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onDiscard();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onDiscard]),
-  );
+  useHardwareBack(onDiscard);
 
   const acceptance = useAction(async () => {
     const { route } = await routes.createRoute({

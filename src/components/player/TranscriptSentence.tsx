@@ -2,16 +2,16 @@ import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Touchable } from '../../../components/controls/Touchable';
-import { Typography } from '../../../components/Typography';
-import { useStores } from '../../../hooks/useStores';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../theme/tokens';
-import { usePalette } from '../../../theme/usePalette';
+import { useStores } from '../../hooks/useStores';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Touchable } from '../controls/Touchable';
+import { Typography } from '../Typography';
 
 interface TranscriptSentenceProps {
   text: string;
   index: number;
-  onSeek(): void;
+  onSeek?(): void;
 }
 
 export const TranscriptSentence = observer(function TranscriptSentence({
@@ -38,7 +38,7 @@ export const TranscriptSentence = observer(function TranscriptSentence({
       accessibilityHint={t('player.seekHint')}
       onPress={() => {
         player.seekToSentence(index);
-        onSeek();
+        onSeek?.();
       }}
       style={[
         styles.sentence,
