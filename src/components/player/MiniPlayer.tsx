@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
+import { useVisibleValue } from '../../hooks/useVisibleValue';
 import { getFloatingStyle } from '../../theme/surfaces';
 import { useIsStacked } from '../../theme/textScale';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -14,7 +15,6 @@ import { Icon } from '../Icon';
 import { PlaceThumbnail } from '../place/PlaceThumbnail';
 import { MiniPlayerText } from './MiniPlayerText';
 import { usePlaybackAction } from './usePlaybackAction';
-import { useVisiblePositionMs } from './useVisiblePositionMs';
 
 const THUMBNAIL_SIZE = 44;
 
@@ -64,7 +64,7 @@ export const MiniPlayer = observer(function MiniPlayer() {
 const PlaybackProgress = observer(function PlaybackProgress() {
   const { t } = useTranslation();
   const { player } = useStores();
-  const positionMs = useVisiblePositionMs();
+  const positionMs = useVisibleValue(() => player.positionMs);
   return (
     // The status line already gives screen readers the remaining time.
     <View aria-hidden style={styles.progress}>

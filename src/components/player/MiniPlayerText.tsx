@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStores } from '../../hooks/useStores';
+import { useVisibleValue } from '../../hooks/useVisibleValue';
 import { formatClockTime, joinDetails } from '../../i18n/format';
 import { Typography } from '../Typography';
-import { useVisiblePositionMs } from './useVisiblePositionMs';
 import { useWalkTexts } from './useWalkTexts';
 import type { Place } from '@hereabouts/contracts';
 
@@ -21,7 +21,7 @@ export const MiniPlayerText = observer(function MiniPlayerText({
   const { t } = useTranslation();
   const { guide, player } = useStores();
   const { formatWalkFigures } = useWalkTexts();
-  const positionMs = useVisiblePositionMs();
+  const positionMs = useVisibleValue(() => player.positionMs);
 
   if (!place) {
     const name = guide.nextPlace?.place.name;

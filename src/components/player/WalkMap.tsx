@@ -1,12 +1,26 @@
 import { observer } from 'mobx-react-lite';
+import type { ComponentProps } from 'react';
 import { useStores } from '../../hooks/useStores';
+import { useVisibleValue } from '../../hooks/useVisibleValue';
+import type { Stores } from '../../stores/createStores';
 import { mergePlaces } from '../../walk/candidates';
 import { HeroMap } from '../map/HeroMap';
 import { decodePath } from '@hereabouts/contracts';
 
 /** The `hero` of a walk in progress, fitted to the user and the next place. */
 export const WalkMap = observer(function WalkMap() {
-  const { guide, location, places, routeProgress, walk } = useStores();
+  const stores = useStores();
+  const mapProps = useVisibleValue(() => getMapProps(stores));
+  return <HeroMap {...mapProps} />;
+});
+
+function getMapProps({
+  guide,
+  location,
+  places,
+  routeProgress,
+  walk,
+}: Stores): ComponentProps<typeof HeroMap> {
   const { position } = location;
   const { route, stops } = routeProgress;
   const nextPlace = guide.nextPlace?.place;
@@ -18,22 +32,20 @@ export const WalkMap = observer(function WalkMap() {
     ...(nextPlace ? [nextPlace] : []),
     ...places.getPlaces(walk.session?.playedPlaceIds ?? []),
   ]);
-  return (
-    <HeroMap
-      places={visiblePlaces.map((place) => ({
-        place,
-        isHighlighted: place.id === nextPlace?.id,
-        isPlayed: walk.hasPlayed(place),
-      }))}
-      lines={[
-        {
-          path: route ? decodePath(route.pathPolyline) : focusPositions,
-          isDotted: true,
-        },
-        { path: position ? [...walk.path, position] : [...walk.path] },
-      ]}
-      userPosition={position}
-      focusPositions={focusPositions}
-    />
-  );
-});
+  return {
+    places: visiblePlaces.map((place) => ({
+      place,
+      isHighlighted: place.id === nextPlace?.id,
+      isPlayed: walk.hasPlayed(place),
+    })),
+    lines: [
+      {
+        path: route ? decodePath(route.pathPolyline) : focusPositions,
+        isDotted: true,
+      },
+      { path: position ? [...walk.path, position] : [...walk.path] },
+    ],
+    userPosition: position,
+    focusPositions,
+  };
+}
