@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import type { Page, ViewportSize } from 'playwright-core';
+import type { Page, Request, ViewportSize } from 'playwright-core';
 import { PhonePage } from '../browser/PhonePage';
 import type { ColorScheme, Language, Preferences } from '@hereabouts/contracts';
 
@@ -33,17 +33,33 @@ export const VARIANTS: Variant[] = [
 
 /** Covers the sheet animation and the fade-in of photos. */
 const ANIMATION_DURATION_MS = 600;
+const IMAGE_TIMEOUT_MS = 30_000;
 
 /** Each `scenes/<name>.ts` exports a `runScene` of this type. */
 export type Scene = (phone: ScenePage) => Promise<void>;
 
 export class ScenePage extends PhonePage {
+  private readonly pendingImageRequests = new Set<Request>();
+
   constructor(
     page: Page,
     readonly variant: Variant,
     private readonly outputDirectory: string,
   ) {
     super(page, variant.language);
+    page.on('request', (request) => {
+      if (request.resourceType() === 'image') {
+        this.pendingImageRequests.add(request);
+      }
+    });
+    page.on('requestfinished', (request) =>
+      this.pendingImageRequests.delete(request),
+    );
+    page.on('requestfailed', (request) =>
+      this.pendingImageRequests.delete(request),
+    );
+    // A reload abandons requests without either event.
+    page.on('domcontentloaded', () => this.pendingImageRequests.clear());
   }
 
   override async signIn(email?: string): Promise<void> {
@@ -58,14 +74,22 @@ export class ScenePage extends PhonePage {
   }
 
   async captureScreen(name: string): Promise<void> {
-    await this.page.waitForFunction(() =>
-      [...document.images].every(
-        (image) => image.complete || image.loading === 'lazy',
-      ),
-    );
-    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.waitForImages();
     await this.page.screenshot({
       path: join(this.outputDirectory, this.variant.name, `${name}.png`),
     });
+  }
+
+  /** Also waits for animations. react-native-web loads images outside the DOM. */
+  private async waitForImages(): Promise<void> {
+    const deadlineMs = Date.now() + IMAGE_TIMEOUT_MS;
+    let wasLoading: boolean;
+    do {
+      wasLoading = this.pendingImageRequests.size > 0;
+      await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    } while (
+      (wasLoading || this.pendingImageRequests.size > 0) &&
+      Date.now() < deadlineMs
+    );
   }
 }

@@ -5,8 +5,10 @@ import { setFaults } from '../controlClient';
 import { ScenePage, VARIANTS, type Scene } from './ScenePage';
 
 const SCENE_DIRECTORY = join(__dirname, 'scenes');
+/** Covers a function's cold start on a slow machine. */
+const STEP_TIMEOUT_MS = 90_000;
 
-export interface CaptureOptions {
+interface CaptureOptions {
   outputDirectory: string;
   /** All scenes when absent. */
   sceneNames?: string[];
@@ -38,6 +40,7 @@ export async function captureScenes({
         viewport,
         deviceScaleFactor: 2,
       });
+      page.setDefaultTimeout(STEP_TIMEOUT_MS);
       const recordFailure = (message: string): number =>
         failures.push(`${sceneName} (${name}): ${message}`);
       page.on('pageerror', (error) => recordFailure(error.message));
