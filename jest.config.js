@@ -24,5 +24,7 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],
-  testTimeout: 120_000,
+  // On a slow machine, a download or the first render with a cold transform
+  // cache takes minutes: React Native requires its components on first use.
+  testTimeout: 300_000,
 };
