@@ -20,6 +20,8 @@ export interface IconActionProps {
   isFilled?: boolean;
   /** Puts the icon beside the label, for stacked layouts. */
   isInline?: boolean;
+  /** Limits the label's text scale. */
+  maxScale?: number;
   isBusy?: boolean;
   isDisabled?: boolean;
   /** In a list, names the item too: "Delete River Palace". */
@@ -35,6 +37,7 @@ export function IconAction({
   isFilled = false,
   color = isFilled ? 'text' : 'textMuted',
   isInline = false,
+  maxScale,
   isBusy = false,
   isDisabled = false,
   accessibilityLabel = label,
@@ -63,7 +66,13 @@ export function IconAction({
       ) : (
         <Icon name={icon} color={color} />
       )}
-      <Typography variant="label" color={color} isCentered style={styles.label}>
+      <Typography
+        variant="label"
+        color={color}
+        isCentered
+        maxScale={maxScale}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>

@@ -13,7 +13,7 @@ import { Touchable } from '../controls/Touchable';
 import { ProgressBar } from '../feedback/ProgressBar';
 import { Icon } from '../Icon';
 import { PlaceThumbnail } from '../place/PlaceThumbnail';
-import { MiniPlayerText } from './MiniPlayerText';
+import { MAX_TEXT_SCALE, MiniPlayerText } from './MiniPlayerText';
 import { usePlaybackAction } from './usePlaybackAction';
 
 const THUMBNAIL_SIZE = 44;
@@ -54,7 +54,12 @@ export const MiniPlayer = observer(function MiniPlayer() {
           {!isStacked && thumbnail}
           <MiniPlayerText place={place} />
         </Touchable>
-        <IconAction {...playbackAction} color="text" style={styles.action} />
+        <IconAction
+          {...playbackAction}
+          color="text"
+          maxScale={MAX_TEXT_SCALE}
+          style={styles.action}
+        />
         {player.episode && <PlaybackProgress />}
       </View>
     </View>

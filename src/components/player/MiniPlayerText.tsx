@@ -10,7 +10,7 @@ import { useWalkTexts } from './useWalkTexts';
 import type { Place } from '@hereabouts/contracts';
 
 /** The mini player covers part of every tab. The player has the full size. */
-const MAX_TEXT_SCALE = 1.2;
+export const MAX_TEXT_SCALE = 1.2;
 
 /** `place` is absent between places. */
 export const MiniPlayerText = observer(function MiniPlayerText({
