@@ -1,10 +1,14 @@
 import type { Route } from 'playwright-core';
-import { refuseCall } from '../refuseCall';
+import { refuseCallWithCode } from '../refuseCall';
 import type { ScenePage } from '../ScenePage';
 import { MINUTE_MS } from '@hereabouts/contracts';
 
 const TABS = ['saved', 'routes'] as const;
 const LIST_CALL_PATTERN = /\/(listSavedPlaces|listRoutes)$/;
+
+function failCall(route: Route): Promise<void> {
+  return refuseCallWithCode(route, 'internal');
+}
 
 export async function runScene(phone: ScenePage): Promise<void> {
   const { page, t } = phone;
@@ -22,8 +26,8 @@ export async function runScene(phone: ScenePage): Promise<void> {
     await phone.captureScreen(`${tab}-loading`);
   }
 
-  await page.route(LIST_CALL_PATTERN, refuseCall);
-  await Promise.all(heldRoutes.map(refuseCall));
+  await page.route(LIST_CALL_PATTERN, failCall);
+  await Promise.all(heldRoutes.map(failCall));
   for (const tab of TABS) {
     await phone.openTab(tab);
     await phone.waitForText(t('common.retry'));
