@@ -9,7 +9,7 @@ export type Role = (typeof ROLES)[number];
 export interface Candidate extends ArticleSentence, SourcedSentence {
   /** Whether it is the sentence that says what the place is. */
   isDefinition: boolean;
-  /** The year that it states, or else the one that its section has reached. */
+  /** The year that it states, or in the past tense the one of its section. */
   year: number | undefined;
   roles: Role[];
   score: number;

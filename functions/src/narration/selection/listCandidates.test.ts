@@ -84,3 +84,9 @@ test('omits a surname whose full name was cut from a long sentence', () => {
     getLastCandidate(`${longSentence} The cat is by Hart too.`).text,
   ).not.toContain('cat');
 });
+
+test('a description does not take the year of its section', () => {
+  expect(
+    getLastCandidate('== Design ==', CONTEXT, 'The mill has two wheels.').year,
+  ).toBeUndefined();
+});

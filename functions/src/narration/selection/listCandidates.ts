@@ -6,7 +6,7 @@ import { listWords } from '../text/words';
 import { findAntecedent, isSelfContained } from './antecedents';
 import type { Candidate } from './candidate';
 import { findDefinition, findListingDefinition } from './findDefinition';
-import { listSentenceYears } from './findYear';
+import { findYear, listSentenceYears } from './findYear';
 import { createPlaceMasker } from './placeMentions';
 import { hasHistorySummary, listRoles, scoreSentence } from './scoreSentence';
 import { shortenSentence } from './shortenSentence';
@@ -107,7 +107,11 @@ function listSourceCandidates(
         text,
         source,
         isDefinition: sentence === definition,
-        year: years[index],
+        // A description in the present tense is not part of the chronology.
+        year:
+          findYear(text) || lexicon.pastVerb.test(text)
+            ? years[index]
+            : undefined,
         roles: listRoles(maskedText, lexicon),
         score: scoreSentence(
           { ...sentence, text },
