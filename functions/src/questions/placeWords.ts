@@ -1,10 +1,7 @@
-import type { PlaceCategory } from '@hereabouts/contracts';
+import { OPEN_CATEGORIES } from '../narration/selection/placeMentions';
 import { removeBracketedText } from '../narration/text/cleanParagraph';
 import type { PlaceSources } from '../places/placeSources';
 import { MATCHERS } from './languages/matchers';
-
-/** At one of these, `this building` is some building there. */
-const OPEN_CATEGORIES: PlaceCategory[] = ['area', 'street', 'park'];
 
 /** The stems of the place's names and of the nouns that can stand for it. */
 export function listPlaceStems({

@@ -8,7 +8,7 @@ import { listWords } from '../text/words';
 export const PLACE_TOKEN = '\u0001';
 
 /** In an article about one of these, `the building` is just one building there. */
-const OPEN_CATEGORIES: PlaceCategory[] = ['area', 'street', 'park'];
+export const OPEN_CATEGORIES: PlaceCategory[] = ['area', 'street', 'park'];
 /** Shorter words of a name are articles and prepositions. */
 const MIN_NOUN_LENGTH = 4;
 /** A definition names the type of its place within this many words of its verb. */
