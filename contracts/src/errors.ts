@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const apiErrorCodeSchema = z.enum([
+const apiErrorCodeSchema = z.enum([
   // Produced by the client.
   'offline',
   'timeout',

@@ -21,7 +21,7 @@ export const LICENSE_URLS: Record<SourceRef['license'], string> = {
   'ODbL 1.0': 'https://www.openstreetmap.org/copyright',
 };
 
-export const sentenceSchema = z.object({
+const sentenceSchema = z.object({
   text: z.string(),
   spokenText: z.string(),
   /** Indexes into the episode's `sources`. */

@@ -10,7 +10,7 @@ export const placeIdSchema = z
   );
 
 /** Selects a place's icon, and varies the stops of a suggested route. */
-export const placeCategorySchema = z.enum([
+const placeCategorySchema = z.enum([
   'worship',
   'castle',
   'museum',
@@ -27,7 +27,7 @@ export const placeCategorySchema = z.enum([
 ]);
 export type PlaceCategory = z.infer<typeof placeCategorySchema>;
 
-export const photoCreditSchema = z.object({
+const photoCreditSchema = z.object({
   author: z.string().optional(),
   license: z.string(),
   url: z.string(),

@@ -16,7 +16,7 @@ export const DETOUR_FACTOR = 1.3;
 /** 4.5 km/h. */
 export const WALKING_METERS_PER_MINUTE = 75;
 /** One episode of the maximum length takes about this long. */
-export const LISTENING_MINUTES_PER_STOP = 1.5;
+const LISTENING_MINUTES_PER_STOP = 1.5;
 
 export const polylineSchema = z
   .string()

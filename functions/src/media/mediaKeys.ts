@@ -1,7 +1,7 @@
 import { createRandomKey } from '../core/hashes';
 
 /** Leaves room for metadata in a 1 MiB Firestore document. */
-export const MAX_MEDIA_BYTES = 900_000;
+const MAX_MEDIA_BYTES = 900_000;
 
 const PUBLIC_KEY_PATTERN = /^[0-9a-f]{32,64}\.(mp3|jpg|png)$/;
 

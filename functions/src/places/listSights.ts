@@ -8,8 +8,8 @@ import {
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import { buildSightsQuery } from '../providers/overpassQueries';
-import { buildCell } from './buildCell';
-import type { Candidate } from './candidates/candidate';
+import { buildCell, type Cell } from './buildCell';
+import { getArticleTitles, type Candidate } from './candidates/candidate';
 import { discoverCandidates } from './candidates/discoverCandidates';
 import { computeImportance } from './candidates/importance';
 import { mergeCandidates } from './candidates/mergeCandidates';
@@ -17,6 +17,7 @@ import { alignBoundsToCells } from './cells';
 import { isAreaElement } from './map/elementTypes';
 import { listAreasAt } from './map/surroundingAreas';
 import { getCollectedResult, hasAllText } from './partialResults';
+import { readPlaceRecords } from './placeRecords';
 
 /** Three batches each for Wikidata and Commons. */
 const MAX_SIGHT_COUNT = 150;
@@ -55,9 +56,31 @@ function selectShortlist(candidates: Candidate[]): Candidate[] {
     .map(({ candidate }) => candidate);
 }
 
+function hasArticleOrListing(candidate: Candidate): boolean {
+  return (
+    Object.keys({ ...getArticleTitles(candidate), ...candidate.listings })
+      .length > 0
+  );
+}
+
+/** A place with map tags only can have too few facts for an episode. */
+async function removeMapOnlyPlaces(
+  dependencies: Dependencies,
+  { places, areas }: Cell,
+): Promise<Cell> {
+  const records = await readPlaceRecords(
+    dependencies,
+    places.map(({ id }) => id),
+  );
+  const keptIds = new Set(
+    records.filter(hasArticleOrListing).map(({ id }) => id),
+  );
+  return { places: places.filter(({ id }) => keptIds.has(id)), areas };
+}
+
 /**
- * Lists the best-known places in the cells that `requestedBounds` touches, most
- * important first, with one query per provider.
+ * Lists the best-known places with an article or listing in the cells that
+ * `requestedBounds` touches, most important first, with one query per provider.
  */
 export async function listSights(
   dependencies: Dependencies,
@@ -79,12 +102,13 @@ export async function listSights(
         buildSightsQuery,
       );
       const candidates = selectShortlist(discovery.candidates);
-      return buildCell(
+      const fullCell = await buildCell(
         dependencies,
         collector,
         { ...discovery, candidates },
         language,
       );
+      return removeMapOnlyPlaces(dependencies, fullCell);
     },
   );
   return {

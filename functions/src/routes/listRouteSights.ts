@@ -9,7 +9,7 @@ import {
   type ParsedRequest,
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
-import { listNarratedSights } from './listNarratedSights';
+import { listSights } from '../places/listSights';
 import { readStopPositions } from './readStopPositions';
 
 /** Covers the detours that the line makes outside the bounds of its stops. */
@@ -23,7 +23,7 @@ export async function listRouteSights(
 ): Promise<ApiResponse<'listRouteSights'>> {
   const stops = await readStopPositions(dependencies, stopPlaceIds);
   const path = pathPolyline ? decodePath(pathPolyline) : stops;
-  const { places, areas, isPartial } = await listNarratedSights(
+  const { places, areas, isPartial } = await listSights(
     dependencies,
     padBounds(getBounds(stops), SEARCH_PADDING_M),
     language,

@@ -15,7 +15,7 @@ import {
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import { getCellBounds } from '../places/cells';
-import { listNarratedSights } from './listNarratedSights';
+import { listSights } from '../places/listSights';
 import { measureStops } from './measureRoute';
 import { FIT_RANGE, selectStops, type RouteConstraints } from './selectStops';
 
@@ -76,7 +76,7 @@ export async function suggestRoute(
   dependencies: Dependencies,
   { position, durationMinutes, language }: ParsedRequest<'suggestRoute'>,
 ): Promise<ApiResponse<'suggestRoute'>> {
-  const { places, areas, isPartial } = await listNarratedSights(
+  const { places, areas, isPartial } = await listSights(
     dependencies,
     getSearchBounds(position, durationMinutes),
     language,
