@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, watch, type FSWatcher } from 'node:fs';
 import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
@@ -18,6 +18,8 @@ export interface FileMediaStore extends MediaStore {
   /** An empty `fault` restores normal behaviour. */
   setFault(fault: MediaFault): Promise<void>;
   listKeys(): Promise<string[]>;
+  /** Reports each key that any process writes or deletes. */
+  watchKeys(onChange: (key: string) => void): FSWatcher;
 }
 
 /** Objects and the fault are files, because each emulated function is a process. */
@@ -69,5 +71,9 @@ export function createFileMediaStore(
     setFault: (fault) => writeAtomically(faultPath, JSON.stringify(fault)),
     listKeys: async () =>
       (await readdir(objectDirectory)).map(decodeURIComponent),
+    watchKeys: (onChange) =>
+      watch(objectDirectory, (_event, fileName) =>
+        onChange(decodeURIComponent(String(fileName))),
+      ),
   };
 }

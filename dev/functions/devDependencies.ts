@@ -19,6 +19,8 @@ export interface DevSettings {
   authEmulatorUrl: string;
   mediaDirectory: string;
   assetDirectory: string;
+  /** Receives the peak memory of each process of the Functions emulator. */
+  memoryDirectory: string;
   /** A distinct id gives a backend its own empty database in the emulator. */
   firestoreProjectId: string;
 }

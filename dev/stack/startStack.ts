@@ -33,12 +33,15 @@ import { assertPortsFree, findExecutable } from './prerequisites';
 export const STACK_DIRECTORY = getProjectPath('.dev', `stack-${PORT_OFFSET}`);
 export const FUNCTIONS_ENTRY_PATH = getProjectPath('dev/functions/index.ts');
 export const FUNCTIONS_DIRECTORY = join(STACK_DIRECTORY, 'functions');
+export const MEMORY_DIRECTORY = join(STACK_DIRECTORY, 'memory');
 
 export interface StackOptions {
   /** `sample`, `live` or a corpus directory. */
   sources?: string;
   /** Hosts the functions in this process instead of the Functions emulator. */
   isSingleProcess?: boolean;
+  /** Leaves the start of each emulated function's process to its first call. */
+  isCold?: boolean;
 }
 
 export interface Backend {
@@ -61,6 +64,7 @@ export function createDevSettings(
     authEmulatorUrl: getLocalUrl('auth'),
     mediaDirectory: join(STACK_DIRECTORY, 'media'),
     assetDirectory: join(FUNCTIONS_DIRECTORY, 'assets'),
+    memoryDirectory: MEMORY_DIRECTORY,
     firestoreProjectId: PROJECT_ID,
   };
 }
@@ -87,6 +91,7 @@ async function warmFunctions(dependencies: DevDependencies): Promise<void> {
 export async function startStack({
   sources = 'sample',
   isSingleProcess = false,
+  isCold = false,
 }: StackOptions = {}): Promise<Backend> {
   const liveSettings = sources === 'live' ? readLiveSettings() : {};
   const corpusDirectory = ['sample', 'live'].includes(sources)
@@ -144,7 +149,9 @@ export async function startStack({
     servers.push(
       await startEmulators(STACK_DIRECTORY, ['auth', 'firestore', 'functions']),
     );
-    await warmFunctions(dependencies);
+    if (!isCold) {
+      await warmFunctions(dependencies);
+    }
   }
   return {
     functionsBaseUrl: FUNCTIONS_BASE_URL,
