@@ -1,9 +1,9 @@
-import { spawn } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import { context as createBuildContext } from 'esbuild';
 import { getBundleOptions } from '../../scripts/bundleFunctions';
 import { runMain } from '../../scripts/runCommand';
-import { FUNCTIONS_BASE_URL, getLocalUrl, HOST, PORTS } from '../addresses';
+import { FUNCTIONS_BASE_URL, getLocalUrl } from '../addresses';
 import { startPreviewServer } from '../preview/startPreviewServer';
 import { assertPortsFree } from '../stack/prerequisites';
 import {
@@ -15,18 +15,9 @@ import { TEST_REVIEWER_EMAIL } from '../testEmail';
 import { createTestReviewer } from '../testReviewer';
 
 function startMetro(): void {
-  const metro = spawn(
-    'react-native',
-    [
-      'start',
-      '--host',
-      HOST,
-      '--port',
-      String(PORTS.metro),
-      '--no-interactive',
-    ],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
-  );
+  const metro = fork(require.resolve('./metro'), {
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
   process.once('exit', () => metro.kill());
 }
 
