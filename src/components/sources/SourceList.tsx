@@ -8,10 +8,16 @@ import { usePalette } from '../../theme/usePalette';
 import { Touchable } from '../controls/Touchable';
 import { Badge } from '../feedback/Badge';
 import { Icon, type IconName } from '../Icon';
+import { Section } from '../layout/Section';
 import { ListGroup } from '../lists/ListGroup';
 import { ListRow } from '../lists/ListRow';
 import { Typography } from '../Typography';
-import { LICENSE_URLS, type SourceRef } from '@hereabouts/contracts';
+import { partitionSources } from './partitionSources';
+import {
+  LICENSE_URLS,
+  type Episode,
+  type SourceRef,
+} from '@hereabouts/contracts';
 
 const PROVIDER_ICONS: Record<SourceRef['provider'], IconName> = {
   Wikipedia: 'wikipedia',
@@ -21,21 +27,14 @@ const PROVIDER_ICONS: Record<SourceRef['provider'], IconName> = {
 };
 
 /** Links to each source and licence, with the notice that CC BY-SA requires. */
-export function SourceList({
-  sources,
-}: {
-  sources: readonly SourceRef[];
-}): ReactElement {
+export function SourceList({ episode }: { episode: Episode }): ReactElement {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const licenses = [...new Set(sources.map(({ license }) => license))];
+  const { citedSources, uncitedSources } = partitionSources(episode);
+  const licenses = [...new Set(citedSources.map(({ license }) => license))];
   return (
     <View>
-      <ListGroup>
-        {sources.map((source, index) => (
-          <SourceRow key={index} source={source} />
-        ))}
-      </ListGroup>
+      <SourceGroup sources={citedSources} />
       {licenses.includes('CC BY-SA 4.0') && (
         <Typography variant="caption" color="textMuted" style={styles.notice}>
           {t('common.adaptationNotice')}
@@ -56,7 +55,22 @@ export function SourceList({
           </Touchable>
         ))}
       </View>
+      {uncitedSources.length > 0 && (
+        <Section title={t('common.furtherReading')}>
+          <SourceGroup sources={uncitedSources} />
+        </Section>
+      )}
     </View>
+  );
+}
+
+function SourceGroup({ sources }: { sources: SourceRef[] }): ReactElement {
+  return (
+    <ListGroup>
+      {sources.map((source, index) => (
+        <SourceRow key={index} source={source} />
+      ))}
+    </ListGroup>
   );
 }
 

@@ -3,27 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/format';
 import { Chip } from '../controls/Chip';
 import { BottomSheet } from '../sheets/BottomSheet';
+import { partitionSources } from './partitionSources';
 import { SourceList } from './SourceList';
-import type { SourceRef } from '@hereabouts/contracts';
+import type { Episode } from '@hereabouts/contracts';
 
 interface SourcesChipProps {
-  sources: readonly SourceRef[];
+  episode: Episode;
   tone?: 'secondary' | 'muted';
 }
 
 /** The "Sources · 3" chip and the sheet that it opens. */
 export function SourcesChip({
-  sources,
+  episode,
   tone = 'secondary',
 }: SourcesChipProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { citedSources } = partitionSources(episode);
   return (
     <>
       <Chip
         tone={tone}
         icon="book-open-variant"
-        label={joinDetails(t('common.sources'), String(sources.length))}
+        label={joinDetails(t('common.sources'), String(citedSources.length))}
         onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet
@@ -31,7 +33,7 @@ export function SourcesChip({
         title={t('common.sources')}
         onClose={() => setIsSheetVisible(false)}
       >
-        <SourceList sources={sources} />
+        <SourceList episode={episode} />
       </BottomSheet>
     </>
   );

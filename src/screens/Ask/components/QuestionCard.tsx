@@ -116,7 +116,7 @@ const Answer = observer(function Answer({
             {...answerAction}
           />
         )}
-        <SourcesChip sources={answer.sources} />
+        <SourcesChip episode={answer} />
         <Chip
           label={t('player.report')}
           onPress={() =>

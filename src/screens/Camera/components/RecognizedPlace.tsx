@@ -38,7 +38,7 @@ export function RecognizedPlace({
           icon={isVeryLikely ? 'check-decagram-outline' : 'check'}
           label={confidenceLabel}
         />
-        {episode && <SourcesChip sources={episode.sources} tone="muted" />}
+        {episode && <SourcesChip episode={episode} tone="muted" />}
       </ChipGroup>
       <Typography variant="title">{place.name}</Typography>
       {episode ? (

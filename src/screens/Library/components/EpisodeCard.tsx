@@ -14,7 +14,7 @@ import { useStores } from '../../../hooks/useStores';
 import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme/tokens';
 import { useEpisodePlayback } from '../useEpisodePlayback';
-import { EpisodeText } from './EpisodeText';
+import { EpisodeParagraphs } from './EpisodeParagraphs';
 import { MINUTE_MS, SECOND_MS, type Episode } from '@hereabouts/contracts';
 
 interface EpisodeCardProps {
@@ -52,12 +52,12 @@ export const EpisodeCard = observer(function EpisodeCard({
             label={t('library.walk.corrected')}
           />
         )}
-        <EpisodeText
+        <EpisodeParagraphs
           sentences={episode.sentences}
           highlightedIndex={sentenceIndex}
         />
         <ChipGroup>
-          <SourcesChip sources={episode.sources} />
+          <SourcesChip episode={episode} />
           <Chip
             icon="flag-outline"
             label={t('player.report')}

@@ -73,7 +73,7 @@ export const PlaceContent = observer(function PlaceContent({
         <>
           <EpisodeText episode={lookup.episode} />
           <Section title={t('common.sources')}>
-            <SourceList sources={lookup.episode.sources} />
+            <SourceList episode={lookup.episode} />
           </Section>
         </>
       )}

@@ -28,7 +28,7 @@ export function NarrationView({
   const details = (
     <View style={styles.details}>
       <PlaceDirection place={place} />
-      {episode && <SourcesChip sources={episode.sources} />}
+      {episode && <SourcesChip episode={episode} />}
     </View>
   );
   const emptyState = hasFailed ? (

@@ -8,15 +8,15 @@ import { splitIntoChunks, type Sentence } from '@hereabouts/contracts';
 /** An episode has no paragraphs of its own, and as one block it fills the screen. */
 const PARAGRAPH_SENTENCE_COUNT = 3;
 
-interface EpisodeTextProps {
+interface EpisodeParagraphsProps {
   sentences: readonly Sentence[];
   highlightedIndex?: number;
 }
 
-export function EpisodeText({
+export function EpisodeParagraphs({
   sentences,
   highlightedIndex,
-}: EpisodeTextProps): ReactElement {
+}: EpisodeParagraphsProps): ReactElement {
   const highlightStyle = { backgroundColor: usePalette().accentSoft };
   const paragraphs = splitIntoChunks(
     [...sentences.entries()],
