@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { IconName } from '../components/Icon';
 import { useStores } from './useStores';
 
 /**
@@ -6,7 +7,7 @@ import { useStores } from './useStores';
  * caller must be an `observer`.
  */
 export function useLocationAction():
-  { label: string; onPress(): void } | undefined {
+  { icon: IconName; label: string; onPress(): void } | undefined {
   const { t } = useTranslation();
   const { location, permissions } = useStores();
   if (!location.problem) {
@@ -14,10 +15,12 @@ export function useLocationAction():
   }
   return location.problem === 'requestable'
     ? {
+        icon: 'crosshairs-gps',
         label: t('home.allowLocation'),
         onPress: () => permissions.showSystemPrompt('location'),
       }
     : {
+        icon: 'cog-outline',
         label: t('common.openSettings'),
         onPress: () => permissions.openSettings(),
       };

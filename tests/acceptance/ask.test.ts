@@ -10,9 +10,6 @@ import { createPhone, launchSignedInApp } from '../support/launchApp';
 import { saveRoute } from '../support/sampleTown';
 import { startWalkAt } from '../support/startWalkAt';
 
-/** The server renders every tile of the download. */
-const DOWNLOAD_TIMEOUT_MS = 300_000;
-
 beforeAll(() => warmAskFunctions('Lindenfurt Cathedral', 'en'));
 
 test('acceptance check 5: "When was this built?" gets an answer with audio and a source', async () => {
@@ -53,16 +50,12 @@ async function startDownloadedRouteOffline() {
   return phone;
 }
 
-test(
-  'acceptance check 8: Ask needs a connection while a downloaded route plays offline',
-  async () => {
-    const phone = await startDownloadedRouteOffline();
-    await pressControl(phone, 'button', 'Open player');
+test('acceptance check 8: Ask needs a connection while a downloaded route plays offline', async () => {
+  const phone = await startDownloadedRouteOffline();
+  await pressControl(phone, 'button', 'Open player');
 
-    await pressControl(phone, 'button', 'Ask');
+  await pressControl(phone, 'button', 'Ask');
 
-    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
-    expect(phone.audioPlayer.activeRequest?.title).toBe('River Palace');
-  },
-  DOWNLOAD_TIMEOUT_MS,
-);
+  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+  expect(phone.audioPlayer.activeRequest?.title).toBe('River Palace');
+});

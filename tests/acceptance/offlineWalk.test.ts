@@ -9,8 +9,6 @@ import {
 import { moveToDestination, saveRoute } from '../support/sampleTown';
 
 const STOP_NAMES = ['River Palace', 'Lindenfurt Cathedral'];
-/** The server renders every tile of the download, which takes minutes under load. */
-const DOWNLOAD_TIMEOUT_MS = 300_000;
 
 async function openRoute(phone) {
   await pressControl(phone, 'tab', 'Routes');
@@ -30,24 +28,18 @@ async function createPhoneWithDownloadedRoute() {
   return phone;
 }
 
-test(
-  'acceptance check 8: a downloaded route plays after a cold start in airplane mode',
-  async () => {
-    const phone = await createPhoneWithDownloadedRoute();
-    phone.connectivity.setState({ isOnline: false });
-    await launchApp(phone);
+test('acceptance check 8: a downloaded route plays after a cold start in airplane mode', async () => {
+  const phone = await createPhoneWithDownloadedRoute();
+  phone.connectivity.setState({ isOnline: false });
+  await launchApp(phone);
 
-    await openRoute(phone);
-    fireEvent.press(screen.getByLabelText('Start'));
-    await moveToDestination(phone, STOP_NAMES[0]);
-    await pressControl(phone, 'button', 'Skip');
-    await moveToDestination(phone, STOP_NAMES[1]);
+  await openRoute(phone);
+  fireEvent.press(screen.getByLabelText('Start'));
+  await moveToDestination(phone, STOP_NAMES[0]);
+  await pressControl(phone, 'button', 'Skip');
+  await moveToDestination(phone, STOP_NAMES[1]);
 
-    expect(listAudioTitles(phone)).toEqual(STOP_NAMES);
-    expect(phone.audioPlayer.activeRequest.segments.at(-1).uri).toMatch(
-      /^file:/,
-    );
-    expect(screen.getByText(/^Lindenfurt Cathedral is the/)).toBeOnTheScreen();
-  },
-  DOWNLOAD_TIMEOUT_MS,
-);
+  expect(listAudioTitles(phone)).toEqual(STOP_NAMES);
+  expect(phone.audioPlayer.activeRequest.segments.at(-1).uri).toMatch(/^file:/);
+  expect(screen.getByText(/^Lindenfurt Cathedral is the/)).toBeOnTheScreen();
+});

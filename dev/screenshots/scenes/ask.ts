@@ -53,12 +53,15 @@ async function captureDictation(phone: ScenePage): Promise<void> {
   const { t } = phone;
   await phone.setPermission('microphone', 'blocked');
   await phone.pressExactButton(t('ask.speak'));
-  await phone.captureScreen('permission-microphone');
+  await phone.captureScreen('permission-microphone-settings');
   await phone.pressButton(t('permissions.notNow'));
   await phone.captureScreen('ask-microphone-denied');
 
-  await phone.setPermission('microphone', 'granted');
+  await phone.setPermission('microphone', 'requestable');
   await phone.pressExactButton(t('ask.speak'));
+  await phone.waitForText(t('permissions.microphone.title'));
+  await phone.captureScreen('permission-microphone');
+  await phone.pressExactButton(t('common.continue'));
   await phone.captureScreen('ask-listening');
   await failRecognition(phone, 'noSpeech');
   await phone.captureScreen('ask-no-speech');

@@ -84,5 +84,5 @@ async function captureForm(phone: ScenePage): Promise<void> {
   await phone.setOnline(false);
   await phone.pressButton(t('report.send'));
   await phone.captureScreen('report-sent');
-  await phone.pressButton(t('report.done'));
+  await phone.pressButton(t('common.done'));
 }

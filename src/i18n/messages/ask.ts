@@ -6,7 +6,6 @@ export const askMessages = defineMessages({
     fieldLabel: 'Your question',
     placeholder: 'Type a question',
     speak: 'Speak',
-    done: 'Done',
     send: 'Send',
     tooLong: 'Shorten your question to {{limit}} characters or fewer.',
     waiting: 'Looking in the sources…',
@@ -40,10 +39,9 @@ export const askMessages = defineMessages({
     fieldLabel: 'Spørsmålet ditt',
     placeholder: 'Skriv et spørsmål',
     speak: 'Snakk',
-    done: 'Ferdig',
     send: 'Send',
     tooLong: 'Kort ned spørsmålet til høyst {{limit}} tegn.',
-    waiting: 'Leter i kildene …',
+    waiting: 'Leter i kildene\u00a0…',
     noAnswer: 'Kildene sier ikke noe om det',
     noAnswerHint:
       'Vi vil helst ikke gjette. Prøv med andre ord, eller spør om noe annet.',
@@ -57,11 +55,11 @@ export const askMessages = defineMessages({
       message: 'Hvert svar leses høyt og viser kildene sine.',
     },
     noPlace: {
-      title: 'Ingenting å spørre om ennå',
+      title: 'Ingen steder i nærheten ennå',
       message: 'Gå videre. Du kan spørre så snart du kommer til et sted.',
     },
     dictation: {
-      listening: 'Lytter …',
+      listening: 'Lytter\u00a0…',
       listeningHint: 'Si spørsmålet ditt. Det sendes når du slutter å snakke.',
       noSpeech: 'Vi hørte ingenting. Trykk på Snakk for å prøve igjen.',
       unavailable:
@@ -75,10 +73,9 @@ export const askMessages = defineMessages({
     fieldLabel: 'Deine Frage',
     placeholder: 'Frage eingeben',
     speak: 'Sprechen',
-    done: 'Fertig',
     send: 'Senden',
     tooLong: 'Kürze deine Frage auf höchstens {{limit}} Zeichen.',
-    waiting: 'Suche in den Quellen …',
+    waiting: 'Suche in den Quellen\u00a0…',
     noAnswer: 'Dazu sagen die Quellen nichts',
     noAnswerHint:
       'Wir raten lieber nicht. Formuliere es anders oder frag etwas anderes.',
@@ -96,7 +93,7 @@ export const askMessages = defineMessages({
       message: 'Geh weiter. Sobald du einen Ort erreichst, kannst du fragen.',
     },
     dictation: {
-      listening: 'Ich höre zu …',
+      listening: 'Ich höre zu\u00a0…',
       listeningHint:
         'Stell deine Frage. Sie wird gesendet, sobald du fertig bist.',
       noSpeech: 'Wir haben nichts gehört. Tippe noch einmal auf „Sprechen“.',
@@ -110,7 +107,6 @@ export const askMessages = defineMessages({
     fieldLabel: 'Votre question',
     placeholder: 'Écrivez une question',
     speak: 'Parler',
-    done: 'Terminé',
     send: 'Envoyer',
     tooLong: 'Limitez votre question à {{limit}} caractères.',
     waiting: 'Recherche dans les sources…',
@@ -146,14 +142,13 @@ export const askMessages = defineMessages({
     fieldLabel: 'Tu pregunta',
     placeholder: 'Escribe una pregunta',
     speak: 'Hablar',
-    done: 'Listo',
     send: 'Enviar',
     tooLong: 'Acorta tu pregunta a {{limit}} caracteres como máximo.',
     waiting: 'Buscando en las fuentes…',
     noAnswer: 'Las fuentes no lo dicen',
     noAnswerHint:
       'Preferimos no adivinar. Prueba con otras palabras o pregunta otra cosa.',
-    audioFailed: 'No se pudo reproducir el audio. Inténtalo de nuevo.',
+    audioFailed: 'No se ha podido reproducir el audio. Inténtalo de nuevo.',
     walkHistory: 'Antes, en este paseo',
     history: 'Preguntas anteriores',
     offline:

@@ -51,7 +51,7 @@ export const cameraMessages = defineMessages({
       'Bilder gjenkjennes på nettet. Nedlastede steder spilles fortsatt av.',
     privacy: 'Bildene dine sendes til serveren vår og forblir private.',
     identifying: {
-      title: 'Ser nærmere etter …',
+      title: 'Ser nærmere etter\u00a0…',
       message: 'Sammenligner bildet med steder i nærheten.',
     },
     unrecognized: {
@@ -88,7 +88,7 @@ export const cameraMessages = defineMessages({
       'Fotos werden online erkannt. Deine Downloads kannst du weiter hören.',
     privacy: 'Deine Fotos gehen an unseren Server und bleiben privat.',
     identifying: {
-      title: 'Wir sehen genauer hin …',
+      title: 'Wir sehen genauer hin\u00a0…',
       message: 'Dein Foto wird mit Orten in der Nähe verglichen.',
     },
     unrecognized: {
@@ -107,7 +107,7 @@ export const cameraMessages = defineMessages({
         'Vielleicht nutzt eine andere App sie gerade, oder dieses Handy hat keine Rückkamera.',
     },
     noPosition: {
-      title: 'Standort benötigt',
+      title: 'Standort nötig',
       message:
         'Dein Foto wird mit den Orten um dich herum verglichen. Dafür ist dein genauer Standort nötig.',
     },
@@ -115,7 +115,7 @@ export const cameraMessages = defineMessages({
   fr: {
     hint: 'Centrez un bâtiment ou un monument dans le cadre.',
     takePhoto: 'Prendre une photo',
-    retake: 'Reprendre',
+    retake: 'Autre photo',
     captureFailed: 'Impossible de prendre la photo. Réessayez.',
     photoLabel: 'Votre photo',
     veryLikely: 'Très probable',
@@ -153,12 +153,12 @@ export const cameraMessages = defineMessages({
     hint: 'Centra un edificio o monumento en el encuadre.',
     takePhoto: 'Hacer una foto',
     retake: 'Repetir foto',
-    captureFailed: 'No se pudo hacer la foto. Inténtalo de nuevo.',
+    captureFailed: 'No se ha podido hacer la foto. Inténtalo de nuevo.',
     photoLabel: 'Tu foto',
     veryLikely: 'Muy probable',
     likely: 'Probable',
     nearby: '¿Es alguno de estos?',
-    failed: 'No se pudo analizar la foto',
+    failed: 'No se ha podido analizar la foto',
     offline:
       'Las fotos se reconocen en internet. Tus lugares descargados siguen disponibles.',
     privacy: 'Tus fotos se envían a nuestro servidor y son privadas.',
@@ -169,17 +169,17 @@ export const cameraMessages = defineMessages({
     unrecognized: {
       title: 'No sabemos bien qué es',
       message:
-        'Aléjate un poco, mantén el móvil recto y encuadra toda la fachada.',
+        'Aléjate un poco, mantén el teléfono recto y encuadra toda la fachada.',
     },
     denied: {
       title: 'Sin acceso a la cámara',
       message:
-        'Hereabouts necesita la cámara para decirte qué estás viendo. Permítela en los ajustes del móvil.',
+        'Hereabouts necesita la cámara para decirte qué estás viendo. Permítela en los ajustes del teléfono.',
     },
     noCamera: {
       title: 'La cámara no se ha iniciado',
       message:
-        'Puede que otra app la esté usando o que este móvil no tenga cámara trasera.',
+        'Puede que otra app la esté usando o que este teléfono no tenga cámara trasera.',
     },
     noPosition: {
       title: 'Se necesita tu ubicación',

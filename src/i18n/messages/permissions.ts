@@ -2,7 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const permissionsMessages = defineMessages({
   en: {
-    continue: 'Continue',
     notNow: 'Not now',
     settingsHint: 'You can allow this in your phone’s settings.',
     location: {
@@ -32,7 +31,6 @@ export const permissionsMessages = defineMessages({
     },
   },
   nb: {
-    continue: 'Fortsett',
     notNow: 'Ikke nå',
     settingsHint: 'Du kan tillate dette i telefonens innstillinger.',
     location: {
@@ -62,7 +60,6 @@ export const permissionsMessages = defineMessages({
     },
   },
   de: {
-    continue: 'Weiter',
     notNow: 'Jetzt nicht',
     settingsHint: 'Du kannst das in den Einstellungen erlauben.',
     location: {
@@ -92,7 +89,6 @@ export const permissionsMessages = defineMessages({
     },
   },
   fr: {
-    continue: 'Continuer',
     notNow: 'Plus tard',
     settingsHint: 'Vous pouvez l’autoriser dans les réglages du téléphone.',
     location: {
@@ -122,7 +118,6 @@ export const permissionsMessages = defineMessages({
     },
   },
   es: {
-    continue: 'Continuar',
     notNow: 'Ahora no',
     settingsHint: 'Puedes permitirlo en los ajustes del teléfono.',
     location: {

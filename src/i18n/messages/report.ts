@@ -22,7 +22,6 @@ export const reportMessages = defineMessages({
     thanks: 'Thanks, we’ll check it against the sources.',
     followUp: 'You’ll find our answer in Library.',
     followUpOffline: 'It will be sent when you’re back online.',
-    done: 'Done',
   },
   nb: {
     title: 'Meld en feil',
@@ -45,7 +44,6 @@ export const reportMessages = defineMessages({
     thanks: 'Takk, vi sjekker det mot kildene.',
     followUp: 'Du finner svaret vårt i Bibliotek.',
     followUpOffline: 'Meldingen sendes når du er på nett igjen.',
-    done: 'Ferdig',
   },
   de: {
     title: 'Fehler melden',
@@ -69,7 +67,6 @@ export const reportMessages = defineMessages({
     followUp: 'Unsere Antwort findest du in der Bibliothek.',
     followUpOffline:
       'Deine Meldung wird gesendet, sobald du wieder online bist.',
-    done: 'Fertig',
   },
   fr: {
     title: 'Signaler une erreur',
@@ -85,7 +82,7 @@ export const reportMessages = defineMessages({
       translation: 'Traduction',
       other: 'Autre',
     },
-    noteLabel: 'Remarque (facultatif)',
+    noteLabel: 'Remarque (facultative)',
     noteTooLong:
       'Votre remarque est trop longue. Limitez-la à {{maxLength}} caractères.',
     send: 'Envoyer le signalement',
@@ -93,10 +90,9 @@ export const reportMessages = defineMessages({
     followUp: 'Vous trouverez notre réponse dans la Bibliothèque.',
     followUpOffline:
       'Votre signalement sera envoyé dès le retour de la connexion.',
-    done: 'Terminé',
   },
   es: {
-    title: 'Informar de un error',
+    title: 'Avisar de un error',
     sentencesLabel: '¿Qué frases?',
     selectedCount_one: '{{count}} elegida',
     selectedCount_other: '{{count}} elegidas',
@@ -116,6 +112,5 @@ export const reportMessages = defineMessages({
     thanks: 'Gracias, lo contrastaremos con las fuentes.',
     followUp: 'Verás nuestra respuesta en la Biblioteca.',
     followUpOffline: 'Tu aviso se enviará cuando vuelvas a tener conexión.',
-    done: 'Listo',
   },
 });

@@ -77,20 +77,19 @@ export const settingsMessages = defineMessages({
       mapContributors: '© OpenStreetMap contributors',
       fixMap: 'Fix the map',
       fixMapHint: 'Tell OpenStreetMap about a mistake',
-      publicDomain: 'Public domain',
     },
   },
   nb: {
     voice: 'Stemme',
     voices: {
       device: {
-        name: 'Telefonens',
+        name: 'Telefonstemme',
         description: 'Mest naturlig. Bruker mindre data.',
         unavailable:
           'Telefonen har ingen stemme for språket ditt, så den enkle stemmen brukes.',
       },
       server: {
-        name: 'Enkel',
+        name: 'Enkel stemme',
         description: 'Mer robotaktig. Lik på alle telefoner.',
         unavailable:
           'Lydprøven krever en nedlasting, eller nett og et sted i nærheten.',
@@ -135,7 +134,7 @@ export const settingsMessages = defineMessages({
     about: {
       title: 'Om appen og lisenser',
       introduction:
-        'Alle historiene bygger på åpne kilder som frivillige skriver og kartlegger. Hver historie oppgir sine.',
+        'Alle historiene bygger på åpne kilder som frivillige skriver og kartlegger.',
       sections: {
         stories: 'Historier og bilder',
         maps: 'Kart og ruter',
@@ -156,7 +155,6 @@ export const settingsMessages = defineMessages({
       mapContributors: '© OpenStreetMap-bidragsytere',
       fixMap: 'Rett kartet',
       fixMapHint: 'Meld en feil til OpenStreetMap',
-      publicDomain: 'Offentlig eie',
     },
   },
   de: {
@@ -215,7 +213,7 @@ export const settingsMessages = defineMessages({
     about: {
       title: 'Info und Lizenzen',
       introduction:
-        'Jede Geschichte entsteht aus offenen Quellen, die Freiwillige pflegen, und nennt diese Quellen.',
+        'Jede Geschichte entsteht aus offenen Quellen, die Freiwillige pflegen.',
       sections: {
         stories: 'Texte und Fotos',
         maps: 'Karten und Routen',
@@ -236,7 +234,6 @@ export const settingsMessages = defineMessages({
       mapContributors: '© OpenStreetMap-Mitwirkende',
       fixMap: 'Karte verbessern',
       fixMapHint: 'Fehler an OpenStreetMap melden',
-      publicDomain: 'Gemeinfrei',
     },
   },
   fr: {
@@ -294,7 +291,7 @@ export const settingsMessages = defineMessages({
     about: {
       title: 'À propos et licences',
       introduction:
-        'Chaque récit s’appuie sur des sources ouvertes, tenues par des bénévoles, et les cite.',
+        'Chaque récit s’appuie sur des sources ouvertes, tenues par des bénévoles.',
       sections: {
         stories: 'Récits et photos',
         maps: 'Cartes et itinéraires',
@@ -315,7 +312,6 @@ export const settingsMessages = defineMessages({
       mapContributors: '© les contributeurs d’OpenStreetMap',
       fixMap: 'Corriger la carte',
       fixMapHint: 'Signaler une erreur à OpenStreetMap',
-      publicDomain: 'Domaine public',
     },
   },
   es: {
@@ -373,7 +369,7 @@ export const settingsMessages = defineMessages({
     about: {
       title: 'Información y licencias',
       introduction:
-        'Cada historia nace de fuentes abiertas, obra de voluntarios, y las cita.',
+        'Cada historia nace de fuentes abiertas, obra de voluntarios.',
       sections: {
         stories: 'Historias y fotos',
         maps: 'Mapas y rutas',
@@ -394,7 +390,6 @@ export const settingsMessages = defineMessages({
       mapContributors: '© colaboradores de OpenStreetMap',
       fixMap: 'Corregir el mapa',
       fixMapHint: 'Avisa de un error a OpenStreetMap',
-      publicDomain: 'Dominio público',
     },
   },
 });

@@ -77,6 +77,15 @@ test('starts the camera once the explained permission is granted', async () => {
   expect(screen.getByTestId('active-camera')).toBeOnTheScreen();
 });
 
+test('Continue is the only button before the system prompt on iOS', async () => {
+  const services = createAnsweringServices();
+  services.permissions.statuses.camera = 'requestable';
+
+  await renderCamera(services);
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Continue');
+});
+
 test('links to the settings when the permission is denied', async () => {
   const services = createAnsweringServices();
   services.permissions.statuses.camera = 'blocked';

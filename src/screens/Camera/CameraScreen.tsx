@@ -1,4 +1,7 @@
 import { observer } from 'mobx-react-lite';
+import { canSkipSystemPrompt } from '../../components/canSkipSystemPrompt';
+import { ScreenBody } from '../../components/layout/ScreenBody';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useLocalStore } from '../../hooks/useLocalStore';
 import { useStores } from '../../hooks/useStores';
@@ -15,13 +18,20 @@ export const CameraScreen = observer(function CameraScreen() {
     return <PhotoResult camera={camera} photoUri={camera.photoUri} />;
   }
   if (camera.problem) {
-    return (
-      <StackScreen backLink="close">
-        <CameraUnavailable
-          problem={camera.problem}
-          onRetry={() => camera.resetCamera()}
-        />
-      </StackScreen>
+    const content = (
+      <CameraUnavailable
+        problem={camera.problem}
+        onRetry={() => camera.resetCamera()}
+      />
+    );
+    const canClose =
+      camera.problem !== 'permissionRequestable' || canSkipSystemPrompt();
+    return canClose ? (
+      <StackScreen backLink="close">{content}</StackScreen>
+    ) : (
+      <ScreenFrame>
+        <ScreenBody>{content}</ScreenBody>
+      </ScreenFrame>
     );
   }
   return <Viewfinder camera={camera} />;

@@ -111,7 +111,7 @@ function listDesignCredits(t: TFunction): Credit[] {
 
 /** Mirrors assets/images/CREDITS.md. */
 function listPhotoCredits(t: TFunction): Credit[] {
-  const publicDomain = t('settings.about.publicDomain');
+  const publicDomain = t('common.publicDomain');
   return [
     {
       name: 'Pont du Gard',

@@ -34,7 +34,7 @@ export const QuestionField = observer(function QuestionField({
       return {
         tone: 'accent',
         icon: 'check',
-        label: t('ask.done'),
+        label: t('common.done'),
         onPress: () => dictation.finishDictation(),
       };
     }

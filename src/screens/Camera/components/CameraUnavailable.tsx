@@ -31,7 +31,7 @@ export const CameraUnavailable = observer(function CameraUnavailable({
           message={`${t('permissions.camera.message')} ${t('camera.privacy')}`}
         >
           <Button
-            label={t('permissions.continue')}
+            label={t('common.continue')}
             onPress={() => permissions.showSystemPrompt('camera')}
           />
         </EmptyState>
@@ -72,9 +72,7 @@ export const CameraUnavailable = observer(function CameraUnavailable({
           )}
           message={t('camera.noPosition.message')}
         >
-          {locationAction && (
-            <Button icon="crosshairs-gps" {...locationAction} />
-          )}
+          {locationAction && <Button {...locationAction} />}
         </EmptyState>
       );
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { FieldError } from '../../../components/controls/FieldError';
 import { Typography } from '../../../components/Typography';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { SPACING } from '../../../theme/tokens';
 
 interface ChoiceFieldProps extends Pick<ViewProps, 'children' | 'onLayout'> {
@@ -19,7 +19,6 @@ export function ChoiceField({
   onLayout,
   children,
 }: ChoiceFieldProps): ReactElement {
-  useAnnouncement(errorMessage);
   return (
     <View onLayout={onLayout} style={styles.field}>
       <View>
@@ -33,11 +32,7 @@ export function ChoiceField({
             </Typography>
           ) : null}
         </View>
-        {errorMessage ? (
-          <Typography role="alert" variant="label" color="danger">
-            {errorMessage}
-          </Typography>
-        ) : null}
+        <FieldError message={errorMessage} />
       </View>
       {children}
     </View>

@@ -28,7 +28,7 @@ export const ReportConfirmation = observer(function ReportConfirmation() {
         />
       </ScreenBody>
       <ScreenFooter>
-        <Button label={t('report.done')} onPress={navigation.goBack} />
+        <Button label={t('common.done')} onPress={navigation.goBack} />
       </ScreenFooter>
     </ScreenFrame>
   );
