@@ -1,7 +1,7 @@
 import { deserialize, serialize } from 'node:v8';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import LruCache from 'lru-cache';
+import { LRUCache } from 'lru-cache';
 import type { Dependencies } from './dependencies';
 import { computeHash } from './hashes';
 import { createInstanceState } from './instanceState';
@@ -21,9 +21,9 @@ interface MemoryEntry {
 
 const getMemoryCache = createInstanceState(
   () =>
-    new LruCache<string, MemoryEntry>({
-      max: MAX_MEMORY_BYTES,
-      length: ({ byteCount }, key) => byteCount + key.length,
+    new LRUCache<string, MemoryEntry>({
+      maxSize: MAX_MEMORY_BYTES,
+      sizeCalculation: ({ byteCount }, key) => byteCount + key.length,
     }),
 );
 

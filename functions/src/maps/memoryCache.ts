@@ -1,5 +1,5 @@
 import { DAY_MS } from '@hereabouts/contracts';
-import LruCache from 'lru-cache';
+import { LRUCache } from 'lru-cache';
 import type { Dependencies } from '../core/dependencies';
 import { createInstanceState } from '../core/instanceState';
 
@@ -18,9 +18,9 @@ export function createMemoryCache<Value>(
 ): CacheReader<Value> {
   const getCache = createInstanceState(
     () =>
-      new LruCache<string, Promise<Value>>({
+      new LRUCache<string, Promise<Value>>({
         max: maxEntryCount,
-        maxAge: DAY_MS,
+        ttl: DAY_MS,
       }),
   );
   return (dependencies, key, loadValue) => {
@@ -29,7 +29,7 @@ export function createMemoryCache<Value>(
     if (!value) {
       value = loadValue();
       cache.set(key, value);
-      value.catch(() => cache.del(key));
+      value.catch(() => cache.delete(key));
     }
     return value;
   };

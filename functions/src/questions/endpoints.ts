@@ -1,21 +1,25 @@
 import { HOUR_MS } from '@hereabouts/contracts';
 import { defineCallable } from '../core/endpoints';
-import { askQuestion } from './askQuestion';
-import { listSuggestedQuestions } from './listSuggestedQuestions';
 
 /** Asking and hearing the answer takes about 20 s, so at most 180 fit an hour. */
 const rateLimit = { maxCount: 600, windowMs: HOUR_MS };
 
+/** The handlers load on first use, because they import the text libraries. */
 export const questionEndpoints = {
   // Synthesis blocks the event loop, so an instance takes few calls at once.
   askQuestion: defineCallable(
     'askQuestion',
     { rateLimit, concurrency: 4 },
-    askQuestion,
+    async (...parameters) =>
+      (await import('./askQuestion')).askQuestion(...parameters),
   ),
   listSuggestedQuestions: defineCallable(
     'listSuggestedQuestions',
     { rateLimit },
-    listSuggestedQuestions,
+    async (dependencies, request) =>
+      (await import('./listSuggestedQuestions')).listSuggestedQuestions(
+        dependencies,
+        request,
+      ),
   ),
 };
