@@ -14,6 +14,7 @@ export * from './geometry/viewport';
 export * from './language';
 export * from './limits';
 export * from './models/episode';
+export * from './models/partitionSources';
 export * from './models/place';
 export * from './models/question';
 export * from './models/report';

@@ -1,3 +1,9 @@
+import {
+  LICENSE_URLS,
+  partitionSources,
+  type Episode,
+  type SourceRef,
+} from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,12 +18,6 @@ import { Section } from '../layout/Section';
 import { ListGroup } from '../lists/ListGroup';
 import { ListRow } from '../lists/ListRow';
 import { Typography } from '../Typography';
-import { partitionSources } from './partitionSources';
-import {
-  LICENSE_URLS,
-  type Episode,
-  type SourceRef,
-} from '@hereabouts/contracts';
 
 const PROVIDER_ICONS: Record<SourceRef['provider'], IconName> = {
   Wikipedia: 'wikipedia',

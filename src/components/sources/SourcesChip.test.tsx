@@ -1,9 +1,9 @@
+import type { SourceRef } from '@hereabouts/contracts';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { buildEpisode } from '../../../tests/support/builders';
 import { createWrapper } from '../../../tests/support/createWrapper';
 import { createTownServices, launchGuide } from '../../../tests/support/guide';
 import { SourcesChip } from './SourcesChip';
-import type { SourceRef } from '@hereabouts/contracts';
 
 const [CITED_SOURCE] = buildEpisode().sources;
 const UNCITED_SOURCE = { ...CITED_SOURCE, title: 'Mühle', language: 'de' };

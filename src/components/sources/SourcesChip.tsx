@@ -1,11 +1,10 @@
+import { partitionSources, type Episode } from '@hereabouts/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/format';
 import { Chip } from '../controls/Chip';
 import { BottomSheet } from '../sheets/BottomSheet';
-import { partitionSources } from './partitionSources';
 import { SourceList } from './SourceList';
-import type { Episode } from '@hereabouts/contracts';
 
 interface SourcesChipProps {
   episode: Episode;

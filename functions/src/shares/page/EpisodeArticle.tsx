@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 import {
   joinSentences,
+  partitionSources,
   splitIntoChunks,
   type Language,
 } from '@hereabouts/contracts';
@@ -23,6 +24,7 @@ export function EpisodeArticle({
   language,
 }: Props): ReactElement {
   const messages = MESSAGES[language];
+  const { citedSources } = partitionSources(episode);
   const credit = place?.photoCredit;
   return (
     <article className="card">
@@ -73,10 +75,10 @@ export function EpisodeArticle({
       <details className="sources divided">
         <summary className="row">
           <Icon name="book" />
-          <strong className="row-text">{`${messages.sources} · ${episode.sources.length}`}</strong>
+          <strong className="row-text">{`${messages.sources} · ${citedSources.length}`}</strong>
           <Icon name="chevronDown" />
         </summary>
-        {episode.sources.map((source, index) => (
+        {citedSources.map((source, index) => (
           <a key={index} className="row" href={source.url}>
             <SourceLabel source={source} />
           </a>

@@ -1,4 +1,4 @@
-import type { Episode, SourceRef } from '@hereabouts/contracts';
+import type { Episode, SourceRef } from './episode';
 
 interface SourcePartition {
   citedSources: SourceRef[];
