@@ -1,3 +1,9 @@
+import {
+  HOUR_MS,
+  tileAccessSchema,
+  type ColorScheme,
+  type TileAccess,
+} from '@hereabouts/contracts';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { z } from 'zod';
 import type { Unsubscribe } from '../../services/system';
@@ -6,16 +12,14 @@ import { runInBackground } from '../backgroundTask';
 import type { UserContext } from '../context';
 import type { Collection } from '../storage/RecordStorage';
 import { RequestDeduplicator } from './RequestDeduplicator';
-import {
-  tileAccessSchema,
-  type ColorScheme,
-  type TileAccess,
-} from '@hereabouts/contracts';
 
 const entrySchema = tileAccessSchema.extend({ renewAtMs: z.number() });
 type Entry = z.infer<typeof entrySchema>;
 
-/** The signed tile URLs, renewed halfway through their lifetime. */
+/** Far below a token's lifetime, because a new server secret invalidates it. */
+const RENEWAL_INTERVAL_MS = 12 * HOUR_MS;
+
+/** The signed tile URLs. */
 export class TileAccessCache {
   private entry: Entry | undefined = undefined;
   private isStopped = false;
@@ -79,7 +83,7 @@ export class TileAccessCache {
   private async fetchAccess(): Promise<TileAccess> {
     const { api, clock } = this.context.services;
     const access = await api.callFunction('getTileAccess', {});
-    const renewAtMs = (clock.getTimeMs() + Date.parse(access.expiresAt)) / 2;
+    const renewAtMs = clock.getTimeMs() + RENEWAL_INTERVAL_MS;
     const entry = { ...access, renewAtMs };
     this.setEntry(entry);
     await this.collection.writeRecord('current', entry);

@@ -1,3 +1,4 @@
+import { DAY_MS, getBounds, HOUR_MS, listTiles } from '@hereabouts/contracts';
 import {
   buildNumberedPlace,
   FakeBackend,
@@ -8,7 +9,6 @@ import {
   restartStores,
   waitUntilIdle,
 } from '../../../tests/support/stores';
-import { DAY_MS, getBounds, HOUR_MS, listTiles } from '@hereabouts/contracts';
 
 const place = buildNumberedPlace('way/1');
 let phone;
@@ -82,7 +82,7 @@ test('reuses the tile access after a restart', async () => {
   expect(countAccessCalls()).toBe(1);
 });
 
-test('renews the tile access halfway through its lifetime', async () => {
+test('renews the tile access after 12 hours', async () => {
   await phone.services.clock.advanceTime(DAY_MS / 2);
 
   expect(countAccessCalls()).toBe(2);
