@@ -1,8 +1,3 @@
-import { describe, expect, test } from 'vitest';
-import type { ProviderName } from '../../dev/providers/providerFaults';
-import { createTestUser } from '../../dev/testUsers';
-import { overrideTimeouts, setUpBackend } from '../support/backend';
-import { PROVIDER_FAULTS, runWithFault } from '../support/providerFaults';
 import {
   decodePath,
   estimateRouteGeometry,
@@ -10,6 +5,11 @@ import {
   getPathLengthM,
   type Place,
 } from '@hereabouts/contracts';
+import { describe, expect, test } from 'vitest';
+import type { ProviderName } from '../../dev/providers/providerFaults';
+import { createTestUser } from '../../dev/testUsers';
+import { overrideTimeouts, setUpBackend } from '../support/backend';
+import { PROVIDER_FAULTS, runWithFault } from '../support/providerFaults';
 
 const backend = await setUpBackend();
 const { providerServer } = backend;
@@ -53,8 +53,8 @@ describe('suggestRoute', () => {
     expect(share).toSatisfy((value) => value >= 0.6 && value <= 1.1);
   });
 
-  test('names the area of the route', () => {
-    expect(areaName).toMatch(/Lindenfurt|Old Town/);
+  test('names the town of the route', () => {
+    expect(areaName).toBe('Lindenfurt');
   });
 
   test('sends one map query for the whole area', async () => {

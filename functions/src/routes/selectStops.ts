@@ -29,7 +29,13 @@ const MIN_STOP_DISTANCE_M = 40;
 /** The guide narrates a stop's neighbours anyway, so a shorter leg wastes a stop. */
 const SHORT_LEG_M = 200;
 /** Each weighs a share from 0 to 1 against the stops' mean importance. */
-const WEIGHTS = { overrun: 5, shortfall: 1.5, approach: 0.6, repetition: 0.3, shortLegs: 0.3 };
+const WEIGHTS = {
+  overrun: 5,
+  shortfall: 1.5,
+  approach: 0.6,
+  repetition: 0.3,
+  shortLegs: 0.3,
+};
 
 /** Keeps the best known of any places that are too close to each other. */
 function removeCloseNeighbors(places: readonly Place[]): Place[] {

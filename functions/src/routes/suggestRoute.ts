@@ -104,6 +104,7 @@ export async function suggestRoute(
     stops: suggestion.stops,
     geometry: suggestion.geometry,
     requestedStopCount: stopCount,
-    areaName: areas.at(0)?.name,
+    // Even a short route crosses neighbourhoods, so it is named after the town.
+    areaName: areas.at(-1)?.name,
   };
 }
