@@ -93,6 +93,7 @@ export default [
       'import-x/order': [
         'error',
         {
+          groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
           'newlines-between': 'never',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

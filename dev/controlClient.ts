@@ -1,9 +1,9 @@
+import type { Position } from '@hereabouts/contracts';
 import type { MailMessage } from '../functions/src/core/dependencies';
 import { getLocalUrl } from './addresses';
 import type { MediaFault } from './fakes/fileMediaStore';
 import type { Tour } from './providers/dataset';
 import type { ProviderFaults } from './providers/providerFaults';
-import type { Position } from '@hereabouts/contracts';
 
 export interface Faults {
   providers?: ProviderFaults;

@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@hereabouts/contracts';
 import { initializeApp } from 'firebase/app';
 import {
   connectAuthEmulator,
@@ -12,7 +13,6 @@ import {
 } from '../src/services/firebaseClients';
 import type { Services } from '../src/services/services';
 import { getLocalUrl, HOST, PORTS, PROJECT_ID } from './addresses';
-import { FUNCTIONS_REGION } from '@hereabouts/contracts';
 
 /** The app's own Firebase clients, pointed at the local emulators. */
 export function createEmulatorClients(

@@ -1,10 +1,10 @@
-import { getLocalUrl } from './addresses';
 import {
   ApiError,
   callableContracts,
   type ApiClient,
   type ApiResponse,
 } from '@hereabouts/contracts';
+import { getLocalUrl } from './addresses';
 
 export async function exchangeCustomToken(token: string): Promise<string> {
   const response = await fetch(

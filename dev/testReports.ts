@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { TestUser } from './testUsers';
 import type { Episode, ReportInput, Resolution } from '@hereabouts/contracts';
+import type { TestUser } from './testUsers';
 
 /** Reports the second sentence by default, and returns the report's id. */
 export async function submitTestReport(

@@ -1,8 +1,8 @@
+import type { ApiClient, Language, User } from '@hereabouts/contracts';
 import { findOrCreateAccount } from '../functions/src/accounts/findOrCreateAccount';
 import { createHttpApiClient, exchangeCustomToken } from './httpApiClient';
 import type { Backend } from './stack/startStack';
 import { createTestEmail } from './testEmail';
-import type { ApiClient, Language, User } from '@hereabouts/contracts';
 
 export interface TestUser extends User {
   idToken: string;

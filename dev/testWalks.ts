@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Backend } from './stack/startStack';
-import type { TestUser } from './testUsers';
 import {
   encodePath,
   getPathLengthM,
@@ -8,6 +6,8 @@ import {
   type Position,
   type WalkSession,
 } from '@hereabouts/contracts';
+import type { Backend } from './stack/startStack';
+import type { TestUser } from './testUsers';
 
 export function getDestination(
   { providerServer }: Backend,

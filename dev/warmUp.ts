@@ -3,16 +3,16 @@
  * timeout on a slow machine. These calls have no timeout.
  */
 import { randomUUID } from 'node:crypto';
-import { FUNCTIONS_BASE_URL } from './addresses';
-import { fetchDestination, fetchInbox, findLoginCode } from './controlClient';
-import { createHttpApiClient, exchangeCustomToken } from './httpApiClient';
-import { createTestEmail } from './testEmail';
 import type {
   ApiClient,
   Language,
   Place,
   Position,
 } from '@hereabouts/contracts';
+import { FUNCTIONS_BASE_URL } from './addresses';
+import { fetchDestination, fetchInbox, findLoginCode } from './controlClient';
+import { createHttpApiClient, exchangeCustomToken } from './httpApiClient';
+import { createTestEmail } from './testEmail';
 
 /** A reply is partial for as long as a request to a provider is still running. */
 const MAX_NEARBY_ATTEMPT_COUNT = 10;

@@ -1,8 +1,8 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
+import { PALETTES, type ColorScheme } from '@hereabouts/contracts';
 import { build } from 'esbuild';
 import { getProjectPath } from './projectPaths';
-import { PALETTES, type ColorScheme } from '@hereabouts/contracts';
 
 /** Declares each colour as a custom property, such as `--textMuted`. */
 function formatPaletteRule(colorScheme: ColorScheme): string {

@@ -1,9 +1,9 @@
 import { mkdir, readFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { PALETTES } from '@hereabouts/contracts';
 import sharp, { type Sharp } from 'sharp';
 import { getProjectPath } from './projectPaths';
 import { runMain } from './runCommand';
-import { PALETTES } from '@hereabouts/contracts';
 
 const ANDROID_DIRECTORY = 'android/app/src/main/res';
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };

@@ -1,11 +1,11 @@
 import { parseArgs } from 'node:util';
+import { emailSchema } from '@hereabouts/contracts';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { z } from 'zod';
 import { setReviewerRole } from '../functions/src/accounts/setReviewerRole';
 import { connectFirestore } from '../functions/src/core/firebase';
 import { runMain } from './runCommand';
-import { emailSchema } from '@hereabouts/contracts';
 
 const positionalsSchema = z.tuple([z.enum(['grant', 'revoke']), emailSchema]);
 

@@ -1,3 +1,4 @@
+import type { Language } from '@hereabouts/contracts';
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -9,7 +10,6 @@ import type {
 import { getLocalUrl } from '../addresses';
 import { fetchDestination, fetchInbox, findLoginCode } from '../controlClient';
 import { createTestEmail } from '../testEmail';
-import type { Language } from '@hereabouts/contracts';
 
 /** Drives the preview's phone in Chromium. */
 export class PhonePage {

@@ -1,13 +1,13 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import type { Bounds } from '@hereabouts/contracts';
 import type {
   OsmBounds,
   OsmElement,
   WikidataEntity,
 } from '../providers/dataset';
 import { convertFromOsmBounds } from '../providers/osmElements';
-import type { Bounds } from '@hereabouts/contracts';
 
 export interface OsmExtract {
   /** The file name without its extension. */

@@ -1,12 +1,12 @@
-import type { Tour, WikiPage } from '../providers/dataset';
-import { buildStreetGraph } from '../providers/osrm/streetGraph';
-import { findNearestPosition, routeTour } from '../providers/routeTour';
-import type { OsmExtract } from './corpusFiles';
 import {
   getBoundsCenter,
   isInsideBounds,
   type Position,
 } from '@hereabouts/contracts';
+import type { Tour, WikiPage } from '../providers/dataset';
+import { buildStreetGraph } from '../providers/osrm/streetGraph';
+import { findNearestPosition, routeTour } from '../providers/routeTour';
+import type { OsmExtract } from './corpusFiles';
 
 interface Sight extends Position {
   name: string;

@@ -1,3 +1,8 @@
+import {
+  getBounds,
+  getBoundsCenter,
+  type Position,
+} from '@hereabouts/contracts';
 import type {
   Dataset,
   OsmElement,
@@ -17,11 +22,6 @@ import {
   type CorpusArticle,
 } from './corpusFiles';
 import { createCorpusTour } from './createCorpusTour';
-import {
-  getBounds,
-  getBoundsCenter,
-  type Position,
-} from '@hereabouts/contracts';
 
 function getArticlePosition(
   { lat, lon }: CorpusArticle,

@@ -1,4 +1,3 @@
-import type { FakeConnectivity } from './systemFakes';
 import {
   ApiError,
   type ApiClient,
@@ -6,6 +5,7 @@ import {
   type ApiResponse,
   type CallableName,
 } from '@hereabouts/contracts';
+import type { FakeConnectivity } from './systemFakes';
 
 export type FakeHandlers = {
   [Name in CallableName]?: (

@@ -1,3 +1,4 @@
+import type { Position } from '@hereabouts/contracts';
 import type {
   LocationError,
   LocationFix,
@@ -5,7 +6,6 @@ import type {
   LocationWatch,
 } from '../../src/services/location';
 import type { Clock, Unsubscribe } from '../../src/services/system';
-import type { Position } from '@hereabouts/contracts';
 
 type PartialFix = Position & Partial<LocationFix>;
 

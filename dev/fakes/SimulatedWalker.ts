@@ -1,11 +1,11 @@
-import type { Clock, Unsubscribe } from '../../src/services/system';
-import type { FakeLocation } from './FakeLocation';
 import {
   addOffset,
   getDistanceM,
   getOffset,
   type Position,
 } from '@hereabouts/contracts';
+import type { Clock, Unsubscribe } from '../../src/services/system';
+import type { FakeLocation } from './FakeLocation';
 
 const FIX_INTERVAL_MS = 1000;
 

@@ -1,10 +1,10 @@
+import { countWords, type Language } from '@hereabouts/contracts';
 import type {
   DeviceSynthesizer,
   RecognitionListener,
   SpeechRecognizer,
 } from '../../src/services/speech';
 import type { FakeFileStorage } from './storageFakes';
-import { countWords, type Language } from '@hereabouts/contracts';
 
 const WORD_DURATION_MS = 400;
 

@@ -1,7 +1,7 @@
+import { clampZoom } from '@hereabouts/contracts';
 import { useRef, useState, type ReactElement, type WheelEvent } from 'react';
 import { PannableTileMap } from '../../src/components/map/PannableTileMap';
 import type { MapViewProps } from '../../src/services/mapView';
-import { clampZoom } from '@hereabouts/contracts';
 
 const WHEEL_PIXELS_PER_ZOOM = 250;
 

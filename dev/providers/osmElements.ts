@@ -1,5 +1,5 @@
-import type { OsmBounds, OsmElement, OsmGeometry } from './dataset';
 import type { Bounds, Position } from '@hereabouts/contracts';
+import type { OsmBounds, OsmElement, OsmGeometry } from './dataset';
 
 /** For example `way/123`. Ids are unique only within a type. */
 export function getElementKey({ type, id }: OsmElement): string {

@@ -1,5 +1,5 @@
-import { findShortestPath, type StreetNode } from './osrm/streetGraph';
 import { getDistanceM, type Position } from '@hereabouts/contracts';
+import { findShortestPath, type StreetNode } from './osrm/streetGraph';
 
 /** A path along streets through `stops`. It skips an unreachable stop. */
 export function routeTour(graph: StreetNode[], stops: Position[]): Position[] {

@@ -1,3 +1,10 @@
+import {
+  getBounds,
+  getDistanceToPathM,
+  isInsideBounds,
+  padBounds,
+  type Position,
+} from '@hereabouts/contracts';
 import type { OsmElement, Tour } from '../providers/dataset';
 import { listElementPaths } from '../providers/osmElements';
 import { buildStreetGraph } from '../providers/osrm/streetGraph';
@@ -8,13 +15,6 @@ import { projectPath, projectPoint } from './plan/projection';
 import { SITES, type Site } from './plan/sites';
 import type { TownPlan } from './plan/townPlan';
 import { SIGHTS } from './sights/sights';
-import {
-  getBounds,
-  getDistanceToPathM,
-  isInsideBounds,
-  padBounds,
-  type Position,
-} from '@hereabouts/contracts';
 
 /** Inside the 40 m trigger radius, with a margin for simplified outlines. */
 const VIEWING_DISTANCE_RANGE_M = { min: 26, max: 29 };

@@ -1,3 +1,4 @@
+import { countWords, getDistanceToPathM } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { listElementPaths } from '../providers/osmElements';
 import { buildStreetGraph } from '../providers/osrm/streetGraph';
@@ -7,7 +8,6 @@ import { SITES, type Site } from './plan/sites';
 import { createTownPlan } from './plan/townPlan';
 import { SIGHTS } from './sights/sights';
 import { ST_MARTIN } from './sights/stMartin';
-import { countWords, getDistanceToPathM } from '@hereabouts/contracts';
 
 const town = createSampleTown();
 const plan = createTownPlan();

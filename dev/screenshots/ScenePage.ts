@@ -1,7 +1,7 @@
 import { join } from 'node:path';
+import type { ColorScheme, Language, Preferences } from '@hereabouts/contracts';
 import type { Page, Request, ViewportSize } from 'playwright-core';
 import { PhonePage } from '../browser/PhonePage';
-import type { ColorScheme, Language, Preferences } from '@hereabouts/contracts';
 
 export interface Variant {
   name: string;

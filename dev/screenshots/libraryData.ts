@@ -1,12 +1,12 @@
-import { fetchDestination, fetchTour } from '../controlClient';
-import { buildTestWalk } from '../testWalks';
-import type { ScenePage } from './ScenePage';
 import {
   DAY_MS,
   MINUTE_MS,
   type Episode,
   type Place,
 } from '@hereabouts/contracts';
+import { fetchDestination, fetchTour } from '../controlClient';
+import { buildTestWalk } from '../testWalks';
+import type { ScenePage } from './ScenePage';
 
 const METRES_PER_MINUTE = 45;
 

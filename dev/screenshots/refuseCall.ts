@@ -1,5 +1,5 @@
-import type { Route } from 'playwright-core';
 import type { ApiErrorCode } from '@hereabouts/contracts';
+import type { Route } from 'playwright-core';
 
 export function refuseCallWithCode(
   route: Route,

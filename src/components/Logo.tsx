@@ -1,6 +1,6 @@
+import { PALETTES } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { PALETTES } from '@hereabouts/contracts';
 
 /** The shapes of assets/logo.svg, which has the same colours in both schemes. */
 export function Logo(): ReactElement {

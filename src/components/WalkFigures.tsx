@@ -1,3 +1,4 @@
+import type { WalkSession } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { useIsStacked } from '../theme/textScale';
 import { SPACING } from '../theme/tokens';
 import { getWalkDurationMinutes } from '../walk/walkDuration';
 import { Typography } from './Typography';
-import type { WalkSession } from '@hereabouts/contracts';
 
 /** The distance, duration and place count of a finished walk, padded for a card. */
 export function WalkFigures({ walk }: { walk: WalkSession }): ReactElement {

@@ -1,6 +1,6 @@
+import type { ApiErrorCode } from '@hereabouts/contracts';
 import { useRef, useState } from 'react';
 import { useErrorHandler } from './useErrorHandler';
-import type { ApiErrorCode } from '@hereabouts/contracts';
 
 interface Action<Arguments extends unknown[]> {
   /** Never rejects. Does nothing while an earlier call is pending. */

@@ -1,3 +1,4 @@
+import { languageSchema } from '@hereabouts/contracts';
 import { useTranslation } from 'react-i18next';
 import {
   formatBytes,
@@ -7,7 +8,6 @@ import {
   formatDuration,
   formatNumber,
 } from '../i18n/format';
-import { languageSchema } from '@hereabouts/contracts';
 
 interface Formatters {
   formatBytes(byteCount: number): string;

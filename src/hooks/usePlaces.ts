@@ -1,8 +1,8 @@
+import { type ApiErrorCode, type Place } from '@hereabouts/contracts';
 import { compareShallow } from 'mobx';
 import { useCallback, useState } from 'react';
 import { useRequest } from './useRequest';
 import { useStores } from './useStores';
-import { type ApiErrorCode, type Place } from '@hereabouts/contracts';
 
 interface PlacesRequest {
   /** Those that have loaded, in the order of `placeIds`. */

@@ -1,8 +1,8 @@
+import { ApiError } from '@hereabouts/contracts';
 import { act, renderHook } from '@testing-library/react-native';
 import { createWrapper } from '../../tests/support/createWrapper';
 import { launchStores } from '../../tests/support/stores';
 import { useRequest } from './useRequest';
-import { ApiError } from '@hereabouts/contracts';
 
 async function renderRequest(loadData: () => Promise<string>) {
   const { rootStore, services } = await launchStores();

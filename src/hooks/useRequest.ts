@@ -1,8 +1,8 @@
+import type { ApiErrorCode } from '@hereabouts/contracts';
 import { reaction } from 'mobx';
 import { useEffect, useReducer, useState } from 'react';
 import { useErrorHandler } from './useErrorHandler';
 import { useRootStore } from './useStores';
-import type { ApiErrorCode } from '@hereabouts/contracts';
 
 interface RequestState<Data> {
   isLoading: boolean;

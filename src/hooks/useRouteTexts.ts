@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../i18n/format';
-import { type RouteRefusal } from '../stores/library/RouteStore';
-import { useFormat } from './useFormat';
 import {
   estimateRouteMinutes,
   MAX_ROUTE_NAME_LENGTH,
   ROUTE_STOP_RANGE,
   type RouteGeometry,
 } from '@hereabouts/contracts';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../i18n/format';
+import { type RouteRefusal } from '../stores/library/RouteStore';
+import { useFormat } from './useFormat';
 
 interface RouteTexts {
   /** `620 m`, or `approx. 620 m` for an estimate. */

@@ -1,5 +1,5 @@
-import { getMessages } from './createI18n';
 import { LANGUAGES } from '@hereabouts/contracts';
+import { getMessages } from './createI18n';
 
 /** Replaces each message with the set of its placeholders. */
 function extractPlaceholders(messages: object | string): object {

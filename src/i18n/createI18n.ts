@@ -1,3 +1,4 @@
+import { LANGUAGES, type Language } from '@hereabouts/contracts';
 import { createInstance, type i18n } from 'i18next';
 import { askMessages } from './messages/ask';
 import { cameraMessages } from './messages/camera';
@@ -20,7 +21,6 @@ import { settingsMessages } from './messages/settings';
 import { shareMessages } from './messages/share';
 import { signInMessages } from './messages/signIn';
 import { syncMessages } from './messages/sync';
-import { LANGUAGES, type Language } from '@hereabouts/contracts';
 
 const messageGroups = {
   ask: askMessages,

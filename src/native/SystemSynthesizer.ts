@@ -1,9 +1,9 @@
+import type { Language } from '@hereabouts/contracts';
 import type { DeviceSynthesizer } from '../services/speech';
 import type { AppLifecycle } from '../services/system';
 import { createParentDirectory, getAbsolutePath } from './fileStorage';
 import { selectVoice } from './selectVoice';
 import NativeDevice, { type Voice } from './specs/NativeDevice';
-import type { Language } from '@hereabouts/contracts';
 
 export class SystemSynthesizer implements DeviceSynthesizer {
   /** An engine has hundreds of voices, too many to list for each sentence. */

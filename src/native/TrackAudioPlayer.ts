@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@hereabouts/contracts';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import TrackPlayer, { Event, type AddTrack } from 'react-native-track-player';
@@ -13,7 +14,6 @@ import {
 import type { Clock, Unsubscribe } from '../services/system';
 import { Emitter } from '../utils/Emitter';
 import { ensurePlayerSetup } from './playerSetup';
-import { SECOND_MS } from '@hereabouts/contracts';
 
 const CHIME_URI = 'asset:chime';
 /** Segments are local files, which start in well under a second. */

@@ -1,9 +1,9 @@
+import { LOCALE_TAGS, SECOND_MS, type Language } from '@hereabouts/contracts';
 import Voice, { type SpeechErrorEvent } from '@react-native-voice/voice';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import type { RecognitionListener, SpeechRecognizer } from '../services/speech';
 import type { Clock, Unsubscribe } from '../services/system';
-import { LOCALE_TAGS, SECOND_MS, type Language } from '@hereabouts/contracts';
 
 /** iOS does not detect the end of speech, so these timeouts end a question. */
 const FIRST_WORD_TIMEOUT_MS = 8 * SECOND_MS;

@@ -1,7 +1,7 @@
+import { SECOND_MS } from '@hereabouts/contracts';
 import FileSystem from 'react-native-fs';
 import { v4 as createUuid } from 'uuid';
 import type { FileStorage, StoredFile } from '../services/storage';
-import { SECOND_MS } from '@hereabouts/contracts';
 
 /** The longest time without data. Allows for the cold start of a function. */
 const STALL_TIMEOUT_MS = 20 * SECOND_MS;

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@hereabouts/contracts';
 import Geolocation, {
   type GeolocationError,
   type GeolocationResponse,
@@ -8,7 +9,6 @@ import type {
   LocationFix,
   LocationService,
 } from '../services/location';
-import { SECOND_MS } from '@hereabouts/contracts';
 
 /** About 3 m of walking. iOS ignores it and delivers a fix each second. */
 const FIX_INTERVAL_MS = 2 * SECOND_MS;

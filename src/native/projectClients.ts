@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@hereabouts/contracts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
@@ -9,7 +10,6 @@ import {
 } from '../services/firebaseClients';
 import type { Services } from '../services/services';
 import type { Configuration } from './specs/NativeDevice';
-import { FUNCTIONS_REGION } from '@hereabouts/contracts';
 
 export const authPersistence = getReactNativePersistence(AsyncStorage);
 

@@ -1,5 +1,5 @@
-import type { Voice } from './specs/NativeDevice';
 import { LOCALE_TAGS, type Language } from '@hereabouts/contracts';
+import type { Voice } from './specs/NativeDevice';
 
 /** Some Android engines report three-letter codes. */
 const LANGUAGE_CODES: Record<Language, string[]> = {

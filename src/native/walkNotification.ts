@@ -1,3 +1,4 @@
+import { PALETTES } from '@hereabouts/contracts';
 import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
@@ -6,7 +7,6 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { WalkNotification } from '../services/foregroundService';
-import { PALETTES } from '@hereabouts/contracts';
 
 /** Also the id of its Android channel and of its iOS category. */
 export const WALK_NOTIFICATION_ID = 'walk';

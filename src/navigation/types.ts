@@ -1,6 +1,6 @@
+import type { Route } from '@hereabouts/contracts';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Route } from '@hereabouts/contracts';
 
 export type SignInParamList = {
   SignIn: undefined;

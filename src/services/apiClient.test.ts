@@ -1,7 +1,7 @@
+import { ApiError } from '@hereabouts/contracts';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeConnectivity } from '../../dev/fakes/systemFakes';
 import { createApiClient } from './apiClient';
-import { ApiError } from '@hereabouts/contracts';
 
 const stallForever = () => new Promise(() => undefined);
 

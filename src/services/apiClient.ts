@@ -1,5 +1,3 @@
-import { applyTimeout } from '../utils/timeout';
-import type { Clock, Connectivity } from './system';
 import {
   ApiError,
   CALL_TIMEOUT_MS,
@@ -9,6 +7,8 @@ import {
   type ApiResponse,
   type CallableName,
 } from '@hereabouts/contracts';
+import { applyTimeout } from '../utils/timeout';
+import type { Clock, Connectivity } from './system';
 
 /** Sends one request. Rejects with an `ApiError`. */
 export type Transport = (

@@ -1,9 +1,9 @@
+import { throwApiError } from '@hereabouts/contracts';
 import { FirebaseError } from 'firebase/app';
 import { signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
 import { httpsCallable, type Functions } from 'firebase/functions';
 import type { Transport } from './apiClient';
 import type { AuthService } from './system';
-import { throwApiError } from '@hereabouts/contracts';
 
 export function createFirebaseTransport(functions: Functions): Transport {
   return async (name, request) => {

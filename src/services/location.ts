@@ -1,5 +1,5 @@
-import type { Unsubscribe } from './system';
 import type { Position } from '@hereabouts/contracts';
+import type { Unsubscribe } from './system';
 
 export interface LocationFix extends Position {
   timestampMs: number;

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import type { MapCamera, Position } from '@hereabouts/contracts';
+import type { ReactElement } from 'react';
 
 export interface TileSource {
   /** With `{z}`, `{x}` and `{y}`. Absent while offline. */

@@ -1,3 +1,4 @@
+import type { ApiClient } from '@hereabouts/contracts';
 import type { ComponentType } from 'react';
 import type { AudioPlayer, AudioSession } from './audio';
 import type { CameraViewProps } from './cameraView';
@@ -16,7 +17,6 @@ import type {
   Locale,
   ShareSheet,
 } from './system';
-import type { ApiClient } from '@hereabouts/contracts';
 
 /** Everything outside the app's own code. An entry point hands it in. */
 export interface Services {

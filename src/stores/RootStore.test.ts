@@ -1,3 +1,4 @@
+import { CALL_TIMEOUT_MS, DAY_MS } from '@hereabouts/contracts';
 import {
   buildNumberedPlace,
   FakeBackend,
@@ -13,7 +14,6 @@ import {
   waitUntilIdle,
 } from '../../tests/support/stores';
 import { RootStore } from './RootStore';
-import { CALL_TIMEOUT_MS, DAY_MS } from '@hereabouts/contracts';
 
 const place = buildNumberedPlace('way/1');
 let backend;

@@ -1,4 +1,11 @@
 import {
+  CALL_TIMEOUT_MS,
+  getErrorCode,
+  type ApiErrorCode,
+  type Language,
+  type User,
+} from '@hereabouts/contracts';
+import {
   makeAutoObservable,
   observableRef,
   reaction,
@@ -18,13 +25,6 @@ import { NetworkStore } from './NetworkStore';
 import { RecordStorage } from './storage/RecordStorage';
 import { SyncScheduler } from './SyncScheduler';
 import { ToastStore } from './ToastStore';
-import {
-  CALL_TIMEOUT_MS,
-  getErrorCode,
-  type ApiErrorCode,
-  type Language,
-  type User,
-} from '@hereabouts/contracts';
 
 /**
  * Owns all state. It lives outside React, because Android can destroy the

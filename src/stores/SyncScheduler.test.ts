@@ -1,10 +1,10 @@
+import { MINUTE_MS } from '@hereabouts/contracts';
 import { FakeBackend } from '../../tests/support/FakeBackend';
 import {
   failCalls,
   setNetwork,
   waitUntilIdle,
 } from '../../tests/support/stores';
-import { MINUTE_MS } from '@hereabouts/contracts';
 
 let phone;
 

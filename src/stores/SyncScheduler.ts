@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@hereabouts/contracts';
 import { reaction, when } from 'mobx';
 import type { Unsubscribe } from '../services/system';
 import { runInBackground } from './backgroundTask';
 import type { Stores } from './createStores';
-import { MINUTE_MS } from '@hereabouts/contracts';
 
 /** A walker unlocks the phone at many places, and a sync fetches every list. */
 const WALK_SYNC_INTERVAL_MS = 30 * MINUTE_MS;

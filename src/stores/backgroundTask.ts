@@ -1,5 +1,5 @@
-import type { CrashReporter } from '../services/system';
 import { ApiError } from '@hereabouts/contracts';
+import type { CrashReporter } from '../services/system';
 
 /**
  * For work that no screen waits for and that the next sync repeats. Never

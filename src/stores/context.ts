@@ -1,10 +1,10 @@
+import type { User } from '@hereabouts/contracts';
 import type { i18n } from 'i18next';
 import type { Services } from '../services/services';
 import type { AppStateStore } from './AppStateStore';
 import type { NetworkStore } from './NetworkStore';
 import type { RecordStorage } from './storage/RecordStorage';
 import type { ToastStore } from './ToastStore';
-import type { User } from '@hereabouts/contracts';
 
 /** What the stores of a signed-in user can use. */
 export interface UserContext {

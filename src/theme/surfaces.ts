@@ -1,6 +1,6 @@
+import type { Palette } from '@hereabouts/contracts';
 import type { ViewStyle } from 'react-native';
 import type { ColorName } from './usePalette';
-import type { Palette } from '@hereabouts/contracts';
 
 /** Colour pairs with a contrast ratio of at least 4.5 in both schemes. */
 export const TONES = {

@@ -1,6 +1,6 @@
+import type { Preferences } from '@hereabouts/contracts';
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { Preferences } from '@hereabouts/contracts';
 
 type TextSize = Preferences['textSize'];
 

@@ -1,9 +1,9 @@
-import { useColorScheme } from 'react-native';
 import {
   PALETTES,
   type ColorScheme,
   type Palette,
 } from '@hereabouts/contracts';
+import { useColorScheme } from 'react-native';
 
 export type ColorName = keyof Palette;
 

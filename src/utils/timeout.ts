@@ -1,5 +1,5 @@
-import type { Clock } from '../services/system';
 import { ApiError } from '@hereabouts/contracts';
+import type { Clock } from '../services/system';
 
 /** Rejects with the code `timeout` unless `promise` settles in time. */
 export function applyTimeout<Result>(

@@ -1,5 +1,5 @@
-import type { AudioSegment, SegmentPosition } from '../services/audio';
 import { getSum } from '@hereabouts/contracts';
+import type { AudioSegment, SegmentPosition } from '../services/audio';
 
 /** One MP3, or one file per sentence. */
 export interface NarrationAudio {

@@ -1,10 +1,10 @@
-import type { LocationFix } from '../services/location';
 import {
   getBearingDeg,
   getDistanceM,
   wrapDegrees,
   type Position,
 } from '@hereabouts/contracts';
+import type { LocationFix } from '../services/location';
 
 export type Side = 'left' | 'right' | 'ahead';
 

@@ -1,11 +1,11 @@
-import { getLastFix, type Track } from './fixFilter';
-import { getSpeedMps, MIN_VEHICLE_SPEED_MPS } from './speed';
-import { isInVehicle } from './trigger';
 import {
   getDistanceM,
   MAX_POLYLINE_LENGTH,
   type Position,
 } from '@hereabouts/contracts';
+import { getLastFix, type Track } from './fixFilter';
+import { getSpeedMps, MIN_VEHICLE_SPEED_MPS } from './speed';
+import { isInVehicle } from './trigger';
 
 /** Short enough to follow street corners. */
 const MIN_STEP_M = 10;

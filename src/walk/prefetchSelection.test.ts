@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import {
   buildFixes,
   buildPark,
@@ -7,7 +8,6 @@ import {
 } from '../../tests/support/positions';
 import { rankCandidates } from './candidates';
 import { canTriggerSoon, selectPrefetchPlaces } from './prefetchSelection';
-import type { Place } from '@hereabouts/contracts';
 
 function selectNames(places: Place[]) {
   const candidates = rankCandidates(places, getPosition(0));

@@ -1,5 +1,5 @@
-import type { LocationFix } from '../services/location';
 import { getDistanceM, SECOND_MS } from '@hereabouts/contracts';
+import type { LocationFix } from '../services/location';
 
 /** Long enough for position jitter to average out. */
 export const SPEED_WINDOW_MS = 15 * SECOND_MS;

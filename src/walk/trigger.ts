@@ -1,7 +1,7 @@
+import type { Place } from '@hereabouts/contracts';
 import type { Candidate } from './candidates';
 import type { Track } from './fixFilter';
 import { getSpeedMps, MAX_WALKING_SPEED_MPS } from './speed';
-import type { Place } from '@hereabouts/contracts';
 
 const PLACE_RADIUS_M = 40;
 const LARGE_PLACE_RADIUS_M = 80;

@@ -1,6 +1,6 @@
+import { MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
 import type { LocationFix } from '../services/location';
 import { getSpeedMps, isAtVehicleSpeed, MAX_WALKING_SPEED_MPS } from './speed';
-import { MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
 
 /** Longer than a typical stop at a traffic light or a bus stop. */
 const VEHICLE_COOLDOWN_MS = 30 * SECOND_MS;

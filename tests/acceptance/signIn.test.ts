@@ -1,3 +1,4 @@
+import { ApiError, type ApiErrorCode } from '@hereabouts/contracts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fetchInbox, findLoginCode } from '../../dev/controlClient';
 import { createTestEmail } from '../../dev/testEmail';
@@ -8,7 +9,6 @@ import {
 } from '../support/launchApp';
 import { createTestServices } from '../support/stores';
 import { waitForTabTransition } from '../support/waitForTabTransition';
-import { ApiError, type ApiErrorCode } from '@hereabouts/contracts';
 
 function submitEmail(email: string) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);

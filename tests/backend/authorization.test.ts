@@ -1,4 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import {
+  callableContracts,
+  type ApiClient,
+  type ApiRequest,
+  type CallableName,
+} from '@hereabouts/contracts';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { createHttpApiClient } from '../../dev/httpApiClient';
@@ -11,12 +17,6 @@ import { createPopulatedUser } from '../support/createPopulatedUser';
 import { findUserData } from '../support/findUserData';
 import { getOutcome } from '../support/getOutcome';
 import { publishEpisode } from '../support/publishEpisode';
-import {
-  callableContracts,
-  type ApiClient,
-  type ApiRequest,
-  type CallableName,
-} from '@hereabouts/contracts';
 
 const PUBLIC_NAMES = ['requestLoginCode', 'verifyLoginCode'];
 const REVIEWER_NAMES = ['listReportQueue', 'getReportReview', 'resolveReport'];

@@ -1,4 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import {
+  joinSentences,
+  type Episode,
+  type Resolution,
+} from '@hereabouts/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestEmail } from '../../dev/testEmail';
 import {
@@ -11,11 +16,6 @@ import { createTestUser } from '../../dev/testUsers';
 import { setUpBackend } from '../support/backend';
 import { getOutcome } from '../support/getOutcome';
 import { publishEpisode } from '../support/publishEpisode';
-import {
-  joinSentences,
-  type Episode,
-  type Resolution,
-} from '@hereabouts/contracts';
 
 const CORRECTED_TEXT = 'It was built in 1903.';
 const CORRECTION = buildCorrection(CORRECTED_TEXT);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Episode } from '@hereabouts/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestUser } from '../../dev/testUsers';
 import { purgeData } from '../../functions/src/accounts/purgeData';
@@ -11,7 +12,6 @@ import {
 import { findUserData } from '../support/findUserData';
 import { getOutcome } from '../support/getOutcome';
 import { publishEpisode } from '../support/publishEpisode';
-import type { Episode } from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const { dependencies } = backend;

@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
+import { DAY_MS } from '@hereabouts/contracts';
 import { expect, test, vi } from 'vitest';
 import { getSlotCollection } from '../../functions/src/episodes/episodeDocuments';
 import { getCachedEpisode } from '../../functions/src/episodes/getCachedEpisode';
 import { getEpisodesById } from '../../functions/src/episodes/getEpisodesById';
 import { overrideTimeouts, setUpBackend } from '../support/backend';
 import { buildSourceRef } from '../support/builders';
-import { DAY_MS } from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const { dependencies } = backend;

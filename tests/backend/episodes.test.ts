@@ -1,9 +1,9 @@
+import { countWords, joinSentences, LANGUAGES } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { createTestUser } from '../../dev/testUsers';
 import { setUpBackend } from '../support/backend';
 import { getOutcome } from '../support/getOutcome';
 import { loadPlaceAt } from '../support/placeQueries';
-import { countWords, joinSentences, LANGUAGES } from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const { api } = await createTestUser(backend);

@@ -1,3 +1,9 @@
+import {
+  getBounds,
+  getDistanceToPlaceM,
+  padBounds,
+} from '@hereabouts/contracts';
+import type { Position } from '@hereabouts/contracts';
 import { expect, test, vi } from 'vitest';
 import { createTestUser } from '../../dev/testUsers';
 import { getDestination } from '../../dev/testWalks';
@@ -7,12 +13,6 @@ import { listSights } from '../../functions/src/places/listSights';
 import { searchPlaces } from '../../functions/src/places/searchPlaces';
 import { setUpBackend } from '../support/backend';
 import { loadPlaceAt } from '../support/placeQueries';
-import {
-  getBounds,
-  getDistanceToPlaceM,
-  padBounds,
-} from '@hereabouts/contracts';
-import type { Position } from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const { dependencies, providerServer } = backend;

@@ -1,3 +1,4 @@
+import type { Language } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { CUSTOMS_HOUSE } from '../../dev/sample/subjects/nonPlaces';
 import type { Candidate } from '../../functions/src/places/candidates/candidate';
@@ -10,7 +11,6 @@ import {
   buildMapCandidate,
 } from '../support/candidates';
 import { loadPlaceAt } from '../support/placeQueries';
-import type { Language } from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const { dependencies } = backend;

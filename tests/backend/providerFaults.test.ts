@@ -1,3 +1,4 @@
+import { HOUR_MS, SECOND_MS } from '@hereabouts/contracts';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import type { ProviderName } from '../../dev/providers/providerFaults';
 import { loadPlaceSources } from '../../functions/src/places/loadPlaceSources';
@@ -13,7 +14,6 @@ import {
   runWithFault,
   STALL_FAULT,
 } from '../support/providerFaults';
-import { HOUR_MS, SECOND_MS } from '@hereabouts/contracts';
 
 const PROVIDERS: ProviderName[] = [
   'overpass',

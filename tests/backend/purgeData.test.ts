@@ -1,8 +1,8 @@
+import { HOUR_MS } from '@hereabouts/contracts';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
 import { expect, test } from 'vitest';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { setUpBackend } from '../support/backend';
-import { HOUR_MS } from '@hereabouts/contracts';
 
 const { dependencies } = await setUpBackend();
 const scheduledFunction = createFunctions(() => dependencies)

@@ -1,4 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import {
+  joinSentences,
+  MAX_QUESTION_LENGTH,
+  type Episode,
+  type Resolution,
+} from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { createTestEmail } from '../../dev/testEmail';
 import { resolveTestReport, submitTestReport } from '../../dev/testReports';
@@ -8,12 +14,6 @@ import { getUserReference } from '../../functions/src/core/firebase';
 import { setUpBackend } from '../support/backend';
 import { getOutcome } from '../support/getOutcome';
 import { listPlacesNear, loadPlaceAt } from '../support/placeQueries';
-import {
-  joinSentences,
-  MAX_QUESTION_LENGTH,
-  type Episode,
-  type Resolution,
-} from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const walker = await createTestUser(backend);

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@hereabouts/contracts';
 import express from 'express';
 import {
   afterEach,
@@ -17,7 +18,6 @@ import {
 } from '../../functions/src/core/endpoints';
 import { setUpBackend } from '../support/backend';
 import { getOutcome } from '../support/getOutcome';
-import { HOUR_MS } from '@hereabouts/contracts';
 
 const OPTIONS = { rateLimit: { maxCount: 1, windowMs: HOUR_MS } };
 const backend = await setUpBackend();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { ApiRequest, Episode } from '@hereabouts/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestEmail } from '../../dev/testEmail';
 import { resolveTestReport, submitTestReport } from '../../dev/testReports';
@@ -8,7 +9,6 @@ import { QUEUE_PAGE_SIZE } from '../../functions/src/reports/listReports';
 import { setUpBackend } from '../support/backend';
 import { getOutcome } from '../support/getOutcome';
 import { publishEpisode } from '../support/publishEpisode';
-import type { ApiRequest, Episode } from '@hereabouts/contracts';
 
 const REJECTION = {
   action: 'reject',

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import type { ApiClient, Route } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { createTestUser } from '../../dev/testUsers';
 import { MAX_ROUTE_COUNT } from '../../functions/src/routes/routes';
 import { setUpBackend } from '../support/backend';
-import type { ApiClient, Route } from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { HOUR_MS } from '@hereabouts/contracts';
 import { expect, test, vi } from 'vitest';
 import {
   getCachedValue,
   getCachedValues,
 } from '../../functions/src/core/sharedCache';
 import { setUpBackend } from '../support/backend';
-import { HOUR_MS } from '@hereabouts/contracts';
 
 const { dependencies } = await setUpBackend();
 

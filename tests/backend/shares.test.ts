@@ -1,4 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import {
+  decodePath,
+  getDistanceToPathM,
+  type Resolution,
+  type WalkSession,
+} from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { createTestEmail } from '../../dev/testEmail';
 import {
@@ -17,12 +23,6 @@ import { getShareCollection } from '../../functions/src/shares/shareDocuments';
 import { setUpBackend } from '../support/backend';
 import { getOutcome } from '../support/getOutcome';
 import { publishEpisode } from '../support/publishEpisode';
-import {
-  decodePath,
-  getDistanceToPathM,
-  type Resolution,
-  type WalkSession,
-} from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const user = await createTestUser(backend);

@@ -1,4 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  type Language,
+} from '@hereabouts/contracts';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { getLocalUrl } from '../../dev/addresses';
 import { findLoginCode } from '../../dev/controlClient';
@@ -14,12 +20,6 @@ import {
 import { setUpBackend } from '../support/backend';
 import { dumpDatabase } from '../support/dumpDatabase';
 import { getOutcome } from '../support/getOutcome';
-import {
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  type Language,
-} from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const { dependencies, functionsBaseUrl, mailServer } = backend;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Preferences, WalkSession } from '@hereabouts/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestUser, type TestUser } from '../../dev/testUsers';
 import {
@@ -11,7 +12,6 @@ import { getWalkCollection } from '../../functions/src/walks/walkDocuments';
 import { setUpBackend } from '../support/backend';
 import { buildWalk } from '../support/builders';
 import { getOutcome } from '../support/getOutcome';
-import type { Preferences, WalkSession } from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const { dependencies } = backend;

@@ -1,10 +1,3 @@
-import sharp from 'sharp';
-import { expect, test } from 'vitest';
-import { createTestUser } from '../../dev/testUsers';
-import { renderStaticMap } from '../../functions/src/maps/renderStaticMap';
-import { createTileToken } from '../../functions/src/maps/tileToken';
-import { setUpBackend } from '../support/backend';
-import { PROVIDER_FAULTS, runWithFault } from '../support/providerFaults';
 import {
   DAY_MS,
   formatTileUrl,
@@ -13,6 +6,13 @@ import {
   PALETTES,
   type TileCoordinate,
 } from '@hereabouts/contracts';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { createTestUser } from '../../dev/testUsers';
+import { renderStaticMap } from '../../functions/src/maps/renderStaticMap';
+import { createTileToken } from '../../functions/src/maps/tileToken';
+import { setUpBackend } from '../support/backend';
+import { PROVIDER_FAULTS, runWithFault } from '../support/providerFaults';
 
 const backend = await setUpBackend();
 const { dependencies, providerServer } = backend;

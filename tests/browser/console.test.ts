@@ -1,3 +1,4 @@
+import { joinSentences, type Episode } from '@hereabouts/contracts';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { ConsolePage } from '../../dev/browser/ConsolePage';
 import { launchBrowser } from '../../dev/browser/launchBrowser';
@@ -13,7 +14,6 @@ import { QUEUE_PAGE_SIZE } from '../../functions/src/reports/listReports';
 import { setUpBackend } from '../support/backend';
 import { publishEpisode } from '../support/publishEpisode';
 import { collectErrors, HTML_TEXT } from '../support/webPage';
-import { joinSentences, type Episode } from '@hereabouts/contracts';
 
 const backend = await setUpBackend();
 const { firestore, mediaStore } = backend.dependencies;

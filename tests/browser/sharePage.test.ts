@@ -1,3 +1,4 @@
+import { joinSentences, type WalkSession } from '@hereabouts/contracts';
 import { afterAll, expect, test } from 'vitest';
 import { launchBrowser } from '../../dev/browser/launchBrowser';
 import { createTestUser } from '../../dev/testUsers';
@@ -9,7 +10,6 @@ import {
 import { setUpBackend } from '../support/backend';
 import { publishEpisode } from '../support/publishEpisode';
 import { collectErrors, HTML_TEXT } from '../support/webPage';
-import { joinSentences, type WalkSession } from '@hereabouts/contracts';
 
 const VIEWPORT = { width: 320, height: 640 };
 

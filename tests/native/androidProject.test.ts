@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { PALETTES } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { name as componentName } from '../../app.json';
 import { getProjectPath } from '../../scripts/projectPaths';
@@ -8,7 +9,6 @@ import {
   listXmlElements,
   readProjectFile,
 } from './projectFiles';
-import { PALETTES } from '@hereabouts/contracts';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';

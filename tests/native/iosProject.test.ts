@@ -1,5 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { LANGUAGES } from '@hereabouts/contracts';
 import plist from 'plist';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -13,7 +14,6 @@ import {
   listXmlElements,
   readProjectFile,
 } from './projectFiles';
-import { LANGUAGES } from '@hereabouts/contracts';
 
 const APP_DIRECTORY = 'ios/Hereabouts';
 const CATALOG_DIRECTORY = `${APP_DIRECTORY}/Images.xcassets`;

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { HOST, PORTS } from '../../dev/addresses';
-import { getProjectPath } from '../../scripts/projectPaths';
 import {
   DEFAULT_PREFERENCES,
   PLAYBACK_RATES,
   preferencesSchema,
 } from '@hereabouts/contracts';
+import { setLogLevel } from 'firebase/firestore';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { HOST, PORTS } from '../../dev/addresses';
+import { getProjectPath } from '../../scripts/projectPaths';
 
 const PROFILE_PATH = 'users/owner';
 const OWNER_COLLECTIONS = ['savedPlaces', 'routes', 'walks', 'questions'].map(

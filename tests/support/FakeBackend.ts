@@ -1,11 +1,11 @@
-import type { FakeHandlers } from '../../dev/fakes/FakeApi';
-import { buildEpisode, buildPlace } from './builders';
-import { createTestServices, launchStores, TEST_USER } from './stores';
 import {
   estimateRouteGeometry,
   type Episode,
   type Language,
 } from '@hereabouts/contracts';
+import type { FakeHandlers } from '../../dev/fakes/FakeApi';
+import { buildEpisode, buildPlace } from './builders';
+import { createTestServices, launchStores, TEST_USER } from './stores';
 
 export const WALK_PAGE_SIZE = 2;
 export const MEASURED_DISTANCE_M = 777;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@hereabouts/contracts';
 import { initializeApp } from 'firebase-admin/app';
 import { afterAll, afterEach } from 'vitest';
 import { startIsolatedBackend } from '../../dev/stack/isolatedBackend';
@@ -8,7 +9,6 @@ import {
   DEFAULT_TIMEOUTS_MS,
   type TimeoutsMs,
 } from '../../functions/src/core/timeouts';
-import { HOUR_MS } from '@hereabouts/contracts';
 
 /** No result depends on the machine's speed unless a test shortens a timeout. */
 const TEST_TIMEOUTS_MS = Object.fromEntries(

@@ -1,3 +1,4 @@
+import { addOffset, type Position } from '@hereabouts/contracts';
 import {
   convertArticle,
   convertFeature,
@@ -11,7 +12,6 @@ import type { Item } from '../../functions/src/providers/wikidata';
 import { createWikiSource } from '../../functions/src/providers/wikiExtracts';
 import type { Article } from '../../functions/src/providers/wikipedia';
 import type { Listing } from '../../functions/src/providers/wikivoyage';
-import { addOffset, type Position } from '@hereabouts/contracts';
 
 export const ORIGIN = { lat: 50, lon: 8 };
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { Backend } from '../../dev/stack/startStack';
-import { submitTestReport } from '../../dev/testReports';
-import { createTestUser } from '../../dev/testUsers';
-import { getUserReference } from '../../functions/src/core/firebase';
-import { buildWalk } from './builders';
 import {
   estimateRouteGeometry,
   type Episode,
   type Route,
 } from '@hereabouts/contracts';
+import type { Backend } from '../../dev/stack/startStack';
+import { submitTestReport } from '../../dev/testReports';
+import { createTestUser } from '../../dev/testUsers';
+import { getUserReference } from '../../functions/src/core/firebase';
+import { buildWalk } from './builders';
 
 /** Creates a user with one record of every kind. Each contains `privateText`. */
 export async function createPopulatedUser(backend: Backend, episode: Episode) {

@@ -1,14 +1,14 @@
+import {
+  CANDIDATE_RADIUS_M,
+  getDistanceToPlaceM,
+  type Place,
+} from '@hereabouts/contracts';
 import { reaction } from 'mobx';
 import { SimulatedWalker } from '../../dev/fakes/SimulatedWalker';
 import type { ContentStores } from '../../src/stores/content/contentStores';
 import { buildEpisode } from './builders';
 import { getPosition } from './positions';
 import { createTestServices, launchStores } from './stores';
-import {
-  CANDIDATE_RADIUS_M,
-  getDistanceToPlaceM,
-  type Place,
-} from '@hereabouts/contracts';
 
 const AREA_PART_COUNT = 2;
 /** The lead-in and the 16 s of `buildEpisode`, with a margin. */

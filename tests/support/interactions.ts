@@ -1,8 +1,8 @@
+import { SECOND_MS } from '@hereabouts/contracts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 import type { NetworkState } from '../../src/services/system';
 import { waitForTabTransition } from './waitForTabTransition';
-import { SECOND_MS } from '@hereabouts/contracts';
 
 export function advanceSeconds(phone, durationSec: number) {
   return act(() => phone.clock.advanceTime(durationSec * SECOND_MS));

@@ -1,3 +1,4 @@
+import type { Language, Place } from '@hereabouts/contracts';
 import type {
   MapFacts,
   PlaceSources,
@@ -11,7 +12,6 @@ import {
   type PlaceType,
 } from '../../functions/src/places/placeTypes';
 import { buildPlace, buildSourceRef } from './builders';
-import type { Language, Place } from '@hereabouts/contracts';
 
 export function buildTypedPlace(
   name: string,

@@ -1,3 +1,4 @@
+import type { Language } from '@hereabouts/contracts';
 import type { Backend } from '../../dev/stack/startStack';
 import { getDestination } from '../../dev/testWalks';
 import { listNearbyPlaces } from '../../functions/src/places/listNearbyPlaces';
@@ -5,7 +6,6 @@ import {
   listPlacesInRange,
   loadCompleteCell,
 } from '../../functions/src/places/loadCell';
-import type { Language } from '@hereabouts/contracts';
 
 export function listPlacesNear(
   backend: Backend,

@@ -1,12 +1,12 @@
-import type { LocationFix } from '../../src/services/location';
-import { addFix, type Track } from '../../src/walk/fixFilter';
-import { buildPlace } from './builders';
 import {
   addOffset,
   encodePath,
   type Place,
   type Position,
 } from '@hereabouts/contracts';
+import type { LocationFix } from '../../src/services/location';
+import { addFix, type Track } from '../../src/walk/fixFilter';
+import { buildPlace } from './builders';
 
 const ORIGIN = { lat: 50, lon: 8 };
 

@@ -1,10 +1,10 @@
+import { HOUR_MS } from '@hereabouts/contracts';
 import type {
   ProviderFault,
   ProviderName,
 } from '../../dev/providers/providerFaults';
 import type { Backend } from '../../dev/stack/startStack';
 import { overrideTimeouts } from './backend';
-import { HOUR_MS } from '@hereabouts/contracts';
 
 export const STALL_FAULT: ProviderFault = { delayMs: HOUR_MS };
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import type { Episode } from '@hereabouts/contracts';
 import type { Backend } from '../../dev/stack/startStack';
 import {
   getCachedEpisode,
   type EpisodeRecipe,
 } from '../../functions/src/episodes/getCachedEpisode';
 import { buildSourceRef } from './builders';
-import type { Episode } from '@hereabouts/contracts';
 
 interface Options extends Partial<EpisodeRecipe> {
   title?: string;

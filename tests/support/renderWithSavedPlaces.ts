@@ -1,8 +1,8 @@
+import type { Place } from '@hereabouts/contracts';
 import { act } from '@testing-library/react-native';
 import { FakeBackend } from './FakeBackend';
 import { pressControl } from './interactions';
 import { renderGuide } from './renderGuide';
-import type { Place } from '@hereabouts/contracts';
 
 /** The whole app on the tab `tabName`, for a user who has saved `places`. */
 export async function renderWithSavedPlaces(

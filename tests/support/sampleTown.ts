@@ -1,6 +1,6 @@
+import { SECOND_MS } from '@hereabouts/contracts';
 import { act } from '@testing-library/react-native';
 import { fetchDestination } from '../../dev/controlClient';
-import { SECOND_MS } from '@hereabouts/contracts';
 
 /** A jump is accepted after three fixes, and the speed is known after 15 s. */
 export const ARRIVAL_SEC = 20;

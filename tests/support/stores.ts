@@ -1,14 +1,14 @@
-import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
-import { FakeApi, type FakeHandlers } from '../../dev/fakes/FakeApi';
-import { FakeClock } from '../../dev/fakes/FakeClock';
-import type { NetworkState } from '../../src/services/system';
-import { RootStore } from '../../src/stores/RootStore';
 import {
   ApiError,
   DEFAULT_PREFERENCES,
   type ApiErrorCode,
   type CallableName,
 } from '@hereabouts/contracts';
+import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
+import { FakeApi, type FakeHandlers } from '../../dev/fakes/FakeApi';
+import { FakeClock } from '../../dev/fakes/FakeClock';
+import type { NetworkState } from '../../src/services/system';
+import { RootStore } from '../../src/stores/RootStore';
 
 export const TEST_USER = {
   ...DEFAULT_PREFERENCES,

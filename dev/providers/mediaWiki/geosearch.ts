@@ -1,5 +1,3 @@
-import { MediaWikiError, type ApiCall } from './ApiCall';
-import type { StoredPage, Wiki } from './wiki';
 import {
   getBoundsCenter,
   getDistanceM,
@@ -8,6 +6,8 @@ import {
   positionSchema,
   type Position,
 } from '@hereabouts/contracts';
+import { MediaWikiError, type ApiCall } from './ApiCall';
+import type { StoredPage, Wiki } from './wiki';
 
 interface SearchArea {
   center: Position;

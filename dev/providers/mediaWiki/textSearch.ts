@@ -1,6 +1,6 @@
+import { normalizeText } from '@hereabouts/contracts';
 import type { ApiCall } from './ApiCall';
 import type { StoredPage, Wiki } from './wiki';
-import { normalizeText } from '@hereabouts/contracts';
 
 /** Matches whole words, and ranks title matches first, shortest title first. */
 export function searchFullText({ pages }: Wiki, call: ApiCall): StoredPage[] {

@@ -1,10 +1,3 @@
-import { Router } from 'express';
-import type { Dataset } from '../dataset';
-import {
-  buildStreetGraph,
-  findShortestPath,
-  type StreetNode,
-} from './streetGraph';
 import {
   encodePath,
   findMinimum,
@@ -12,6 +5,13 @@ import {
   getPathLengthM,
   type Position,
 } from '@hereabouts/contracts';
+import { Router } from 'express';
+import type { Dataset } from '../dataset';
+import {
+  buildStreetGraph,
+  findShortestPath,
+  type StreetNode,
+} from './streetGraph';
 
 /** The speed of OSRM's foot profile: 5 km/h. */
 const WALKING_SPEED_MPS = 5 / 3.6;

@@ -1,9 +1,9 @@
-import type { OsmElement, OsmWay } from '../dataset';
 import {
   getDistanceM,
   listSegments,
   type Position,
 } from '@hereabouts/contracts';
+import type { OsmElement, OsmWay } from '../dataset';
 
 export interface StreetNode extends Position {
   neighbors: StreetNode[];

@@ -1,6 +1,6 @@
+import { getBounds, type Bounds, type Position } from '@hereabouts/contracts';
 import type { OsmElement } from '../dataset';
 import { listElementPaths } from '../osmElements';
-import { getBounds, type Bounds, type Position } from '@hereabouts/contracts';
 
 export interface IndexedElement {
   element: OsmElement;

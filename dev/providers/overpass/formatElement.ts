@@ -1,6 +1,6 @@
+import { getBoundsCenter } from '@hereabouts/contracts';
 import { convertToOsmBounds } from '../osmElements';
 import type { IndexedElement } from './elementIndex';
-import { getBoundsCenter } from '@hereabouts/contracts';
 
 const GEOMETRY_MODES = ['center', 'bb', 'geom'];
 

@@ -1,10 +1,10 @@
+import { getPathLengthM, getSum } from '@hereabouts/contracts';
 import { QuerySyntaxError, type QueryScanner } from './QueryScanner';
 import {
   createAroundPredicate,
   createBoxPredicate,
   type ElementPredicate,
 } from './spatialPredicates';
-import { getPathLengthM, getSum } from '@hereabouts/contracts';
 
 export interface Filter {
   isMatch: ElementPredicate;

@@ -1,4 +1,3 @@
-import type { IndexedElement } from './elementIndex';
 import {
   getBounds,
   getDistanceToPathM,
@@ -10,6 +9,7 @@ import {
   type Bounds,
   type Position,
 } from '@hereabouts/contracts';
+import type { IndexedElement } from './elementIndex';
 
 export type ElementPredicate = (entry: IndexedElement) => boolean;
 

@@ -1,3 +1,4 @@
+import type { Position } from '@hereabouts/contracts';
 import type { Feature, Geometry } from 'geojson';
 import type { OsmElement, OsmGeometry, OsmRelation, OsmWay } from '../dataset';
 import { assembleOcean, assemblePolygons, type Polygon } from './polygons';
@@ -7,7 +8,6 @@ import {
   classifyPoint,
   type Classification,
 } from './schema';
-import type { Position } from '@hereabouts/contracts';
 
 type MapFeature = Feature<Geometry, Classification>;
 

@@ -1,6 +1,6 @@
+import { isInsideRing } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { assembleOcean, assemblePolygons } from './polygons';
-import { isInsideRing } from '@hereabouts/contracts';
 
 /** Each vertex is `[east, north]` in thousandths of a degree. */
 function buildPath(...vertices: [number, number][]) {

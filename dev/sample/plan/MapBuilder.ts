@@ -1,6 +1,6 @@
+import { getBounds, type Position } from '@hereabouts/contracts';
 import type { OsmElement, OsmTags, OsmWay } from '../../providers/dataset';
 import { convertToOsmBounds } from '../../providers/osmElements';
-import { getBounds, type Position } from '@hereabouts/contracts';
 
 /** Collects OSM elements. Vertices at one position share a node id. */
 export class MapBuilder {

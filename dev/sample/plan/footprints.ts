@@ -1,5 +1,5 @@
-import { transformPoint, type Point } from './planGeometry';
 import { getSum } from '@hereabouts/contracts';
+import { transformPoint, type Point } from './planGeometry';
 
 /** A part of a building. A different `endWidthM` tapers it, as in an apse. */
 type Section = [lengthM: number, widthM: number, endWidthM?: number];

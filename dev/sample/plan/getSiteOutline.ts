@@ -1,9 +1,9 @@
+import type { Position } from '@hereabouts/contracts';
 import { SETBACK_M } from './buildings';
 import { insetPolygon } from './planGeometry';
 import { projectFootprint, projectPoint, projectRing } from './projection';
 import type { Site } from './sites';
 import type { TownPlan } from './townPlan';
-import type { Position } from '@hereabouts/contracts';
 
 /** The site's footprint, else its precinct, else its centre alone. */
 export function getSiteOutline(plan: TownPlan, site: Site): Position[] {

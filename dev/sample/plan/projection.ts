@@ -1,3 +1,4 @@
+import { addOffset, type Position } from '@hereabouts/contracts';
 import {
   getAngleDeg,
   listPathEdges,
@@ -6,7 +7,6 @@ import {
   type Point,
 } from './planGeometry';
 import type { Site } from './sites';
-import { addOffset, type Position } from '@hereabouts/contracts';
 
 /** Farmland in the Maifeld, so that no real town lies under the sample. */
 const TOWN_CENTER: Position = { lat: 50.275, lon: 7.335 };

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@hereabouts/contracts';
 import type { Route } from 'playwright-core';
 import { refuseCallWithCode } from '../refuseCall';
 import type { ScenePage } from '../ScenePage';
-import { MINUTE_MS } from '@hereabouts/contracts';
 
 const TABS = ['saved', 'routes'] as const;
 const LIST_CALL_PATTERN = /\/(listSavedPlaces|listRoutes)$/;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { Episode } from '@hereabouts/contracts';
 import { loadEpisodes, savePastWalk } from '../libraryData';
 import type { ScenePage } from '../ScenePage';
-import type { Episode } from '@hereabouts/contracts';
 
 export async function runScene(phone: ScenePage): Promise<void> {
   const { t } = phone;

@@ -1,6 +1,6 @@
+import type { Sentence } from '@hereabouts/contracts';
 import { refuseCall } from '../refuseCall';
 import type { ScenePage } from '../ScenePage';
-import type { Sentence } from '@hereabouts/contracts';
 
 export async function runScene(phone: ScenePage): Promise<void> {
   await phone.signIn();

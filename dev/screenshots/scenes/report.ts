@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { Episode, ErrorReport } from '@hereabouts/contracts';
 import { loadEpisodes, savePastWalk } from '../libraryData';
 import type { ScenePage } from '../ScenePage';
-import type { Episode, ErrorReport } from '@hereabouts/contracts';
 
 const NOTE = 'The plaque by the door says 1903.';
 const DECISIONS: Pick<

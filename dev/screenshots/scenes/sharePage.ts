@@ -1,3 +1,4 @@
+import type { Episode, Language, Position } from '@hereabouts/contracts';
 import { startIsolatedBackend } from '../../stack/isolatedBackend';
 import type { Backend } from '../../stack/startStack';
 import { resolveTestReport, submitTestReport } from '../../testReports';
@@ -9,7 +10,6 @@ import {
   loadDestinationEpisode,
 } from '../../testWalks';
 import type { ScenePage } from '../ScenePage';
-import type { Episode, Language, Position } from '@hereabouts/contracts';
 
 const DESTINATION_NAMES = [
   'River Palace',

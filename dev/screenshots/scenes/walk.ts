@@ -1,6 +1,6 @@
+import { getPathLengthM } from '@hereabouts/contracts';
 import { fetchTour } from '../../controlClient';
 import type { ScenePage } from '../ScenePage';
-import { getPathLengthM } from '@hereabouts/contracts';
 
 /** Ends before the next place triggers. */
 const WALK_LENGTH_M = 90;

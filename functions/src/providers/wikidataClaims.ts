@@ -78,12 +78,10 @@ const valueSchema: z.ZodType<ClaimValue | undefined> = z.union([
   z
     .object({ id: z.string() })
     .transform(({ id }): ClaimValue => ({ type: 'item', id })),
-  z
-    .object({ 'numeric-id': z.number() })
-    .transform((value): ClaimValue => ({
-      type: 'item',
-      id: `Q${value['numeric-id']}`,
-    })),
+  z.object({ 'numeric-id': z.number() }).transform((value): ClaimValue => ({
+    type: 'item',
+    id: `Q${value['numeric-id']}`,
+  })),
   timeSchema,
   z
     .object({ amount: z.string(), unit: z.string() })

@@ -1,9 +1,9 @@
+import { joinSentences, type Episode } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../hooks/useStores';
 import { Banner } from '../feedback/Banner';
 import { Typography } from '../Typography';
-import { joinSentences, type Episode } from '@hereabouts/contracts';
 
 /** What Ask or Camera says, with a warning when its audio has failed. */
 export const AnswerText = observer(function AnswerText({

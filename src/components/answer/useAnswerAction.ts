@@ -1,7 +1,7 @@
+import type { Episode } from '@hereabouts/contracts';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../hooks/useStores';
 import type { IconName } from '../Icon';
-import type { Episode } from '@hereabouts/contracts';
 
 interface AnswerAction {
   icon: IconName;

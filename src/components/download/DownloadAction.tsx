@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import type { TFunction } from 'i18next';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +10,6 @@ import { useAppColorScheme } from '../../theme/usePalette';
 import { IconAction, type IconActionProps } from '../controls/IconAction';
 import { DownloadSheet } from './DownloadSheet';
 import { getDownloadedFraction } from './downloadStatus';
-import type { Place } from '@hereabouts/contracts';
 
 function getAppearance(
   download: Download | undefined,

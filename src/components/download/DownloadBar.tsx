@@ -1,3 +1,4 @@
+import type { Route } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import { Typography } from '../Typography';
 import { getDownloadStatus } from './downloadStatus';
 import { DownloadStatusLine } from './DownloadStatusLine';
 import { useRecoveryAction } from './useRecoveryAction';
-import type { Route } from '@hereabouts/contracts';
 
 /** With less width for the status, at scale 1, the actions move below it. */
 const MIN_STATUS_WIDTH = 110;

@@ -1,9 +1,9 @@
+import type { ApiErrorCode } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
-import type { ApiErrorCode } from '@hereabouts/contracts';
 
 interface ErrorStateProps {
   /** `offline` shows "Needs a connection" instead of `title`. */

@@ -1,6 +1,6 @@
+import type { MapCamera } from '@hereabouts/contracts';
 import { Animated, Easing } from 'react-native';
 import type { CameraMotion } from './cameraMotions';
-import type { MapCamera } from '@hereabouts/contracts';
 
 /** Holds the current camera, which gestures change more often than React renders. */
 export class CameraController {

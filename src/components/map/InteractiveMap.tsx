@@ -1,3 +1,4 @@
+import type { MapCamera, Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { useAppColorScheme, usePalette } from '../../theme/usePalette';
 import { MapAttribution } from './MapAttribution';
 import type { MapContent } from './mapContent';
 import { useMapOverlays } from './useMapOverlays';
-import type { MapCamera, Place } from '@hereabouts/contracts';
 
 interface InteractiveMapProps extends MapContent {
   /** The map moves whenever this prop is a different object. */

@@ -1,3 +1,4 @@
+import { MAP_ATTRIBUTIONS } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -5,7 +6,6 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Touchable } from '../controls/Touchable';
 import { Typography } from '../Typography';
-import { MAP_ATTRIBUTIONS } from '@hereabouts/contracts';
 
 interface MapAttributionProps {
   /** The height of whatever covers the map's bottom edge. */

@@ -1,7 +1,7 @@
+import type { Size } from '@hereabouts/contracts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { usePalette } from '../../theme/usePalette';
-import type { Size } from '@hereabouts/contracts';
 
 interface MapSurfaceProps extends Pick<
   ViewProps,

@@ -1,8 +1,8 @@
+import { projectToViewport, type Viewport } from '@hereabouts/contracts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapMarker } from '../../services/mapView';
 import { Touchable } from '../controls/Touchable';
-import { projectToViewport, type Viewport } from '@hereabouts/contracts';
 
 interface MarkerLayerProps {
   viewport: Viewport;

@@ -1,3 +1,4 @@
+import { getOffsetPt, type MapCamera, type Size } from '@hereabouts/contracts';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -7,7 +8,6 @@ import { MarkerLayer } from './MarkerLayer';
 import { ShapeLayer } from './ShapeLayer';
 import { TileLayer } from './TileLayer';
 import { useCameraGestures } from './useCameraGestures';
-import { getOffsetPt, type MapCamera, type Size } from '@hereabouts/contracts';
 
 /**
  * The layers extend this far beyond each edge. A pan translates them as one

@@ -1,8 +1,3 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Polyline } from 'react-native-svg';
-import type { MapLine } from '../../services/mapView';
-import { usePalette } from '../../theme/usePalette';
 import {
   decodeOutline,
   isClosedRing,
@@ -11,6 +6,11 @@ import {
   type Position,
   type Viewport,
 } from '@hereabouts/contracts';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, G, Polyline } from 'react-native-svg';
+import type { MapLine } from '../../services/mapView';
+import { usePalette } from '../../theme/usePalette';
 
 /** An opaque fill would hide the paths and buildings of a larger place. */
 const MAX_OPAQUE_AREA_M2 = 10_000;

@@ -1,3 +1,10 @@
+import {
+  decodeOutline,
+  getTileZoom,
+  type Place,
+  type Position,
+  type Size,
+} from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -9,13 +16,6 @@ import { ShapeLayer } from './ShapeLayer';
 import { TileLayer } from './TileLayer';
 import { useFittedViewport } from './useFittedViewport';
 import { useMapOverlays } from './useMapOverlays';
-import {
-  decodeOutline,
-  getTileZoom,
-  type Place,
-  type Position,
-  type Size,
-} from '@hereabouts/contracts';
 
 interface StaticMapProps extends MapContent {
   /** Drawn in the accent colour: its outline, or a dot when it has none. */

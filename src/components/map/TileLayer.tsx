@@ -1,3 +1,4 @@
+import { getTileZoom, SECOND_MS, type Viewport } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
@@ -5,7 +6,6 @@ import { useRootStore, useStores } from '../../hooks/useStores';
 import { getTileKey, type TileImage } from '../../stores/content/TileStore';
 import { useAppColorScheme } from '../../theme/usePalette';
 import { listTileImages, type FramedTileImage } from './listTileImages';
-import { getTileZoom, SECOND_MS, type Viewport } from '@hereabouts/contracts';
 
 const FIRST_RETRY_DELAY_MS = 3 * SECOND_MS;
 

@@ -1,5 +1,5 @@
-import { createFlight, createFling, zoomCamera } from './cameraMotions';
 import { getDistanceM, moveCamera } from '@hereabouts/contracts';
+import { createFlight, createFling, zoomCamera } from './cameraMotions';
 
 const CAMERA = { center: { lat: 50, lon: 8 }, zoom: 16 };
 const FOCUS = { x: 120, y: -200 };

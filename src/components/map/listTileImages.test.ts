@@ -1,5 +1,5 @@
-import { listTileImages } from './listTileImages';
 import type { TileCoordinate } from '@hereabouts/contracts';
+import { listTileImages } from './listTileImages';
 
 const VIEWPORT = {
   center: { lat: 50.1, lon: 8.1 },

@@ -1,4 +1,3 @@
-import type { TileImage } from '../../stores/content/TileStore';
 import {
   getAncestorFrame,
   listViewportTiles,
@@ -6,6 +5,7 @@ import {
   type TileCoordinate,
   type Viewport,
 } from '@hereabouts/contracts';
+import type { TileImage } from '../../stores/content/TileStore';
 
 export interface FramedTileImage extends TileImage {
   frame: Frame;

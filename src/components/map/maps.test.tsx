@@ -1,3 +1,4 @@
+import { addOffset } from '@hereabouts/contracts';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { buildPlace } from '../../../tests/support/builders';
@@ -9,7 +10,6 @@ import {
 import { InteractiveMap } from './InteractiveMap';
 import { PannableTileMap } from './PannableTileMap';
 import { StaticMap } from './StaticMap';
-import { addOffset } from '@hereabouts/contracts';
 
 const place = buildPlace();
 const TILE_ACCESS = {

@@ -1,3 +1,9 @@
+import {
+  moveCamera,
+  type MapCamera,
+  type Point,
+  type Size,
+} from '@hereabouts/contracts';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   usePanGesture,
@@ -14,12 +20,6 @@ import {
   zoomCamera,
   type CameraMotion,
 } from './cameraMotions';
-import {
-  moveCamera,
-  type MapCamera,
-  type Point,
-  type Size,
-} from '@hereabouts/contracts';
 
 const MOTION_DURATION_MS = 420;
 /** Without a limit, two quick swipes would count as a double tap. */

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import {
   fitViewport,
   projectToViewport,
@@ -7,6 +6,7 @@ import {
   type Size,
   type Viewport,
 } from '@hereabouts/contracts';
+import { useState } from 'react';
 
 interface FitOptions {
   /** Must not be empty. */

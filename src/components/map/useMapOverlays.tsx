@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { MapMarker, MapViewProps } from '../../services/mapView';
@@ -5,7 +6,6 @@ import { usePalette } from '../../theme/usePalette';
 import { arrangePlaces, type MapContent, type MapPlace } from './mapContent';
 import { CollapsedMarker, DOT_MARKER_SIZE_PT, UserMarker } from './markerParts';
 import { getPlaceMarkerSizePt, PlaceMarker } from './PlaceMarker';
-import type { Place } from '@hereabouts/contracts';
 
 function formatMarkerLabel(
   t: TFunction,

@@ -1,9 +1,9 @@
+import type { PlaceCategory } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../Icon';
 import { CATEGORY_ICONS } from './categoryIcons';
-import type { PlaceCategory } from '@hereabouts/contracts';
 
 interface CategoryTileProps {
   category?: PlaceCategory;

@@ -1,3 +1,4 @@
+import type { PhotoCredit } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,6 @@ import { useTransitionProgress } from '../../hooks/useTransitionProgress';
 import { joinDetails } from '../../i18n/format';
 import { usePalette } from '../../theme/usePalette';
 import { CreditPill } from './CreditPill';
-import type { PhotoCredit } from '@hereabouts/contracts';
 
 /** Wikimedia Commons' English name. Other licences have language-neutral codes. */
 const PUBLIC_DOMAIN_LICENSE = 'Public domain';

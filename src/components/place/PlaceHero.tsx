@@ -1,10 +1,10 @@
+import { CANDIDATE_RADIUS_M, type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useStores } from '../../hooks/useStores';
 import { HERO_OVERLAP } from '../layout/HeroScreen';
 import { HeroMap } from '../map/HeroMap';
 import { Photo } from './Photo';
-import { CANDIDATE_RADIUS_M, type Place } from '@hereabouts/contracts';
 
 /** The `hero` of a `HeroScreen`: the photo of `place`, or else its map snapshot. */
 export function PlaceHero({ place }: { place: Place }): ReactElement {

@@ -1,10 +1,10 @@
+import type { Place } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/format';
 import { useIsStacked } from '../../theme/textScale';
 import { ListRow, type ListRowProps } from '../lists/ListRow';
 import { PlaceThumbnail } from './PlaceThumbnail';
-import type { Place } from '@hereabouts/contracts';
 
 interface PlaceRowProps extends Partial<ListRowProps> {
   /** Absent when the place could not be loaded. */

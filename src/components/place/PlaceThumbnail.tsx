@@ -1,8 +1,8 @@
+import type { Place } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { RADII } from '../../theme/tokens';
 import { CategoryTile } from './CategoryTile';
 import { Photo } from './Photo';
-import type { Place } from '@hereabouts/contracts';
 
 interface PlaceThumbnailProps {
   /** A place that has not loaded shows a generic marker. */

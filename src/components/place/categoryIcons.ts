@@ -1,5 +1,5 @@
-import type { IconName } from '../Icon';
 import type { PlaceCategory } from '@hereabouts/contracts';
+import type { IconName } from '../Icon';
 
 export const CATEGORY_ICONS: Record<PlaceCategory, IconName> = {
   worship: 'church-outline',

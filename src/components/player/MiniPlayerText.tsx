@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { useVisibleValue } from '../../hooks/useVisibleValue';
 import { formatClockTime, joinDetails } from '../../i18n/format';
 import { Typography } from '../Typography';
 import { useWalkTexts } from './useWalkTexts';
-import type { Place } from '@hereabouts/contracts';
 
 /** The mini player covers part of every tab. The player has the full size. */
 export const MAX_TEXT_SCALE = 1.2;

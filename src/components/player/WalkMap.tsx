@@ -1,3 +1,4 @@
+import { decodePath } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import type { ComponentProps } from 'react';
 import { useStores } from '../../hooks/useStores';
@@ -5,7 +6,6 @@ import { useVisibleValue } from '../../hooks/useVisibleValue';
 import type { Stores } from '../../stores/createStores';
 import { mergePlaces } from '../../walk/candidates';
 import { HeroMap } from '../map/HeroMap';
-import { decodePath } from '@hereabouts/contracts';
 
 /** The `hero` of a walk in progress, fitted to the user and the next place. */
 export const WalkMap = observer(function WalkMap() {

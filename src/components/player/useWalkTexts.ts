@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '@hereabouts/contracts';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useStores } from '../../hooks/useStores';
 import { joinDetails } from '../../i18n/format';
 import type { Side } from '../../walk/heading';
-import { MINUTE_MS } from '@hereabouts/contracts';
 
 /** A shorter distance is within the error of a good location fix. */
 const MIN_DISPLAYED_DISTANCE_M = 8;

@@ -1,5 +1,5 @@
-import { defineMessages } from '../defineMessages';
 import type { ApiErrorCode } from '@hereabouts/contracts';
+import { defineMessages } from '../defineMessages';
 
 export const errorsMessages = defineMessages<Record<ApiErrorCode, string>>({
   en: {

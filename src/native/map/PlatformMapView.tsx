@@ -1,4 +1,9 @@
 import {
+  TILE_ZOOM_RANGE,
+  type MapCamera,
+  type Size,
+} from '@hereabouts/contracts';
+import {
   Fragment,
   useEffect,
   useEffectEvent,
@@ -13,11 +18,6 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { MapViewProps } from '../../services/mapView';
 import { LineOverlay, MarkerOverlay, TileOverlays } from './overlays';
 import { convertToCamera, convertToRegion } from './region';
-import {
-  TILE_ZOOM_RANGE,
-  type MapCamera,
-  type Size,
-} from '@hereabouts/contracts';
 
 const CAMERA_ANIMATION_MS = 350;
 /** iOS springs back from its limit, so a camera must never rest exactly on it. */

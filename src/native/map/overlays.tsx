@@ -1,3 +1,4 @@
+import { TILE_SIZE_PX, TILE_ZOOM_RANGE } from '@hereabouts/contracts';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import {
@@ -9,7 +10,6 @@ import {
 import type { MapLine, MapMarker, TileSource } from '../../services/mapView';
 import { fileStorage } from '../fileStorage';
 import { convertToLatLng } from './region';
-import { TILE_SIZE_PX, TILE_ZOOM_RANGE } from '@hereabouts/contracts';
 
 const LINE_WIDTH_PT = 5;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };

@@ -1,4 +1,3 @@
-import type { LatLng, Region } from 'react-native-maps';
 import {
   clampZoom,
   moveCamera,
@@ -7,6 +6,7 @@ import {
   type Position,
   type Size,
 } from '@hereabouts/contracts';
+import type { LatLng, Region } from 'react-native-maps';
 
 const DEGREES_PER_PT_AT_ZOOM_0 = 360 / TILE_SIZE_PT;
 

@@ -1,3 +1,4 @@
+import type { Question } from '@hereabouts/contracts';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useRef } from 'react';
@@ -13,7 +14,6 @@ import { AskStore } from '../../stores/questions/AskStore';
 import { SCREEN_MARGIN, SPACING } from '../../theme/tokens';
 import { AskHeader } from './components/AskHeader';
 import { HistoryRow } from './components/HistoryRow';
-import type { Question } from '@hereabouts/contracts';
 
 export const AskScreen = observer(function AskScreen() {
   const stores = useStores();

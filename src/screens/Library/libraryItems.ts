@@ -1,8 +1,8 @@
+import type { WalkSession } from '@hereabouts/contracts';
 import { getTargetKey } from '../../stores/content/manifest';
 import type { Download } from '../../stores/library/downloads/describeDownload';
 import type { LibraryStores } from '../../stores/library/libraryStores';
 import type { ReportItem } from '../../stores/library/ReportStore';
-import type { WalkSession } from '@hereabouts/contracts';
 
 export const LIBRARY_SECTIONS = ['walks', 'downloads', 'reports'] as const;
 export type LibrarySection = (typeof LIBRARY_SECTIONS)[number];

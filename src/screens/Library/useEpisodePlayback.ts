@@ -1,8 +1,8 @@
+import { ApiError, type Episode } from '@hereabouts/contracts';
 import { useTranslation } from 'react-i18next';
 import type { IconActionProps } from '../../components/controls/IconAction';
 import { useAction } from '../../hooks/useAction';
 import { useStores } from '../../hooks/useStores';
-import { ApiError, type Episode } from '@hereabouts/contracts';
 
 interface EpisodePlayback {
   action: IconActionProps;

@@ -1,3 +1,4 @@
+import { decodePath } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { AreaSearchButton } from './components/AreaSearchButton';
 import { MapCards } from './components/MapCards';
 import { MapWithoutPosition } from './components/MapWithoutPosition';
 import { getMapContent, type MapFocus } from './getMapContent';
-import { decodePath } from '@hereabouts/contracts';
 
 export const MapScreen = observer(function MapScreen({
   navigation,

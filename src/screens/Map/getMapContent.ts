@@ -1,4 +1,10 @@
 import {
+  decodePath,
+  type Place,
+  type Route,
+  type Viewport,
+} from '@hereabouts/contracts';
+import {
   type MapContent,
   type MapPlace,
 } from '../../components/map/mapContent';
@@ -6,12 +12,6 @@ import { type Stores } from '../../stores/createStores';
 import type { NextPlace } from '../../stores/guide/walk/GuideStore';
 import { mergePlaces } from '../../walk/candidates';
 import { selectVisiblePlaces } from './selectVisiblePlaces';
-import {
-  decodePath,
-  type Place,
-  type Route,
-  type Viewport,
-} from '@hereabouts/contracts';
 
 /** At a lower zoom, the photos of neighbouring stops cover each other. */
 const MIN_STOP_PHOTO_ZOOM = 15;

@@ -1,9 +1,9 @@
-import { getPriority, type MapPlace } from '../../components/map/mapContent';
 import {
   getOffsetPt,
   type Position,
   type Viewport,
 } from '@hereabouts/contracts';
+import { getPriority, type MapPlace } from '../../components/map/mapContent';
 
 /** More markers cover the street names, and each one is a native view. */
 export const MAX_MARKER_COUNT = 60;

@@ -1,5 +1,5 @@
-import { useStores } from '../../hooks/useStores';
 import type { Episode, Place } from '@hereabouts/contracts';
+import { useStores } from '../../hooks/useStores';
 
 export interface DisplayedNarration {
   place: Place;

@@ -1,10 +1,10 @@
+import { SECOND_MS, type Sentence } from '@hereabouts/contracts';
 import type { FlashListRef } from '@shopify/flash-list';
 import { reaction } from 'mobx';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useRootStore, useStores } from '../../hooks/useStores';
 import type { Unsubscribe } from '../../services/system';
-import { SECOND_MS, type Sentence } from '@hereabouts/contracts';
 
 const RESUME_DELAY_MS = 5 * SECOND_MS;
 /** The gradient at each edge of the transcript: about one line of text. */

@@ -1,3 +1,4 @@
+import { type Route } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,6 @@ import { useStores } from '../../hooks/useStores';
 import { type ScreenProps } from '../../navigation/types';
 import { RouteOverview } from './components/RouteOverview';
 import { StartRouteButton } from './components/StartRouteButton';
-import { type Route } from '@hereabouts/contracts';
 
 export const RouteDetailScreen = observer(function RouteDetailScreen({
   navigation,

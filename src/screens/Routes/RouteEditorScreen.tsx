@@ -1,3 +1,4 @@
+import { ROUTE_STOP_RANGE } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import {
 } from '../../stores/planning/RouteDraftStore';
 import { RouteFormStep } from './components/editor/RouteFormStep';
 import { StopPickerStep } from './components/editor/StopPickerStep';
-import { ROUTE_STOP_RANGE } from '@hereabouts/contracts';
 
 const EMPTY_DRAFT: RouteDraft = { name: '', stopPlaceIds: [], origin: 'user' };
 

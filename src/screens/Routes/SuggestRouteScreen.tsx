@@ -1,3 +1,4 @@
+import { type Position } from '@hereabouts/contracts';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
@@ -17,7 +18,6 @@ import {
 import { DurationPicker } from './components/suggestion/DurationPicker';
 import { StartPicker } from './components/suggestion/StartPicker';
 import { SuggestionResult } from './components/suggestion/SuggestionResult';
-import { type Position } from '@hereabouts/contracts';
 
 const DEFAULT_DURATION_MINUTES = 60;
 

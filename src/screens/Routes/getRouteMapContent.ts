@@ -1,6 +1,6 @@
+import { decodePath, type RouteGeometry } from '@hereabouts/contracts';
 import { type MapContent } from '../../components/map/mapContent';
 import { type PlaceStore } from '../../stores/content/PlaceStore';
-import { decodePath, type RouteGeometry } from '@hereabouts/contracts';
 
 /** With more stops, full-size markers hide the line between them. */
 const MAX_FULL_SIZE_STOP_COUNT = 7;

@@ -1,8 +1,8 @@
+import { estimateRouteGeometry } from '@hereabouts/contracts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildPlaceAt } from '../../../tests/support/positions';
 import { renderWithSavedPlaces } from '../../../tests/support/renderWithSavedPlaces';
 import { failCalls } from '../../../tests/support/stores';
-import { estimateRouteGeometry } from '@hereabouts/contracts';
 
 const stops = [buildPlaceAt('Mill', 500), buildPlaceAt('Tower', 900)];
 

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_QUERY_LENGTH, type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,6 @@ import { PlaceSearchStore } from '../../stores/planning/PlaceSearchStore';
 import { useIsStacked } from '../../theme/textScale';
 import { SPACING } from '../../theme/tokens';
 import { SearchResults } from './components/SearchResults';
-import { MAX_SEARCH_QUERY_LENGTH, type Place } from '@hereabouts/contracts';
 
 export const SearchScreen = observer(function SearchScreen({
   navigation,

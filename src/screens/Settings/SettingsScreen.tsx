@@ -1,3 +1,4 @@
+import { preferencesSchema } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
@@ -12,7 +13,6 @@ import { DeleteAccountRow } from './components/DeleteAccountRow';
 import { LanguageRow } from './components/LanguageRow';
 import { SignOutRow } from './components/SignOutRow';
 import { VoiceRow } from './components/VoiceRow';
-import { preferencesSchema } from '@hereabouts/contracts';
 
 export const SettingsScreen = observer(function SettingsScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import type { TFunction } from 'i18next';
 import { LICENSE_URLS } from '@hereabouts/contracts';
+import type { TFunction } from 'i18next';
 
 const COMMONS_URL = 'https://commons.wikimedia.org/wiki';
 const FONT_LICENSE = {

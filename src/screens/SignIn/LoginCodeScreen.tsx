@@ -1,3 +1,8 @@
+import {
+  LOGIN_CODE_LENGTH,
+  LOGIN_CODE_LIFETIME_MINUTES,
+  SECOND_MS,
+} from '@hereabouts/contracts';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +16,6 @@ import { formatClockTime } from '../../i18n/format';
 import type { SignInParamList } from '../../navigation/types';
 import { CodeField } from './components/CodeField';
 import { useCountdown } from './useCountdown';
-import {
-  LOGIN_CODE_LENGTH,
-  LOGIN_CODE_LIFETIME_MINUTES,
-  SECOND_MS,
-} from '@hereabouts/contracts';
 
 /** Most mail arrives within this time, and a new code invalidates the old one. */
 const RESEND_DELAY_MS = 30 * SECOND_MS;

@@ -1,3 +1,4 @@
+import { emailSchema } from '@hereabouts/contracts';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,6 @@ import { SCREEN_MARGIN, SPACING } from '../../theme/tokens';
 import { LanguagePicker } from './components/LanguagePicker';
 import { MapArtwork } from './components/MapArtwork';
 import { PhotoMarkers } from './components/PhotoMarkers';
-import { emailSchema } from '@hereabouts/contracts';
 
 export function SignInScreen({
   navigation,

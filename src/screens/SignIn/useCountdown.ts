@@ -1,6 +1,6 @@
+import { SECOND_MS } from '@hereabouts/contracts';
 import { useEffect, useState } from 'react';
 import { useRootStore } from '../../hooks/useStores';
-import { SECOND_MS } from '@hereabouts/contracts';
 
 interface Countdown {
   /** Rounded up to whole seconds. */

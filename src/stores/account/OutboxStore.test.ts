@@ -1,8 +1,8 @@
+import { ApiError } from '@hereabouts/contracts';
 import {
   createTestServices,
   launchStores,
 } from '../../../tests/support/stores';
-import { ApiError } from '@hereabouts/contracts';
 
 async function launchOffline(deleteRoute = () => ({})) {
   const launch = await launchStores(createTestServices({ deleteRoute }));

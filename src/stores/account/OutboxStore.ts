@@ -1,4 +1,9 @@
 import {
+  getErrorCode,
+  type ApiErrorCode,
+  type ApiRequest,
+} from '@hereabouts/contracts';
+import {
   makeAutoObservable,
   observableShallow,
   reaction,
@@ -10,11 +15,6 @@ import type { Unsubscribe } from '../../services/system';
 import { getRetryDelayMs } from '../../utils/retryDelay';
 import type { UserContext } from '../context';
 import type { Collection } from '../storage/RecordStorage';
-import {
-  getErrorCode,
-  type ApiErrorCode,
-  type ApiRequest,
-} from '@hereabouts/contracts';
 
 const entrySchema = z.object({
   changeId: z.uuid(),

@@ -1,8 +1,8 @@
+import { preferencesSchema, type Preferences } from '@hereabouts/contracts';
 import { makeAutoObservable, runInAction } from 'mobx';
 import type { UserContext } from '../context';
 import type { Collection } from '../storage/RecordStorage';
 import type { OutboxStore } from './OutboxStore';
-import { preferencesSchema, type Preferences } from '@hereabouts/contracts';
 
 const RECORD_KEY = 'preferences';
 

@@ -1,11 +1,3 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
-import { selectLanguage } from '../../i18n/selectLanguage';
-import type { Services } from '../../services/services';
-import { applyTimeout } from '../../utils/timeout';
-import { runInBackground } from '../backgroundTask';
-import type { Collection, RecordStorage } from '../storage/RecordStorage';
 import {
   CALL_TIMEOUT_MS,
   DAY_MS,
@@ -14,6 +6,14 @@ import {
   type Language,
   type User,
 } from '@hereabouts/contracts';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+import { selectLanguage } from '../../i18n/selectLanguage';
+import type { Services } from '../../services/services';
+import { applyTimeout } from '../../utils/timeout';
+import { runInBackground } from '../backgroundTask';
+import type { Collection, RecordStorage } from '../storage/RecordStorage';
 
 /** The key prefix and the directory under which each user's data lies. */
 export const USERS_NAMESPACE = 'users';

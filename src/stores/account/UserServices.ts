@@ -1,12 +1,12 @@
-import type { Services } from '../../services/services';
-import type { DeviceSynthesizer } from '../../services/speech';
-import type { FileStorage } from '../../services/storage';
 import {
   ApiError,
   getErrorCode,
   type ApiClient,
   type ApiErrorCode,
 } from '@hereabouts/contracts';
+import type { Services } from '../../services/services';
+import type { DeviceSynthesizer } from '../../services/speech';
+import type { FileStorage } from '../../services/storage';
 
 /** The services of one sign-in, which stop having effects when it ends. */
 export class UserServices {

@@ -1,3 +1,4 @@
+import type { ApiRequest, ApiResponse } from '@hereabouts/contracts';
 import { makeAutoObservable, when } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import type { CameraHandle } from '../../services/cameraView';
@@ -5,7 +6,6 @@ import type { Unsubscribe } from '../../services/system';
 import { runInBackground } from '../backgroundTask';
 import type { GuideContext } from '../guide/guideStores';
 import { AnswerRequest } from '../questions/AnswerRequest';
-import type { ApiRequest, ApiResponse } from '@hereabouts/contracts';
 
 type PhotoRequest = ApiRequest<'identifyPhoto'>;
 type PhotoResponse = ApiResponse<'identifyPhoto'>;

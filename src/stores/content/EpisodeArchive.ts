@@ -1,9 +1,3 @@
-import { observable, runInAction } from 'mobx';
-import pLimit from 'p-limit';
-import { z } from 'zod';
-import type { Collection } from '../storage/RecordStorage';
-import type { ManifestContext } from './manifestContext';
-import type { ReferenceSet } from './ReferenceSet';
 import {
   episodeSchema,
   MAX_BATCH_SIZE,
@@ -11,6 +5,12 @@ import {
   splitIntoChunks,
   type Episode,
 } from '@hereabouts/contracts';
+import { observable, runInAction } from 'mobx';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import type { Collection } from '../storage/RecordStorage';
+import type { ManifestContext } from './manifestContext';
+import type { ReferenceSet } from './ReferenceSet';
 
 const entrySchema = z.object({
   requestedId: z.uuid(),

@@ -1,7 +1,7 @@
+import { DAY_MS } from '@hereabouts/contracts';
 import { buildEpisode } from '../../../tests/support/builders';
 import { FakeBackend } from '../../../tests/support/FakeBackend';
 import { setNetwork } from '../../../tests/support/stores';
-import { DAY_MS } from '@hereabouts/contracts';
 
 let backend;
 let phone;

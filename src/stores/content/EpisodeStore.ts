@@ -1,3 +1,9 @@
+import {
+  HOUR_MS,
+  MAX_BATCH_SIZE,
+  type Episode,
+  type Language,
+} from '@hereabouts/contracts';
 import { observable, reaction, runInAction } from 'mobx';
 import type { Unsubscribe } from '../../services/system';
 import { runInBackground } from '../backgroundTask';
@@ -7,12 +13,6 @@ import type { ManifestContext } from './manifestContext';
 import type { MediaFileStore } from './MediaFileStore';
 import { ReferenceSet } from './ReferenceSet';
 import { RequestDeduplicator } from './RequestDeduplicator';
-import {
-  HOUR_MS,
-  MAX_BATCH_SIZE,
-  type Episode,
-  type Language,
-} from '@hereabouts/contracts';
 
 /** Outlasts a long walk, and lets a rebuilt episode arrive by the next one. */
 const LOOKUP_LIFETIME_MS = 6 * HOUR_MS;

@@ -1,4 +1,10 @@
 import {
+  LANGUAGES,
+  type Episode,
+  type Language,
+  type Place,
+} from '@hereabouts/contracts';
+import {
   computed,
   makeAutoObservable,
   observableShallow,
@@ -15,12 +21,6 @@ import {
   type EpisodeLookup,
   type Manifest,
 } from './manifest';
-import {
-  LANGUAGES,
-  type Episode,
-  type Language,
-  type Place,
-} from '@hereabouts/contracts';
 
 /** Indexes are also read outside reactions, where MobX would rebuild them. */
 const cachedIndex = computed({ keepAlive: true });

@@ -1,9 +1,9 @@
+import { getSum } from '@hereabouts/contracts';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { ManifestContext } from './manifestContext';
 import { ReferenceSet } from './ReferenceSet';
 import { RemoteImageSet } from './RemoteImageSet';
 import { RequestDeduplicator } from './RequestDeduplicator';
-import { getSum } from '@hereabouts/contracts';
 
 /** Audio and photos of about 100 prefetched places. */
 export const MAX_CACHE_BYTES = 50_000_000;

@@ -1,6 +1,6 @@
+import { languageSchema, placeSchema } from '@hereabouts/contracts';
 import { z } from 'zod';
 import type { Collection, RecordStorage } from '../storage/RecordStorage';
-import { languageSchema, placeSchema } from '@hereabouts/contracts';
 
 const entrySchema = z.object({ language: languageSchema, place: placeSchema });
 export type PlaceEntry = z.infer<typeof entrySchema>;

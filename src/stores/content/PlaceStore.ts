@@ -1,3 +1,9 @@
+import {
+  MAX_BATCH_SIZE,
+  splitIntoChunks,
+  type Language,
+  type Place,
+} from '@hereabouts/contracts';
 import { compareStructural, observable, reaction, runInAction } from 'mobx';
 import pLimit from 'p-limit';
 import type { Unsubscribe } from '../../services/system';
@@ -6,12 +12,6 @@ import type { ManifestContext } from './manifestContext';
 import { PlaceRecords, type PlaceEntry } from './PlaceRecords';
 import { ReferenceSet } from './ReferenceSet';
 import { RequestDeduplicator } from './RequestDeduplicator';
-import {
-  MAX_BATCH_SIZE,
-  splitIntoChunks,
-  type Language,
-  type Place,
-} from '@hereabouts/contracts';
 
 /** More than the candidates of a day's walk in a dense city. */
 const MAX_UNREFERENCED_PLACE_COUNT = 5000;

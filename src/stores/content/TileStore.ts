@@ -1,7 +1,3 @@
-import type { TileSource } from '../../services/mapView';
-import type { ManifestContext } from './manifestContext';
-import { RemoteImageSet } from './RemoteImageSet';
-import { TileAccessCache } from './TileAccessCache';
 import {
   formatTileUrl,
   projectPosition,
@@ -10,6 +6,10 @@ import {
   type Position,
   type TileCoordinate,
 } from '@hereabouts/contracts';
+import type { TileSource } from '../../services/mapView';
+import type { ManifestContext } from './manifestContext';
+import { RemoteImageSet } from './RemoteImageSet';
+import { TileAccessCache } from './TileAccessCache';
 
 export interface TileImage {
   uri: string;

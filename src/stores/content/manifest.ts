@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import {
   COLOR_SCHEMES,
   episodeSchema,
@@ -8,6 +7,7 @@ import {
   polylineSchema,
   type Language,
 } from '@hereabouts/contracts';
+import { z } from 'zod';
 
 const downloadTargetSchema = z.object({
   type: z.enum(['place', 'route']),

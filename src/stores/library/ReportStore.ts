@@ -1,9 +1,3 @@
-import { computed, makeObservable } from 'mobx';
-import { v4 as createUuid } from 'uuid';
-import { runInBackground } from '../backgroundTask';
-import type { ContentContext } from '../content/contentStores';
-import { SyncedRecords, type FirstLoad } from './SyncedRecords';
-import { getTimestamp, sortNewestFirst } from './timestamps';
 import {
   errorReportSchema,
   reportInputSchema,
@@ -11,6 +5,12 @@ import {
   type ErrorReport,
   type ReportInput,
 } from '@hereabouts/contracts';
+import { computed, makeObservable } from 'mobx';
+import { v4 as createUuid } from 'uuid';
+import { runInBackground } from '../backgroundTask';
+import type { ContentContext } from '../content/contentStores';
+import { SyncedRecords, type FirstLoad } from './SyncedRecords';
+import { getTimestamp, sortNewestFirst } from './timestamps';
 
 type ReportDraft = Pick<ReportInput, 'sentenceIndexes' | 'category' | 'note'>;
 

@@ -1,3 +1,4 @@
+import { estimateRouteGeometry } from '@hereabouts/contracts';
 import {
   buildStops,
   FakeBackend,
@@ -9,7 +10,6 @@ import {
   setNetwork,
   waitUntilIdle,
 } from '../../../tests/support/stores';
-import { estimateRouteGeometry } from '@hereabouts/contracts';
 
 const [first, second, third] = buildStops(3);
 let backend;

@@ -1,3 +1,10 @@
+import {
+  estimateRouteGeometry,
+  routeSchema,
+  type Place,
+  type Route,
+  type RouteGeometry,
+} from '@hereabouts/contracts';
 import { compareShallow, computed, makeObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { getPlaceIdentity } from '../../walk/candidates';
@@ -13,13 +20,6 @@ import {
 } from './routeRules';
 import { SyncedRecords, type FirstLoad } from './SyncedRecords';
 import { getTimestamp, sortNewestFirst } from './timestamps';
-import {
-  estimateRouteGeometry,
-  routeSchema,
-  type Place,
-  type Route,
-  type RouteGeometry,
-} from '@hereabouts/contracts';
 
 export interface RouteDraft {
   name: string;

@@ -1,13 +1,13 @@
-import { computed, makeObservable } from 'mobx';
-import { runInBackground } from '../backgroundTask';
-import type { ContentContext } from '../content/contentStores';
-import { SyncedRecords, type FirstLoad } from './SyncedRecords';
-import { getTimestamp, sortNewestFirst } from './timestamps';
 import {
   savedPlaceSchema,
   type Place,
   type SavedPlace,
 } from '@hereabouts/contracts';
+import { computed, makeObservable } from 'mobx';
+import { runInBackground } from '../backgroundTask';
+import type { ContentContext } from '../content/contentStores';
+import { SyncedRecords, type FirstLoad } from './SyncedRecords';
+import { getTimestamp, sortNewestFirst } from './timestamps';
 
 export class SavedPlaceStore {
   private readonly records: SyncedRecords<SavedPlace>;

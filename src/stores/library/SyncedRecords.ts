@@ -1,3 +1,4 @@
+import { getErrorCode, type ApiErrorCode } from '@hereabouts/contracts';
 import {
   compareStructural,
   makeAutoObservable,
@@ -8,7 +9,6 @@ import { z } from 'zod';
 import type { AccountContext } from '../account/accountStores';
 import type { ChangeName, ChangeRequest } from '../account/OutboxStore';
 import type { Collection } from '../storage/RecordStorage';
-import { getErrorCode, type ApiErrorCode } from '@hereabouts/contracts';
 
 /** `ready` once the list has something to show or is known to be empty. */
 export type FirstLoad =

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@hereabouts/contracts';
 import { buildWalk } from '../../../tests/support/builders';
 import {
   FakeBackend,
@@ -13,7 +14,6 @@ import {
   waitUntilIdle,
 } from '../../../tests/support/stores';
 import { MAX_STORED_WALK_COUNT } from './WalkHistoryStore';
-import { DAY_MS } from '@hereabouts/contracts';
 
 const SHARE = { shareSlug: 'slug', url: 'http://127.0.0.1/walk/slug' };
 let backend;

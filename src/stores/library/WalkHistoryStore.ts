@@ -1,14 +1,14 @@
-import { makeAutoObservable, runInAction } from 'mobx';
-import { runInBackground } from '../backgroundTask';
-import type { ContentContext } from '../content/contentStores';
-import { SyncedRecords, type FirstLoad } from './SyncedRecords';
-import { sortNewestFirst } from './timestamps';
 import {
   getErrorCode,
   walkSessionSchema,
   type ApiErrorCode,
   type WalkSession,
 } from '@hereabouts/contracts';
+import { makeAutoObservable, runInAction } from 'mobx';
+import { runInBackground } from '../backgroundTask';
+import type { ContentContext } from '../content/contentStores';
+import { SyncedRecords, type FirstLoad } from './SyncedRecords';
+import { sortNewestFirst } from './timestamps';
 
 /** Older walks stay on the server, which bounds storage and start-up time. */
 export const MAX_STORED_WALK_COUNT = 200;

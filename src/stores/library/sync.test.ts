@@ -1,8 +1,8 @@
+import { ApiError, HOUR_MS, LANGUAGES } from '@hereabouts/contracts';
 import fc from 'fast-check';
 import { buildEpisode, buildWalk } from '../../../tests/support/builders';
 import { buildStops, FakeBackend } from '../../../tests/support/FakeBackend';
 import { restartStores, setNetwork } from '../../../tests/support/stores';
-import { ApiError, HOUR_MS, LANGUAGES } from '@hereabouts/contracts';
 
 const PLACES = buildStops(3);
 const WALKS = PLACES.map((_, index) =>

@@ -1,7 +1,3 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { mergePlaces } from '../../walk/candidates';
-import { type GuideContext } from '../guide/guideStores';
-import { listResponsePlaces, loadPlacesAround } from './loadPlacesAround';
 import {
   ApiError,
   type ApiResponse,
@@ -10,6 +6,10 @@ import {
   type Place,
   type Position,
 } from '@hereabouts/contracts';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { mergePlaces } from '../../walk/candidates';
+import { type GuideContext } from '../guide/guideStores';
+import { listResponsePlaces, loadPlacesAround } from './loadPlacesAround';
 
 /** Nearer to an earlier search, a new one would return mostly the same places. */
 const COVERED_RADIUS_M = CANDIDATE_RADIUS_M / 2;

@@ -1,7 +1,7 @@
+import { getDistanceM } from '@hereabouts/contracts';
 import { launchGuide } from '../../../tests/support/guide';
 import { buildPlaceAt, getPosition } from '../../../tests/support/positions';
 import { AREA_ZOOM, MapCameraStore } from './MapCameraStore';
-import { getDistanceM } from '@hereabouts/contracts';
 
 function startCamera(app, focusPositions = []) {
   const camera = new MapCameraStore(

@@ -1,6 +1,3 @@
-import { reaction, makeAutoObservable, observableRef } from 'mobx';
-import { type Unsubscribe } from '../../services/system';
-import { type GuideContext } from '../guide/guideStores';
 import {
   fitViewport,
   getOffsetPt,
@@ -9,6 +6,9 @@ import {
   type Size,
   type Viewport,
 } from '@hereabouts/contracts';
+import { reaction, makeAutoObservable, observableRef } from 'mobx';
+import { type Unsubscribe } from '../../services/system';
+import { type GuideContext } from '../guide/guideStores';
 
 /** Shows about 600 m across a phone, the diameter that one search covers. */
 export const AREA_ZOOM = 16;

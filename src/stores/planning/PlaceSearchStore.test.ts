@@ -1,3 +1,4 @@
+import { MAX_SEARCH_QUERY_LENGTH } from '@hereabouts/contracts';
 import { buildPlace } from '../../../tests/support/builders';
 import {
   createTestServices,
@@ -6,7 +7,6 @@ import {
   setNetwork,
 } from '../../../tests/support/stores';
 import { PlaceSearchStore, SEARCH_DELAY_MS } from './PlaceSearchStore';
-import { MAX_SEARCH_QUERY_LENGTH } from '@hereabouts/contracts';
 
 function searchPlaces({ query }) {
   return { places: [buildPlace({ name: query })] };

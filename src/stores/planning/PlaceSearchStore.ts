@@ -1,12 +1,12 @@
-import { reaction, makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { type Unsubscribe } from '../../services/system';
-import { type LibraryContext } from '../library/libraryStores';
 import {
   type ApiErrorCode,
   getErrorCode,
   MAX_SEARCH_QUERY_LENGTH,
   type Place,
 } from '@hereabouts/contracts';
+import { reaction, makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { type Unsubscribe } from '../../services/system';
+import { type LibraryContext } from '../library/libraryStores';
 
 /** Longer than the interval between keystrokes, so that a word costs one call. */
 export const SEARCH_DELAY_MS = 500;

@@ -1,3 +1,4 @@
+import { type Place, type Route } from '@hereabouts/contracts';
 import {
   compareShallow,
   makeAutoObservable,
@@ -13,7 +14,6 @@ import {
   type NameRefusal,
 } from '../library/routeRules';
 import { type RouteRefusal } from '../library/RouteStore';
-import { type Place, type Route } from '@hereabouts/contracts';
 
 export interface RouteDraftOptions {
   name: string;

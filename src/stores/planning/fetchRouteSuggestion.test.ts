@@ -1,10 +1,10 @@
+import { estimateRouteGeometry } from '@hereabouts/contracts';
 import { buildStops } from '../../../tests/support/FakeBackend';
 import {
   createTestServices,
   launchStores,
 } from '../../../tests/support/stores';
 import { fetchRouteSuggestion } from './fetchRouteSuggestion';
-import { estimateRouteGeometry } from '@hereabouts/contracts';
 
 async function fetchSuggestion(overrides) {
   const stops = buildStops(3);

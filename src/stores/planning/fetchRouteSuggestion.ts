@@ -1,10 +1,10 @@
-import { type LibraryContext } from '../library/libraryStores';
-import { findNameRefusal } from '../library/routeRules';
 import {
   type Place,
   type Position,
   type RouteGeometry,
 } from '@hereabouts/contracts';
+import { type LibraryContext } from '../library/libraryStores';
+import { findNameRefusal } from '../library/routeRules';
 
 export interface RouteSuggestion {
   name: string;

@@ -1,10 +1,10 @@
-import { type LibraryContext } from '../library/libraryStores';
 import {
   type ApiResponse,
   type Language,
   type Place,
   type Position,
 } from '@hereabouts/contracts';
+import { type LibraryContext } from '../library/libraryStores';
 
 /** The candidates, or the nearest sight when there are none. */
 export function listResponsePlaces({

@@ -1,12 +1,12 @@
-import { makeAutoObservable, observableRef } from 'mobx';
-import type { Unsubscribe } from '../../services/system';
-import type { GuideContext } from '../guide/guideStores';
 import {
   ApiError,
   getErrorCode,
   type ApiErrorCode,
   type Episode,
 } from '@hereabouts/contracts';
+import { makeAutoObservable, observableRef } from 'mobx';
+import type { Unsubscribe } from '../../services/system';
+import type { GuideContext } from '../guide/guideStores';
 
 interface AnswerOperation<Input, Response> {
   fetchResponse(input: Input): Promise<Response>;

@@ -1,3 +1,9 @@
+import {
+  questionTextSchema,
+  type ApiResponse,
+  type Place,
+  type Question,
+} from '@hereabouts/contracts';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import type { Unsubscribe } from '../../services/system';
@@ -7,12 +13,6 @@ import { combineSubscriptions } from '../guide/subscriptions';
 import { AnswerRequest } from './AnswerRequest';
 import { DictationStore } from './DictationStore';
 import type { QuestionInput, QuestionStore } from './QuestionStore';
-import {
-  questionTextSchema,
-  type ApiResponse,
-  type Place,
-  type Question,
-} from '@hereabouts/contracts';
 
 type Context = GuideContext & { questions: QuestionStore };
 

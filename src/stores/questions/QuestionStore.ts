@@ -1,12 +1,12 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
-import type { Unsubscribe } from '../../services/system';
-import type { GuideContext } from '../guide/guideStores';
-import type { Collection } from '../storage/RecordStorage';
 import {
   questionSchema,
   type ApiResponse,
   type Question,
 } from '@hereabouts/contracts';
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import type { Unsubscribe } from '../../services/system';
+import type { GuideContext } from '../guide/guideStores';
+import type { Collection } from '../storage/RecordStorage';
 
 export type QuestionInput = Pick<Question, 'id' | 'placeId' | 'text'>;
 

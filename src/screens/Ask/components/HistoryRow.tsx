@@ -1,3 +1,4 @@
+import type { Question } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { useAnswerAction } from '../../../components/answer/useAnswerAction';
@@ -5,7 +6,6 @@ import { PlaceRow } from '../../../components/place/PlaceRow';
 import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { joinDetails } from '../../../i18n/format';
-import type { Question } from '@hereabouts/contracts';
 
 interface HistoryRowProps {
   question: Question;

@@ -1,3 +1,4 @@
+import type { Episode } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { AnswerText } from '../../../components/answer/AnswerText';
@@ -14,7 +15,6 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 import type { AskStore } from '../../../stores/questions/AskStore';
 import { useIsStacked } from '../../../theme/textScale';
-import type { Episode } from '@hereabouts/contracts';
 
 /** The pending, failed or selected question, with its answer. */
 export const QuestionCard = observer(function QuestionCard({

@@ -1,3 +1,4 @@
+import { MAX_QUESTION_LENGTH } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,7 +8,6 @@ import { TextField } from '../../../components/controls/TextField';
 import type { IconName } from '../../../components/Icon';
 import type { AskStore } from '../../../stores/questions/AskStore';
 import { useIsStacked } from '../../../theme/textScale';
-import { MAX_QUESTION_LENGTH } from '@hereabouts/contracts';
 
 /** Most questions are a few words long, so the counter appears near the limit. */
 const MIN_COUNTED_LENGTH = 0.8 * MAX_QUESTION_LENGTH;

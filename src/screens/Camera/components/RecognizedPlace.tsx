@@ -1,3 +1,4 @@
+import type { Episode, Place } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,6 @@ import { SourcesChip } from '../../../components/sources/SourcesChip';
 import { Typography } from '../../../components/Typography';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { SPACING } from '../../../theme/tokens';
-import type { Episode, Place } from '@hereabouts/contracts';
 
 /** Twice the number of matching points that a name requires. */
 const MIN_VERY_LIKELY_CONFIDENCE = 0.8;

@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Card } from '../../../components/lists/Card';
@@ -8,7 +9,6 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useStores } from '../../../hooks/useStores';
 import { joinDetails } from '../../../i18n/format';
 import type { Candidate } from '../../../walk/candidates';
-import type { Place } from '@hereabouts/contracts';
 
 /** The user's position, and the direction to `place` if there is one. */
 export const DistantPlaceMap = observer(function DistantPlaceMap({

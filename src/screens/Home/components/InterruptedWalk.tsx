@@ -1,3 +1,4 @@
+import type { WalkSession } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -8,7 +9,6 @@ import { HomeHeading } from './HomeHeading';
 import { HomeLayout } from './HomeLayout';
 import { RecordedWalkMap } from './RecordedWalkMap';
 import { StartWalkButton } from './StartWalkButton';
-import type { WalkSession } from '@hereabouts/contracts';
 
 export function InterruptedWalk({ walk }: { walk: WalkSession }): ReactElement {
   const { t } = useTranslation();

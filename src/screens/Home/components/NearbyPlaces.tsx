@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,6 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsStacked } from '../../../theme/textScale';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
-import type { Place } from '@hereabouts/contracts';
 
 const MAX_THUMBNAIL_COUNT = 3;
 const THUMBNAIL_OVERLAP = 10;

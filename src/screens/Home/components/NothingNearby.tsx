@@ -1,3 +1,4 @@
+import { CANDIDATE_RADIUS_M } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
@@ -7,7 +8,6 @@ import { DistantPlaceCard, DistantPlaceMap } from './DistantPlace';
 import { HomeHeading } from './HomeHeading';
 import { HomeLayout } from './HomeLayout';
 import { StartWalkButton } from './StartWalkButton';
-import { CANDIDATE_RADIUS_M } from '@hereabouts/contracts';
 
 export function NothingNearby({
   town,

@@ -1,3 +1,4 @@
+import type { ApiErrorCode } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -12,7 +13,6 @@ import type { Candidate } from '../../../walk/candidates';
 import { DistantPlaceCard } from './DistantPlace';
 import { HomeLayout } from './HomeLayout';
 import { StartWalkButton } from './StartWalkButton';
-import type { ApiErrorCode } from '@hereabouts/contracts';
 
 interface PlacesUnavailableProps {
   /** Absent when the phone has no connection, so that no request was sent. */

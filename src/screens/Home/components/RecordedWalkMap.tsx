@@ -1,8 +1,8 @@
+import { decodePath, type WalkSession } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { HeroMap } from '../../../components/map/HeroMap';
 import { CategoryTile } from '../../../components/place/CategoryTile';
 import { useStores } from '../../../hooks/useStores';
-import { decodePath, type WalkSession } from '@hereabouts/contracts';
 
 export const RecordedWalkMap = observer(function RecordedWalkMap({
   walk,

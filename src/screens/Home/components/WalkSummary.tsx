@@ -1,3 +1,4 @@
+import type { WalkSession } from '@hereabouts/contracts';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -10,7 +11,6 @@ import { useStores } from '../../../hooks/useStores';
 import { HomeHeading } from './HomeHeading';
 import { HomeLayout } from './HomeLayout';
 import { RecordedWalkMap } from './RecordedWalkMap';
-import type { WalkSession } from '@hereabouts/contracts';
 
 export function WalkSummary({ walk }: { walk: WalkSession }): ReactElement {
   const { t } = useTranslation();

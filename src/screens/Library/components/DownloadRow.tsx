@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconActionProps } from '../../../components/controls/IconAction';
@@ -11,7 +12,6 @@ import { useStores } from '../../../hooks/useStores';
 import { joinDetails } from '../../../i18n/format';
 import type { Download } from '../../../stores/library/downloads/describeDownload';
 import { PathThumbnail } from './PathThumbnail';
-import { LANGUAGE_NAMES } from '@hereabouts/contracts';
 
 interface DownloadRowProps {
   download: Download;

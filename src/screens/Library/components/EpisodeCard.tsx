@@ -1,3 +1,4 @@
+import { MINUTE_MS, SECOND_MS, type Episode } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,6 @@ import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme/tokens';
 import { useEpisodePlayback } from '../useEpisodePlayback';
 import { EpisodeParagraphs } from './EpisodeParagraphs';
-import { MINUTE_MS, SECOND_MS, type Episode } from '@hereabouts/contracts';
 
 interface EpisodeCardProps {
   episode: Episode;

@@ -1,9 +1,9 @@
+import { splitIntoChunks, type Sentence } from '@hereabouts/contracts';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Typography } from '../../../components/Typography';
 import { SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
-import { splitIntoChunks, type Sentence } from '@hereabouts/contracts';
 
 /** An episode has no paragraphs of its own, and as one block it fills the screen. */
 const PARAGRAPH_SENTENCE_COUNT = 3;

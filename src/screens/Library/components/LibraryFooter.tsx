@@ -1,3 +1,4 @@
+import { MAP_ATTRIBUTIONS } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
 import type { LibrarySection } from '../libraryItems';
-import { MAP_ATTRIBUTIONS } from '@hereabouts/contracts';
 
 /** The attribution of the map thumbnails, and the next page of walks. */
 export const LibraryFooter = observer(function LibraryFooter({

@@ -1,10 +1,10 @@
+import { decodePath } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { StaticMap } from '../../../components/map/StaticMap';
 import { PlaceThumbnail } from '../../../components/place/PlaceThumbnail';
 import { useStores } from '../../../hooks/useStores';
 import { useIsStacked } from '../../../theme/textScale';
 import { RADII } from '../../../theme/tokens';
-import { decodePath } from '@hereabouts/contracts';
 
 interface PathThumbnailProps {
   pathPolyline: string;

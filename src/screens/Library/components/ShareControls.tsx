@@ -1,3 +1,4 @@
+import type { WalkSession } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { Banner } from '../../../components/feedback/Banner';
 import { useAction } from '../../../hooks/useAction';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
-import type { WalkSession } from '@hereabouts/contracts';
 
 export const ShareControls = observer(function ShareControls({
   walk,

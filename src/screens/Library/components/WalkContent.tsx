@@ -1,3 +1,4 @@
+import type { WalkSession } from '@hereabouts/contracts';
 import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactElement } from 'react';
@@ -16,7 +17,6 @@ import { SPACING } from '../../../theme/tokens';
 import { PlayedEpisode } from './PlayedEpisode';
 import { ShareControls } from './ShareControls';
 import { WalkOverview } from './WalkOverview';
-import type { WalkSession } from '@hereabouts/contracts';
 
 export const WalkContent = observer(function WalkContent({
   walk,

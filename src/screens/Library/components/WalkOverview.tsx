@@ -1,3 +1,4 @@
+import { decodePath, type WalkSession } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,7 +6,6 @@ import { Card } from '../../../components/lists/Card';
 import { StaticMap } from '../../../components/map/StaticMap';
 import { WalkFigures } from '../../../components/WalkFigures';
 import { useStores } from '../../../hooks/useStores';
-import { decodePath, type WalkSession } from '@hereabouts/contracts';
 
 export const WalkOverview = observer(function WalkOverview({
   walk,

@@ -1,3 +1,4 @@
+import type { WalkSession } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -7,7 +8,6 @@ import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/format';
 import { getWalkDurationMinutes } from '../../../walk/walkDuration';
 import { PathThumbnail } from './PathThumbnail';
-import type { WalkSession } from '@hereabouts/contracts';
 
 export function WalkRow({ walk }: { walk: WalkSession }): ReactElement {
   const { t } = useTranslation();

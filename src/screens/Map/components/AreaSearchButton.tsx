@@ -1,3 +1,4 @@
+import { type Position } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { useAction } from '../../../hooks/useAction';
 import { useStores } from '../../../hooks/useStores';
 import { type AreaSearchStore } from '../../../stores/planning/AreaSearchStore';
 import { SPACING } from '../../../theme/tokens';
-import { type Position } from '@hereabouts/contracts';
 
 interface AreaSearchButtonProps {
   areaSearch: AreaSearchStore;

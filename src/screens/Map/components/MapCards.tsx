@@ -1,3 +1,4 @@
+import { type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,6 @@ import { useIsStacked } from '../../../theme/textScale';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 import { type MapFocus, getNextPlace } from '../getMapContent';
-import { type Place } from '@hereabouts/contracts';
 
 /** What floats at the bottom of the map: a notice, a place and the mini player. */
 export const MapCards = observer(function MapCards({

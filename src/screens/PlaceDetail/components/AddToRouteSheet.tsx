@@ -1,3 +1,4 @@
+import { type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,6 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRouteTexts } from '../../../hooks/useRouteTexts';
 import { useStores } from '../../../hooks/useStores';
-import { type Place } from '@hereabouts/contracts';
 
 export const AddToRouteSheet = observer(function AddToRouteSheet({
   place,

@@ -1,10 +1,10 @@
+import { type Episode } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { TranscriptSentence } from '../../../components/player/TranscriptSentence';
 import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens';
-import { type Episode } from '@hereabouts/contracts';
 
 /** While the episode plays, its sentences behave as in the player. */
 export const EpisodeText = observer(function EpisodeText({

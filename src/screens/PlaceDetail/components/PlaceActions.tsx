@@ -1,3 +1,4 @@
+import { type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { useStores } from '../../../hooks/useStores';
 import { useIsStacked } from '../../../theme/textScale';
 import { SPACING } from '../../../theme/tokens';
 import { AddToRouteSheet } from './AddToRouteSheet';
-import { type Place } from '@hereabouts/contracts';
 
 export const PlaceActions = observer(function PlaceActions({
   place,

@@ -1,3 +1,4 @@
+import { type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,6 @@ import { KnownFacts } from './KnownFacts';
 import { PlaceActions } from './PlaceActions';
 import { PlacesAround } from './PlacesAround';
 import { PlayButton } from './PlayButton';
-import { type Place } from '@hereabouts/contracts';
 
 export const PlaceContent = observer(function PlaceContent({
   place,

@@ -1,3 +1,4 @@
+import { type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,6 @@ import { joinDetails } from '../../../i18n/format';
 import { loadPlacesAround } from '../../../stores/planning/loadPlacesAround';
 import { SPACING } from '../../../theme/tokens';
 import { getPlaceIdentity, rankCandidates } from '../../../walk/candidates';
-import { type Place } from '@hereabouts/contracts';
 
 /** The map shows the rest. */
 const MAX_ROW_COUNT = 5;

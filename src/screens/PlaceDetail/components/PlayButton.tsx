@@ -1,3 +1,4 @@
+import { type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -5,7 +6,6 @@ import { usePlaybackAction } from '../../../components/player/usePlaybackAction'
 import { useFormat } from '../../../hooks/useFormat';
 import { useStores } from '../../../hooks/useStores';
 import { joinDetails } from '../../../i18n/format';
-import { type Place } from '@hereabouts/contracts';
 
 interface PlayButtonProps {
   place: Place;

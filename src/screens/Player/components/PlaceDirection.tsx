@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { IconLabel } from '../../../components/IconLabel';
@@ -5,7 +6,6 @@ import { CATEGORY_ICONS } from '../../../components/place/categoryIcons';
 import { useWalkTexts } from '../../../components/player/useWalkTexts';
 import { useStores } from '../../../hooks/useStores';
 import { joinDetails } from '../../../i18n/format';
-import type { Place } from '@hereabouts/contracts';
 
 const SIDE_ICONS = {
   left: 'arrow-top-left',

@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 import { joinDetails } from '../../../i18n/format';
-import type { Place } from '@hereabouts/contracts';
 
 /** Between places: the place that failed, the next one and the one just passed. */
 export const PlayablePlaces = observer(function PlayablePlaces() {

@@ -1,3 +1,4 @@
+import { PLAYBACK_RATES, type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,6 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useRootStore, useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
 import { useDisplayedNarration } from '../useDisplayedNarration';
-import { PLAYBACK_RATES, type Place } from '@hereabouts/contracts';
 
 type Appearance = Pick<IconActionProps, 'isFilled' | 'style'>;
 

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@hereabouts/contracts';
 import Slider from '@react-native-community/slider';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { useStores } from '../../../hooks/useStores';
 import { formatClockTime } from '../../../i18n/format';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
-import { SECOND_MS } from '@hereabouts/contracts';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_MS = 10 * SECOND_MS;

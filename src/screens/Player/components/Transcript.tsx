@@ -1,3 +1,4 @@
+import type { Sentence } from '@hereabouts/contracts';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
@@ -5,7 +6,6 @@ import { BackgroundFade } from '../../../components/layout/BackgroundFade';
 import { TranscriptSentence } from '../../../components/player/TranscriptSentence';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens';
 import { FADE_HEIGHT, useTranscriptScroll } from '../useTranscriptScroll';
-import type { Sentence } from '@hereabouts/contracts';
 
 /** Covers the longest episode, so a seek scrolls to a measured sentence. */
 const DRAW_DISTANCE = 4000;

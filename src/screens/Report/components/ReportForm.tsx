@@ -1,3 +1,10 @@
+import {
+  MAX_REPORT_NOTE_LENGTH,
+  REPORT_CATEGORIES,
+  reportInputSchema,
+  type Episode,
+  type ReportInput,
+} from '@hereabouts/contracts';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
@@ -13,13 +20,6 @@ import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
 import { ChoiceField } from './ChoiceField';
 import { SentencePicker } from './SentencePicker';
-import {
-  MAX_REPORT_NOTE_LENGTH,
-  REPORT_CATEGORIES,
-  reportInputSchema,
-  type Episode,
-  type ReportInput,
-} from '@hereabouts/contracts';
 
 const FIELD_SCHEMAS = reportInputSchema.shape;
 

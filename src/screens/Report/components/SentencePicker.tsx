@@ -1,3 +1,4 @@
+import type { Sentence } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -6,7 +7,6 @@ import { ListGroup } from '../../../components/lists/ListGroup';
 import { Typography } from '../../../components/Typography';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
-import type { Sentence } from '@hereabouts/contracts';
 
 interface SentencePickerProps {
   sentences: readonly Sentence[];

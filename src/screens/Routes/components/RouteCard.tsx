@@ -1,3 +1,4 @@
+import { type Route } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,6 @@ import { useRouteTexts } from '../../../hooks/useRouteTexts';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
 import { RouteCollage } from './RouteCollage';
-import { type Route } from '@hereabouts/contracts';
 
 export const RouteCard = observer(function RouteCard({
   route,

@@ -1,9 +1,9 @@
+import { decodePath, type Place } from '@hereabouts/contracts';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StaticMap } from '../../../components/map/StaticMap';
 import { CategoryTile } from '../../../components/place/CategoryTile';
 import { Photo } from '../../../components/place/Photo';
-import { decodePath, type Place } from '@hereabouts/contracts';
 
 const MAX_PHOTO_COUNT = 3;
 const PHOTO_GAP = 2;

@@ -1,3 +1,4 @@
+import { type RouteGeometry } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { useRouteTexts } from '../../../hooks/useRouteTexts';
 import { useStores } from '../../../hooks/useStores';
 import { getRouteMapContent } from '../getRouteMapContent';
 import { StopList } from './StopList';
-import { type RouteGeometry } from '@hereabouts/contracts';
 
 const MAP_HEIGHT_SHARE = 0.4;
 

@@ -1,3 +1,4 @@
+import { type Route } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
-import { type Route } from '@hereabouts/contracts';
 
 /** A walk in progress takes the route. Replacing an unfinished one asks first. */
 export const StartRouteButton = observer(function StartRouteButton({

@@ -1,3 +1,4 @@
+import { type RouteGeometry } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/feedback/Badge';
@@ -8,7 +9,6 @@ import { PlaceRow } from '../../../components/place/PlaceRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePlaces } from '../../../hooks/usePlaces';
 import { useRouteTexts } from '../../../hooks/useRouteTexts';
-import { type RouteGeometry } from '@hereabouts/contracts';
 
 interface StopListProps {
   stopPlaceIds: readonly string[];

@@ -1,3 +1,4 @@
+import { type SavedPlace } from '@hereabouts/contracts';
 import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePlaces } from '../../../hooks/usePlaces';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
-import { type SavedPlace } from '@hereabouts/contracts';
 
 const THUMBNAIL_SIZE = 72;
 

@@ -1,3 +1,4 @@
+import { type Place } from '@hereabouts/contracts';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -7,7 +8,6 @@ import { ListGroup } from '../../../components/lists/ListGroup';
 import { PlaceRow } from '../../../components/place/PlaceRow';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { type SearchState } from '../../../stores/planning/PlaceSearchStore';
-import { type Place } from '@hereabouts/contracts';
 
 interface SearchResultsProps {
   state: SearchState;

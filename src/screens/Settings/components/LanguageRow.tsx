@@ -1,10 +1,10 @@
+import { LANGUAGE_NAMES, LANGUAGES } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingRow } from '../../../components/lists/SettingRow';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useStores } from '../../../hooks/useStores';
-import { LANGUAGE_NAMES, LANGUAGES } from '@hereabouts/contracts';
 
 export const LanguageRow = observer(function LanguageRow() {
   const { t } = useTranslation();

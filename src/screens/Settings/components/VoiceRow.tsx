@@ -1,3 +1,4 @@
+import { preferencesSchema, type Preferences } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { SettingRow } from '../../../components/lists/SettingRow';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStores } from '../../../hooks/useStores';
-import { preferencesSchema, type Preferences } from '@hereabouts/contracts';
 
 export const VoiceRow = observer(function VoiceRow() {
   const { t } = useTranslation();

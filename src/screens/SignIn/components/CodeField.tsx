@@ -1,3 +1,4 @@
+import { LOGIN_CODE_LENGTH } from '@hereabouts/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -5,7 +6,6 @@ import { Typography } from '../../../components/Typography';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 import { parseCodeInput } from '../parseCodeInput';
-import { LOGIN_CODE_LENGTH } from '@hereabouts/contracts';
 
 interface CodeFieldProps {
   code: string;

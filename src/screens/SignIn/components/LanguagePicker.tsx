@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES, LANGUAGES, LOCALE_TAGS } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { useRootStore } from '../../../hooks/useStores';
 import { getFloatingStyle, TONES } from '../../../theme/surfaces';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
-import { LANGUAGE_NAMES, LANGUAGES, LOCALE_TAGS } from '@hereabouts/contracts';
 
 export const LanguagePicker = observer(function LanguagePicker() {
   const { t } = useTranslation();

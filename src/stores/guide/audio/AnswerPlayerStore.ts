@@ -1,3 +1,4 @@
+import type { Episode } from '@hereabouts/contracts';
 import { makeAutoObservable, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import type { AppStateStore } from '../../AppStateStore';
@@ -8,7 +9,6 @@ import {
   type ChannelContext,
   type JobOutcome,
 } from './EpisodeChannel';
-import type { Episode } from '@hereabouts/contracts';
 
 type Context = ChannelContext & { appState: AppStateStore; walk: WalkStore };
 

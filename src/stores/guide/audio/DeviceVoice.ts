@@ -1,15 +1,15 @@
-import pLimit from 'p-limit';
-import { v4 as createUuid } from 'uuid';
-import type { AudioSegment } from '../../../services/audio';
-import { applyTimeout } from '../../../utils/timeout';
-import type { UserContext } from '../../context';
-import type { DeadlineClock } from '../DeadlineClock';
 import {
   getErrorCode,
   MINUTE_MS,
   SECOND_MS,
   type Language,
 } from '@hereabouts/contracts';
+import pLimit from 'p-limit';
+import { v4 as createUuid } from 'uuid';
+import type { AudioSegment } from '../../../services/audio';
+import { applyTimeout } from '../../../utils/timeout';
+import type { UserContext } from '../../context';
+import type { DeadlineClock } from '../DeadlineClock';
 
 /** Allows for the engine's start. One sentence normally takes under a second. */
 const SYNTHESIS_TIMEOUT_MS = 5 * SECOND_MS;

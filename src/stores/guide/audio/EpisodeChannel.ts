@@ -1,10 +1,10 @@
+import type { Episode } from '@hereabouts/contracts';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { Side } from '../../../walk/heading';
 import type { AudioOutputStore } from './AudioOutputStore';
 import type { InterruptionStore } from './InterruptionStore';
 import type { NarrationLoader } from './NarrationLoader';
 import { Playback, type PlaybackOptions } from './Playback';
-import type { Episode } from '@hereabouts/contracts';
 
 export type JobOutcome = 'ended' | 'noEpisode' | 'failed';
 

@@ -1,9 +1,9 @@
+import { SECOND_MS } from '@hereabouts/contracts';
 import { makeAutoObservable } from 'mobx';
 import type { AudioSessionState } from '../../../services/audio';
 import type { Unsubscribe } from '../../../services/system';
 import type { UserContext } from '../../context';
 import type { DeadlineClock } from '../DeadlineClock';
-import { SECOND_MS } from '@hereabouts/contracts';
 
 const POLL_INTERVAL_MS = SECOND_MS;
 /** Covers another app's navigation prompt. No event reports its end. */

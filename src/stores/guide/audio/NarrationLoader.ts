@@ -1,3 +1,9 @@
+import {
+  CALL_TIMEOUT_MS,
+  SECOND_MS,
+  type Episode,
+  type Place,
+} from '@hereabouts/contracts';
 import type { AudioSegment } from '../../../services/audio';
 import { applyTimeout } from '../../../utils/timeout';
 import {
@@ -8,12 +14,6 @@ import type { Side } from '../../../walk/heading';
 import type { LibraryContext } from '../../library/libraryStores';
 import type { DeadlineClock } from '../DeadlineClock';
 import type { DeviceVoice } from './DeviceVoice';
-import {
-  CALL_TIMEOUT_MS,
-  SECOND_MS,
-  type Episode,
-  type Place,
-} from '@hereabouts/contracts';
 
 /** A call and its one retry. Unlike theirs, this timeout cannot stall. */
 const LOAD_TIMEOUT_MS = 2 * CALL_TIMEOUT_MS + SECOND_MS;

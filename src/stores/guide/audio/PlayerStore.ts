@@ -1,3 +1,4 @@
+import type { Episode, Place } from '@hereabouts/contracts';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import type { RemoteCommand } from '../../../services/audio';
 import type { Unsubscribe } from '../../../services/system';
@@ -11,7 +12,6 @@ import {
   type ChannelContext,
   type JobOutcome,
 } from './EpisodeChannel';
-import type { Episode, Place } from '@hereabouts/contracts';
 
 /** `paused` covers the user's Pause, an interruption and a hold. */
 type PlayerStatus = 'idle' | 'preparing' | 'playing' | 'paused';

@@ -1,3 +1,4 @@
+import { findMinimum, type Preferences } from '@hereabouts/contracts';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import {
@@ -10,7 +11,6 @@ import type { AudioOutputStore } from './AudioOutputStore';
 import type { DeviceVoice } from './DeviceVoice';
 import type { NarrationLoader } from './NarrationLoader';
 import { Playback } from './Playback';
-import { findMinimum, type Preferences } from '@hereabouts/contracts';
 
 type Voice = Preferences['voice'];
 

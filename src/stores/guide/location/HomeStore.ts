@@ -1,3 +1,4 @@
+import type { ApiErrorCode, ApiResponse, Place } from '@hereabouts/contracts';
 import { compareShallow, makeAutoObservable, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import {
@@ -11,7 +12,6 @@ import type { NarrationLoader } from '../audio/NarrationLoader';
 import type { WalkStore } from '../walk/WalkStore';
 import type { LocationProblem, LocationStore } from './LocationStore';
 import type { NearbyStore } from './NearbyStore';
-import type { ApiErrorCode, ApiResponse, Place } from '@hereabouts/contracts';
 
 export type HomeState =
   | { kind: 'locationNeeded'; problem: LocationProblem }

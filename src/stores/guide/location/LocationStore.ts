@@ -1,3 +1,11 @@
+import {
+  getDistanceM,
+  getDistanceToPlaceM,
+  getNearestPlacePoint,
+  SECOND_MS,
+  type Place,
+  type Position,
+} from '@hereabouts/contracts';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { LocationError, LocationFix } from '../../../services/location';
 import type { Unsubscribe } from '../../../services/system';
@@ -14,14 +22,6 @@ import type { DeadlineClock } from '../DeadlineClock';
 import type { PermissionsStore } from '../PermissionsStore';
 import { combineSubscriptions, runEffectWhile } from '../subscriptions';
 import type { WalkStore } from '../walk/WalkStore';
-import {
-  getDistanceM,
-  getDistanceToPlaceM,
-  getNearestPlacePoint,
-  SECOND_MS,
-  type Place,
-  type Position,
-} from '@hereabouts/contracts';
 
 /** A few inaccurate fixes are normal between tall buildings. */
 const WEAK_SIGNAL_DELAY_MS = 15 * SECOND_MS;

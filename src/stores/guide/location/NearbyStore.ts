@@ -1,3 +1,15 @@
+import {
+  CANDIDATE_RADIUS_M,
+  getDistanceM,
+  getErrorCode,
+  MINUTE_MS,
+  SECOND_MS,
+  type ApiErrorCode,
+  type ApiResponse,
+  type Language,
+  type Place,
+  type Position,
+} from '@hereabouts/contracts';
 import { computed, makeAutoObservable, observableRef, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import {
@@ -11,18 +23,6 @@ import type { DeadlineClock } from '../DeadlineClock';
 import { combineSubscriptions } from '../subscriptions';
 import type { RouteProgressStore } from '../walk/RouteProgressStore';
 import type { LocationStore } from './LocationStore';
-import {
-  CANDIDATE_RADIUS_M,
-  getDistanceM,
-  getErrorCode,
-  MINUTE_MS,
-  SECOND_MS,
-  type ApiErrorCode,
-  type ApiResponse,
-  type Language,
-  type Place,
-  type Position,
-} from '@hereabouts/contracts';
 
 const REFRESH_DISTANCE_M = 100;
 /** A vehicle covers 100 m in seconds, and nothing triggers during a ride. */

@@ -1,3 +1,8 @@
+import {
+  MAX_AREA_PART_COUNT,
+  SECOND_MS,
+  type Place,
+} from '@hereabouts/contracts';
 import { computedStruct, makeAutoObservable, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import { selectAreaPart, type AreaPart } from '../../../walk/areaSelection';
@@ -12,11 +17,6 @@ import { combineSubscriptions, runEffectWhile } from '../subscriptions';
 import type { GuideStore } from './GuideStore';
 import { HeardAreaParts } from './HeardAreaParts';
 import type { WalkStore } from './WalkStore';
-import {
-  MAX_AREA_PART_COUNT,
-  SECOND_MS,
-  type Place,
-} from '@hereabouts/contracts';
 
 const AREA_DELAY_MS = 60 * SECOND_MS;
 /** Leaves time for a slow call and its retry. */

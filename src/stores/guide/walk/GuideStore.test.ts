@@ -1,4 +1,5 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { ApiError } from '@hereabouts/contracts';
 import {
   createTownServices,
   launchGuide,
@@ -11,7 +12,6 @@ import {
   buildPlaceAt,
   getPosition,
 } from '../../../../tests/support/positions';
-import { ApiError } from '@hereabouts/contracts';
 
 const mill = buildPlaceAt('Mill', 0, 30);
 const church = buildPlaceAt('Church', 400, 10);

@@ -1,3 +1,4 @@
+import type { Place } from '@hereabouts/contracts';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import {
@@ -17,7 +18,6 @@ import type { NearbyStore } from '../location/NearbyStore';
 import { combineSubscriptions, runEffectWhile } from '../subscriptions';
 import type { RouteProgressStore } from './RouteProgressStore';
 import type { WalkStore } from './WalkStore';
-import type { Place } from '@hereabouts/contracts';
 
 /** About six minutes of walking. */
 const MAX_JUST_PASSED_DISTANCE_M = 500;

@@ -1,8 +1,8 @@
+import type { Place } from '@hereabouts/contracts';
 import { observable, runInAction } from 'mobx';
 import { z } from 'zod';
 import type { AccountContext } from '../../account/accountStores';
 import type { Collection } from '../../storage/RecordStorage';
-import type { Place } from '@hereabouts/contracts';
 
 /** Every part of at least 60 areas. Start-up reads all that are kept. */
 const MAX_PART_COUNT = 500;

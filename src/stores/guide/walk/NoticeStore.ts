@@ -1,3 +1,4 @@
+import { MINUTE_MS, SECOND_MS, type Place } from '@hereabouts/contracts';
 import { makeAutoObservable, reaction, when } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import { isInTriggerRange } from '../../../walk/trigger';
@@ -14,7 +15,6 @@ import { combineSubscriptions, runEffectWhile } from '../subscriptions';
 import type { GuideStore } from './GuideStore';
 import type { RouteProgressStore } from './RouteProgressStore';
 import type { WalkStore } from './WalkStore';
-import { MINUTE_MS, SECOND_MS, type Place } from '@hereabouts/contracts';
 
 /** A handover between networks is over sooner, and needs no notice. */
 const CONNECTION_LOSS_DELAY_MS = 10 * SECOND_MS;

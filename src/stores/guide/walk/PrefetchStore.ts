@@ -1,3 +1,4 @@
+import { SECOND_MS, type Place } from '@hereabouts/contracts';
 import { compareShallow, computed, makeAutoObservable, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import {
@@ -14,7 +15,6 @@ import { combineSubscriptions, runEffectWhile } from '../subscriptions';
 import type { GuideStore } from './GuideStore';
 import type { RouteProgressStore } from './RouteProgressStore';
 import type { WalkStore } from './WalkStore';
-import { SECOND_MS, type Place } from '@hereabouts/contracts';
 
 /** Enough for one photo. Earlier, a nearer place often replaces the pending one. */
 const PHOTO_LEAD_TIME_MS = 4 * SECOND_MS;

@@ -1,3 +1,4 @@
+import type { Place, Route } from '@hereabouts/contracts';
 import { makeAutoObservable, reaction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import { rankCandidates, type Candidate } from '../../../walk/candidates';
@@ -5,7 +6,6 @@ import { isInTriggerRange } from '../../../walk/trigger';
 import type { LibraryContext } from '../../library/libraryStores';
 import type { LocationStore } from '../location/LocationStore';
 import type { WalkStore } from './WalkStore';
-import type { Place, Route } from '@hereabouts/contracts';
 
 type Context = LibraryContext & { location: LocationStore; walk: WalkStore };
 

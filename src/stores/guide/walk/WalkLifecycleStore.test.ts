@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@hereabouts/contracts';
 import {
   createTownServices,
   launchGuide,
@@ -5,7 +6,6 @@ import {
 } from '../../../../tests/support/guide';
 import { buildPlaceAt, getPosition } from '../../../../tests/support/positions';
 import { getWalkDurationMinutes } from '../../../walk/walkDuration';
-import { DAY_MS, MINUTE_MS } from '@hereabouts/contracts';
 
 const mill = buildPlaceAt('Mill', 0, 30);
 const quarter = buildPlaceAt('Quarter', 0, 0, { category: 'area' });

@@ -1,3 +1,4 @@
+import { SECOND_MS, type Route, type WalkSession } from '@hereabouts/contracts';
 import {
   computedStruct,
   makeAutoObservable,
@@ -18,7 +19,6 @@ import {
   type WalkRecord,
 } from './walkRecord';
 import type { WalkStore } from './WalkStore';
-import { SECOND_MS, type Route, type WalkSession } from '@hereabouts/contracts';
 
 const RECORD_ID = 'current';
 /** Keeps the displayed minutes current while the user stands still. */

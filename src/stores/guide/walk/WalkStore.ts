@@ -1,3 +1,12 @@
+import {
+  decodePath,
+  encodePath,
+  MINUTE_MS,
+  type Episode,
+  type Place,
+  type Position,
+  type WalkSession,
+} from '@hereabouts/contracts';
 import { makeAutoObservable, observableRef } from 'mobx';
 import { getPlaceIdentity } from '../../../walk/candidates';
 import type { Track } from '../../../walk/fixFilter';
@@ -8,15 +17,6 @@ import {
   createWalkSession,
   type WalkRecord,
 } from './walkRecord';
-import {
-  decodePath,
-  encodePath,
-  MINUTE_MS,
-  type Episode,
-  type Place,
-  type Position,
-  type WalkSession,
-} from '@hereabouts/contracts';
 
 /** A running app updates its walk far more often, even on a locked phone. */
 const MIN_SUSPENSION_MS = 5 * MINUTE_MS;

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import {
   episodeSchema,
   MAX_TITLE_LENGTH,
@@ -8,6 +7,7 @@ import {
   type Language,
   type WalkSession,
 } from '@hereabouts/contracts';
+import { z } from 'zod';
 
 const playedEpisodeSchema = episodeSchema
   .pick({ id: true, kind: true, placeId: true, partIndex: true })

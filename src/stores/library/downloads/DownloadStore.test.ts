@@ -1,3 +1,4 @@
+import { getSum } from '@hereabouts/contracts';
 import {
   AREA_ID,
   buildStops,
@@ -12,7 +13,6 @@ import {
   setNetwork,
   waitUntilIdle,
 } from '../../../../tests/support/stores';
-import { getSum } from '@hereabouts/contracts';
 
 const [place, secondPlace, thirdPlace] = buildStops(3);
 const placeTarget = { type: 'place', id: place.id };

@@ -1,3 +1,11 @@
+import {
+  getSum,
+  type ApiResponse,
+  type ColorScheme,
+  type Place,
+  type Position,
+  type Route,
+} from '@hereabouts/contracts';
 import { makeAutoObservable, reaction, runInAction } from 'mobx';
 import type { Unsubscribe } from '../../../services/system';
 import { runInBackground } from '../../backgroundTask';
@@ -17,14 +25,6 @@ import {
   listDownloadedPlaces,
   removeDuplicatePlaces,
 } from './listDownloadedPlaces';
-import {
-  getSum,
-  type ApiResponse,
-  type ColorScheme,
-  type Place,
-  type Position,
-  type Route,
-} from '@hereabouts/contracts';
 
 /** The places and routes that the user has downloaded or asked to download. */
 export class DownloadStore {

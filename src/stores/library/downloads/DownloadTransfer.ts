@@ -1,3 +1,4 @@
+import { decodePath, getSum } from '@hereabouts/contracts';
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { ContentContext } from '../../content/contentStores';
 import {
@@ -11,7 +12,6 @@ import { getTileKey } from '../../content/TileStore';
 import { fetchContent } from './fetchContent';
 import { planTiles } from './planTiles';
 import { TaskPool } from './TaskPool';
-import { decodePath, getSum } from '@hereabouts/contracts';
 
 /** Stays below 50 MB even with the tiles that are in flight at this point. */
 const MAX_TILE_BYTES = 48_000_000;

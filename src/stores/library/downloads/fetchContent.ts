@@ -1,7 +1,7 @@
+import { ApiError } from '@hereabouts/contracts';
 import type { ContentContext } from '../../content/contentStores';
 import type { DownloadContent, DownloadRequest } from '../../content/manifest';
 import type { TaskPool } from './TaskPool';
-import { ApiError } from '@hereabouts/contracts';
 
 /** Requests a download's places and episode texts. Rejects with an `ApiError`. */
 export async function fetchContent(

@@ -1,5 +1,3 @@
-import { rankCandidates } from '../../../walk/candidates';
-import type { Manifest } from '../../content/manifest';
 import {
   CANDIDATE_RADIUS_M,
   decodePath,
@@ -8,6 +6,8 @@ import {
   type Place,
   type Position,
 } from '@hereabouts/contracts';
+import { rankCandidates } from '../../../walk/candidates';
+import type { Manifest } from '../../content/manifest';
 
 /** Farther from a route's line, its districts no longer surround the user. */
 const AREA_RADIUS_M = 1000;

@@ -1,5 +1,5 @@
-import { planTiles } from './planTiles';
 import { addOffset, getBounds, listTiles } from '@hereabouts/contracts';
+import { planTiles } from './planTiles';
 
 const START = { lat: 48.85, lon: 2.35 };
 

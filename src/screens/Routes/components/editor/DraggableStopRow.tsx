@@ -1,3 +1,4 @@
+import { type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../../theme/tokens';
 import { MovingRow } from './MovingRow';
 import { type StopDragController } from './StopDragController';
 import { useStopMoves } from './useStopMoves';
-import { type Place } from '@hereabouts/contracts';
 
 /** Below the distance at which the scroll view would take the touch. */
 const DRAG_START_DISTANCE_PT = 2;

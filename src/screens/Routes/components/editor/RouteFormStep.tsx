@@ -1,3 +1,9 @@
+import {
+  estimateRouteGeometry,
+  MAX_ROUTE_NAME_LENGTH,
+  type Place,
+  ROUTE_STOP_RANGE,
+} from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +26,6 @@ import { DraggableStopRow } from './DraggableStopRow';
 import { RefusalBanner } from './RefusalBanner';
 import { StopDragController } from './StopDragController';
 import { useDragScrolling } from './useDragScrolling';
-import {
-  estimateRouteGeometry,
-  MAX_ROUTE_NAME_LENGTH,
-  type Place,
-  ROUTE_STOP_RANGE,
-} from '@hereabouts/contracts';
 
 interface RouteFormStepProps {
   draft: RouteDraftStore;

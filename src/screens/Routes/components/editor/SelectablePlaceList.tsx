@@ -1,3 +1,8 @@
+import {
+  normalizeText,
+  type Place,
+  ROUTE_STOP_RANGE,
+} from '@hereabouts/contracts';
 import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
@@ -13,11 +18,6 @@ import { type RouteDraftStore } from '../../../../stores/planning/RouteDraftStor
 import { RADII, SPACING } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
 import { FindPlacesButtons } from './FindPlacesButtons';
-import {
-  normalizeText,
-  type Place,
-  ROUTE_STOP_RANGE,
-} from '@hereabouts/contracts';
 
 /** A shorter list is quicker to scroll than to filter. */
 const MIN_FILTERABLE_PLACE_COUNT = 10;

@@ -1,8 +1,8 @@
+import { getSum } from '@hereabouts/contracts';
 import { makeObservable, computed, observableRef, runInAction } from 'mobx';
 import { Animated } from 'react-native';
 import { type RouteDraftStore } from '../../../../stores/planning/RouteDraftStore';
 import { MIN_BUTTON_HEIGHT } from '../../../../theme/tokens';
-import { getSum } from '@hereabouts/contracts';
 
 interface Drag {
   fromIndex: number;

@@ -1,3 +1,4 @@
+import { ROUTE_STOP_RANGE } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/controls/Button';
@@ -13,7 +14,6 @@ import { type RouteDraftStore } from '../../../../stores/planning/RouteDraftStor
 import { FindPlacesButtons } from './FindPlacesButtons';
 import { RefusalBanner } from './RefusalBanner';
 import { SelectablePlaceList } from './SelectablePlaceList';
-import { ROUTE_STOP_RANGE } from '@hereabouts/contracts';
 
 interface StopPickerStepProps {
   draft: RouteDraftStore;

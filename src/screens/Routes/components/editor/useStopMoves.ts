@@ -1,8 +1,8 @@
+import { type Place } from '@hereabouts/contracts';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { type IconName } from '../../../../components/Icon';
 import { type RouteDraftStore } from '../../../../stores/planning/RouteDraftStore';
-import { type Place } from '@hereabouts/contracts';
 
 interface StopMove {
   name: string;

@@ -1,3 +1,7 @@
+import {
+  getSuggestedStopCount,
+  ROUTE_DURATION_RANGE_MINUTES,
+} from '@hereabouts/contracts';
 import Slider from '@react-native-community/slider';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +12,6 @@ import { Typography } from '../../../../components/Typography';
 import { useFormat } from '../../../../hooks/useFormat';
 import { MIN_TOUCH_SIZE } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
-import {
-  getSuggestedStopCount,
-  ROUTE_DURATION_RANGE_MINUTES,
-} from '@hereabouts/contracts';
 
 const STEP_MINUTES = 15;
 const PRESET_DURATIONS_MINUTES = [30, 60, 120, 180, 240];

@@ -1,3 +1,4 @@
+import { type Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/feedback/Banner';
@@ -6,7 +7,6 @@ import { RadioRow } from '../../../../components/lists/RadioRow';
 import { useLocationAction } from '../../../../hooks/useLocationAction';
 import { useStores } from '../../../../hooks/useStores';
 import { joinDetails } from '../../../../i18n/format';
-import { type Place } from '@hereabouts/contracts';
 
 interface StartPickerProps {
   /** Absent when the route starts at the user's position. */
