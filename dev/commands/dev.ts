@@ -1,3 +1,4 @@
+import '../stack/disableDebugLog';
 import { fork } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import { context as createBuildContext } from 'esbuild';

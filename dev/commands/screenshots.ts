@@ -1,3 +1,4 @@
+import '../stack/disableDebugLog';
 import { parseArgs } from 'node:util';
 import { runMain } from '../../scripts/runCommand';
 import { startPreviewServer } from '../preview/startPreviewServer';
