@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm, symlink, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
@@ -126,6 +126,12 @@ export async function startStack({
   };
   const dependencies = createDevDependencies(settings);
   await bundleFunctions(FUNCTIONS_ENTRY_PATH, FUNCTIONS_DIRECTORY);
+  // npm keeps a package there when the root has another version of it.
+  await symlink(
+    getProjectPath('functions/node_modules'),
+    join(FUNCTIONS_DIRECTORY, 'node_modules'),
+    'junction',
+  );
   await writeFile(
     join(FUNCTIONS_DIRECTORY, 'settings.json'),
     JSON.stringify(settings),
