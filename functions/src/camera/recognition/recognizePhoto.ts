@@ -7,6 +7,8 @@ import { loadOpenCv } from './openCv';
 /** Matching is quadratic, so a pass with few features selects a shortlist. */
 const SHORTLIST_FEATURE_COUNT = 500;
 const SHORTLIST_LENGTH = 3;
+/** Twice the required inliers and lead, which makes the full pass unnecessary. */
+const DECISIVE_CONFIDENCE = 0.8;
 /** Confidence reaches 0.5 at this count; unrelated photos stay well below it. */
 const MIN_INLIER_COUNT = 14;
 /** Confidence 0.5 also needs this lead over the second-best candidate. */
@@ -24,6 +26,26 @@ export interface Recognition {
   candidateId?: string;
 }
 
+interface RankedCandidate extends Candidate {
+  inlierCount: number;
+}
+
+function createRecognition([best, runnerUp]: RankedCandidate[]): Recognition {
+  if (!best) {
+    return { confidence: 0 };
+  }
+  const requiredCount = Math.max(
+    MIN_INLIER_COUNT,
+    MIN_LEAD_FACTOR * (runnerUp?.inlierCount ?? 0),
+  );
+  const confidence =
+    best.inlierCount ** 2 / (best.inlierCount ** 2 + requiredCount ** 2);
+  return {
+    confidence,
+    candidateId: confidence >= MIN_CAMERA_CONFIDENCE ? best.id : undefined,
+  };
+}
+
 export async function recognizePhoto(
   photo: Buffer,
   candidates: Candidate[],
@@ -34,7 +56,7 @@ export async function recognizePhoto(
   function rankCandidates(
     unranked: Candidate[],
     featureCount: number,
-  ): (Candidate & { inlierCount: number })[] {
+  ): RankedCandidate[] {
     const scoreReference = (reference: ImageFeatures): number =>
       countInliers(
         matchFeatures(cv, query, reference, featureCount),
@@ -49,22 +71,11 @@ export async function recognizePhoto(
       .sort((left, right) => right.inlierCount - left.inlierCount);
   }
 
-  const shortlist = rankCandidates(candidates, SHORTLIST_FEATURE_COUNT).slice(
-    0,
-    SHORTLIST_LENGTH,
-  );
-  const [best, runnerUp] = rankCandidates(shortlist, Infinity);
-  if (!best) {
-    return { confidence: 0 };
-  }
-  const requiredCount = Math.max(
-    MIN_INLIER_COUNT,
-    MIN_LEAD_FACTOR * (runnerUp?.inlierCount ?? 0),
-  );
-  const confidence =
-    best.inlierCount ** 2 / (best.inlierCount ** 2 + requiredCount ** 2);
-  return {
-    confidence,
-    candidateId: confidence >= MIN_CAMERA_CONFIDENCE ? best.id : undefined,
-  };
+  const ranking = rankCandidates(candidates, SHORTLIST_FEATURE_COUNT);
+  const recognition = createRecognition(ranking);
+  return recognition.confidence >= DECISIVE_CONFIDENCE
+    ? recognition
+    : createRecognition(
+        rankCandidates(ranking.slice(0, SHORTLIST_LENGTH), Infinity),
+      );
 }
