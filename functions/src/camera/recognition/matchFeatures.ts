@@ -3,7 +3,7 @@ import {
   type ImageFeatures,
   type Keypoint,
 } from './extractFeatures';
-import { runWithCleanup, type OpenCv } from './openCv';
+import { findNearestDescriptors } from './findNearestDescriptors';
 
 /** Lenient, because repeated windows make true matches ambiguous. */
 const MAX_DISTANCE_RATIO = 0.9;
@@ -13,55 +13,8 @@ export interface Correspondence {
   reference: Keypoint;
 }
 
-interface NearestDescriptor {
-  sourceIndex: number;
-  targetIndex: number;
-  /** The distance to the nearest descriptor over that to the second nearest. */
-  distanceRatio: number;
-}
-
-function findNearestDescriptors(
-  cv: OpenCv,
-  sources: Uint8Array,
-  targets: Uint8Array,
-): NearestDescriptor[] {
-  if (sources.length === 0 || targets.length < 2 * DESCRIPTOR_BYTES) {
-    return [];
-  }
-  return runWithCleanup((track) => {
-    const [sourceMatrix, targetMatrix] = [sources, targets].map((bytes) => {
-      const matrix = track(
-        new cv.Mat(
-          bytes.length / DESCRIPTOR_BYTES,
-          DESCRIPTOR_BYTES,
-          cv.CV_8UC1,
-        ),
-      );
-      matrix.data.set(bytes);
-      return matrix;
-    });
-    const neighbors = track(new cv.DMatchVectorVector());
-    track(new cv.BFMatcher(cv.NORM_HAMMING, false)).knnMatch(
-      sourceMatrix,
-      targetMatrix,
-      neighbors,
-      2,
-    );
-    return Array.from({ length: neighbors.size() }, (_item, sourceIndex) => {
-      const pair = track(neighbors.get(sourceIndex));
-      const { trainIdx: targetIndex, distance } = pair.get(0);
-      return {
-        sourceIndex,
-        targetIndex,
-        distanceRatio: distance / pair.get(1).distance,
-      };
-    });
-  });
-}
-
 /** Mutual nearest neighbours among the strongest features, most distinctive first. */
 export function matchFeatures(
-  cv: OpenCv,
   query: ImageFeatures,
   reference: ImageFeatures,
   featureCount: number,
@@ -75,7 +28,6 @@ export function matchFeatures(
     featureCount * DESCRIPTOR_BYTES,
   );
   const forwardMatches = findNearestDescriptors(
-    cv,
     queryDescriptors,
     referenceDescriptors,
   )
@@ -90,7 +42,6 @@ export function matchFeatures(
     ),
   );
   const backwardMatches = findNearestDescriptors(
-    cv,
     matchedDescriptors,
     queryDescriptors,
   );

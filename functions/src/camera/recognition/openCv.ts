@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import type * as OpenCvModule from '@techstark/opencv-js';
 
 /** The package's type declarations omit AKAZE. */
-export type OpenCv = typeof OpenCvModule & {
+type OpenCv = typeof OpenCvModule & {
   AKAZE: new () => OpenCvModule.Feature2D & {
     setDescriptorType(type: object): void;
     setThreshold(threshold: number): void;

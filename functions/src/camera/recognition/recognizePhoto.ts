@@ -2,7 +2,6 @@ import { MIN_CAMERA_CONFIDENCE } from '@hereabouts/contracts';
 import { countInliers } from './countInliers';
 import { extractFeatures, type ImageFeatures } from './extractFeatures';
 import { matchFeatures } from './matchFeatures';
-import { loadOpenCv } from './openCv';
 
 /** Matching is quadratic, so a pass with few features selects a shortlist. */
 const SHORTLIST_FEATURE_COUNT = 500;
@@ -50,7 +49,6 @@ export async function recognizePhoto(
   photo: Buffer,
   candidates: Candidate[],
 ): Promise<Recognition> {
-  const { cv } = await loadOpenCv();
   const query = await extractFeatures(photo);
 
   function rankCandidates(
@@ -59,7 +57,7 @@ export async function recognizePhoto(
   ): RankedCandidate[] {
     const scoreReference = (reference: ImageFeatures): number =>
       countInliers(
-        matchFeatures(cv, query, reference, featureCount),
+        matchFeatures(query, reference, featureCount),
         query.widthPx,
         reference.widthPx,
       );
