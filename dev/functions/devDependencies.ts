@@ -10,6 +10,7 @@ import {
   createFileMediaStore,
   type FileMediaStore,
 } from '../fakes/fileMediaStore';
+import { retryClosedTransactions } from './retryClosedTransactions';
 
 export interface DevSettings {
   functionsBaseUrl: string;
@@ -36,8 +37,10 @@ export function createDevDependencies(settings: DevSettings): DevDependencies {
     auth: getAuth(
       initializeApp({ projectId: PROJECT_ID }, `${firestoreProjectId}-auth`),
     ),
-    firestore: connectFirestore(
-      initializeApp({ projectId: firestoreProjectId }, firestoreProjectId),
+    firestore: retryClosedTransactions(
+      connectFirestore(
+        initializeApp({ projectId: firestoreProjectId }, firestoreProjectId),
+      ),
     ),
     mailer: createSmtpMailer(
       settings.smtpUrl,
