@@ -18,8 +18,6 @@ import type { Collection, RecordStorage } from '../storage/RecordStorage';
 /** The key prefix and the directory under which each user's data lies. */
 export const USERS_NAMESPACE = 'users';
 
-/** What the server cannot restore after a lost session. */
-const UNSENT_COLLECTION_NAMES = ['activeWalk', 'outbox', 'preferences'];
 /** The period within which a deleted account's data must be gone. */
 const EXPIRED_SESSION_LIFETIME_MS = 30 * DAY_MS;
 
@@ -86,10 +84,8 @@ export class SessionStore {
         signInLanguage: selectLanguage(this.services.locale.getLanguageCodes()),
       };
     });
-    if (stored?.status === 'signingOut') {
-      await this.clearSession(stored.signInLanguage);
-    } else if (stored?.status === 'expired') {
-      await this.restoreExpiredSession(stored);
+    if (this.session.status === 'signingOut' || this.isRetentionOver()) {
+      await this.clearSession(this.signInLanguage);
     }
   }
 
@@ -106,7 +102,10 @@ export class SessionStore {
     });
   }
 
-  /** Deletes the data of any other user. Rejects with an `ApiError`. */
+  /**
+   * Deletes the data of any other user id, which includes a deleted account
+   * with the same `email`. Rejects with an `ApiError`.
+   */
   async verifyLoginCode(email: string, code: string): Promise<User> {
     const { api, auth, clock } = this.services;
     const { customToken, user } = await api.callFunction('verifyLoginCode', {
@@ -130,44 +129,33 @@ export class SessionStore {
   }
 
   /**
-   * Keeps only the unsent changes for the next sign-in. Auth reports a deleted
-   * account and a lost session alike, so the other data is deleted.
+   * Keeps the user's data for the next sign-in. Auth reports a deleted account
+   * and a lost session alike, so `start` limits how long the data stays.
    */
-  expireSession(
-    signInLanguage: Language,
-    expiredAtMs = this.services.clock.getTimeMs(),
-  ): Promise<void> {
-    return this.trackDeletion(this.runExpiry(signInLanguage, expiredAtMs));
+  expireSession(signInLanguage: Language): Promise<void> {
+    return this.saveSession({
+      status: 'expired',
+      expiredAtMs: this.services.clock.getTimeMs(),
+      signInLanguage,
+    });
   }
 
   /** Deletes the user's data. After a kill or a failure, `start` finishes it. */
   clearSession(signInLanguage: Language): Promise<void> {
-    return this.trackDeletion(this.runSignOut(signInLanguage));
-  }
-
-  /** The next sign-in waits for `deletion`, which would remove its data too. */
-  private trackDeletion(deletion: Promise<void>): Promise<void> {
-    this.pendingDeletion = runInBackground(deletion, this.services);
+    // The next sign-in waits for the deletion, which would remove its data too.
+    this.pendingDeletion = runInBackground(
+      this.runSignOut(signInLanguage),
+      this.services,
+    );
     return this.pendingDeletion;
   }
 
-  /** Repeats the deletion, which a kill may have interrupted. */
-  private restoreExpiredSession(session: Session): Promise<void> {
+  private isRetentionOver(): boolean {
     const timeMs = this.services.clock.getTimeMs();
-    const { signInLanguage, expiredAtMs = timeMs } = session;
-    return timeMs - expiredAtMs < EXPIRED_SESSION_LIFETIME_MS
-      ? this.expireSession(signInLanguage, expiredAtMs)
-      : this.clearSession(signInLanguage);
-  }
-
-  private async runExpiry(
-    signInLanguage: Language,
-    expiredAtMs: number,
-  ): Promise<void> {
-    const { user } = this.session;
-    await this.saveSession({ status: 'expired', expiredAtMs, signInLanguage });
-    await this.deleteUserData(
-      user && UNSENT_COLLECTION_NAMES.map((name) => `${user.id}/${name}`),
+    const { status, expiredAtMs = timeMs } = this.session;
+    return (
+      status === 'expired' &&
+      timeMs - expiredAtMs >= EXPIRED_SESSION_LIFETIME_MS
     );
   }
 
@@ -183,8 +171,8 @@ export class SessionStore {
     await this.saveSession({ status: 'signedOut' });
   }
 
-  private async deleteUserData(keptPaths?: readonly string[]): Promise<void> {
-    await this.createStorage(USERS_NAMESPACE).deleteAllRecords(keptPaths);
+  private async deleteUserData(): Promise<void> {
+    await this.createStorage(USERS_NAMESPACE).deleteAllRecords();
     await this.services.fileStorage.deletePath(USERS_NAMESPACE);
   }
 

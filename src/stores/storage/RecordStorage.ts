@@ -89,12 +89,8 @@ export class RecordStorage {
     return (await this.listKeys(`${this.namespace}/`)).length > 0;
   }
 
-  /** Keeps the records below `keptPaths`, which are relative to the namespace. */
-  async deleteAllRecords(keptPaths: readonly string[] = []): Promise<void> {
-    const keys = await this.listKeys(`${this.namespace}/`);
-    const isKept = (key: string): boolean =>
-      keptPaths.some((path) => key.startsWith(`${this.namespace}/${path}/`));
-    await this.removeItems(keys.filter((key) => !isKept(key)));
+  async deleteAllRecords(): Promise<void> {
+    await this.removeItems(await this.listKeys(`${this.namespace}/`));
   }
 
   private async listKeys(prefix: string): Promise<string[]> {
