@@ -62,6 +62,10 @@ test.each<[Tags, string]>([
   expect(getPlaceType(buildMapCandidate(tags))).toBe(expectedType);
 });
 
+test('classifies an item of the general town hall class', () => {
+  expect(getPlaceType(buildClassifiedArticle('Q25550691'))).toBe('townHall');
+});
+
 test('ranks a street with an article below a church with one', () => {
   const street = buildMapCandidate({
     highway: 'residential',

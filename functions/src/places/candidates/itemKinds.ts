@@ -76,7 +76,7 @@ const KIND_CLASSES: [ItemKind, ...classIds: string[]][] = [
   ['theatre', 'Q24354'],
   ['cinema', 'Q41253'],
   ['library', 'Q7075'],
-  ['townHall', 'Q543654'],
+  ['townHall', 'Q25550691', 'Q543654'],
   ['station', 'Q55488'],
   ['stadium', 'Q483110'],
   ['hotel', 'Q27686'],
