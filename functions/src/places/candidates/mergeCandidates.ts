@@ -1,17 +1,27 @@
+import { getDistanceM, normalizeText } from '@hereabouts/contracts';
 import {
-  getDistanceM,
-  getDistanceToPlaceM,
-  normalizeText,
-} from '@hereabouts/contracts';
+  areWithinDistance,
+  SAME_NAME_DISTANCE_M,
+} from '../map/elementGeometry';
 import type { MapFeature } from '../map/mapFeatures';
 import { findGeometry, listIdentityKeys, type Candidate } from './candidate';
 import { listAllNames } from './candidateNames';
 import { getPositionToleranceM, removeUnverifiedLinks } from './verifyLinks';
 
-/** Equal names further apart are different places, such as two war memorials. */
-const SAME_NAME_DISTANCE_M = 50;
 /** Guides in different languages name a sight differently, but copy its position. */
 const SAME_LISTING_DISTANCE_M = 10;
+
+/** A wide query returns no streets, and any query only the ways in its bounds. */
+function completeFeature(feature: MapFeature, other: MapFeature): MapFeature {
+  const isPartOfOther = feature.outline.every((path) =>
+    other.outline.includes(path),
+  );
+  return {
+    ...feature,
+    street: feature.street ?? other.street,
+    ...(isPartOfOther && { outline: other.outline, areaM2: other.areaM2 }),
+  };
+}
 
 /** `primary` takes precedence wherever both have a value. */
 export function combineCandidates(
@@ -20,11 +30,7 @@ export function combineCandidates(
 ): Candidate {
   const feature = primary.feature ?? secondary.feature;
   return removeUnverifiedLinks({
-    // A wide query returns no streets.
-    feature: feature && {
-      ...feature,
-      street: feature.street ?? secondary.feature?.street,
-    },
+    feature: feature && completeFeature(feature, secondary.feature ?? feature),
     wikidataId: primary.wikidataId ?? secondary.wikidataId,
     item: primary.item ?? secondary.item,
     itemKind: primary.itemKind ?? secondary.itemKind,
@@ -110,8 +116,7 @@ function isWithinDistance(
   return (
     firstGeometry !== undefined &&
     secondGeometry !== undefined &&
-    (getDistanceToPlaceM(firstGeometry, secondGeometry) <= distanceM ||
-      getDistanceToPlaceM(secondGeometry, firstGeometry) <= distanceM)
+    areWithinDistance(firstGeometry, secondGeometry, distanceM)
   );
 }
 
@@ -158,7 +163,10 @@ function mergeByKeys(
       );
     }
   }
-  return merged;
+  // A middle segment that comes last connects two candidates that were apart.
+  return merged.length < candidates.length
+    ? mergeByKeys(merged, listKeys, canMerge)
+    : merged;
 }
 
 /** Merges by item and article, then by name, then by listing position. */

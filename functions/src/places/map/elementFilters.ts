@@ -82,13 +82,11 @@ function isDescribed(tags: Tags): boolean {
   );
 }
 
+export function isVisible(tags: Tags): boolean {
+  return !isInfrastructure(tags) && !isHidden(tags) && !isDemolished(tags);
+}
+
 /** Whether a walker can see the element and a source may describe it. */
 export function isPossibleSight(tags: Tags): boolean {
-  return (
-    isDescribed(tags) &&
-    !isAreaElement(tags) &&
-    !isInfrastructure(tags) &&
-    !isHidden(tags) &&
-    !isDemolished(tags)
-  );
+  return isDescribed(tags) && !isAreaElement(tags) && isVisible(tags);
 }

@@ -1,5 +1,7 @@
 import {
+  decodeOutline,
   encodePath,
+  getDistanceToPlaceM,
   getNearestPlacePoint,
   getOffset,
   getPathLengthM,
@@ -16,6 +18,8 @@ import type { OsmElement } from '../../providers/overpass';
 const MIN_TOLERANCE_M = 2;
 /** Long outlines get a coarser tolerance: 10 m for 20 km. */
 const TOLERANCE_PER_LENGTH = 1 / 2000;
+/** Equal names further apart are different places, such as two war memorials. */
+export const SAME_NAME_DISTANCE_M = 50;
 
 export interface Geometry extends PlaceGeometry {
   outline: string[];
@@ -98,4 +102,17 @@ export function getElementGeometry(element: OsmElement): Geometry {
     outline,
     areaM2: Math.round(getSum(paths.filter(isClosedRing).map(getRingAreaM2))),
   };
+}
+
+/** Whether the position or a vertex of either is within `distanceM` of the other. */
+export function areWithinDistance(
+  first: Geometry,
+  second: Geometry,
+  distanceM: number,
+): boolean {
+  const hasVertexNear = (source: Geometry, target: Geometry): boolean =>
+    [source, ...decodeOutline(source.outline).flat()].some(
+      (vertex) => getDistanceToPlaceM(vertex, target) <= distanceM,
+    );
+  return hasVertexNear(first, second) || hasVertexNear(second, first);
 }

@@ -16,6 +16,7 @@ import {
   type OsmElement,
   type Tags,
 } from '../../providers/overpass';
+import { addUntaggedSegments } from './addUntaggedSegments';
 import { isPossibleSight } from './elementFilters';
 import { getElementGeometry, type Geometry } from './elementGeometry';
 import { listSurroundingAreas, type SurroundingArea } from './surroundingAreas';
@@ -110,14 +111,15 @@ export function getMapFeatures(
     async loadValue() {
       const result = await fetchElements(dependencies, query);
       const streets = listStreets(result.matches);
+      const sights = result.matches
+        .filter(({ tags }) => isPossibleSight(tags))
+        .map((element) => convertSight(element, streets))
+        .filter(
+          ({ tags, areaM2 }) =>
+            tags.place !== 'island' || areaM2 <= MAX_ISLAND_AREA_M2,
+        );
       return {
-        sights: result.matches
-          .filter(({ tags }) => isPossibleSight(tags))
-          .map((element) => convertSight(element, streets))
-          .filter(
-            ({ tags, areaM2 }) =>
-              tags.place !== 'island' || areaM2 <= MAX_ISLAND_AREA_M2,
-          ),
+        sights: addUntaggedSegments(sights, result.matches),
         areas: listSurroundingAreas(result, getBoundsCenter(bounds)).map(
           convertArea,
         ),
