@@ -1,6 +1,10 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import type { ProviderUrls } from '../../functions/src/core/config';
+import {
+  PUBLIC_PROVIDER_URLS,
+  PUBLIC_WIKIMEDIA_REQUESTS_PER_MINUTE,
+  type ProviderUrls,
+} from '../../functions/src/core/config';
 import type { Dependencies } from '../../functions/src/core/dependencies';
 import { connectFirestore } from '../../functions/src/core/firebase';
 import { createSmtpMailer } from '../../functions/src/core/mailer';
@@ -51,6 +55,11 @@ export function createDevDependencies(settings: DevSettings): DevDependencies {
       functionsBaseUrl,
       operatorContact: settings.operatorContact,
       providerUrls: settings.providerUrls,
+      // The provider server has no quota, and benchmarks replay hours in seconds.
+      wikimediaRequestsPerMinute:
+        settings.providerUrls.wikidata === PUBLIC_PROVIDER_URLS.wikidata
+          ? PUBLIC_WIKIMEDIA_REQUESTS_PER_MINUTE
+          : Infinity,
       timeoutsMs: DEFAULT_TIMEOUTS_MS,
       serverSecret: 'development-secret',
       assetDirectory: settings.assetDirectory,

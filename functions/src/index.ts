@@ -4,11 +4,15 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { setGlobalOptions } from 'firebase-functions/options';
 import {
+  defineInt,
   defineSecret,
   defineString,
   projectID,
 } from 'firebase-functions/params';
-import { PUBLIC_PROVIDER_URLS } from './core/config';
+import {
+  PUBLIC_PROVIDER_URLS,
+  PUBLIC_WIKIMEDIA_REQUESTS_PER_MINUTE,
+} from './core/config';
 import type { Dependencies } from './core/dependencies';
 import { connectFirestore } from './core/firebase';
 import { createSmtpMailer } from './core/mailer';
@@ -26,6 +30,9 @@ const overpassUrl = defineString('OVERPASS_URL', {
 });
 const osrmUrl = defineString('OSRM_URL', {
   default: PUBLIC_PROVIDER_URLS.osrm,
+});
+const wikimediaRequestsPerMinute = defineInt('WIKIMEDIA_REQUESTS_PER_MINUTE', {
+  default: PUBLIC_WIKIMEDIA_REQUESTS_PER_MINUTE,
 });
 const vectorTileUrl = defineString('VECTOR_TILE_URL', {
   default: PUBLIC_PROVIDER_URLS.vectorTiles,
@@ -52,6 +59,7 @@ function createDependencies(): Dependencies {
         osrm: osrmUrl.value(),
         vectorTiles: vectorTileUrl.value(),
       },
+      wikimediaRequestsPerMinute: wikimediaRequestsPerMinute.value(),
       timeoutsMs: DEFAULT_TIMEOUTS_MS,
       serverSecret: serverSecret.value(),
       assetDirectory: join(__dirname, 'assets'),

@@ -1,7 +1,17 @@
 import type { ServerResponse } from 'node:http';
-import { afterEach, expect, onTestFinished, test } from 'vitest';
+import { MINUTE_MS } from '@hereabouts/contracts';
+import {
+  afterEach,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import { getLocalProviderUrls } from '../../dev/providers/providerUrls';
 import { startHttpServer } from '../../dev/stack/httpServer';
+import { getMapFeatures } from '../../functions/src/places/map/mapFeatures';
 import { fetchPhotos } from '../../functions/src/providers/commons';
 import { fetchElements } from '../../functions/src/providers/overpass';
 import { fetchItems } from '../../functions/src/providers/wikidata';
@@ -89,6 +99,58 @@ test('sends requests again after a block has expired', async () => {
   expect(userAgents).toHaveLength(2);
 });
 
+describe('when the minute’s Wikimedia requests are used up', () => {
+  let server: Awaited<ReturnType<typeof serveReplies>>;
+
+  function requestFromOtherInstance() {
+    return Promise.allSettled([
+      fetchItems({ ...server.dependencies }, ['Q1'], []),
+    ]);
+  }
+
+  beforeEach(async () => {
+    vi.setSystemTime(Date.now());
+    server = await serveReplies(
+      { batchcomplete: true },
+      { entities: {}, elements: [] },
+    );
+    server.dependencies.config.wikimediaRequestsPerMinute = 1;
+    await firestore.recursiveDelete(firestore.collection('rateLimits'));
+    await fetchExtracts(
+      server.dependencies,
+      ENGLISH_WIKIPEDIA,
+      ['Mill'],
+      'article',
+    );
+  });
+
+  afterEach(() => {
+    vi.useRealTimers();
+  });
+
+  test('no instance sends one to any Wikimedia API', async () => {
+    const [result] = await requestFromOtherInstance();
+
+    expect(result).toMatchObject({ reason: { code: 'sourcesUnavailable' } });
+    expect(server.userAgents).toHaveLength(1);
+  });
+
+  test('requests resume in the next minute', async () => {
+    await requestFromOtherInstance();
+    vi.setSystemTime(Date.now() + MINUTE_MS);
+
+    const [result] = await requestFromOtherInstance();
+
+    expect(result.status).toBe('fulfilled');
+  });
+
+  test('requests to Overpass continue', async () => {
+    await fetchElements(server.dependencies, '');
+
+    expect(server.userAgents).toHaveLength(2);
+  });
+});
+
 test('rejects an Overpass runtime error sent with HTTP 200', async () => {
   const { dependencies } = await serveReplies({
     elements: [],
@@ -98,6 +160,25 @@ test('rejects an Overpass runtime error sent with HTTP 200', async () => {
   await expect(fetchElements(dependencies, '')).rejects.toThrow(
     'runtime error',
   );
+});
+
+test('outlines a bridge with its linked and its unlinked way', async () => {
+  const elements = [{ wikidata: 'Q1' }, {}].map((links, index) => ({
+    type: 'way',
+    id: index + 1,
+    tags: { highway: 'primary', bridge: 'yes', name: 'Old Bridge', ...links },
+    center: { lat: 50, lon: 8.001 },
+    geometry: [index, index + 1].map((step) => ({
+      lat: 50,
+      lon: 8 + step / 1000,
+    })),
+  }));
+  const { dependencies } = await serveReplies({ elements });
+  const bounds = { south: 49.99, west: 7.99, north: 50.01, east: 8.01 };
+
+  const { sights } = await getMapFeatures(dependencies, bounds, () => 'query');
+
+  expect(sights.map(({ outline }) => outline.length)).toEqual([2]);
 });
 
 test('rejects a MediaWiki error sent with HTTP 200', async () => {

@@ -27,12 +27,17 @@ export const PUBLIC_PROVIDER_URLS: ProviderUrls = {
   vectorTiles: 'https://tiles.openfreemap.org/planet/latest/{z}/{x}/{y}.pbf',
 };
 
+/** Wikimedia's limit for a client with contact details, over all its APIs. */
+export const PUBLIC_WIKIMEDIA_REQUESTS_PER_MINUTE = 200;
+
 export interface Config {
   /** `${functionsBaseUrl}/${functionName}` reaches an HTTP function. */
   functionsBaseUrl: string;
   /** The operator's URL or email address, sent to providers in User-Agent. */
   operatorContact: string;
   providerUrls: ProviderUrls;
+  /** The limit for all instances together. */
+  wikimediaRequestsPerMinute: number;
   timeoutsMs: TimeoutsMs;
   /** The key of every HMAC: login codes, tile tokens, counter ids, hidden zones. */
   serverSecret: string;

@@ -8,7 +8,7 @@ export interface RateLimit {
   windowMs: number;
 }
 
-function getWindowEndMs({ windowMs }: RateLimit): number {
+function getWindowEndMs(windowMs: number): number {
   return (Math.floor(Date.now() / windowMs) + 1) * windowMs;
 }
 
@@ -26,29 +26,43 @@ function assertWithinLimit(
 
 /**
  * Counts one use of `key` in a fixed window that all instances share. The
- * increment precedes the read, so concurrent calls cannot exceed the limit and
+ * increment precedes the read, so concurrent calls cannot exceed a limit and
  * need no transaction. Only a keyed hash of `key` is stored.
  */
-export async function enforceRateLimit(
+export async function incrementCounter(
   { config, firestore }: Dependencies,
   key: string,
-  rateLimit: RateLimit,
-): Promise<void> {
-  const windowEndMs = getWindowEndMs(rateLimit);
+  windowMs: number,
+): Promise<{ count: number; windowEndMs: number }> {
+  const windowEndMs = getWindowEndMs(windowMs);
   const counter = firestore
     .collection('rateLimits')
     .doc(
       computeSignature(
         config,
         'rateLimit',
-        `${key}/${rateLimit.windowMs}/${windowEndMs}`,
+        `${key}/${windowMs}/${windowEndMs}`,
       ),
     );
   await counter.set(
     { count: FieldValue.increment(1), expiresAt: new Date(windowEndMs) },
     { merge: true },
   );
-  assertWithinLimit((await counter.get()).get('count'), rateLimit);
+  return { count: (await counter.get()).get('count'), windowEndMs };
+}
+
+/** Throws `rateLimited` when all instances together exceed `rateLimit` for `key`. */
+export async function enforceRateLimit(
+  dependencies: Dependencies,
+  key: string,
+  rateLimit: RateLimit,
+): Promise<void> {
+  const { count } = await incrementCounter(
+    dependencies,
+    key,
+    rateLimit.windowMs,
+  );
+  assertWithinLimit(count, rateLimit);
 }
 
 /**
@@ -64,7 +78,7 @@ export function createInstanceRateLimiter(
   return (key) => {
     if (Date.now() >= windowEndMs) {
       counts.clear();
-      windowEndMs = getWindowEndMs(rateLimit);
+      windowEndMs = getWindowEndMs(rateLimit.windowMs);
     }
     const count = (counts.get(key) ?? 0) + 1;
     counts.set(key, count);

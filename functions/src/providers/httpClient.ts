@@ -1,9 +1,10 @@
-import { ApiError, SECOND_MS } from '@hereabouts/contracts';
+import { ApiError, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { z } from 'zod';
 import type { Dependencies } from '../core/dependencies';
 import { createInstanceState } from '../core/instanceState';
+import { incrementCounter } from '../core/rateLimit';
 
 /** Overpass sends no `Retry-After` and requires a pause of this length. */
 const DEFAULT_BLOCK_SEC = 30;
@@ -64,6 +65,28 @@ async function assertNotBlocked(
   }
 }
 
+/** The block keeps further requests from writing to the counter. */
+async function enforceWikimediaLimit(
+  dependencies: Dependencies,
+  provider: Provider,
+): Promise<void> {
+  const maxCount = dependencies.config.wikimediaRequestsPerMinute;
+  const { count, windowEndMs } = await incrementCounter(
+    dependencies,
+    'provider/wikimedia',
+    MINUTE_MS,
+  );
+  if (count > maxCount) {
+    await getBlockReference(dependencies, provider).set({
+      expiresAt: new Date(windowEndMs),
+    });
+    throw new ProviderError(
+      provider,
+      `limit of ${maxCount} requests per minute exceeded`,
+    );
+  }
+}
+
 async function storeRequestedBlock(
   dependencies: Dependencies,
   provider: Provider,
@@ -116,6 +139,9 @@ function enqueueRequest(
   queues[provider] ??= pLimit(PROVIDERS[provider].concurrency);
   return queues[provider](async () => {
     await assertNotBlocked(dependencies, provider);
+    if (PROVIDERS[provider].quota === 'wikimedia') {
+      await enforceWikimediaLimit(dependencies, provider);
+    }
     const reply = await sendRequest(dependencies, request, signal);
     if (reply) {
       await storeRequestedBlock(dependencies, provider, reply.response);
