@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@notifee',
   '@react-navigation',
   '@?firebase',
+  '@sentry',
   '@shopify/flash-list',
   'mobx[^/]*',
   'p-limit',
