@@ -94,7 +94,10 @@ export function appendFacts(
       facts.filter(({ topic }) => topics.includes(topic)),
     );
   const draftWithContext = padDraft(CONTEXT_TOPICS);
-  return isLongEnough(draftWithContext)
+  const canBeEntered = !['memorial', 'artwork'].includes(
+    sources.place.category,
+  );
+  return isLongEnough(draftWithContext) || !canBeEntered
     ? draftWithContext
     : padDraft([...VISIT_TOPICS, ...CONTEXT_TOPICS]);
 }

@@ -9,13 +9,15 @@ import { findNameNoun } from '../names/findNameNoun';
 import { isType } from '../names/includesType';
 import { selectVariant } from '../selectVariant';
 import type { FactSentence } from './factSentence';
-import { describePlace, getTypeNoun, type FactContext } from './renderFact';
+import { describePlace, type FactContext } from './renderFact';
+import { getTypeNoun } from './typeNouns';
 
 const DISTANCE_STEP_M = 10;
 /** A closer neighbor is a part of the place, or has no clear direction. */
 const MIN_NEIGHBOR_DISTANCE_M = 15;
 /** A neighbor of importance 1 is worth this much more walking than one of 0. */
 const IMPORTANCE_DISTANCE_M = 600;
+const MIN_DETOUR_DISTANCE_M = 100;
 const DIRECTION_COUNT = 8;
 
 export function describeLocation({
@@ -30,7 +32,9 @@ export function describeLocation({
   const areaNames = [map.town, map.district ?? map.tags['addr:suburb']].map(
     (name = '') => (/\d/.test(name) ? '' : name),
   );
-  const [, town, district, street] = [place.name, ...areaNames, map.street]
+  // A road number, such as `A-5`, is not a street name.
+  const streetName = /\p{L}{3}/u.test(map.street ?? '') ? map.street : '';
+  const [, town, district, street] = [place.name, ...areaNames, streetName]
     .map((name) => cleanName(name ?? ''))
     .map((name, index, names) =>
       names.indexOf(name) === index ? name : undefined,
@@ -50,6 +54,11 @@ function isDescribable(place: Place, language: Language): boolean {
     (findNameNoun(name) !== undefined ||
       !isType(getTypeNoun(place, language), 'sight'))
   );
+}
+
+/** The listener may be standing on an island that the map has only as a point. */
+function maySurround(place: Place, language: Language): boolean {
+  return place.areaM2 === 0 && isType(getTypeNoun(place, language), 'island');
 }
 
 function getNeighborCostM({
@@ -76,10 +85,11 @@ export function describeNeighbors({
         neighbor.distanceM >= MIN_NEIGHBOR_DISTANCE_M &&
         neighbor.place.name !== map.street &&
         names.indexOf(names[index + 1]) === index + 1 &&
+        !maySurround(neighbor.place, language) &&
         isDescribable(neighbor.place, language),
     )
     .sort((first, second) => getNeighborCostM(first) - getNeighborCostM(second))
-    .slice(0, templates.neighbors.length)
+    .slice(0, templates.neighbors.length + 1)
     .flatMap((neighbor, index) => {
       const value = {
         description: describePlace(neighbor.place, language),
@@ -89,10 +99,14 @@ export function describeNeighbors({
           Math.round(((neighbor.bearingDeg + 360) / 360) * DIRECTION_COUNT) %
           DIRECTION_COUNT,
       };
-      return renderFact(
-        'neighbors',
-        selectVariant(templates.neighbors, place.id, index),
-        [{ value, source: map.source }],
-      );
+      const variants = [
+        ...templates.neighbors,
+        value.distanceM < MIN_DETOUR_DISTANCE_M
+          ? templates.closeNeighbor
+          : templates.distantNeighbor,
+      ];
+      return renderFact('neighbors', selectVariant(variants, place.id, index), [
+        { value, source: map.source },
+      ]);
     });
 }

@@ -58,7 +58,11 @@ function readSubjectNames(
     ...convertValues(localizedNames, cleanName).filter(
       ({ value }) => /^\p{Lu}/u.test(value) || findNameNoun(value),
     ),
-    ...otherNames.filter(({ value }) => PERSONAL_NAME.test(value)),
+    // A patron saint has a different name in each language.
+    ...otherNames.filter(
+      ({ value }) =>
+        sources.place.category !== 'worship' && PERSONAL_NAME.test(value),
+    ),
   ];
 }
 
@@ -225,7 +229,12 @@ export function describeNames({
     readNameTags(
       sources,
       ...keys.flatMap((key) => [`${key}:${sources.language}`, key]),
-    ).filter(({ value }) => isDistinctName(value, sources.place.name));
+    ).filter(
+      ({ value }) =>
+        isDistinctName(value, sources.place.name) &&
+        // A museum can carry the name of its building, which is a place too.
+        !sources.map?.neighbors.some(({ place }) => place.name === value),
+    );
   return [
     ...nameOrigins.slice(0, 1),
     ...renderFact(

@@ -307,3 +307,49 @@ test('names a creator once', () => {
 
   expect(listTexts('creator', { map })).toHaveLength(1);
 });
+
+test.each([
+  [20, /detour/],
+  [280, /close/],
+])('words a neighbor at %i m without %s', (distanceM, pattern) => {
+  const neighbors = ['North', 'East', 'South', 'West'].map((name) => ({
+    place: buildTypedPlace(`${name} Museum`, 'museum'),
+    distanceM,
+    bearingDeg: 0,
+  }));
+
+  expect(
+    listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }).join(),
+  ).not.toMatch(pattern);
+});
+
+test('does not call a road number a street', () => {
+  expect(
+    listTexts('location', { map: buildMapFacts({}, { street: 'A-5' }) }),
+  ).toEqual([]);
+});
+
+test('calls a church a chapel when its name does', () => {
+  expect(
+    listTexts('date', {
+      place: buildTypedPlace('Chapelle Sainte-Anne', 'church'),
+      map: buildMapFacts({ start_date: '1848' }),
+    }),
+  ).toEqual(['The chapel dates from 1848.']);
+});
+
+test.each([
+  ['material', 'Flood Stone', 'memorialStone', { material: 'stone' }],
+  ['purpose', 'Historisches Museum', 'museum', { museum: 'history' }],
+  ['appearance', 'Ruines Sainte-Anne', 'church', { ruins: 'yes' }],
+] as const)(
+  'omits the %s that the name or type of %s already gives',
+  (topic, name, type, tags) => {
+    expect(
+      listTexts(topic, {
+        place: buildTypedPlace(name, type),
+        map: buildMapFacts(tags),
+      }),
+    ).toEqual([]);
+  },
+);

@@ -1,6 +1,8 @@
 import type { PlaceSources } from '../../places/placeSources';
 import { listSourceDocuments } from '../createScript';
-import { includesType, isType } from '../names/includesType';
+import { TEMPLATES } from '../languages/templatesByLanguage';
+import { findNameNoun } from '../names/findNameNoun';
+import { includesType } from '../names/includesType';
 import { describeLocation, describeNeighbors } from './contextFacts';
 import type { FactSentence } from './factSentence';
 import {
@@ -20,9 +22,9 @@ import {
 import {
   createFactContext,
   describePlace,
-  getTypeNoun,
   type FactContext,
 } from './renderFact';
+import { getTypeNoun, isVagueType } from './typeNouns';
 
 function describeIdentity({
   sources,
@@ -37,8 +39,13 @@ function describeIdentity({
     templates.identity,
     listSourceDocuments(sources).map((source) => ({ value, source })),
   );
+  const { pronouns } = TEMPLATES[language];
+  const nameGender = findNameNoun(place.name)?.gender ?? type.gender;
+  // After `le Palacio Real, une demeure`, neither `il` nor `elle` sounds right.
+  const hasTwoGenders =
+    value.includes(', ') && pronouns[nameGender] !== pronouns[type.gender];
   // Once the type noun has been said, the next sentence can use its pronoun.
-  return includesType(value, type) && !isType(type, 'sight')
+  return includesType(value, type) && !isVagueType(type) && !hasTwoGenders
     ? facts.map((fact) => ({ ...fact, pronounText: fact.text }))
     : facts;
 }

@@ -17,7 +17,8 @@ import {
   readTerms,
   type SourcedValue,
 } from './readValues';
-import { getTypeNoun, type FactContext } from './renderFact';
+import type { FactContext } from './renderFact';
+import { getTypeNoun } from './typeNouns';
 
 /** Smaller values are unremarkable, and would need singular templates. */
 const MIN_MEASUREMENT = 2;
@@ -50,9 +51,10 @@ export function describePurpose({
     !listTerms(value, language).some((term) =>
       normalizeText(place.name).includes(term),
     );
-  const themes = readTerms(sources, 'museumTheme', 'museum').filter(
-    isAbsentFromName,
-  );
+  // The English tag value has a cognate in many names: `Historisches Museum`.
+  const themes = readTags(sources, 'museum').every(isAbsentFromName)
+    ? readTerms(sources, 'museumTheme', 'museum').filter(isAbsentFromName)
+    : [];
   return [
     ...renderFact(
       'religion',
@@ -77,6 +79,7 @@ export function describeDesign({
   templates,
   renderFact,
 }: FactContext): FactSentence[] {
+  const type = getTypeNoun(sources.place, sources.language);
   const styles = [
     ...readLabels(sources, PROPERTIES.architecturalStyle),
     ...readTerms(sources, 'style', 'building:architecture'),
@@ -84,7 +87,9 @@ export function describeDesign({
   const materials = [
     ...readLabels(sources, PROPERTIES.material),
     ...readTerms(sources, 'material', 'material', 'building:material'),
-  ];
+  ].filter(
+    ({ value }) => !type.noun.toLowerCase().endsWith(value.toLowerCase()),
+  );
   return [
     ...renderFact('style', templates.style, styles),
     ...renderFact(
@@ -144,8 +149,10 @@ export function describeSize({
       value >= MIN_MEASUREMENT &&
       ['building', 'castle', 'museum'].includes(place.category),
   );
-  // On a church, the tag often gives the height of the aisles without the towers.
-  const heightKeys = place.category === 'worship' ? [] : ['height'];
+  // The tag often leaves out a church's towers, and may be a bridge's clearance.
+  const heightKeys = ['worship', 'bridge'].includes(place.category)
+    ? []
+    : ['height'];
   return [
     ...renderFact(
       'height',
@@ -183,6 +190,9 @@ export function describeAppearance({
   templates,
   renderFact,
 }: FactContext): FactSentence[] {
+  const { name, localizedType } = sources.place;
+  // All five languages have this stem.
+  const isKnownRuin = /ruin/i.test(`${name} ${localizedType}`);
   const inscriptions = [
     ...renderFact(
       'appearance',
@@ -204,7 +214,7 @@ export function describeAppearance({
     ...renderFact(
       'appearance',
       templates.ruins,
-      readMatchingTags(sources, 'ruins', /^yes$/),
+      isKnownRuin ? [] : readMatchingTags(sources, 'ruins', /^yes$/),
     ),
     ...renderFact(
       'appearance',

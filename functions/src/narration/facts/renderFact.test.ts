@@ -18,6 +18,7 @@ test.each<NameCase>([
   ['en', 'Flood Memorial', 'memorial', 'the Flood Memorial'],
   ['en', 'Memorial Park', 'park', 'Memorial Park'],
   ['en', 'Marienkirche', 'church', 'the Marienkirche, a church'],
+  ['en', 'British Cemetery', 'cemetery', 'the British Cemetery'],
   ['nb', 'Louvre', 'museum', 'museet Louvre'],
   ['nb', 'Odéon', 'theatre', 'teatret Odéon'],
   ['de', 'Altes Rathaus', 'townHall', 'das Alte Rathaus'],
@@ -32,10 +33,28 @@ test.each<NameCase>([
 
 test.each<NameCase>([
   ['en', 'Musée du Sel', 'museum', 'the Musée du Sel'],
+  ['fr', 'Plaza Vieja', 'square', 'la Plaza Vieja'],
+  ['es', 'Pont Vieux', 'bridge', 'el Pont Vieux'],
   ['nb', 'Catedral Vieja', 'cathedral', 'Catedral Vieja'],
   ['de', 'Casa Azul', 'building', 'die Casa Azul'],
 ])('omits a redundant type in %s: %s', (language, name, type, expected) => {
   expect(describeName(language, name, type)).toBe(expected);
+});
+
+test.each<NameCase>([
+  ['en', 'Puente Viejo', 'sight', 'the Puente Viejo, a bridge'],
+  ['de', 'Château de Sel', 'castle', 'das Château de Sel, ein Schloss'],
+])(
+  'takes the type from the name in %s: %s',
+  (language, name, type, expected) => {
+    expect(describeName(language, name, type)).toBe(expected);
+  },
+);
+
+test('calls a place of an unknown type a sight', () => {
+  expect(describeName('en', 'Lune Bleue', 'sight')).toBe(
+    'a sight called Lune Bleue',
+  );
 });
 
 test('omits the subtitle of a name', () => {

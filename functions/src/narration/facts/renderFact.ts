@@ -1,18 +1,15 @@
 import { LANGUAGES, type Language, type Place } from '@hereabouts/contracts';
 import type { PlaceSources } from '../../places/placeSources';
-import {
-  capitalizeText,
-  findTypeNoun,
-  type TypeNoun,
-} from '../../places/placeTypes';
+import { capitalizeText, findTypeNoun } from '../../places/placeTypes';
 import type { Template, Templates } from '../languages/templates';
 import { TEMPLATES } from '../languages/templatesByLanguage';
 import { cleanName } from '../names/cleanName';
 import { findNameNoun, LEADING_ARTICLE } from '../names/findNameNoun';
-import { includesType, isType } from '../names/includesType';
+import { includesType } from '../names/includesType';
 import { selectVariant } from '../selectVariant';
 import type { FactSentence, FactTopic } from './factSentence';
 import type { SourcedValue } from './readValues';
+import { getSubjectNoun, getTypeNoun } from './typeNouns';
 
 /** What the functions that describe one kind of fact work with. */
 export interface FactContext {
@@ -24,13 +21,6 @@ export interface FactContext {
     template: Template<Value>,
     values: readonly SourcedValue<Value>[],
   ) => FactSentence[];
-}
-
-export function getTypeNoun(place: Place, language: Language): TypeNoun {
-  return (
-    findTypeNoun(place.localizedType, language) ??
-    TEMPLATES[language].genericNoun
-  );
 }
 
 export function describePlace(place: Place, language: Language): string {
@@ -55,10 +45,8 @@ function finishSentence(text: string): string {
 }
 
 export function createFactContext(sources: PlaceSources): FactContext {
-  const { sentences, pronouns, genericNoun, getDefiniteNoun } =
-    TEMPLATES[sources.language];
-  const type = getTypeNoun(sources.place, sources.language);
-  const noun = isType(type, 'sight') ? genericNoun : type;
+  const { sentences, pronouns, getDefiniteNoun } = TEMPLATES[sources.language];
+  const noun = getSubjectNoun(sources.place, sources.language);
   const { gender } = noun;
   return {
     sources,

@@ -86,6 +86,9 @@ export interface Templates {
     location: Template<Address>;
     /** Variants, which consecutive neighbors take in turn. */
     neighbors: Template<Neighbor>[];
+    /** One of these two is a further variant, depending on the distance. */
+    closeNeighbor: Template<Neighbor>;
+    distantNeighbor: Template<Neighbor>;
   };
 
   /** One wording of each, with any identity sentence, gives at least 60 words. */

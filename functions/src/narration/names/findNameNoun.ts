@@ -38,7 +38,7 @@ export function findNameNoun(name: string): NameNoun | undefined {
   if (LEADING_ARTICLE.test(name)) {
     return undefined;
   }
-  const romanceName = name.replace(/^gran(de?)? (?!vía)/i, '');
+  const romanceName = name.replace(/^(gran|grande?|real) (?!vía)/i, '');
   return (
     matchNoun(romanceName, 'fr', frenchNameNouns) ??
     matchNoun(romanceName, 'es', spanishNameNouns) ??

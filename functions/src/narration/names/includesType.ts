@@ -9,6 +9,7 @@ import { findNameNoun } from './findNameNoun';
 
 /** Shorter words of a type are prepositions: `lieu de culte`. */
 const MIN_NOUN_LENGTH = 4;
+const COGNATE_KEY_LENGTH = 3;
 
 /** Whether `name` already says what the place is, as `Flood Memorial` does. */
 export function includesType(name: string, { noun }: TypeNoun): boolean {
@@ -21,16 +22,24 @@ export function includesType(name: string, { noun }: TypeNoun): boolean {
   );
 }
 
-/** Equates `musée` with `museo`, and `cathédrale` with `katedral`. */
-function getCognateKey(word: string): string {
-  return normalizeText(word)
-    .replaceAll('c', 'k')
-    .replaceAll('th', 't')
-    .slice(0, MIN_NOUN_LENGTH);
+/** Equates `plaza` with `place` by its start, and `pont` with `puente` by its consonants. */
+function listCognateKeys(word: string): string[] {
+  const letters = normalizeText(word)
+    .replace(/ch?|qu/g, 'k')
+    .replace('th', 't');
+  return [letters, letters.replace(/[aeiou]/g, '').toUpperCase()]
+    .filter((key) => key.length >= COGNATE_KEY_LENGTH)
+    .map((key) => key.slice(0, COGNATE_KEY_LENGTH));
 }
 
+/** A French or Spanish name has its noun first, or after one adjective. */
 function includesCognate(name: string, { noun }: TypeNoun): boolean {
-  return listWords(name).map(getCognateKey).includes(getCognateKey(noun));
+  const words = listWords(name);
+  const nounKeys = listCognateKeys(noun);
+  const isGerman = findNameNoun(name)?.language === 'de';
+  return (isGerman ? words : words.slice(0, 2))
+    .flatMap(listCognateKeys)
+    .some((key) => nounKeys.includes(key));
 }
 
 export function isType({ noun }: TypeNoun, type: PlaceType): boolean {
@@ -44,8 +53,9 @@ export function isType({ noun }: TypeNoun, type: PlaceType): boolean {
 export function isTypeRedundant(name: string, type: TypeNoun): boolean {
   return (
     includesType(name, type) ||
-    isType(type, 'sight') ||
     (findNameNoun(name) !== undefined &&
-      (isType(type, 'building') || includesCognate(name, type)))
+      (isType(type, 'sight') ||
+        isType(type, 'building') ||
+        includesCognate(name, type)))
   );
 }

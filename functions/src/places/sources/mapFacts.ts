@@ -82,7 +82,7 @@ export function buildMapFacts(
     tags: feature?.tags ?? {},
     street: feature?.street,
     district,
-    town: town ?? feature?.tags['addr:city'],
+    town,
     neighbors: listNeighbors(place, cell),
   };
   const path =

@@ -11,19 +11,20 @@ export const germanNameNouns: [Gender, RegExp][] = [
     *halle, *mühle, *fabrik, *residenz, *wache, villa, *statue, *skulptur,
     *büste, *tafel, *stätte, *ruine, *anlage, *zeituhr, *insel, *treppe,
     *straße, *strasse, *gasse, *allee, *promenade, *chaussee, *altstadt,
-    *schlacht, *revolution, *flut`),
+    *warte, *siedlung, *schlacht, *revolution, *flut`),
   ],
   [
     'masculine',
     createPrefixPattern(`dom, *tempel, *palast, *turm, *brunnen, *bahnhof,
     *friedhof, *garten, *park, *platz, *markt, *weg, *damm, *graben, *hafen,
-    *bogen, gedenkstein, stolperstein, *weltkrieg, krieg, *aufstand,
+    ring, *bogen, gedenkstein, stolperstein, *weltkrieg, krieg, *aufstand,
     holocaust`),
   ],
   [
     'neuter',
     createPrefixPattern(`*museum, *haus, *gebäude, *schloss, *kloster, *theater,
     *denkmal, *ehrenmal, *mahnmal, *grabmal, *standbild, *forum, *zentrum,
-    *stadion, *kreuz, *ufer, *viertel, tor, *stadttor, *hochwasser`),
+    *stadion, *kreuz, *ufer, *viertel, tor, *stadttor, *palais, *kabinett,
+    *gefängnis, mausoleum, planetarium, *hochwasser`),
   ],
 ];

@@ -70,7 +70,7 @@ export const germanTemplates: Templates = {
     capacity: ({ text }, count) =>
       `${text} bietet Platz für ${count} Menschen.`,
     areaHectares: ({ text }, area) => `${text} ist rund ${area} Hektar groß.`,
-    floorCount: (_, count) => `Der Bau hat ${count} oberirdische Geschosse.`,
+    floorCount: (_, count) => `Das Gebäude ist ${count} Geschosse hoch.`,
     roofShape: (_, roof) => [
       `Wenn du nach oben schaust, siehst du ${roof}.`,
       `Heb einmal den Blick, dann erkennst du ${roof}.`,
@@ -117,12 +117,12 @@ export const germanTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Gehst du in ${DIRECTIONS[directionIndex]}e Richtung, folgt nach rund ${distanceM} Metern ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Falls du Zeit für einen Abstecher hast: Ungefähr ${distanceM} Meter ${DIRECTIONS[directionIndex]} erwartet dich ${description}.`,
-      (_, { description, distanceM, directionIndex }) =>
-        `Nur einen kurzen Fußweg entfernt, rund ${distanceM} Meter ${DIRECTIONS[directionIndex]}, ist ${description}.`,
-      (_, { description, distanceM, directionIndex }) =>
-        `Ganz in der Nähe, etwa ${distanceM} Meter weiter ${DIRECTIONS[directionIndex]}, findet sich ${description}.`,
+        `Rund ${distanceM} Meter entfernt, in ${DIRECTIONS[directionIndex]}er Richtung, ist ${description}.`,
     ],
+    closeNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `Ganz in der Nähe, etwa ${distanceM} Meter weiter ${DIRECTIONS[directionIndex]}, findet sich ${description}.`,
+    distantNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `Falls du Zeit für einen Abstecher hast: Ungefähr ${distanceM} Meter ${DIRECTIONS[directionIndex]} erwartet dich ${description}.`,
   },
 
   closing: {
@@ -135,10 +135,10 @@ export const germanTemplates: Templates = {
       'Mehr als das weiß ich über diesen Ort und seine Geschichte bisher nicht.',
     ],
     formatLinks: (provider) => [
-      `Nachlesen kannst du bei ${provider}, und den Link dazu findest du unter „Quellen“.`,
+      `Mehr über diesen Ort steht bei ${provider}, und den Link findest du unter „Quellen“.`,
     ],
     formatForeignLinks: (provider, languageName) => [
-      `Bei ${provider} steht mehr dazu auf ${languageName}, und den Link findest du unter „Quellen“.`,
+      `Bei ${provider} steht noch mehr auf ${languageName}, und den Link findest du unter „Quellen“.`,
       `Wenn du ${languageName} lesen kannst, führt dich der Link unter „Quellen“ weiter zu ${provider}.`,
       `Auf ${languageName} hat ${provider} noch mehr zu erzählen, und der Link steht unter „Quellen“.`,
     ],

@@ -15,6 +15,10 @@ const NOUN_WITH_ARTICLE = createWordPattern(
   mosque, war, battle, revolution, uprising, siege, treaty, flood, victims,
   holocaust, pyramid, obelisk`,
 );
+const ADJECTIVE_WITH_ARTICLE = createPrefixPattern(`royal, imperial, national,
+  former, old, new church, new palace, new town, great, federal, municipal,
+  british, english, french, german, spanish, dutch, american, russian, chinese,
+  japanese, jewish, roman, soviet, protestant`);
 const SUFFIX_WITHOUT_ARTICLE = /\b(park|island|street|square|hill|station)$/i;
 const PREFIX_WITHOUT_ARTICLE = createPrefixPattern(
   'the, st, saint, port, world war',
@@ -36,7 +40,9 @@ export function addIndefiniteArticle(phrase: string): string {
 
 export function addNameArticle(name: string): string {
   const hasArticle =
-    (NOUN_WITH_ARTICLE.test(name) || findNameNoun(name)) &&
+    (NOUN_WITH_ARTICLE.test(name) ||
+      ADJECTIVE_WITH_ARTICLE.test(name) ||
+      findNameNoun(name)) &&
     !PREFIX_WITHOUT_ARTICLE.test(name) &&
     !SUFFIX_WITHOUT_ARTICLE.test(name);
   return hasArticle ? `the ${name}` : name;
@@ -54,7 +60,7 @@ export function describePlace(
   if (isTypeRedundant(name, type)) {
     return definiteName;
   }
-  const participle = TITLED_NOUN.test(type.noun) ? 'titled' : 'named';
+  const participle = TITLED_NOUN.test(type.noun) ? 'titled' : 'called';
   return definiteName === name
     ? `${indefiniteNoun} ${participle} ${name}`
     : `${definiteName}, ${indefiniteNoun}`;

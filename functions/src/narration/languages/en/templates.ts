@@ -70,8 +70,7 @@ export const englishTemplates: Templates = {
       `Look up, and you will see that it has ${roof}.`,
       `If you raise your eyes, you can see ${roof}.`,
     ],
-    bridgeStructure: ({ text }, structure) =>
-      `${text} is built as ${structure}.`,
+    bridgeStructure: (_, structure) => `By design, it is ${structure}.`,
     ruins: () => 'Today only ruins remain.',
     inscription: () => [
       'Take a closer look, and you will find an inscription.',
@@ -112,12 +111,12 @@ export const englishTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Head ${DIRECTIONS[directionIndex]} from here for some ${distanceM} metres, and you come to ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `If you have time for a detour, roughly ${distanceM} metres to the ${DIRECTIONS[directionIndex]} you will find ${description}.`,
-      (_, { description, distanceM, directionIndex }) =>
-        `A short walk away, around ${distanceM} metres to the ${DIRECTIONS[directionIndex]}, is ${description}.`,
-      (_, { description, distanceM, directionIndex }) =>
         `From this spot, it is only about ${distanceM} metres ${DIRECTIONS[directionIndex]} to ${description}.`,
     ],
+    closeNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `Very close by, around ${distanceM} metres to the ${DIRECTIONS[directionIndex]}, is ${description}.`,
+    distantNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `If you have time for a detour, roughly ${distanceM} metres to the ${DIRECTIONS[directionIndex]} you will find ${description}.`,
   },
 
   closing: {
@@ -130,10 +129,10 @@ export const englishTemplates: Templates = {
       'So far, I know no more than this about the place and its story.',
     ],
     formatLinks: (provider) => [
-      `You can read about it on ${provider}, and the link is under Sources.`,
+      `You can read about this place on ${provider}, and the link is under Sources.`,
     ],
     formatForeignLinks: (provider, languageName) => [
-      `There is more about it in ${languageName} on ${provider}, with a link under Sources.`,
+      `There is more about this place in ${languageName} on ${provider}, with a link under Sources.`,
       `If you can read ${languageName}, the link under Sources takes you to more on ${provider}.`,
       `${provider} has more to say in ${languageName}, and you will find the link under Sources.`,
     ],

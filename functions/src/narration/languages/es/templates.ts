@@ -126,12 +126,12 @@ export const spanishTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Si caminas unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, llegarás ${prependA(description)}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Si tienes tiempo para un desvío, a unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]} está ${description}.`,
-      (_, { description, distanceM, directionIndex }) =>
-        `Muy cerca, a unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, puedes ver ${description}.`,
-      (_, { description, distanceM, directionIndex }) =>
         `Basta con andar unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]} para encontrar ${description}.`,
     ],
+    closeNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `Muy cerca, a unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, puedes ver ${description}.`,
+    distantNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `Si tienes tiempo para un desvío, a unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]} está ${description}.`,
   },
 
   closing: {
@@ -144,7 +144,7 @@ export const spanishTemplates: Templates = {
       'De momento no sé nada más acerca de este lugar ni de su historia.',
     ],
     formatLinks: (provider) => [
-      `${provider} le dedica un texto, y encontrarás el enlace en la lista de fuentes.`,
+      `${provider} tiene un texto sobre este lugar, y encontrarás el enlace en la lista de fuentes.`,
     ],
     formatForeignLinks: (provider, languageName) => [
       `${provider} cuenta más en ${languageName}, y encontrarás el enlace en la lista de fuentes.`,

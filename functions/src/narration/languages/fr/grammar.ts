@@ -76,7 +76,7 @@ export function formatArea(name: string): string {
 export function formatDistrict(district: string): string {
   return DISTRICT_NOUN.test(district)
     ? `dans ${formatArea(district)}`
-    : `dans le quartier ${district}`;
+    : `dans le quartier ${/^(Saint|Les? )/.test(district) ? district : prependDe(district)}`;
 }
 
 function formatUnit({ unit, value }: SinglePeriod): string {

@@ -15,7 +15,8 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     passerelle, île, rue, ruelle, avenue, allée, impasse, place, cour, route,
     promenade, cité, rotonde, montée, nouvelle, esplanade, rampe, guerre,
     bataille, révolution, libération, résistance, inondation, crue, ancienne,
-    petite, vieille, première, seconde, opéra`),
+    petite, vieille, première, seconde, opéra, université, salle, piscine,
+    collégiale, citadelle, caserne, grotte, manufacture`),
   ],
   [
     'masculine',
@@ -24,6 +25,8 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     arc, obélisque, mémorial, monument, buste, tombeau, moulin, jardin, parc,
     square, cimetière, marché, centre, boulevard, quai, passage, chemin, cours,
     parvis, port, escalier, muséum, espace, casino, donjon, nouveau, quartier,
-    traité, ancien, petit, vieux, hôpital`),
+    traité, ancien, petit, vieux, hôpital, temple, atelier, presbytère,
+    laboratoire, immeuble, manoir, prieuré, lavoir, phare, panthéon,
+    observatoire, beffroi, monastère, viaduc`),
   ],
 ];

@@ -23,6 +23,10 @@ const DIRECTIONS = [
   'le nord-ouest',
 ];
 
+function formatProvider(provider: string): string {
+  return provider.replace('Wikipedia', 'Wikipédia');
+}
+
 export const frenchTemplates: Templates = {
   terms: frenchTerms,
   pronouns: { masculine: 'il', feminine: 'elle', neuter: 'il' },
@@ -131,12 +135,12 @@ export const frenchTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `En marchant quelque ${distanceM} mètres vers ${DIRECTIONS[directionIndex]}, vous rejoindrez ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Si vous avez le temps, un détour de ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]} vous fera découvrir ${description}.`,
-      (_, { description, distanceM, directionIndex }) =>
-        `Tout près, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous pourrez voir ${description}.`,
-      (_, { description, distanceM, directionIndex }) =>
         `Il suffit de faire environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour trouver ${description}.`,
     ],
+    closeNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `Tout près, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous pourrez voir ${description}.`,
+    distantNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `Si vous avez le temps, un détour de ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]} vous fera découvrir ${description}.`,
   },
 
   closing: {
@@ -149,12 +153,12 @@ export const frenchTemplates: Templates = {
       'À ce jour, je n’en sais pas plus sur ce lieu et son histoire.',
     ],
     formatLinks: (provider) => [
-      `${provider} lui consacre un texte, dont le lien figure dans la liste des sources.`,
+      `${formatProvider(provider)} consacre un texte à ce lieu, et le lien figure dans les sources.`,
     ],
     formatForeignLinks: (provider, languageName) => [
-      `${provider} en dit plus en ${languageName}, et le lien figure dans les sources.`,
-      `Pour en lire davantage en ${languageName}, suivez le lien vers ${provider} dans les sources.`,
-      `Un texte en ${languageName} vous attend sur ${provider}, avec un lien dans les sources.`,
+      `${formatProvider(provider)} en dit plus en ${languageName}, et le lien figure dans les sources.`,
+      `Pour en lire davantage en ${languageName}, suivez le lien vers ${formatProvider(provider)} dans les sources.`,
+      `Un texte en ${languageName} vous attend sur ${formatProvider(provider)}, avec un lien dans les sources.`,
     ],
     farewells: [
       'Prenez le temps de regarder autour de vous avant de poursuivre votre chemin.',

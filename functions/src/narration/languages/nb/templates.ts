@@ -101,12 +101,12 @@ export const norwegianTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Går du rundt ${distanceM} meter mot ${DIRECTIONS[directionIndex]} herfra, kommer du til ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Hvis du har tid til en liten avstikker, finner du ${description} cirka ${distanceM} meter mot ${DIRECTIONS[directionIndex]}.`,
-      (_, { description, distanceM, directionIndex }) =>
-        `Bare en kort spasertur unna, rundt ${distanceM} meter mot ${DIRECTIONS[directionIndex]}, har du ${description}.`,
-      (_, { description, distanceM, directionIndex }) =>
         `Herfra er det ikke mer enn omtrent ${distanceM} meter mot ${DIRECTIONS[directionIndex]} til ${description}.`,
     ],
+    closeNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `Like i nærheten, rundt ${distanceM} meter mot ${DIRECTIONS[directionIndex]}, har du ${description}.`,
+    distantNeighbor: (_, { description, distanceM, directionIndex }) =>
+      `Hvis du har tid til en liten avstikker, finner du ${description} cirka ${distanceM} meter mot ${DIRECTIONS[directionIndex]}.`,
   },
 
   closing: {

@@ -1,0 +1,70 @@
+import {
+  LANGUAGES,
+  normalizeText,
+  type Language,
+  type Place,
+} from '@hereabouts/contracts';
+import {
+  findTypeNoun,
+  getLocalizedType,
+  type PlaceType,
+  type TypeNoun,
+} from '../../places/placeTypes';
+import { TEMPLATES } from '../languages/templatesByLanguage';
+import { isType } from '../names/includesType';
+
+/** A general type of the map, with the types that a name can reveal instead. */
+const SPECIFIC_TYPES: [PlaceType, PlaceType[]][] = [
+  ['church', ['chapel', 'basilica']],
+  ['park', ['garden']],
+  ['monument', ['fountain']],
+  ['artwork', ['fountain']],
+  ['sight', ['bridge', 'fountain', 'square', 'garden', 'tower', 'island']],
+];
+/** German and Norwegian call only a fortified castle a `Burg` or a `borg`. */
+const RESIDENCE_NOUN = /\b(chateau|palais|palacio)\b|schloss/;
+
+function getNoun(type: PlaceType, language: Language): TypeNoun {
+  return (
+    findTypeNoun(getLocalizedType(type, language), language) ??
+    TEMPLATES[language].genericNoun
+  );
+}
+
+function hasTypeInName(name: string, type: PlaceType): boolean {
+  const words = normalizeText(name).split(' ');
+  return LANGUAGES.map((language) => getLocalizedType(type, language))
+    .map(normalizeText)
+    .some((noun) => noun === words[0] || words.at(-1)?.endsWith(noun));
+}
+
+export function getTypeNoun(place: Place, language: Language): TypeNoun {
+  const noun = findTypeNoun(place.localizedType, language);
+  if (!noun) {
+    return TEMPLATES[language].genericNoun;
+  }
+  if (
+    isType(noun, 'castle') &&
+    ['de', 'nb'].includes(language) &&
+    RESIDENCE_NOUN.test(normalizeText(place.name))
+  ) {
+    return getNoun('palace', language);
+  }
+  const specificType = SPECIFIC_TYPES.filter(([type]) => isType(noun, type))
+    .flatMap(([, types]) => types)
+    .find((type) => hasTypeInName(place.name, type));
+  return specificType ? getNoun(specificType, language) : noun;
+}
+
+export function isVagueType(type: TypeNoun): boolean {
+  return isType(type, 'sight') || isType(type, 'historicSite');
+}
+
+/** The noun by which sentences after the first refer to the place. */
+export function getSubjectNoun(place: Place, language: Language): TypeNoun {
+  const type = getTypeNoun(place, language);
+  if (isType(type, 'historicBuilding')) {
+    return getNoun('building', language);
+  }
+  return isVagueType(type) ? TEMPLATES[language].genericNoun : type;
+}
