@@ -88,7 +88,7 @@ function listChapters(candidates: readonly Candidate[]): Candidate[][] {
 
 /**
  * Appends at most one part per chapter to `previousParts`. A chapter that is
- * too short for a part joins the next one.
+ * too short for a part joins the next one, but the rest of a used one does not.
  */
 function appendParts(
   previousParts: readonly Part[],
@@ -108,6 +108,11 @@ function appendParts(
     const part = composePart(pool, sources);
     if (part) {
       parts.push(part);
+    }
+    if (
+      part ||
+      chapter.some((candidate) => usedCandidates.includes(candidate))
+    ) {
       pool = [];
     }
   }

@@ -113,6 +113,26 @@ describe('a place with an article', () => {
     expect(text.match(/1620/g)).toHaveLength(1);
   });
 
+  test('claims a record once', () => {
+    const text = composeArticleText(
+      DETAILS[2],
+      DETAILS[1],
+      'The mill has long been the oldest of its kind.',
+    );
+
+    expect(text.match(/oldest/g)).toHaveLength(1);
+  });
+
+  test('tells what there is to see after the story', () => {
+    expect(
+      composeArticleText(
+        DETAILS[5],
+        '== Exterior ==',
+        'The mill has a marble statue from 1700.',
+      ),
+    ).toMatch(/1944.*1700/);
+  });
+
   test('tells early history before the later events of the introduction', () => {
     expect(composeArticleText(DETAILS[5], '== History ==', DETAILS[0])).toMatch(
       /1620.*1944/,

@@ -4,7 +4,7 @@ import { composePlaceScript } from './composePlaceScript';
 import type { Script } from './script';
 
 /** Raising this rebuilds every cached episode that no reviewer has changed. */
-export const GENERATOR_VERSION = 1;
+export const GENERATOR_VERSION = 2;
 
 /** Returns at most one script for a place, and one per part for an area. */
 export function composeScripts(sources: PlaceSources): Script[] {

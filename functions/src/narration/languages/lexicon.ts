@@ -2,16 +2,24 @@
 export interface Lexicon {
   /** Lowercase abbreviations, without the final dot, that end no sentence. */
   abbreviations: readonly string[];
-  /** Whether a capital can follow an ordinal's dot: `19. Jahrhundert`. */
-  hasCapitalAfterOrdinal: boolean;
+  /** If so, a capital can follow an ordinal's dot: `19. Jahrhundert`. */
+  capitalizesNouns: boolean;
+  /** The lowercase letters beyond `a-z` in its own words and its loanwords. */
+  accentedLetters: string;
   /** Function words, which are capitalized only at the start of a sentence. */
   functionWords: readonly string[];
   /** Frequent finite verbs. A caption or a list item has none. */
   finiteVerb: RegExp;
   /** Regular verb endings. They also match participles and some nouns. */
   inflectedVerb: RegExp;
+  /** Pronouns and adverbs that a verb follows. */
+  wordsBeforeVerb: readonly string[];
+  /** Words that often follow a verb, and rarely a noun. */
+  wordsAfterVerb: readonly string[];
   pastVerb: RegExp;
   relativePronoun: RegExp;
+  /** An article without its noun, or a new sentence without a full stop before it. */
+  brokenText: RegExp;
   /** Starts a trailing clause that a sentence is complete without. */
   optionalClausePrefix: RegExp;
   /** Starts a sentence whose first clause is not its main clause. */
@@ -35,19 +43,30 @@ export interface Lexicon {
   backReference: RegExp;
   /** Refers to an earlier sentence unless the place is mentioned before it. */
   pronoun: RegExp;
+  /** Pronouns that stand for a person as well as for a thing. */
+  personalPronouns: readonly string[];
   /** Starts a sentence whose subject is a pronoun for a thing. */
   pronounSubjectPrefix: RegExp;
   /** Articles and their contractions, which never precede a surname. */
   determiners: readonly string[];
-  /** Nouns by which an article can refer to its place. */
-  placeNouns: readonly string[];
-  /** The word list of the definite forms of one of `placeNouns`. */
+  /** Nouns by which an article can refer to its building or monument. */
+  structureNouns: readonly string[];
+  /** The same for a place that contains buildings and monuments. */
+  openPlaceNouns: readonly string[];
+  /** Buildings and people that a listener does not know without an introduction. */
+  introducedNouns: readonly string[];
+  /** The word list of the definite forms of a noun. */
   listDefiniteForms: (noun: string) => string;
   /** The word list of phrases that mean any place, or a part of it. */
   selfReferences: string;
 
+  /** Says where its subject is. */
+  locationVerb: RegExp;
+  /** Says that something is a protected monument. */
+  heritagePhrase: RegExp;
   storyPhrase: RegExp;
   sightPhrase: RegExp;
+  superlative: RegExp;
   surprisePhrase: RegExp;
   /** Administration, statistics, business and street surveys. */
   lowInterestPhrase: RegExp;

@@ -5,17 +5,30 @@ import type { ArticleSentence } from '../text/parseArticle';
 export const ROLES = ['story', 'sight', 'surprise'] as const;
 export type Role = (typeof ROLES)[number];
 
+export interface MaskedSentence extends ArticleSentence {
+  /** The sentence before it was shortened to `text`. */
+  fullText: string;
+  /** `text` with `PLACE_TOKEN` for each mention of the place. */
+  maskedText: string;
+  /** Whether its subject is the name of something else. */
+  isDigression: boolean;
+}
+
 /** A sentence of an article or a travel guide that an episode may use. */
-export interface Candidate extends ArticleSentence, SourcedSentence {
+export interface Candidate extends MaskedSentence, SourcedSentence {
   /** Whether it is the sentence that says what the place is. */
   isDefinition: boolean;
   /** The year that it states, or in the past tense the one of its section. */
   year: number | undefined;
+  /** An episode has one sentence per topic: `location`, `heritage`, `oldest`. */
+  topics: string[];
   roles: Role[];
   score: number;
   /** Every sentence that must be spoken first, including indirect ones. */
   dependencies: Candidate[];
   terms: Set<string>;
+  /** The full names of people and other places. */
+  names: string[];
 }
 
 /** Later paragraphs before a heading are the body of an unstructured article. */
@@ -41,6 +54,19 @@ export function isNextSentence(
   return (
     first.paragraphIndex === second.paragraphIndex &&
     first.sentenceIndex + 1 === second.sentenceIndex
+  );
+}
+
+/** Whether `second` is the next sentence, or opens the next paragraph. */
+export function isAdjacent(
+  first: ArticleSentence,
+  second: ArticleSentence,
+): boolean {
+  return (
+    first.headings === second.headings &&
+    (isNextSentence(first, second) ||
+      (second.sentenceIndex === 0 &&
+        first.paragraphIndex + 1 === second.paragraphIndex))
   );
 }
 

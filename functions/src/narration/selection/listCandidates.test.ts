@@ -90,3 +90,47 @@ test('a description does not take the year of its section', () => {
     getLastCandidate('== Design ==', CONTEXT, 'The mill has two wheels.').year,
   ).toBeUndefined();
 });
+
+test('a definite noun depends on the sentence that introduces it', () => {
+  const introduction = 'The mill was part of an abbey in 1200.';
+
+  expect(
+    getLastCandidate(introduction, CONTEXT, 'The mill is older than the abbey.')
+      .dependencies,
+  ).toMatchObject([{ text: introduction }]);
+});
+
+test('a common noun after another named subject depends on that sentence', () => {
+  const digression = 'The Wendham Works is a rival further down the river.';
+
+  expect(
+    getLastCandidate(`${digression} The mill has two wheels.`).dependencies,
+  ).toMatchObject([{ text: digression }]);
+});
+
+test('a pronoun that opens a paragraph of the introduction needs only the definition', () => {
+  expect(
+    getLastCandidate('The {broken} sentence is here.', 'It has two wheels.')
+      .dependencies,
+  ).toMatchObject([{ text: DEFINITION }]);
+});
+
+test('a pronoun skips the sentences that have the place as their subject', () => {
+  expect(
+    getLastCandidate('The mill is damp. It has a loft.').dependencies,
+  ).toMatchObject([{ text: DEFINITION }]);
+});
+
+test.each([
+  ['where the place is', 'The mill is located in the north of the town.'],
+  ['exact dimensions', 'The mill is 12.45 m long and 8.12 m wide.'],
+])('a sentence that only gives %s has a negative score', (_, text) => {
+  expect(getLastCandidate(`${CONTEXT} ${text}`).score).toBeLessThan(0);
+});
+
+test.each([
+  ['a sentence without a verb', 'On the spot where the first mill stood.'],
+  ['a temporary closure', 'The mill is currently closed.'],
+])('omits %s', (_, text) => {
+  expect(getLastCandidate(text).text).toBe(DEFINITION);
+});

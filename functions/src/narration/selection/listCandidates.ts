@@ -1,126 +1,80 @@
-import type { Language } from '@hereabouts/contracts';
 import type { PlaceSources, SourceDocument } from '../../places/placeSources';
 import { LEXICONS } from '../languages/lexicons';
+import { isFragment } from '../text/isFragment';
 import { parseArticle, type ArticleSentence } from '../text/parseArticle';
-import { listWords } from '../text/words';
-import { findAntecedent, isSelfContained } from './antecedents';
 import type { Candidate } from './candidate';
+import { createDependencyFinder } from './createDependencyFinder';
 import { findDefinition, findListingDefinition } from './findDefinition';
 import { findYear, listSentenceYears } from './findYear';
-import { createPlaceMasker } from './placeMentions';
-import { hasHistorySummary, listRoles, scoreSentence } from './scoreSentence';
-import { shortenSentence } from './shortenSentence';
-import { mapSurnameIntroductions } from './surnames';
-import { listTerms } from './terms';
-
-/** A longer chain of dependent sentences would fill an episode by itself. */
-const MAX_DEPENDENCY_COUNT = 6;
-/** Cleaning removes the parenthesis that introduces such an acronym. */
-const BRACKETED_ACRONYM =
-  /(?<=\()[A-Z]{2,5}(?=[,;])|\b[A-Z]{2,5}(?<!\b[IVX]+)(?=\))/g;
-
-/** Returns undefined for a sentence that no episode should contain. */
-function findNarratedText(
-  { text, headings }: ArticleSentence,
-  unexplainedAcronyms: ReadonlySet<string>,
-  language: Language,
-): string | undefined {
-  const { offTopicHeading, offTopicPhrase } = LEXICONS[language];
-  if (headings.some((heading) => offTopicHeading.test(heading))) {
-    return undefined;
-  }
-  const shortText = shortenSentence(text, language);
-  return shortText &&
-    !offTopicPhrase.test(shortText) &&
-    !listWords(shortText).some((word) => unexplainedAcronyms.has(word))
-    ? shortText
-    : undefined;
-}
-
-/** Returns undefined when an antecedent is not a candidate. */
-function resolveDependencies(
-  antecedents: readonly (Candidate | undefined)[],
-): Candidate[] | undefined {
-  if (!antecedents.every((antecedent) => antecedent !== undefined)) {
-    return undefined;
-  }
-  const dependencies = new Set(
-    antecedents.flatMap((antecedent) => [
-      ...antecedent.dependencies,
-      antecedent,
-    ]),
-  );
-  return dependencies.size <= MAX_DEPENDENCY_COUNT
-    ? [...dependencies]
-    : undefined;
-}
+import { isNarratable, listUnexplainedAcronyms } from './isNarratable';
+import { maskSentences } from './maskSentences';
+import {
+  hasHistorySummary,
+  listRoles,
+  listTopics,
+  scoreSentence,
+} from './scoreSentence';
+import { listFullNames, listTerms } from './terms';
 
 function listSourceCandidates(
   source: SourceDocument,
-  { place, language }: PlaceSources,
+  sources: PlaceSources,
 ): Candidate[] {
+  const { place, language } = sources;
   const lexicon = LEXICONS[language];
+  const isArea = place.category === 'area';
+  const isListing = source.kind === 'travelGuide' && !isArea;
   const allSentences = parseArticle(source.extract, language);
-  const isListing = source.kind === 'travelGuide' && place.category !== 'area';
   const definition = isListing
     ? findListingDefinition(allSentences, place.name)
     : findDefinition(allSentences, source.title, language);
-  const sentences = allSentences.slice(
-    definition ? allSentences.indexOf(definition) : 0,
+  const definitionText = definition?.text ?? '';
+  const sentences = maskSentences(
+    allSentences.slice(definition ? allSentences.indexOf(definition) : 0),
+    definitionText,
+    sources,
   );
-  const maskPlace = createPlaceMasker(place, definition?.text ?? '', language);
-  const acronyms = new Set(
-    source.extract
-      .match(BRACKETED_ACRONYM)
-      ?.filter((acronym) => !definition?.text.includes(acronym)),
-  );
-  const introductions = mapSurnameIntroductions(sentences, lexicon);
-  // An area has further parts for the details of its history.
-  const isHistorySummarized =
-    place.category !== 'area' && hasHistorySummary(sentences);
+  const acronyms = listUnexplainedAcronyms(source.extract, definitionText);
   const years = listSentenceYears(sentences);
+  // An area has further parts for the details of its history.
+  const isHistorySummarized = !isArea && hasHistorySummary(sentences);
 
   const candidates = new Map<ArticleSentence, Candidate>();
+  const findDependencies = createDependencyFinder(sentences, sources);
   for (const [index, sentence] of sentences.entries()) {
-    const text = findNarratedText(sentence, acronyms, language);
-    if (!text) {
+    const { text, maskedText } = sentence;
+    const isDefinition = index === 0 && definition !== undefined;
+    // A listing is written in notes, which need no verb.
+    if (
+      !isNarratable(sentence, acronyms, lexicon) ||
+      (!isListing && isFragment(text, lexicon))
+    ) {
       continue;
     }
-    const maskedText = maskPlace(text);
-    const isIndependent =
-      sentence === definition ||
-      (isListing && index === 0) ||
-      isSelfContained(sentences, index, maskedText, place, lexicon);
-    const antecedents = (introductions.get(sentence) ?? []).map((fullName) => {
-      const candidate = candidates.get(fullName.sentence);
-      // Shortening may have cut the name.
-      return candidate?.text.includes(fullName.word) ? candidate : undefined;
-    });
-    if (!isIndependent) {
-      const antecedent = findAntecedent(sentences, index, lexicon);
-      antecedents.push(antecedent && candidates.get(antecedent));
-    }
-    const dependencies = resolveDependencies(antecedents);
+    const dependencies =
+      isDefinition || (isListing && index === 0)
+        ? []
+        : findDependencies(index, candidates);
     if (dependencies) {
       candidates.set(sentence, {
         ...sentence,
-        text,
         source,
-        isDefinition: sentence === definition,
+        isDefinition,
         // A description in the present tense is not part of the chronology.
         year:
           findYear(text) || lexicon.pastVerb.test(text)
             ? years[index]
             : undefined,
+        topics: listTopics(maskedText, lexicon),
         roles: listRoles(maskedText, lexicon),
         score: scoreSentence(
-          { ...sentence, text },
-          maskedText,
-          isHistorySummarized,
+          sentence,
+          { isHistorySummarized, isArea },
           lexicon,
         ),
         dependencies,
         terms: new Set(listTerms(maskedText, language)),
+        names: listFullNames(maskedText),
       });
     }
   }

@@ -32,19 +32,22 @@ function listPassages(candidates: readonly Candidate[]): Passage[] {
 /**
  * An introduction runs up to the present, and the history section starts over.
  * This moves each dated passage of a section before the first passage of the
- * introduction with a later year. The first passage stays first.
+ * introduction with a later year. The first passage stays first, and
+ * what there is to see stays after the story.
  */
 export function orderCandidates(candidates: readonly Candidate[]): Candidate[] {
   const orderedPassages: Passage[] = [];
   for (const passage of listPassages(candidates)) {
     const {
       year = Infinity,
-      candidates: [{ section }],
+      candidates: [{ section, roles }],
     } = passage;
     const laterIndex = orderedPassages.findIndex(
       (other, index) =>
         index > 0 &&
-        other.candidates[0].section !== section &&
+        section !== '' &&
+        !roles.includes('sight') &&
+        other.candidates[0].section === '' &&
         (other.year ?? -Infinity) > year,
     );
     orderedPassages.splice(

@@ -28,15 +28,24 @@ function createNamePattern(names: readonly string[]): RegExp {
   );
 }
 
-/**
- * Creates a function that replaces each mention of `place` with `PLACE_TOKEN`:
- * its name, its name in `definition`, and phrases such as `the church`.
- */
+/** Whether a name or a genitive identifies the noun that ends at `endIndex`. */
+export function hasComplement(text: string, endIndex: number): boolean {
+  return NAME_COMPLEMENT.test(text.slice(endIndex));
+}
+
+/** Both functions replace mentions of a place with `PLACE_TOKEN`. */
+export interface PlaceMasker {
+  /** Replaces its name, and its name in the definition. */
+  maskNames: (text: string) => string;
+  /** Also replaces phrases such as `the church`. */
+  maskMentions: (text: string) => string;
+}
+
 export function createPlaceMasker(
   place: Place,
   definition: string,
   language: Language,
-): (text: string) => string {
+): PlaceMasker {
   const lexicon = LEXICONS[language];
   const verbIndex = Math.max(0, definition.search(lexicon.finiteVerb));
   const subject = listWords(definition.slice(0, verbIndex).split(',')[0])
@@ -49,8 +58,18 @@ export function createPlaceMasker(
     ...listWords(`${place.name} ${place.localizedType} ${subject}`),
     ...listWords(definition.slice(verbIndex)).slice(0, TYPE_WORD_COUNT),
   ].map((word) => word.toLowerCase());
-  const phrases = lexicon.placeNouns
-    .filter((noun) => typeWords.some((word) => word.endsWith(noun)))
+  const [structureNouns, openPlaceNouns] = [
+    lexicon.structureNouns,
+    lexicon.openPlaceNouns,
+  ].map((nouns) =>
+    nouns.filter((noun) => typeWords.some((word) => word.endsWith(noun))),
+  );
+  const isOpenPlace =
+    OPEN_CATEGORIES.includes(place.category) ||
+    (structureNouns.length === 0 && openPlaceNouns.length > 0);
+  // In `a church in the town of Millbrook`, the town is not the place.
+  const phrases = structureNouns
+    .concat(isOpenPlace || place.category === 'other' ? openPlaceNouns : [])
     .concat(listWords(place.localizedType).join(' '))
     // `Baths of the Knights` becomes `the baths`, but not `the knights`.
     .concat(
@@ -59,20 +78,21 @@ export function createPlaceMasker(
       ),
     )
     .map(lexicon.listDefiniteForms);
-  phrases.push(
-    OPEN_CATEGORIES.includes(place.category)
-      ? PLACE_TOKEN
-      : lexicon.selfReferences,
-  );
+  phrases.push(isOpenPlace ? PLACE_TOKEN : lexicon.selfReferences);
 
   const namePattern = createNamePattern([place.name, subject]);
   const phrasePattern = new RegExp(createWordPattern(phrases.join()), 'giu');
-  return (text) =>
-    text
-      .replace(namePattern, PLACE_TOKEN)
-      .replace(phrasePattern, (phrase, index: number, maskedText: string) =>
-        NAME_COMPLEMENT.test(maskedText.slice(index + phrase.length))
-          ? phrase
-          : PLACE_TOKEN,
-      );
+  const maskNames = (text: string): string =>
+    text.replace(namePattern, PLACE_TOKEN);
+  return {
+    maskNames,
+    maskMentions: (text) =>
+      maskNames(text).replace(
+        phrasePattern,
+        (phrase, index: number, maskedText: string) =>
+          hasComplement(maskedText, index + phrase.length)
+            ? phrase
+            : PLACE_TOKEN,
+      ),
+  };
 }

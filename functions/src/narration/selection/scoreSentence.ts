@@ -1,10 +1,17 @@
 import { countWords, getSum } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import type { ArticleSentence } from '../text/parseArticle';
-import { isInIntroduction, ROLES, type Role } from './candidate';
+import { listWords } from '../text/words';
+import {
+  isInIntroduction,
+  ROLES,
+  type MaskedSentence,
+  type Role,
+} from './candidate';
 import { findYear } from './findYear';
 import { PLACE_TOKEN } from './placeMentions';
 import { LONG_SENTENCE_WORD_COUNT } from './shortenSentence';
+import { statesLocation } from './subjects';
 
 /** A sentence that mentions the place only later is about something else. */
 const SUBJECT_LENGTH = 45;
@@ -14,14 +21,32 @@ const MIN_SUMMARY_EVENT_COUNT = 2;
 const COMFORTABLE_WORD_COUNT = 28;
 const COMFORTABLE_NUMBER_COUNT = 3;
 const COMFORTABLE_COMMA_COUNT = 4;
+const COMFORTABLE_MEASUREMENT_COUNT = 1;
+const MEASUREMENT = /\d (?:[ck]?m|(?:kilo)?m[eè]t[er]\p{L}*)(?!\p{L})/giu;
+const DECIMAL_NUMBER = /\d[.,]\d\d?(?!\d)/;
+
+export interface ScoringContext {
+  isHistorySummarized: boolean;
+  isArea: boolean;
+}
+
+export function listTopics(maskedText: string, lexicon: Lexicon): string[] {
+  return [
+    statesLocation(maskedText, lexicon) ? 'location' : undefined,
+    lexicon.heritagePhrase.test(maskedText) ? 'heritage' : undefined,
+    lexicon.superlative.exec(maskedText)?.[0].toLowerCase(),
+  ].filter((topic) => topic !== undefined);
+}
 
 export function listRoles(text: string, lexicon: Lexicon): Role[] {
-  const patterns: Record<Role, RegExp> = {
-    story: lexicon.storyPhrase,
-    sight: lexicon.sightPhrase,
-    surprise: lexicon.surprisePhrase,
+  const patterns: Record<Role, RegExp[]> = {
+    story: [lexicon.storyPhrase],
+    sight: [lexicon.sightPhrase],
+    surprise: [lexicon.surprisePhrase, lexicon.superlative],
   };
-  return ROLES.filter((role) => patterns[role].test(text));
+  return ROLES.filter((role) =>
+    patterns[role].some((pattern) => pattern.test(text)),
+  );
 }
 
 /** Whether the introduction tells the story, which sections then only elaborate. */
@@ -34,36 +59,61 @@ export function hasHistorySummary(
   return datedSentences.length >= MIN_SUMMARY_EVENT_COUNT;
 }
 
+/** A word other than a name that has a letter from another alphabet. */
+function hasForeignWord(text: string, { accentedLetters }: Lexicon): boolean {
+  return listWords(text)
+    .filter((word) => /^\p{Ll}+$/u.test(word))
+    .flatMap((word) => word.match(/[^a-z]/g) ?? [])
+    .some((letter) => !accentedLetters.includes(letter));
+}
+
 /** Estimates how much a visitor wants to hear a sentence. 0 is neutral. */
 export function scoreSentence(
-  sentence: ArticleSentence,
-  maskedText: string,
-  isHistorySummarized: boolean,
+  sentence: MaskedSentence,
+  { isHistorySummarized, isArea }: ScoringContext,
   lexicon: Lexicon,
 ): number {
-  const { text, section, headings, sentenceIndex } = sentence;
+  const { text, maskedText, section, headings, paragraphIndex, sentenceIndex } =
+    sentence;
   const isDated = findYear(text) !== undefined;
   const isHistoricalDetail =
     section !== '' && (isDated || lexicon.pastVerb.test(text));
   const roles = listRoles(maskedText, lexicon);
   const numberCount = text.match(/\d+(?:[., ]\d+)?/g)?.length ?? 0;
+  const hasManyMeasurements =
+    (text.match(MEASUREMENT)?.length ?? 0) > COMFORTABLE_MEASUREMENT_COUNT;
+  const isAboutPlace =
+    maskedText.includes(PLACE_TOKEN) || lexicon.pronounSubjectPrefix.test(text);
   const weights: [isApplicable: boolean, weight: number][] = [
     // The introduction is its authors' own choice of what matters.
-    [isInIntroduction(sentence), 2],
+    [isInIntroduction(sentence), 2.5 - 0.25 * paragraphIndex],
     [lexicon.preferredHeading.test(section), 0.75],
     [headings.some((heading) => lexicon.preferredHeading.test(heading)), 0.25],
-    [isHistoricalDetail && isHistorySummarized, -3],
+    [
+      isHistoricalDetail && isHistorySummarized,
+      roles.includes('sight') ? -1 : -3,
+    ],
     [isHistoricalDetail && !isDated && sentenceIndex === 0, -1],
     [sentenceIndex === 0, 0.5],
     [maskedText.slice(0, SUBJECT_LENGTH).includes(PLACE_TOKEN), 0.5],
     // A sentence with `but` starts a turn of the story that may not fit.
     [lexicon.connectivePrefix.test(text), -1.25],
+    [!isAboutPlace && roles.length === 0, -0.75],
+    [sentence.isDigression && !isArea && !roles.includes('story'), -2],
+    [isHistoricalDetail && !isAboutPlace && !roles.includes('story'), -1],
+    // The listener is standing there.
+    [
+      !isArea && roles.length === 0 && statesLocation(maskedText, lexicon),
+      -3.25,
+    ],
     [roles.length > 0, 1],
     [roles.length > 1, 0.5],
     [lexicon.lowInterestPhrase.test(text) || /[%€$£]/.test(text), -3.5],
+    [hasForeignWord(text, lexicon), -3.5],
     [countWords(text) > COMFORTABLE_WORD_COUNT, -0.5],
     [countWords(text) > LONG_SENTENCE_WORD_COUNT, -4],
-    [numberCount > COMFORTABLE_NUMBER_COUNT, -1.5],
+    [numberCount > COMFORTABLE_NUMBER_COUNT || hasManyMeasurements, -1.5],
+    [hasManyMeasurements && DECIMAL_NUMBER.test(text), -2],
     [text.split(', ').length - 1 > COMFORTABLE_COMMA_COUNT, -1.5],
   ];
   return getSum(

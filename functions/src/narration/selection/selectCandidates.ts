@@ -1,7 +1,9 @@
 import { EPISODE_WORD_RANGE, getSum } from '@hereabouts/contracts';
 import {
   countSentenceWords,
+  isAdjacent,
   isContinuation,
+  isInIntroduction,
   type Candidate,
 } from './candidate';
 import { orderCandidates } from './orderCandidates';
@@ -12,9 +14,13 @@ const NEW_ROLE_BONUS = 1.5;
 /** A travel guide is written for visitors, so it gets a say beside the article. */
 const NEW_SOURCE_BONUS = 1;
 /** Consecutive sentences of the source sound more coherent than excerpts. */
-const CONTINUATION_BONUS = 0.75;
+const CONTINUATION_BONUS = 1;
 /** Once an episode is long enough, a sentence below this score is padding. */
 const MIN_OPTIONAL_SCORE = 0.75;
+/** Once it is long enough, a jump into a section needs this mean score. */
+const MIN_EXCERPT_SCORE = 1;
+/** With more jumps inside its sources, an episode sounds like a list. */
+const MAX_EXCERPT_COUNT = 4;
 
 export interface SelectionOptions {
   /** Spoken first. It must be in the pool and have no dependencies. */
@@ -28,6 +34,10 @@ export interface SelectionOptions {
 interface Extension {
   candidates: Candidate[];
   score: number;
+}
+
+function sumScores(candidates: readonly Candidate[]): number {
+  return getSum(candidates.map(({ score }) => score));
 }
 
 function createExtension(
@@ -45,11 +55,11 @@ function createExtension(
   const hasNewSource = selection.every(
     ({ source }) => source !== candidate.source,
   );
-  const continuesSelection = selection.some((member) =>
-    isContinuation(member, candidates[0]),
-  );
+  const continuesSelection =
+    candidate.score >= 0 &&
+    selection.some((member) => isContinuation(member, candidates[0]));
   const totalScore =
-    getSum(candidates.map(({ score }) => score)) +
+    sumScores(candidates) +
     (hasNewRole ? NEW_ROLE_BONUS : 0) +
     (hasNewSource ? NEW_SOURCE_BONUS : 0) +
     (continuesSelection ? CONTINUATION_BONUS : 0);
@@ -69,21 +79,53 @@ export function repeatsFact(
   );
 }
 
+/** Counts the runs of consecutive sentences outside the introduction. */
+function countExcerpts(selection: readonly Candidate[]): number {
+  return selection.filter(
+    (candidate) =>
+      !isInIntroduction(candidate) &&
+      !selection.some((member) => isAdjacent(member, candidate)),
+  ).length;
+}
+
+/** Whether an episode that is long enough gains by `extension`. */
+function isWorthAdding(
+  { candidates, score }: Extension,
+  selection: readonly Candidate[],
+): boolean {
+  const hasRole = candidates[candidates.length - 1].roles.length > 0;
+  const excerptCount = countExcerpts([...selection, ...candidates]);
+  if (excerptCount <= countExcerpts(selection)) {
+    return (
+      score >= MIN_OPTIONAL_SCORE &&
+      (hasRole || candidates.every((candidate) => candidate.score >= 0))
+    );
+  }
+  return (
+    hasRole &&
+    excerptCount <= MAX_EXCERPT_COUNT &&
+    sumScores(candidates) / candidates.length >= MIN_EXCERPT_SCORE
+  );
+}
+
 function findBestExtension(
   pool: ReadonlySet<Candidate>,
   selection: readonly Candidate[],
   { maxWordCount, minScore }: SelectionOptions,
 ): Extension | undefined {
   const wordCount = countSentenceWords(selection);
-  const requiredScore =
-    wordCount < EPISODE_WORD_RANGE.min ? minScore : MIN_OPTIONAL_SCORE;
+  const isTooShort = wordCount < EPISODE_WORD_RANGE.min;
   return (
     [...pool]
       .filter((candidate) => !selection.includes(candidate))
       // Bonuses rank the sentences, but do not make up for a dull one.
-      .filter(({ score }) => score >= Math.min(0, requiredScore))
+      .filter(({ score }) => score >= (isTooShort ? Math.min(0, minScore) : 0))
       .map((candidate) => createExtension(candidate, selection))
-      .filter(({ score }) => score >= requiredScore)
+      .filter((extension) =>
+        isTooShort
+          ? extension.score >= minScore
+          : isWorthAdding(extension, selection),
+      )
       .sort((first, second) => second.score - first.score)
       .find(
         ({ candidates }) =>

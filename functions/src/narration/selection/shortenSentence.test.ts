@@ -40,3 +40,16 @@ test.each<[Language, string, string]>([
 ])('removes a house number in %s', (language, text, expected) => {
   expect(shortenSentence(text, language)).toBe(expected);
 });
+
+test.each([
+  [
+    'inside an aside',
+    `The mayor – a miller – has asked four painters of the town – Ada, Bo, Cy and Di – for a ${LONG_PHRASE} big mural.`,
+  ],
+  [
+    'before the end of a range',
+    `The lane runs through the whole town from the mill, with its ${LONG_PHRASE} big wheel, to the weir.`,
+  ],
+])('does not cut %s', (_, text) => {
+  expect(shortenSentence(text, 'en')).toBeUndefined();
+});

@@ -7,10 +7,12 @@ import { hasBalancedQuotes } from '../text/isSpeakableSentence';
 /** About 15 seconds of speech, beyond which a listener loses the subject. */
 export const LONG_SENTENCE_WORD_COUNT = 38;
 /** A sentence that cannot be cut below this length is never spoken. */
-const MAX_WORD_COUNT = 48;
+export const MAX_SENTENCE_WORD_COUNT = 48;
 /** A shorter remainder has lost what the sentence was meant to say. */
 const MIN_REMAINING_WORD_COUNT = 8;
 const CLAUSE_SEPARATOR = / ?[;,] | [–—] /g;
+/** In `from the mill, with its wheel, to the weir`, the sentence needs its end. */
+const RANGE_END = /, (?:to|til|bis|jusqu\S+|hasta) /;
 const DASHED_ASIDE = / ?—[^—]{1,200}— ?| – [^–]{1,200} – ?/;
 
 /** Removes other names and similar asides between the subject and its verb. */
@@ -51,17 +53,24 @@ function isCompleteStatement(text: string, lexicon: Lexicon): boolean {
 }
 
 function removeTrailingClauses(text: string, lexicon: Lexicon): string {
+  const aside = / [–—] .+ [–—]/.exec(text);
+  const asideStartIndex = aside?.index ?? 0;
+  const asideEndIndex = asideStartIndex + (aside?.[0].length ?? 0);
   let shortText = text;
   for (const { 0: separator, index } of text.matchAll(CLAUSE_SEPARATOR)) {
     const prefix = text.slice(0, index);
     const maxWordCount =
-      shortText === text ? MAX_WORD_COUNT : LONG_SENTENCE_WORD_COUNT;
+      shortText === text ? MAX_SENTENCE_WORD_COUNT : LONG_SENTENCE_WORD_COUNT;
     if (countWords(prefix) > maxWordCount) {
       break;
     }
+    const suffix = text.slice(index + separator.length);
+    // The sentence continues after the second dash of an aside.
+    const isInAside = index >= asideStartIndex && index < asideEndIndex;
     const isSuffixOptional =
-      !separator.includes(',') ||
-      lexicon.optionalClausePrefix.test(text.slice(index + separator.length));
+      !isInAside &&
+      (!separator.includes(',') ||
+        (lexicon.optionalClausePrefix.test(suffix) && !RANGE_END.test(suffix)));
     if (isSuffixOptional && isCompleteStatement(prefix, lexicon)) {
       shortText = prefix.endsWith('.') ? prefix : `${prefix}.`;
     }
@@ -98,5 +107,7 @@ export function shortenSentence(
       shortText = removePart(shortText, lexicon);
     }
   }
-  return countWords(shortText) <= MAX_WORD_COUNT ? shortText : undefined;
+  return countWords(shortText) <= MAX_SENTENCE_WORD_COUNT
+    ? shortText
+    : undefined;
 }

@@ -1,16 +1,16 @@
 import type { Lexicon } from '../languages/lexicon';
-import type { ArticleSentence } from '../text/parseArticle';
+import type { MaskedSentence } from './candidate';
 
 interface NameOccurrence {
-  sentence: ArticleSentence;
+  sentence: MaskedSentence;
   word: string;
   previousWord: string;
 }
 
 const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}[\p{L}-]+$/u;
 
-function listNameOccurrences(sentence: ArticleSentence): NameOccurrence[] {
-  const tokens = sentence.text.match(/[\p{L}-]+|[,;:]|\d+/gu) ?? [];
+function listNameOccurrences(sentence: MaskedSentence): NameOccurrence[] {
+  const tokens = sentence.fullText.match(/[\p{L}-]+|[,;:]|\d+/gu) ?? [];
   return tokens
     .map((word, index) => ({
       sentence,
@@ -26,9 +26,9 @@ function listNameOccurrences(sentence: ArticleSentence): NameOccurrence[] {
  * after another one and never follows an article.
  */
 export function mapSurnameIntroductions(
-  sentences: readonly ArticleSentence[],
+  sentences: readonly MaskedSentence[],
   lexicon: Lexicon,
-): Map<ArticleSentence, NameOccurrence[]> {
+): Map<MaskedSentence, NameOccurrence[]> {
   const occurrences = sentences.flatMap(listNameOccurrences);
   const commonNouns = new Set(
     occurrences
@@ -42,7 +42,7 @@ export function mapSurnameIntroductions(
     !lexicon.functionWords.includes(previousWord.toLowerCase());
 
   const firstOccurrences = new Map<string, NameOccurrence>();
-  const introductions = new Map<ArticleSentence, NameOccurrence[]>();
+  const introductions = new Map<MaskedSentence, NameOccurrence[]>();
   for (const occurrence of occurrences) {
     const { sentence, word } = occurrence;
     const first =

@@ -1,12 +1,13 @@
 import { normalizeText, type Language } from '@hereabouts/contracts';
 import { LEXICONS } from '../languages/lexicons';
-import type { Candidate } from './candidate';
+import { isInIntroduction, type Candidate } from './candidate';
 
 /** Truncation equates most inflected forms in all five languages. */
 const STEM_LENGTH = 6;
 const MIN_TERM_LENGTH = 4;
 const MAX_SHARED_TERM_RATIO = 0.4;
-const YEAR = /^\d{4}$/;
+/** An author rarely repeats a fact within one section. */
+const MAX_SHARED_TERM_RATIO_IN_SECTION = 0.6;
 
 /** The stems of the content words and the years of `text`. */
 export function listTerms(text: string, language: Language): string[] {
@@ -18,18 +19,41 @@ export function listTerms(text: string, language: Language): string[] {
     .map((word) => word.slice(0, STEM_LENGTH));
 }
 
-/** Whether two sentences state the same fact. */
-export function isSameFact(first: Candidate, second: Candidate): boolean {
-  const sharedTerms = [...first.terms].filter((term) => second.terms.has(term));
-  const isSameSection =
-    first.source === second.source && first.section === second.section;
-  return (
-    // The same year in another section is nearly always the same event.
-    (!isSameSection && sharedTerms.some((term) => YEAR.test(term))) ||
-    sharedTerms.length >
-      Math.max(
-        1,
-        MAX_SHARED_TERM_RATIO * Math.min(first.terms.size, second.terms.size),
-      )
+/** The runs of two or more capitalized words after the first word of `text`. */
+export function listFullNames(text: string): string[] {
+  return text.match(/(?<= )\p{Lu}[\p{L}-]+(?: \p{Lu}[\p{L}-]+)+/gu) ?? [];
+}
+
+function isYear(term: string): boolean {
+  return /^\d{4}$/.test(term);
+}
+
+/** Whether `candidate` states the same fact as the sentence `selected`. */
+export function isSameFact(selected: Candidate, candidate: Candidate): boolean {
+  if (candidate.topics.some((topic) => selected.topics.includes(topic))) {
+    return true;
+  }
+  const sharedTerms = [...selected.terms].filter((term) =>
+    candidate.terms.has(term),
   );
+  const isSameSection =
+    selected.source === candidate.source &&
+    selected.section === candidate.section &&
+    isInIntroduction(selected) === isInIntroduction(candidate);
+  // The same full name, or the same year in another section, is mostly the same event.
+  const sharesName =
+    !selected.isDefinition &&
+    !candidate.dependencies.includes(selected) &&
+    candidate.names.some((name) => selected.names.includes(name));
+  if (sharesName || (!isSameSection && sharedTerms.some(isYear))) {
+    return true;
+  }
+  // Most sentences share a few terms with the short definition.
+  const termCount = selected.isDefinition
+    ? candidate.terms.size
+    : Math.min(selected.terms.size, candidate.terms.size);
+  const maxRatio = isSameSection
+    ? MAX_SHARED_TERM_RATIO_IN_SECTION
+    : MAX_SHARED_TERM_RATIO;
+  return sharedTerms.length > Math.max(1, maxRatio * termCount);
 }

@@ -15,6 +15,7 @@ test.each([
     'It is old.[1][citation needed] It is big.',
     'It is old. It is big.',
   ],
+  ['repeated words', 'It is in town in town.', 'It is in town.'],
   ['page references', 'It is old.: 12–14 It is big.', 'It is old. It is big.'],
   [
     'empty parentheses before a comma',

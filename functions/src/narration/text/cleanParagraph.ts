@@ -30,6 +30,10 @@ export function removeBracketedText(text: string): string {
 const PAGE_REFERENCE = /(?<=[.,])(?: ?: ?\d{1,4}(?:[–-]\d{1,4})?){1,5}(?= |$)/g;
 /** Extracts omit the space between some sentences: `in 1850.The tower`. */
 const MISSING_SPACE = /(?<=(?:\p{Ll}{3}|\d{4})[.!?])(?=\p{Lu}[\p{Ll}'’])/gu;
+const MISSING_SPACE_AFTER_COMMA = /(?<=\p{L}{2},)(?=\p{L}{2})/gu;
+/** An editor's slip: `in the town of town of Millbrook`. */
+const REPEATED_WORD_PAIR =
+  /(?<= )((\p{Ll}{1,20}) (?!\2 )\p{L}{1,20}) \1(?!\p{L})/gu;
 /** A removed audio link leaves a space after a name: `The Louvre , or`. */
 const SPACE_AFTER_NAME = /(?<=\p{Lu}\p{L}{0,30}) (?=[,.])/gu;
 /** An extract turns small capitals into lowercase: `siglo xix`, `xixe siècle`. */
@@ -45,6 +49,8 @@ export function cleanParagraph(paragraph: string): string {
     .normalize('NFC')
     .replace(PAGE_REFERENCE, '')
     .replace(MISSING_SPACE, ' ')
+    .replace(MISSING_SPACE_AFTER_COMMA, ' ')
+    .replace(REPEATED_WORD_PAIR, '$1')
     .replace(SPACE_AFTER_NAME, '')
     .replace(LOWERCASE_CENTURY, (numeral) => numeral.toUpperCase())
     .replace(/,(?=[,.;])/g, '')

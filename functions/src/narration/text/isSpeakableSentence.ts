@@ -75,6 +75,7 @@ export function isSpeakableSentence(text: string, language: Language): boolean {
     SENTENCE_END.test(text) &&
     !endsWithAbbreviation(text, language) &&
     isSpeakableText(text) &&
+    !LEXICONS[language].brokenText.test(text) &&
     ![text, ...(text.match(QUOTATION) ?? [])].some((passage) =>
       isForeignText(passage, language),
     )

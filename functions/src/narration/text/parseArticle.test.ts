@@ -30,6 +30,8 @@ test.each([
   ['an ISO date', 'It was closed on 2019-03-01.'],
   ['a caption', 'The mill in the snow - a popular motif for painters.'],
   ['the gap of an omitted template', 'It is served by line .'],
+  ['an article without its noun', 'Built in the, it is old.'],
+  ['two sentences without a full stop', 'It grinds rye It is old.'],
   ['a foreign sentence', 'Die Mühle ist alt und wurde im Krieg zerstört.'],
   [
     'a foreign quotation',

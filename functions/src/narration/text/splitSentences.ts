@@ -42,8 +42,7 @@ function isSentenceBoundary(
   if (startsWithFunctionWord(after, lexicon)) {
     return true;
   }
-  const isOrdinal =
-    lexicon.hasCapitalAfterOrdinal && DOTTED_ORDINAL.test(before);
+  const isOrdinal = lexicon.capitalizesNouns && DOTTED_ORDINAL.test(before);
   if (isInitial || isOrdinal) {
     return false;
   }
