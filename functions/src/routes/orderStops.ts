@@ -1,7 +1,7 @@
 import {
   findMinimum,
   getDistanceM,
-  getPathLengthM,
+  getSum,
   type Position,
 } from '@hereabouts/contracts';
 
@@ -25,6 +25,12 @@ function buildNearestNeighborOrder(
     stopIndex = findMinimum(remainingIndexes, (index) => row[index]);
   }
   return order;
+}
+
+function getOrderLengthM(distancesM: DistanceMatrix, order: number[]): number {
+  return getSum(
+    order.slice(1).map((to, index) => distancesM[order[index]][to]),
+  );
 }
 
 /** Reverses sections of `order` until no reversal shortens the path. */
@@ -59,11 +65,12 @@ export function orderStops<Stop extends Position>(
   const distancesM = stops.map((from) =>
     stops.map((to) => getDistanceM(from, to)),
   );
-  const paths = stops
+  const orders = stops
     .map((_, index) => buildNearestNeighborOrder(distancesM, index))
-    .map((order) => applyTwoOpt(distancesM, order))
-    .map((order) => order.map((index) => stops[index]));
-  const path = findMinimum(paths, getPathLengthM) ?? [];
+    .map((order) => applyTwoOpt(distancesM, order));
+  const shortestOrder =
+    findMinimum(orders, (order) => getOrderLengthM(distancesM, order)) ?? [];
+  const path = shortestOrder.map((index) => stops[index]);
   return getDistanceM(start, path[0]) <=
     getDistanceM(start, path[path.length - 1])
     ? path

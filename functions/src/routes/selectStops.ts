@@ -1,16 +1,17 @@
 import {
   estimateRouteMinutes,
-  findMinimum,
   getDistanceM,
-  getPathLengthM,
-  getSum,
-  listSegments,
   ROUTE_STOP_RANGE,
   WALKING_METERS_PER_MINUTE,
   type Place,
   type Position,
 } from '@hereabouts/contracts';
 import { orderStops } from './orderStops';
+import {
+  summarizeRemovals,
+  summarizeRoute,
+  type RouteSummary,
+} from './routeSummary';
 
 export interface RouteConstraints {
   start: Position;
@@ -26,8 +27,6 @@ export const FIT_RANGE = { min: 0.6, max: 1.1 };
 const TARGET_RANGE = { min: 0.78, max: 1 };
 /** Closer stops trigger together, like a church and its crypt. */
 const MIN_STOP_DISTANCE_M = 40;
-/** The guide narrates a stop's neighbours anyway, so a shorter leg wastes a stop. */
-const SHORT_LEG_M = 200;
 /** Each weighs a share from 0 to 1 against the stops' mean importance. */
 const WEIGHTS = {
   overrun: 5,
@@ -56,43 +55,33 @@ function removeCloseNeighbors(places: readonly Place[]): Place[] {
 
 /** The shares of the duration for the way to the first stop, and for the rest. */
 function estimateShares(
-  stops: Place[],
+  { firstStop, lengthM, stopCount }: RouteSummary,
   { start, durationMinutes, detourFactor }: RouteConstraints,
 ): { approach: number; route: number } {
-  const approachM = getDistanceM(start, stops[0]) * detourFactor;
-  const routeM = getPathLengthM(stops) * detourFactor;
+  const approachM = getDistanceM(start, firstStop) * detourFactor;
+  const routeM = lengthM * detourFactor;
   return {
     approach: approachM / WALKING_METERS_PER_MINUTE / durationMinutes,
-    route: estimateRouteMinutes(routeM, stops.length) / durationMinutes,
+    route: estimateRouteMinutes(routeM, stopCount) / durationMinutes,
   };
 }
 
-/** The probability that two randomly drawn stops have the same category. */
-function getRepetitionShare(stops: Place[]): number {
-  const counts = new Map<string, number>();
-  for (const { category } of stops) {
-    counts.set(category, (counts.get(category) ?? 0) + 1);
-  }
-  return getSum(
-    [...counts.values()].map((count) => (count / stops.length) ** 2),
-  );
-}
-
-function getShortLegShare(stops: Place[]): number {
-  const legs = listSegments(stops);
-  const shortLegs = legs.filter((leg) => getDistanceM(...leg) < SHORT_LEG_M);
-  return shortLegs.length / legs.length;
-}
-
-function computeCost(stops: Place[], constraints: RouteConstraints): number {
-  const { approach, route } = estimateShares(stops, constraints);
+function computeCost(
+  summary: RouteSummary,
+  constraints: RouteConstraints,
+): number {
+  const { approach, route } = estimateShares(summary, constraints);
+  const { stopCount } = summary;
+  const shortLegShare = summary.shortLegCount / (stopCount - 1);
+  // The probability that two randomly drawn stops have the same category.
+  const repetitionShare = summary.categoryPairCount / stopCount ** 2;
   return (
     WEIGHTS.overrun * Math.max(0, approach + route - TARGET_RANGE.max) +
     WEIGHTS.shortfall * Math.max(0, TARGET_RANGE.min - route) +
     WEIGHTS.approach * approach +
-    WEIGHTS.shortLegs * getShortLegShare(stops) +
-    WEIGHTS.repetition * getRepetitionShare(stops) -
-    getSum(stops.map(({ importance }) => importance)) / stops.length
+    WEIGHTS.shortLegs * shortLegShare +
+    WEIGHTS.repetition * repetitionShare -
+    summary.totalImportance / stopCount
   );
 }
 
@@ -114,23 +103,31 @@ function insertStop(stops: Place[], place: Place): Place[] {
   return stops.toSpliced(detoursM.indexOf(Math.min(...detoursM)), 0, place);
 }
 
+/** Removes the stop without which the cost is lowest. */
+function removeStop(stops: Place[], constraints: RouteConstraints): Place[] {
+  const costs = summarizeRemovals(stops).map((summary) =>
+    computeCost(summary, constraints),
+  );
+  return stops.toSpliced(costs.indexOf(Math.min(...costs)), 1);
+}
+
 /** Local search: exchanges one stop at a time while that lowers the cost. */
 function improveStops(
   initialStops: Place[],
   candidates: Place[],
   constraints: RouteConstraints,
 ): Place[] {
-  const getCost = (path: Place[]): number => computeCost(path, constraints);
+  const getCost = (path: Place[]): number =>
+    computeCost(summarizeRoute(path), constraints);
   let stops = initialStops;
   for (const candidate of candidates.filter(
     (place) => !initialStops.includes(place),
   )) {
-    const extendedStops = insertStop(stops, candidate);
-    const exchanges = extendedStops.map((_, index) =>
-      extendedStops.toSpliced(index, 1),
-    );
-    const bestExchange = findMinimum(exchanges, getCost) ?? stops;
-    if (getCost(bestExchange) < getCost(stops)) {
+    const bestExchange = removeStop(insertStop(stops, candidate), constraints);
+    if (
+      bestExchange.includes(candidate) &&
+      getCost(bestExchange) < getCost(stops)
+    ) {
       // Without reordering, backtracking would count as filling the duration.
       const orderedStops = orderStops(bestExchange, constraints.start);
       stops = getCost(orderedStops) < getCost(stops) ? orderedStops : stops;
@@ -166,7 +163,10 @@ export function selectStops(
       candidates,
       constraints,
     );
-    const { approach, route } = estimateShares(stops, constraints);
+    const { approach, route } = estimateShares(
+      summarizeRoute(stops),
+      constraints,
+    );
     if (approach + route <= FIT_RANGE.max) {
       return stops;
     }
