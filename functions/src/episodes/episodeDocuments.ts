@@ -6,6 +6,7 @@ import type {
 } from 'firebase-admin/firestore';
 import type { Dependencies } from '../core/dependencies';
 import { DOCUMENT_FORMAT_VERSION } from '../core/firebase';
+import { computeHash } from '../core/hashes';
 
 /** `episodes/{id}`: one version. Its text never changes. */
 export interface EpisodeDocument extends Omit<Episode, 'audioUrl'> {
@@ -15,6 +16,14 @@ export interface EpisodeDocument extends Omit<Episode, 'audioUrl'> {
   audioKey: string;
   /** A reviewer's correction of this withdrawn version. */
   replacedByEpisodeId?: string;
+}
+
+export interface SlotKey extends Pick<
+  Episode,
+  'placeId' | 'language' | 'kind' | 'partIndex'
+> {
+  /** Distinguishes episodes whose other fields are equal, such as answers. */
+  variant?: string;
 }
 
 /** `episodeSlots/{slotId}`: the version that currently plays. */
@@ -55,19 +64,15 @@ export function getSlotCollection({
   ) as CollectionReference<SlotDocument>;
 }
 
-export async function readEpisodeDocuments(
-  dependencies: Dependencies,
-  episodeIds: readonly string[],
-): Promise<(EpisodeDocument | undefined)[]> {
-  if (episodeIds.length === 0) {
-    return [];
-  }
-  const collection = getEpisodeCollection(dependencies);
-  const snapshots = await dependencies.firestore.getAll(
-    ...episodeIds.map((id) => collection.doc(id)),
-  );
-  return snapshots.map(
-    (snapshot) => snapshot.data() as EpisodeDocument | undefined,
+export function getSlotId({
+  placeId,
+  language,
+  kind,
+  partIndex,
+  variant,
+}: SlotKey): string {
+  return computeHash(
+    JSON.stringify([placeId, language, kind, partIndex, variant]),
   );
 }
 

@@ -1,35 +1,26 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  DAY_MS,
-  getErrorCode,
-  type ApiResponse,
-  type Episode,
-} from '@hereabouts/contracts';
+import { DAY_MS, getErrorCode, type ApiResponse } from '@hereabouts/contracts';
 import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '../core/dependencies';
 import { DOCUMENT_FORMAT_VERSION } from '../core/firebase';
-import { computeHash } from '../core/hashes';
 import { runWithLease } from '../core/lease';
 import type { Script } from '../narration/script';
 import {
   convertToEpisode,
   createEpisodeDocuments,
   getSlotCollection,
-  readEpisodeDocuments,
+  getSlotId,
   type EpisodeDocument,
   type RecordedEpisode,
   type SlotDocument,
+  type SlotKey,
 } from './episodeDocuments';
+import { readEpisodeDocuments } from './readEpisodeDocuments';
 import { listSpokenTexts, recordEpisode } from './recordEpisode';
 
 const SOURCE_CHECK_INTERVAL_MS = 30 * DAY_MS;
 
-export interface EpisodeRecipe extends Pick<
-  Episode,
-  'placeId' | 'language' | 'kind' | 'partIndex'
-> {
-  /** Distinguishes episodes whose other fields are equal, such as answers. */
-  variant?: string;
+export interface EpisodeRecipe extends SlotKey {
   generatorVersion: number;
   composeContent(): Promise<{
     script?: Script;
@@ -157,10 +148,7 @@ export async function getCachedEpisode(
   dependencies: Dependencies,
   recipe: EpisodeRecipe,
 ): Promise<ApiResponse<'getEpisode'>> {
-  const { placeId, language, kind, partIndex, variant } = recipe;
-  const slotId = computeHash(
-    JSON.stringify([placeId, language, kind, partIndex, variant]),
-  );
+  const slotId = getSlotId(recipe);
   const { slot, document } = await runWithLease(dependencies, {
     key: `episode/${slotId}`,
     async readResult() {

@@ -4,11 +4,11 @@ import type {
   ParsedRequest,
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
+import { convertToEpisode, type EpisodeDocument } from './episodeDocuments';
 import {
-  convertToEpisode,
   readEpisodeDocuments,
-  type EpisodeDocument,
-} from './episodeDocuments';
+  readEpisodeStatuses,
+} from './readEpisodeDocuments';
 
 async function resolveCorrections(
   dependencies: Dependencies,
@@ -43,10 +43,10 @@ export async function listWithdrawnEpisodes(
   dependencies: Dependencies,
   { episodeIds }: ParsedRequest<'listWithdrawnEpisodes'>,
 ): Promise<ApiResponse<'listWithdrawnEpisodes'>> {
-  const documents = await readEpisodeDocuments(dependencies, episodeIds);
+  const statuses = await readEpisodeStatuses(dependencies, episodeIds);
   return {
     withdrawnEpisodeIds: episodeIds.filter(
-      (_id, index) => documents[index]?.status === 'withdrawn',
+      (id) => statuses.get(id)?.status === 'withdrawn',
     ),
   };
 }

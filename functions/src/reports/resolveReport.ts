@@ -9,9 +9,9 @@ import type { Dependencies } from '../core/dependencies';
 import {
   createEpisodeDocuments,
   getSlotCollection,
-  readEpisodeDocuments,
   type RecordedEpisode,
 } from '../episodes/episodeDocuments';
+import { readEpisodeDocuments } from '../episodes/readEpisodeDocuments';
 import { recordCorrection } from './recordCorrection';
 import {
   getReportCollection,

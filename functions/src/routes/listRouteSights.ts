@@ -10,6 +10,7 @@ import {
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import { listSights } from '../places/listSights';
+import { listUnplayablePlaces } from './listUnplayablePlaces';
 import { readStopPositions } from './readStopPositions';
 
 /** Covers the detours that the line makes outside the bounds of its stops. */
@@ -40,5 +41,13 @@ export async function listRouteSights(
       getDistanceToPlaceM(getNearestPathPoint(place, path), place) <=
         MAX_LINE_DISTANCE_M,
   );
-  return { sights: sights.slice(0, stops.length), areas };
+  const unplayableSights = await listUnplayablePlaces(
+    dependencies,
+    sights,
+    language,
+  );
+  const playableSights = sights.filter(
+    (place) => !unplayableSights.includes(place),
+  );
+  return { sights: playableSights.slice(0, stops.length), areas };
 }

@@ -8,6 +8,7 @@ import {
   ROUTE_STOP_RANGE,
   type ApiResponse,
   type Bounds,
+  type Language,
   type ParsedRequest,
   type Place,
   type Position,
@@ -16,11 +17,16 @@ import {
 import type { Dependencies } from '../core/dependencies';
 import { getCellBounds } from '../places/cells';
 import { listSights } from '../places/listSights';
+import { listUnplayablePlaces } from './listUnplayablePlaces';
 import { measureStops } from './measureRoute';
 import { FIT_RANGE, selectStops, type RouteConstraints } from './selectStops';
 
 /** All requests from one cell share one cached query per radius. */
 const SEARCH_CELL_SIZE_M = 1000;
+
+interface SuggestionConstraints extends RouteConstraints {
+  language: Language;
+}
 
 interface Suggestion {
   stops: Place[];
@@ -38,12 +44,34 @@ function getSearchBounds(position: Position, durationMinutes: number): Bounds {
   );
 }
 
+/** Checks only the selected stops, because each check is a Firestore read. */
+async function selectPlayableStops(
+  dependencies: Dependencies,
+  places: Place[],
+  constraints: SuggestionConstraints,
+): Promise<Place[]> {
+  const stops = selectStops(places, constraints);
+  const unplayableStops = await listUnplayablePlaces(
+    dependencies,
+    stops,
+    constraints.language,
+  );
+  if (unplayableStops.length === 0) {
+    return stops;
+  }
+  return selectPlayableStops(
+    dependencies,
+    places.filter((place) => !unplayableStops.includes(place)),
+    constraints,
+  );
+}
+
 async function planRoute(
   dependencies: Dependencies,
   places: Place[],
-  constraints: RouteConstraints,
+  constraints: SuggestionConstraints,
 ): Promise<Suggestion | undefined> {
-  const stops = selectStops(places, constraints);
+  const stops = await selectPlayableStops(dependencies, places, constraints);
   if (stops.length === 0) {
     return undefined;
   }
@@ -59,7 +87,7 @@ async function planRoute(
 async function planFittingRoute(
   dependencies: Dependencies,
   places: Place[],
-  constraints: RouteConstraints,
+  constraints: SuggestionConstraints,
 ): Promise<Suggestion | undefined> {
   const first = await planRoute(dependencies, places, constraints);
   if (!first || first.fitError === 0 || first.geometry.isApproximate) {
@@ -87,6 +115,7 @@ export async function suggestRoute(
     durationMinutes,
     stopCount,
     detourFactor: DETOUR_FACTOR,
+    language,
   });
   if (!suggestion && isPartial) {
     throw new ApiError(
