@@ -34,6 +34,14 @@ function askQuestion(text: string, overrides = {}, { api } = walker) {
   });
 }
 
+async function listSuggestedQuestions(placeId: string) {
+  const { questions } = await walker.api.callFunction(
+    'listSuggestedQuestions',
+    { placeId, language: 'en' },
+  );
+  return questions;
+}
+
 async function reviewEpisode(episode: Episode, resolution: Resolution) {
   await resolveTestReport(
     reviewer,
@@ -74,10 +82,7 @@ test('answers from facts when the article is in another language', async () => {
 test('answers every question that it suggests for an area', async () => {
   const { areas } = await listPlacesNear(backend, 'Lindenfurt Cathedral');
   const placeId = areas[0].id;
-  const { questions } = await walker.api.callFunction(
-    'listSuggestedQuestions',
-    { placeId, language: 'en' },
-  );
+  const questions = await listSuggestedQuestions(placeId);
 
   const responses = await Promise.all(
     questions.map((text) => askQuestion(text, { placeId })),
@@ -158,4 +163,15 @@ test('does not repeat a withdrawn answer', async () => {
   await reviewEpisode(answer, { action: 'withdraw' });
 
   expect((await askQuestion('How tall is it?', { placeId })).answer).toBeNull();
+});
+
+test('stops suggesting a question whose answer was withdrawn', async () => {
+  const { id: placeId } = await loadPlaceAt(backend, 'Imperial Baths');
+  const question = (await listSuggestedQuestions(placeId)).find((text) =>
+    text.includes('open'),
+  );
+  const { answer } = await askQuestion(question, { placeId });
+  await reviewEpisode(answer, { action: 'withdraw' });
+
+  expect(await listSuggestedQuestions(placeId)).not.toContain(question);
 });

@@ -69,10 +69,14 @@ async function findListedWalk(walkId: string) {
   return walks.find(({ id }) => id === walkId);
 }
 
-/** Shares an episode with the text "It was built in 1905", and then resolves a report on it. */
+/**
+ * Shares an episode with the text "It was built in 1905", fills the page's
+ * caches, and then resolves a report on the episode.
+ */
 async function fetchPageAfterResolution(resolution: Resolution) {
   const episode = await publishEpisode(backend, { placeId });
   const share = await shareWalk(buildWalk([episode]));
+  await fetchPage(share);
   await resolveTestReport(
     reviewer,
     await submitTestReport(user, episode),

@@ -4,10 +4,10 @@ import {
   type TileCoordinate,
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
+import { createMemoryCache } from '../core/memoryCache';
 import { drawTile, TILE_FRAME } from './drawTile';
 import { encodeTilePng } from './encodeTilePng';
 import { createMapContext } from './mapCanvas';
-import { createMemoryCache } from './memoryCache';
 import { loadSourceTile } from './sourceTile';
 
 /** About 40 MB of city-centre tiles. */

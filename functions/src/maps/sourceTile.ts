@@ -5,13 +5,13 @@ import {
   type TilePoint,
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
+import { createMemoryCache } from '../core/memoryCache';
 import {
   loadMapFeatures,
   MAX_VECTOR_TILE_ZOOM,
   type MapFeature,
 } from '../providers/vectorTiles';
 import type { FeatureKind } from '../providers/vectorTilesSchema';
-import { createMemoryCache } from './memoryCache';
 
 /** One ring, line or point, in units of the source tile's size. */
 export interface Shape {

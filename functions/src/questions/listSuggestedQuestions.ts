@@ -1,17 +1,34 @@
-import type { ApiResponse, ParsedRequest } from '@hereabouts/contracts';
+import {
+  DAY_MS,
+  type ApiResponse,
+  type ParsedRequest,
+} from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
+import { computeHash } from '../core/hashes';
+import { getCachedValue } from '../core/sharedCache';
 import { listAnswerableQuestions } from './answerQuestion';
-import { loadKnowledgeBase } from './loadKnowledgeBase';
+import { createKnowledgeBase } from './knowledgeBase';
+import { loadKnowledgeInputs } from './loadKnowledgeBase';
 
 /** More would push the answers off a small phone's screen. */
 const MAX_SUGGESTION_COUNT = 6;
+/** Limits how long suggestions outlive a release that answers differently. */
+const CACHE_LIFETIME_MS = DAY_MS;
 
+/**
+ * Each suggestion is tested against the whole article, so the result is cached.
+ * Changed sources or a reviewer's decision give another key.
+ */
 export async function listSuggestedQuestions(
   dependencies: Dependencies,
   { placeId, language }: ParsedRequest<'listSuggestedQuestions'>,
 ): Promise<ApiResponse<'listSuggestedQuestions'>> {
-  const base = await loadKnowledgeBase(dependencies, placeId, language);
-  return {
-    questions: listAnswerableQuestions(base).slice(0, MAX_SUGGESTION_COUNT),
-  };
+  const inputs = await loadKnowledgeInputs(dependencies, placeId, language);
+  const questions = await getCachedValue(dependencies, {
+    key: `suggestedQuestions/${computeHash(JSON.stringify(inputs))}`,
+    lifetimeMs: CACHE_LIFETIME_MS,
+    loadValue: async () =>
+      listAnswerableQuestions(createKnowledgeBase(...inputs)),
+  });
+  return { questions: questions.slice(0, MAX_SUGGESTION_COUNT) };
 }

@@ -14,15 +14,28 @@ const recentBases = new LRUCache<
   { review: Review; base: KnowledgeBase }
 >({ max: 20 });
 
+/** Everything that a knowledge base is built from. */
+export function loadKnowledgeInputs(
+  dependencies: Dependencies,
+  placeId: string,
+  language: Language,
+): Promise<[PlaceSources, Review]> {
+  return Promise.all([
+    loadPlaceSources(dependencies, placeId, language),
+    loadReview(dependencies, placeId, language),
+  ]);
+}
+
 export async function loadKnowledgeBase(
   dependencies: Dependencies,
   placeId: string,
   language: Language,
 ): Promise<KnowledgeBase> {
-  const [sources, review] = await Promise.all([
-    loadPlaceSources(dependencies, placeId, language),
-    loadReview(dependencies, placeId, language),
-  ]);
+  const [sources, review] = await loadKnowledgeInputs(
+    dependencies,
+    placeId,
+    language,
+  );
   const entry = recentBases.get(sources);
   if (entry && isDeepStrictEqual(entry.review, review)) {
     return entry.base;

@@ -5,7 +5,7 @@ import type { Config } from '../core/config';
 import type { Dependencies } from '../core/dependencies';
 import { ASSET_PATH, serveAsset } from '../web/assets';
 import { HtmlDocument } from '../web/HtmlDocument';
-import { sendPage } from '../web/sendPage';
+import { renderPage, sendPage } from '../web/sendPage';
 
 /** Passed to the console's script in the root element's `data-settings`. */
 export type ConsoleSettings = Pick<Config, 'functionsBaseUrl' | 'webApp'>;
@@ -31,8 +31,7 @@ export async function serveConsole(
   const settings: ConsoleSettings = { functionsBaseUrl, webApp };
   // Absolute, because the page's URL may lack its trailing slash.
   const assetBaseUrl = `${functionsBaseUrl}/reviewConsole${ASSET_PATH}`;
-  return sendPage(
-    response,
+  const html = await renderPage(
     <HtmlDocument
       language="en"
       title="Reviewer console"
@@ -43,18 +42,18 @@ export async function serveConsole(
       <div id="root" data-settings={JSON.stringify(settings)} />
       <noscript>The reviewer console needs JavaScript.</noscript>
     </HtmlDocument>,
-    {
-      'script-src': [assetBaseUrl],
-      'style-src': [assetBaseUrl],
-      'font-src': [assetBaseUrl],
-      'img-src': [assetBaseUrl],
-      'media-src': [`${functionsBaseUrl}/`],
-      'connect-src': [
-        `${functionsBaseUrl}/`,
-        ...(webApp.authEmulatorUrl
-          ? [webApp.authEmulatorUrl]
-          : FIREBASE_AUTH_ORIGINS),
-      ],
-    },
   );
+  sendPage(response, html, {
+    'script-src': [assetBaseUrl],
+    'style-src': [assetBaseUrl],
+    'font-src': [assetBaseUrl],
+    'img-src': [assetBaseUrl],
+    'media-src': [`${functionsBaseUrl}/`],
+    'connect-src': [
+      `${functionsBaseUrl}/`,
+      ...(webApp.authEmulatorUrl
+        ? [webApp.authEmulatorUrl]
+        : FIREBASE_AUTH_ORIGINS),
+    ],
+  });
 }

@@ -10,17 +10,23 @@ import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 import type { Dependencies } from '../core/dependencies';
 import { getClientIp } from '../core/endpoints';
+import { computeHash } from '../core/hashes';
+import { createMemoryCache } from '../core/memoryCache';
 import { enforceRateLimit } from '../core/rateLimit';
 import { renderStaticMap } from '../maps/renderStaticMap';
 import { ASSET_PATH, serveAsset } from '../web/assets';
-import { sendPage } from '../web/sendPage';
-import { hasMap, loadSharedWalk } from './loadSharedWalk';
+import { renderPage, sendPage } from '../web/sendPage';
+import { hasMap, loadSharedWalk, type SharedWalk } from './loadSharedWalk';
 import { MAP_IMAGES } from './mapImages';
 import { MissingWalkPage } from './page/MissingWalkPage';
 import { WalkPage } from './page/WalkPage';
 
 /** Rendering needs no sign-in and costs a fraction of a second of CPU time. */
 const MAP_RATE_LIMIT = { maxCount: 600, windowMs: HOUR_MS };
+/** The page of a walk with 100 episodes takes about 1 MB. */
+const MAX_CACHED_PAGE_COUNT = 20;
+
+const readCachedHtml = createMemoryCache<string>(MAX_CACHED_PAGE_COUNT);
 
 function selectBrowserLanguage(request: Request): Language {
   const language = request.acceptsLanguages(...LANGUAGES, 'no', 'nn');
@@ -55,6 +61,17 @@ async function sendMapImage(
   response.set('Cache-Control', 'no-store').type('png').send(png);
 }
 
+/** The key is the page's content, so a correction or a new share renders again. */
+function renderWalkPage(
+  dependencies: Dependencies,
+  walk: SharedWalk,
+  assetBaseUrl: string,
+): Promise<string> {
+  return readCachedHtml(dependencies, computeHash(JSON.stringify(walk)), () =>
+    renderPage(<WalkPage walk={walk} assetBaseUrl={assetBaseUrl} />),
+  );
+}
+
 async function sendWalkPage(
   dependencies: Dependencies,
   response: Response,
@@ -64,12 +81,15 @@ async function sendWalkPage(
   const { functionsBaseUrl } = dependencies.config;
   const assetBaseUrl = `${functionsBaseUrl}/sharedWalk${ASSET_PATH}`;
   const walk = await loadSharedWalk(dependencies, slug);
-  const page = walk ? (
-    <WalkPage walk={walk} assetBaseUrl={assetBaseUrl} />
-  ) : (
-    <MissingWalkPage language={browserLanguage} assetBaseUrl={assetBaseUrl} />
-  );
-  await sendPage(response.status(walk ? 200 : 404), page, {
+  const html = walk
+    ? await renderWalkPage(dependencies, walk, assetBaseUrl)
+    : await renderPage(
+        <MissingWalkPage
+          language={browserLanguage}
+          assetBaseUrl={assetBaseUrl}
+        />,
+      );
+  sendPage(response.status(walk ? 200 : 404), html, {
     'style-src': [assetBaseUrl],
     'font-src': [assetBaseUrl],
     'img-src': [`${functionsBaseUrl}/`],

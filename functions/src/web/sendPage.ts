@@ -20,13 +20,17 @@ function formatContentSecurityPolicy(allowedSources: AllowedSources): string {
   ].join('; ');
 }
 
-/** Sends a page that can load only `allowedSources`, and nothing inline. */
-export async function sendPage(
-  response: Response,
-  page: ReactElement,
-  allowedSources: AllowedSources,
-): Promise<void> {
+export async function renderPage(page: ReactElement): Promise<string> {
   const { renderToStaticMarkup } = await import('react-dom/server');
+  return `<!doctype html>${renderToStaticMarkup(page)}`;
+}
+
+/** Sends a page that can load only `allowedSources`, and nothing inline. */
+export function sendPage(
+  response: Response,
+  html: string,
+  allowedSources: AllowedSources,
+): void {
   response
     .set({
       'Cache-Control': 'no-store',
@@ -36,5 +40,5 @@ export async function sendPage(
       'X-Robots-Tag': 'noindex',
     })
     .type('html')
-    .send(`<!doctype html>${renderToStaticMarkup(page)}`);
+    .send(html);
 }

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@hereabouts/contracts';
 import { LRUCache } from 'lru-cache';
-import type { Dependencies } from '../core/dependencies';
-import { createInstanceState } from '../core/instanceState';
+import type { Dependencies } from './dependencies';
+import { createInstanceState } from './instanceState';
 
 type CacheReader<Value> = (
   dependencies: Dependencies,
