@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
+  DAY_MS,
   joinSentences,
   MAX_QUESTION_LENGTH,
   type Episode,
   type Resolution,
 } from '@hereabouts/contracts';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createTestEmail } from '../../dev/testEmail';
 import { resolveTestReport, submitTestReport } from '../../dev/testReports';
 import { createTestReviewer } from '../../dev/testReviewer';
@@ -128,6 +129,38 @@ test('returns the first response for a repeated id', async () => {
   expect(await askQuestion('Who built the organ?', { id })).toEqual(
     firstResponse,
   );
+});
+
+describe('“Tell me more”', () => {
+  /** Asks until the question is no longer repeatable, and returns each answer. */
+  async function listAllAnswers(user: typeof walker): Promise<Episode[]> {
+    const { question, answer } = await askQuestion('Tell me more', {}, user);
+    return question.isRepeatable
+      ? [answer, ...(await listAllAnswers(user))]
+      : [answer];
+  }
+
+  test('continues until it says that there is no more', async () => {
+    const answers = await listAllAnswers(await createTestUser(backend));
+
+    const leads = answers.map(({ sentences }) => sentences[0].text);
+    expect(leads.length).toBeGreaterThan(1);
+    expect(leads).toEqual([...new Set(leads)]);
+    expect(leads.at(-1)).toContain('heard everything');
+  });
+
+  test('starts again a day later', async () => {
+    const user = await createTestUser(backend);
+    const { question, answer } = await askQuestion('Tell me more', {}, user);
+    await getUserReference(backend.dependencies, user.id)
+      .collection('questions')
+      .doc(question.id)
+      .update({ askedAt: new Date(Date.now() - DAY_MS).toISOString() });
+
+    expect((await askQuestion('Tell me more', {}, user)).answer).toEqual(
+      answer,
+    );
+  });
 });
 
 test('refuses a question over the maximum length', async () => {

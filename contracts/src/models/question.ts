@@ -15,6 +15,8 @@ export const questionSchema = z.object({
   placeId: placeIdSchema,
   text: questionTextSchema,
   answerEpisodeId: z.uuid().optional(),
+  /** Whether asking the same again gives another answer. */
+  isRepeatable: z.boolean().optional(),
   askedAt: z.iso.datetime(),
 });
 export type Question = z.infer<typeof questionSchema>;

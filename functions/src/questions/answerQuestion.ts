@@ -1,6 +1,6 @@
-import { ANSWER_WORD_RANGE, countWords } from '@hereabouts/contracts';
 import type { Script } from '../narration/script';
-import { composeAnswer } from './composeAnswer';
+import { composeAnswer, fitsAnswer } from './composeAnswer';
+import { composeContinuation } from './continuation';
 import { INTENTS } from './intents';
 import type { KnowledgeBase } from './knowledgeBase';
 import { listIntentPassages } from './listIntentPassages';
@@ -8,8 +8,11 @@ import { listRankedPassages } from './listRankedPassages';
 import { parseQuestion, type ParsedQuestion } from './parseQuestion';
 import type { Passage } from './passages/passage';
 
-function fitsAnswer({ text }: Passage): boolean {
-  return countWords(text) <= ANSWER_WORD_RANGE.max;
+function isSmallTalk(
+  { words }: ParsedQuestion,
+  { matcher }: KnowledgeBase,
+): boolean {
+  return matcher.hasPhrase(words, matcher.vocabulary.smallTalkPhrases);
 }
 
 function asksForOverview(
@@ -25,18 +28,31 @@ function asksForOverview(
 }
 
 function listMatches(question: ParsedQuestion, base: KnowledgeBase): Passage[] {
-  const { words, keywords, intent } = question;
-  const { matcher, passages } = base;
-  if (matcher.hasPhrase(words, matcher.vocabulary.smallTalkPhrases)) {
+  const { keywords, intent, refinement } = question;
+  if (isSmallTalk(question, base)) {
     return [];
   }
   if (asksForOverview(question, base)) {
-    return passages.filter(({ topic }) => topic === 'identity').slice(0, 1);
+    return base.passages
+      .filter(({ topic }) => topic === 'identity')
+      .slice(0, 1);
   }
   if (keywords.length > 0) {
     return listRankedPassages(question, base);
   }
-  return intent ? listIntentPassages(intent, base) : [];
+  return intent ? listIntentPassages({ intent, refinement }, base) : [];
+}
+
+/** Whether `text` is a form of `Tell me more`, which `composeContinuation` answers. */
+export function asksForMore(text: string, base: KnowledgeBase): boolean {
+  const question = parseQuestion(text, base.sources);
+  return (
+    question.intent === 'more' &&
+    question.keywords.length === 0 &&
+    !question.refinement &&
+    !isSmallTalk(question, base) &&
+    !asksForOverview(question, base)
+  );
 }
 
 /** Returns undefined when the sources do not answer `text`. */
@@ -66,5 +82,10 @@ export function listAnswerableQuestions(base: KnowledgeBase): string[] {
       leads.push(matches[0]);
     }
   }
-  return questions;
+  return composeContinuation(
+    leads.map(({ text }) => text),
+    base,
+  )
+    ? [...questions, base.matcher.vocabulary.intents.more.suggestion]
+    : questions;
 }

@@ -13,21 +13,35 @@ import { computeHash } from '../core/hashes';
 import { getCachedEpisode } from '../episodes/getCachedEpisode';
 import { getEpisodesById } from '../episodes/getEpisodesById';
 import { GENERATOR_VERSION } from '../narration/composeScripts';
-import { answerQuestion } from './answerQuestion';
+import type { Script } from '../narration/script';
+import { answerQuestion, asksForMore } from './answerQuestion';
+import { composeContinuation, composeNoMoreAnswer } from './continuation';
+import { loadHeardTexts } from './loadHeardTexts';
 import { loadKnowledgeBase } from './loadKnowledgeBase';
+
+async function composeReply(
+  dependencies: Dependencies,
+  request: ParsedRequest<'askQuestion'>,
+  userId: string,
+): Promise<{ script?: Script; isRepeatable: boolean }> {
+  const { placeId, language, text } = request;
+  const base = await loadKnowledgeBase(dependencies, placeId, language);
+  if (!asksForMore(text, base)) {
+    return { script: answerQuestion(text, base), isRepeatable: false };
+  }
+  const heardTexts = await loadHeardTexts(dependencies, request, userId);
+  const script = composeContinuation(heardTexts, base);
+  return script
+    ? { script, isRepeatable: true }
+    : { script: composeNoMoreAnswer(base), isRepeatable: false };
+}
 
 /** The episode is shared by all users, so nothing in it derives from `text`. */
 async function getAnswerEpisode(
   dependencies: Dependencies,
-  { placeId, language, text }: ParsedRequest<'askQuestion'>,
+  { placeId, language }: ParsedRequest<'askQuestion'>,
+  script: Script,
 ): Promise<Episode | null> {
-  const script = answerQuestion(
-    text,
-    await loadKnowledgeBase(dependencies, placeId, language),
-  );
-  if (!script) {
-    return null;
-  }
   const { episode } = await getCachedEpisode(dependencies, {
     placeId,
     language,
@@ -69,13 +83,21 @@ export async function askQuestion(
 ): Promise<ApiResponse<'askQuestion'>> {
   const { id, walkId, placeId, text } = request;
   const askedAt = new Date().toISOString();
-  const answer = await getAnswerEpisode(dependencies, request);
+  const { script, isRepeatable } = await composeReply(
+    dependencies,
+    request,
+    userId,
+  );
+  const answer = script
+    ? await getAnswerEpisode(dependencies, request, script)
+    : null;
   const question = await storeQuestion(dependencies, userId, {
     id,
     walkId,
     placeId,
     text,
     answerEpisodeId: answer?.id,
+    isRepeatable,
     askedAt,
   });
   if (question.answerEpisodeId === answer?.id) {

@@ -1,8 +1,9 @@
-import { ANSWER_WORD_RANGE } from '@hereabouts/contracts';
+import { ANSWER_WORD_RANGE, countWords } from '@hereabouts/contracts';
 import { createScript } from '../narration/createScript';
 import { applyPronouns, countDraftWords } from '../narration/draft';
 import { listClosingSentences } from '../narration/facts/listClosingSentences';
 import type { Script, SourcedSentence } from '../narration/script';
+import { findYear } from '../narration/selection/findYear';
 import { INTENT_RULES, type Intent, type Topic } from './intents';
 import type { KnowledgeBase } from './knowledgeBase';
 import { isRestatedBy, type Passage } from './passages/passage';
@@ -24,6 +25,17 @@ const NARRATIVE_INTENTS: (Intent | undefined)[] = [
   'more',
 ];
 
+export function fitsAnswer({ text }: Passage): boolean {
+  return countWords(text) <= ANSWER_WORD_RANGE.max;
+}
+
+/** An article's introduction and its history section date the same events. */
+function repeatsYear(passage: Passage, answer: readonly Passage[]): boolean {
+  return passage.words
+    .filter((word) => findYear(word) !== undefined)
+    .some((year) => answer.some(({ words }) => words.includes(year)));
+}
+
 /** The passages after `lead` in its paragraph, as far as they stay on its topic. */
 function listContinuations(
   [lead, ...otherMatches]: readonly Passage[],
@@ -39,6 +51,7 @@ function listContinuations(
     if (
       !passage.isContinuation ||
       !isRelated ||
+      (intent === 'date' && repeatsYear(passage, [lead])) ||
       !hasRoom([lead, ...continuations], passage, TARGET_WORD_COUNT)
     ) {
       break;
@@ -146,6 +159,7 @@ export function composeAnswer(
     for (const passage of passages) {
       if (
         hasRoom(answer, passage, targetWordCount) &&
+        !repeatsYear(passage, answer) &&
         !isRedundant(passage, answer, base)
       ) {
         answer.push(passage);

@@ -13,6 +13,7 @@ export const INTENTS = [
   'style',
   'material',
   'purpose',
+  'visitors',
   'nearby',
   'more',
 ] as const;
@@ -113,10 +114,15 @@ export const INTENT_RULES: Record<Intent, IntentRule> = {
     questionTypes: ['reason', 'person'],
     prefersProse: true,
   },
+  visitors: { topics: [], questionTypes: ['quantity'] },
   nearby: {
     topics: ['neighbors'],
     relatedTopics: ['location'],
     questionTypes: ['location', 'quantity'],
   },
-  more: { topics: [], questionTypes: ['reason', 'location'] },
+  more: {
+    topics: [],
+    questionTypes: ['reason', 'location'],
+    appliesToAreas: true,
+  },
 };

@@ -1,8 +1,8 @@
-import { composeScripts } from '../narration/composeScripts';
 import { INTENT_RULES, type Intent, type Topic } from './intents';
 import type { KnowledgeBase } from './knowledgeBase';
-import { isVersionOf } from './passages/applyReview';
+import type { ParsedQuestion } from './parseQuestion';
 import { isRestatedBy, type Passage } from './passages/passage';
+import { removeForeignClauses } from './passages/removeForeignClauses';
 import { listNameWords } from './placeWords';
 import { hasAnswerType } from './ranking/hasAnswerType';
 
@@ -10,29 +10,30 @@ import { hasAnswerType } from './ranking/hasAnswerType';
 const VISIT_INTENTS: Intent[] = ['hours', 'fee'];
 /** `Marble Arch` is no statement about a material. */
 const COMPOUND_NAME = /\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)+/gu;
-const PHRASE_AFTER_NAME = /(?<=(\p{Lu}\p{L}+)), (\p{Ll}+)/gu;
-/** These facts are not what a visitor means by `Tell me more`. */
-const INCIDENTAL_TOPICS: (Topic | undefined)[] = [
-  'identity',
-  'religion',
-  'operator',
-  'hours',
-  'admission',
-  'accessibility',
-  'location',
-  'neighbors',
-];
 
-/** Whether `passage` states the kind of thing that `intent` asks for. */
+type IntentQuestion = Pick<ParsedQuestion, 'refinement'> & { intent: Intent };
+
+/** A refinement can ask for a related fact: a length instead of the height. */
+function listTopics({ intent, refinement }: IntentQuestion): Topic[] {
+  const { topics, relatedTopics = [] } = INTENT_RULES[intent];
+  return refinement ? [...topics, ...relatedTopics] : topics;
+}
+
+/** Whether `passage` states the kind of thing that `question` asks for. */
 export function hasEvidence(
   passage: Passage,
-  intent: Intent,
+  question: IntentQuestion,
   { matcher, sources }: KnowledgeBase,
 ): boolean {
-  const { topics, evidenceType = 'any' } = INTENT_RULES[intent];
-  const { evidence } = matcher.vocabulary.intents[intent];
+  const { intent, refinement } = question;
+  const { evidenceType = 'any' } = INTENT_RULES[intent];
+  const { evidence } = refinement ?? matcher.vocabulary.intents[intent];
   if (passage.origin === 'fact') {
-    return topics.some((topic) => topic === passage.topic);
+    return (
+      listTopics(question).some((topic) => topic === passage.topic) &&
+      (!refinement ||
+        matcher.countCueWords(passage.words, refinement.evidence) > 0)
+    );
   }
   if (
     !evidence ||
@@ -44,48 +45,38 @@ export function hasEvidence(
   const [mainClause] = passage.text.split(/[:;] /);
   const text =
     intent === 'material' ? mainClause.replace(COMPOUND_NAME, '') : mainClause;
+  // `High Bridge` is no statement about a height.
+  const words = matcher.listWords(
+    text.toLowerCase().replace(sources.place.name.toLowerCase(), ''),
+  );
   return (
-    matcher.countCueWords(matcher.listWords(text), evidence) > 0 &&
+    matcher.countCueWords(words, evidence) > 0 &&
     hasAnswerType(passage, evidenceType, listNameWords(sources), matcher)
   );
 }
 
-/** In `It resembles Marble Arch, built in 1827`, the date is another place's. */
-function removeForeignClauses(
-  passage: Passage,
-  { matcher, sources }: KnowledgeBase,
-): Passage {
-  const nameWords = listNameWords(sources);
-  const attachment = [...passage.text.matchAll(PHRASE_AFTER_NAME)].find(
-    ([, name, nextWord]) =>
-      !nameWords.includes(matcher.listWords(name)[0]) &&
-      !matcher.isStopWord(matcher.listWords(nextWord)[0]),
-  );
-  // In a definition, the name before the comma is the town of the place.
-  return attachment && passage.topic !== 'identity'
-    ? { ...passage, text: passage.text.slice(0, attachment.index) }
-    : passage;
-}
-
-function listProseAnswers(intent: Intent, base: KnowledgeBase): Passage[] {
+function listProseAnswers(
+  question: IntentQuestion,
+  base: KnowledgeBase,
+): Passage[] {
+  const { intent } = question;
   const { matcher, passages, sources } = base;
   const { isAnsweredByPart, appliesToAreas } = INTENT_RULES[intent];
   if (sources.place.category === 'area' && !appliesToAreas) {
     return [];
   }
   const { headings } = matcher.vocabulary.intents[intent];
+  const hasHeading = (passage: Passage, wordList?: string): boolean =>
+    matcher.hasPhrase(matcher.listWords(passage.headings.join(' ')), wordList);
   const matches = passages.filter(
     (passage) =>
       passage.origin !== 'fact' &&
-      hasEvidence(removeForeignClauses(passage, base), intent, base),
+      !hasHeading(passage, matcher.vocabulary.foreignHeadings) &&
+      hasEvidence(passage, question, base) &&
+      hasEvidence(removeForeignClauses(passage, sources), question, base),
   );
   const sectionMatches = matches.filter(
-    (passage) =>
-      passage.subject === 'other' &&
-      matcher.hasPhrase(
-        matcher.listWords(passage.headings.join(' ')),
-        headings,
-      ),
+    (passage) => passage.subject === 'other' && hasHeading(passage, headings),
   );
   return [
     ...matches.filter(({ subject }) => subject === 'place'),
@@ -95,32 +86,21 @@ function listProseAnswers(intent: Intent, base: KnowledgeBase): Passage[] {
   ];
 }
 
-/** What the place's first episode, which the visitor has heard, leaves out. */
-function listUntoldPassages({ passages, sources }: KnowledgeBase): Passage[] {
-  const toldSentences = composeScripts(sources).at(0)?.sentences ?? [];
-  return passages.filter(
-    (passage) =>
-      passage.isSelfContained &&
-      !INCIDENTAL_TOPICS.includes(passage.topic) &&
-      !toldSentences.some(({ text }) => isVersionOf(passage, text, sources)),
-  );
-}
-
-/** The passages that answer `intent` for the place as a whole, best first. */
+/** The passages that answer `question` for the place as a whole, best first. */
 export function listIntentPassages(
-  intent: Intent,
+  question: IntentQuestion,
   base: KnowledgeBase,
 ): Passage[] {
-  if (intent === 'more') {
-    return listUntoldPassages(base);
-  }
-  const prose = listProseAnswers(intent, base);
-  const facts = INTENT_RULES[intent].topics.flatMap((topic) =>
-    base.passages.filter((passage) => passage.topic === topic),
+  const prose = listProseAnswers(question, base);
+  const facts = listTopics(question).flatMap((topic) =>
+    base.passages.filter(
+      (passage) =>
+        passage.topic === topic && hasEvidence(passage, question, base),
+    ),
   );
   const corrections = prose.filter(({ origin }) => origin === 'correction');
   // A fact is the safest answer, and a sentence that confirms it tells more.
-  const preferredProse = INTENT_RULES[intent].prefersProse
+  const preferredProse = INTENT_RULES[question.intent].prefersProse
     ? prose
     : prose
         .filter(

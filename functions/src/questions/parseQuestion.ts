@@ -7,6 +7,7 @@ import {
   type Intent,
 } from './intents';
 import { MATCHERS, type Matcher } from './languages/matchers';
+import type { Refinement } from './languages/vocabulary';
 import { listPlaceStems } from './placeWords';
 
 export interface ParsedQuestion {
@@ -15,11 +16,20 @@ export interface ParsedQuestion {
   /** `words` without stop words, fillers and references to the place. */
   contentWords: string[];
   intent?: Intent;
+  refinement?: Refinement;
   /**
    * The content words that `intent` does not account for, such as `organ` in
    * `When was the organ built?`. An answer must contain them.
    */
   keywords: string[];
+}
+
+interface IntentMatch {
+  intent: Intent;
+  refinement?: Refinement;
+  /** The length of the longest matching cue, or 0 without a match. */
+  cueWordCount: number;
+  unexplainedWords: string[];
 }
 
 /** The first question word decides, since a later one starts a subclause. */
@@ -65,17 +75,29 @@ function listContentWords(
     : meaningfulWords.filter((word) => !placeWords.includes(word));
 }
 
-function listUnexplainedWords(
-  contentWords: readonly string[],
+function matchIntent(
   intent: Intent,
+  { words, contentWords }: Pick<ParsedQuestion, 'words' | 'contentWords'>,
   matcher: Matcher,
-): string[] {
-  const { cues, neutralWords } = matcher.vocabulary.intents[intent];
-  const intentWords = [...cues, neutralWords]
+): IntentMatch {
+  const { cues, neutralWords, refinements } =
+    matcher.vocabulary.intents[intent];
+  const countCueWords = (cue: string): number =>
+    matcher.countCueWords(words, cue);
+  const refinement = refinements?.find(({ cue }) => countCueWords(cue) > 0);
+  const allCues = refinement ? [...cues, refinement.cue] : cues;
+  const intentWords = [...allCues, neutralWords]
     .join()
     .split(/[\s,&'-]+/)
     .join();
-  return contentWords.filter((word) => !matcher.hasPhrase([word], intentWords));
+  return {
+    intent,
+    refinement,
+    cueWordCount: Math.max(...allCues.map(countCueWords)),
+    unexplainedWords: contentWords.filter(
+      (word) => !matcher.hasPhrase([word], intentWords),
+    ),
+  };
 }
 
 function acceptsAnswerType(intent: Intent, answerType: AnswerType): boolean {
@@ -97,21 +119,8 @@ export function parseQuestion(
   const match = INTENTS.filter((intent) =>
     acceptsAnswerType(intent, answerType),
   )
-    .map((intent) => ({
-      intent,
-      cueWordCount: Math.max(
-        ...intents[intent].cues.map((cue) => matcher.countCueWords(words, cue)),
-      ),
-    }))
+    .map((intent) => matchIntent(intent, { words, contentWords }, matcher))
     .filter(({ cueWordCount }) => cueWordCount > 0)
-    .map((candidate) => ({
-      ...candidate,
-      unexplainedWords: listUnexplainedWords(
-        contentWords,
-        candidate.intent,
-        matcher,
-      ),
-    }))
     .sort(
       (first, second) =>
         first.unexplainedWords.length - second.unexplainedWords.length ||
@@ -124,5 +133,12 @@ export function parseQuestion(
       match.unexplainedWords.includes(word) ||
       matcher.hasPhrase([word], intents[match.intent].specificWords),
   );
-  return { words, answerType, contentWords, intent: match?.intent, keywords };
+  return {
+    words,
+    answerType,
+    contentWords,
+    intent: match?.intent,
+    refinement: match?.refinement,
+    keywords,
+  };
 }

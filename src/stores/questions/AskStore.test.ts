@@ -32,6 +32,22 @@ function listSentQuestions() {
   return app.services.api.listRequests('askQuestion');
 }
 
+test.each([true, false])(
+  'a question with isRepeatable %s stays suggested accordingly',
+  async (isRepeatable) => {
+    const { handlers } = app.services.api;
+    const { askQuestion } = handlers;
+    handlers.askQuestion = (request) => {
+      const { question, answer } = askQuestion(request);
+      return { question: { ...question, isRepeatable }, answer };
+    };
+
+    await submitText(ANSWERED_QUESTION);
+
+    expect(ask.wasAsked(ANSWERED_QUESTION)).toBe(!isRepeatable);
+  },
+);
+
 describe('the narration', () => {
   test('pauses while a question is pending', async () => {
     delayReplies(app, 'askQuestion');

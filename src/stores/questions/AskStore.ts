@@ -123,10 +123,13 @@ export class AskStore {
     this.selectedQuestionId = questionId;
   }
 
+  /** Whether asking `text` here again would repeat an answer. */
   wasAsked(text: string): boolean {
     return this.context.questions.history.some(
       (question) =>
-        question.placeId === this.place?.id && question.text === text,
+        question.placeId === this.place?.id &&
+        question.text === text &&
+        !question.isRepeatable,
     );
   }
 

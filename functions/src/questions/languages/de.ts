@@ -8,7 +8,7 @@ const BUILD = `gebaut, erbau*, bauen, baute*, bau, baus, erricht*, entstand*,
 const STYLES = `*gotisch*, *gotik, *barock*, *romanisch*, *romanik, *renaissance*,
   *klassizis*, rokoko*, art déco, bauhaus, historismus, brutalis*, byzantinisch*`;
 const MATERIALS = `*stein, *steine, *steinen, ziegel*, marmor*, granit*, holz,
-  *beton, bronze*, kupfer*, eisen, gusseisen, stahl, metall, schiefer, fachwerk`;
+  *beton, bronze, bronzen*, kupfer*, eisen, gusseisen, stahl, metall, schiefer, fachwerk`;
 const DAYS = `heute, morgen, jetzt, gerade, momentan, aktuell, täglich, tag, tage*,
   montag*, dienstag*, mittwoch*, donnerstag*, freitag*, samstag*, sonntag*,
   woche*, feiertag*, morgens, abend*, *mittag*, nachts, winter, sommer`;
@@ -54,7 +54,7 @@ export const germanVocabulary: Vocabulary = {
     'fertig, fertiggestellt, vollendet, vollendete',
     'eröffnet, eingeweiht',
     'begann, begonnen, Beginn',
-    'zerstört, beschädigt, bombardiert, Bombe',
+    'zerstört, Zerstörung, beschädigt, Beschädigung, kaputt, bombardiert, Bombe',
     'Krieg, Weltkrieg, Bombe',
     'Brand, Feuer, gebrannt, abgebrannt, brannte',
     'restauriert, renoviert, saniert, repariert, Reparatur',
@@ -66,20 +66,29 @@ export const germanVocabulary: Vocabulary = {
     'Menschen, Leute, Personen, Einwohner',
     'Spitzname, Volksmund',
     'leben, wohnen',
-    'groß, Größe, Hektar, Fläche',
-    'groß, Größe, Meter',
+    'oben, drauf, Spitze, bekrönt, krönend',
+    'groß, Größe, Fläche',
     'wiegt, Gewicht, schwer',
     'barrierefrei, Rollstuhl, rollstuhlgerecht',
   ],
   practicalWords: `wetter, regne*, toilette*, klo, wc, wlan, parken, parkplatz,
     taxi, geldautomat, nächste*, morgen, heute abend, wie spät, essen, kaffee,
-    mein*, dein*, bist du, uhr$`,
-  smallTalkPhrases: `bist du$, heißt du, dein name, über dich, alt bin ich, groß bin ich, hat dich`,
+    mein*, dein*, bist du, uhr$, wie komme ich, wie kommen wir, warteschlange,
+    anstehen, hier sicher, lohnt, wo ist der eingang, der ausgang`,
+  smallTalkPhrases: `bist du$, heißt du, dein name, über dich, alt bin ich, groß bin ich, hat dich,
+    ^stopp$, ^pause$, ^hilfe$, ^abbrechen$, ^test$, ^gut$, ^super$`,
   overviewPhrases: `was ist das, was ist dies*, was sehe ich, wo bin ich,
     wo sind wir, wie heißt, was über, etwas über`,
+  presentVerbs: `ist, sind, hat, haben, gibt, steht, stehen, liegt, liegen,
+    befindet, befinden, besteht, umfasst, wiegt, misst, zählt, bietet`,
+  pastVerbs: 'war, waren, wurde, wurden, hatte, hatten, gab',
+  noMoreSentences: [
+    'Du hast jetzt alles gehört, was ich dir über diesen Ort erzählen kann.',
+    'Du kannst mich noch nach einem bestimmten Detail fragen oder die Quellen öffnen und dort selbst in Ruhe nachlesen.',
+  ],
 
-  placeNouns: 'Ort, Ding, Teil, Stelle, Sehenswürdigkeit, Anlage',
-  structureNouns: 'Gebäude, Bauwerk, Bau, Denkmal, Monument',
+  placeNouns: 'Ort, Ding, Teil, Stelle, Sehenswürdigkeit, Anlage, Gelände',
+  structureNouns: 'Gebäude, Bauwerk, Bau, Denkmal, Mahnmal, Monument',
   categoryNouns: {
     worship: 'Kirche, Gotteshaus',
     castle: 'Schloss, Burg, Palast, Festung',
@@ -91,11 +100,17 @@ export const germanVocabulary: Vocabulary = {
     street: 'Straße, Platz',
     area: 'Gegend, Stadt, Dorf, Viertel, Stadtteil, Bezirk',
   },
+  definitionPhrases: 'ist ein, ist eine',
   aspectNouns: 'Name, Namen, Bauarbeiten, Grundstein',
   subjectModifiers:
     'der, die, das, dieser, diese, dieses, heutige, seinen, ihren',
+  subjectAttribute:
+    /(?<=^(?:Der|Die|Das) )(?:\d|(?:vo[nm]|i[mn]|nach|zwischen|als) )[^,]*? \p{Ll}+(?:te|ene) (?=\p{Lu})/u,
   complementWords: 'des, der, von',
-  subjectPronouns: 'er, sie, es wurde, es ist, es war',
+  foreignClause: /, (?:der|die|das|dessen|deren|welche[rs]?) /g,
+  foreignHeadings: 'nachbau*, kopie*, vorgänger*, umgebung',
+  subjectPronouns: `er, sie, es wurde, es ist, es war, wurde er, wurde sie,
+    wurde es, ist er, ist sie, ist es, *te er, *te sie`,
   possessivePronouns: 'sein, seine, seinen, ihr, ihre, ihren',
   anaphors: `er, sie, sein, seine*, ihr, ihre*, dies*, dessen, deren, beide*,
     solche*, dabei, dadurch, damit, danach, daher, dort, aber, und, letztere*`,
@@ -147,6 +162,18 @@ export const germanVocabulary: Vocabulary = {
       evidence: `erbaut*, gebaut, errichtet*, gegründet*, angelegt*, vollendet*,
         fertiggestellt*, entstand*, stammt aus, eröffnet*, eingeweiht*, enthüllt*,
         geschaffen*, gegossen, erstmals`,
+      refinements: [
+        {
+          cue: 'wie lange, wie viele jahre & gedauert, dauerte, gebaut',
+          evidence: `erbaut, gebaut, errichtet, bau, bauzeit & # bis #,
+            # und #, # #, dauerte`,
+        },
+        {
+          cue: 'wann, jahr & eröffnet, eingeweiht, enthüllt',
+          evidence: `eröffnet*, eröffnung, eingeweiht*, einweihung, geweiht,
+            enthüllt*, gegründet*`,
+        },
+      ],
     },
     creator: {
       suggestion: 'Von wem stammt das?',
@@ -160,9 +187,25 @@ export const germanVocabulary: Vocabulary = {
       neutralWords:
         'hieß, heißt, name*, bekannt*, berühmt*, ursprünglich, ließ, lassen, steckt, gegeben, damals, ausgedacht',
       specificWords: 'bezahlt, finanziert, gemalt',
-      evidence: `entworfen, entwarf, entwurf, entwürfen, plänen, erbaut, errichtet,
+      evidence: `entworfen*, entwarf, entwurf, entwürfen, plänen, erbaut, errichtet,
         geschaffen, schuf, gegründet, gestaltet, angelegt, werk
         & von, durch, unter, architekt*, *baumeister*, bildhauer*`,
+      refinements: [
+        {
+          cue: 'wer, wessen, welcher könig & auftrag*, bauherr*, ließ, lassen',
+          evidence: `auftrag, anweisung, befehl, veranlassung, geheiß,
+            initiative, ließ, bauherr*`,
+        },
+        {
+          cue: 'wer, wem, welcher & architekt, architekten, architektin, entw*rf*, geplant, plante',
+          evidence: `entw*rf*, plänen, geplant*, architekt, architekten,
+            *baumeister*, erbaut, errichtet`,
+        },
+        {
+          cue: 'wer & gegründet, gründete, gründer*',
+          evidence: 'gegründet*, gründete, gründer*, gestiftet',
+        },
+      ],
     },
     subject: {
       suggestion: 'An wen oder was erinnert das?',
@@ -194,6 +237,12 @@ export const germanVocabulary: Vocabulary = {
       evidence: `benannt, seinen namen, ihren namen, den namen, name geht,
         name stammt, name leitet, name bedeutet, namensgeb*, volksmund`,
       headings: 'name*, etymologie',
+      refinements: [
+        {
+          cue: 'hieß, name & früher, vorher, ursprünglich*',
+          evidence: 'hieß, umbenannt, früher* name*, ursprünglich* name*',
+        },
+      ],
     },
     history: {
       suggestion: 'Was ist hier passiert?',
@@ -215,13 +264,28 @@ export const germanVocabulary: Vocabulary = {
     },
     height: {
       suggestion: 'Wie hoch ist das?',
-      specificWords: 'groß, größe',
       cues: [
-        'hoch, *höhe, höher, höchste*, wie viele meter, wie viel meter, wieviel* meter, wie groß, größe',
+        'hoch, *höhe, höher, höchste*, wie viele meter, wie viel meter, wieviel* meter',
       ],
       neutralWords:
         'ragt, geht, reicht, misst, spitze, oben, punkt, boden, meter*, hundert, #, hinauf, rauf',
-      evidence: 'meter*, m & hoch, hohe*, *höhe, erhebt, ragt',
+      evidence:
+        'meter*, m & hoch, hohe, hohen, hohes, höchste, *höhe, erhebt, ragt',
+      refinements: [
+        {
+          cue: 'wie lang ist, länge',
+          evidence: '# meter*, # m, # km, # kilometer* & lang, *länge',
+        },
+        {
+          cue: 'wie breit, breite',
+          evidence: '# meter*, # m & breit*',
+        },
+        {
+          cue: 'wie groß, größe, fläche',
+          evidence: `# hektar, # ha, # m2, # km2, # quadrat*, # * lang,
+            # * breit, # * hoch`,
+        },
+      ],
     },
     hours: {
       suggestion: 'Wann ist geöffnet?',
@@ -272,13 +336,43 @@ export const germanVocabulary: Vocabulary = {
         '*zweck*, funktion, verwendung, bestimmung, dient*, gedient, genutzt, benutzt, nutzung, nutzt, wozu, wofür, in betrieb, sinn, aufgabe',
         `warum, wieso, weshalb, grund & ${BUILD}, steht`,
         `für wen, für was & ${BUILD}, gut, da`,
-        'was war & früher$, ursprünglich, vorher, früher mal',
+        'was war & das$, das hier$, früher$, ursprünglich, vorher, früher mal',
         'was & drin, untergebracht',
       ],
       neutralWords:
         'heute, heutzutage, ursprünglich*, früher, damals, verwendet, gedacht, gebraucht, befindet, erfüllt*, aktuell',
       evidence:
         'dient*, genutzt, beherbergt*, sitz, residenz, untergebracht, leitete, führte',
+      refinements: [
+        {
+          cue: `warum, wieso, weshalb, grund & ${BUILD}, steht`,
+          evidence: `erbaut*, gebaut, errichtet*, angelegt, gegründet,
+            entstand & als, anlässlich, zur erinnerung, zum gedenken,
+            zu ehren, zum schutz, weil`,
+        },
+        {
+          cue: `was, wozu, wofür, wie & heute, heutzutage, aktuell & drin,
+            dient, genutzt, benutzt`,
+          evidence:
+            'dient, beherbergt, beheimatet, ist sitz, seit # sitz, heute',
+        },
+        {
+          cue: `wozu, wofür, was & diente, gedient, früher, ursprünglich
+            & diente, gedient, genutzt, benutzt, war das`,
+          evidence: `diente*, beherbergte, ehemalige*, ursprünglich, war sitz,
+            leitete, führte`,
+        },
+      ],
+    },
+    visitors: {
+      suggestion: 'Wie viele Besucher kommen?',
+      cues: [
+        'wie viel*, wieviel* & besucher, touristen, gäste, besuchen',
+        'besucherzahl*',
+      ],
+      neutralWords:
+        'jahr, jährlich, pro, komm*, hierher, her, leute, menschen, hoch',
+      evidence: '# besucher*, million* besucher*, million* touristen',
     },
     nearby: {
       suggestion: 'Was gibt es in der Nähe?',
@@ -308,6 +402,17 @@ export const germanVocabulary: Vocabulary = {
       ],
       neutralWords:
         'erfahren, hören, mach, red*, sprich, spannend*, lustig*, paar, geh*, geben, berichten',
+      refinements: [
+        {
+          cue: 'warum, wieso, wofür & bekannt, berühmt, wichtig',
+          evidence: `bekannt für, bekannt durch, bekannteste*, bekanntheit,
+            berühmt*, bedeutendste*, wichtigste*, wahrzeichen`,
+        },
+        {
+          cue: 'wo liegt',
+          evidence: 'liegt, befindet sich, ortsteil, stadtteil',
+        },
+      ],
     },
   },
 

@@ -48,20 +48,35 @@ export const englishVocabulary: Vocabulary = {
     'seat, capacity, fit, hold, accommodate',
     'colour, color',
     'nickname, call',
-    'population, inhabitant, resident, live',
+    'population, inhabitant, resident',
+    'population, inhabitant, live',
     'long, length',
-    'big, large, size, hectare, acre',
-    'big, large, size, metre',
+    'big, large',
+    'become, became',
+    'crown, coronation',
+    'lift, elevator',
+    'train, railway',
+    'top, atop, summit',
     'wide, width',
     'weigh, weight, heavy',
   ],
   practicalWords: `weather, rain*, toilet*, restroom*, bathroom*, wifi, wi-fi,
     parking, taxi, atm, nearest, closest, tomorrow, tonight, time is it, eat,
-    coffee, lunch, dinner, my, your, are you, next bus, next train, what time`,
-  smallTalkPhrases: `are you$, your name, your age, your purpose, your story, yourself, tall am i, old am i, made you$, built you$, created you$`,
+    coffee, lunch, dinner, my, your, are you, next bus, next train, what time,
+    do i get, do we get, which way, directions, queue, is it safe, worth it,
+    where is the entrance, where's the entrance, the exit`,
+  smallTalkPhrases: `are you$, your name, your age, your purpose, your story, yourself, tall am i, old am i, made you$, built you$, created you$,
+    ^stop$, ^pause$, ^repeat$, ^help$, ^cancel$, ^test$, ^great$, ^nice$, ^cool$`,
   overviewPhrases: `what is this, what's this, whats this, what is that,
     what's that, what is it, what am i looking at, where am i, where are we,
     tell me about, what is it called, what's it called`,
+  presentVerbs: `is, are, does, do, has, have, stands, lies, houses, holds,
+    contains, includes, consists, weighs, measures, remain, remains`,
+  pastVerbs: 'was, were, did, had, would',
+  noMoreSentences: [
+    'You have now heard everything that I can tell you about this place.',
+    'You can still ask me about a particular detail, or open the sources and read them for yourself.',
+  ],
 
   placeNouns: 'place, site, spot, thing, sight, landmark',
   structureNouns: 'building, structure, monument, edifice',
@@ -76,10 +91,14 @@ export const englishVocabulary: Vocabulary = {
     street: 'street, road, square',
     area: 'area, town, city, village, district, quarter, neighbourhood, neighborhood',
   },
+  definitionPhrases: 'is a, is an',
   aspectNouns: 'name, construction',
   subjectModifiers: 'the, this, present, current',
   complementWords: 'of, s',
-  subjectPronouns: 'it',
+  foreignClause:
+    /\b(?:which|who|that was|that were|including|over an?|the (?:site|foundations) of)\b|—/g,
+  foreignHeadings: 'replica*, copy, copies, predecessor*, popular culture',
+  subjectPronouns: 'it, its construction',
   possessivePronouns: 'its',
   anaphors: `it, its, he, his, she, her, they, their, this, these, that, those,
     both, such, the latter, the former, another, others, but, and`,
@@ -91,7 +110,10 @@ export const englishVocabulary: Vocabulary = {
       evidence: `century, centuries, year #, # ad, ad #, # bc, # bce, # ce,
         years ago, middle ages`,
     },
-    person: { question: 'who, whos, whom, whose', evidence: 'by' },
+    person: {
+      question: 'who, whos, whom, whose',
+      evidence: 'by, architect, sculptor, engineer, artist',
+    },
     quantity: {
       question: `how many, how much, how long, how tall, how high, how big,
         how large, how wide, how deep, how far, how heavy, how thick, how old,
@@ -108,7 +130,7 @@ export const englishVocabulary: Vocabulary = {
     reason: {
       question: 'why, how come, what reason, what caused',
       evidence: `because, due to, owing to, in order to, so, since, as a result,
-        reason, caused, after, thanks to`,
+        reason, caused by, cause of, after, thanks to`,
     },
     permission: {
       question: `can i, can we, may i, may we, allowed, permitted, do i need,
@@ -143,6 +165,18 @@ export const englishVocabulary: Vocabulary = {
         finished, created, dates from, dates back, dating from, opened,
         inaugurated, unveiled, consecrated, laid out, construction began,
         first mentioned, cast, installed`,
+      refinements: [
+        {
+          cue: `how long, how many years & take, took & ${BUILD}`,
+          evidence: `built, constructed, erected, construction
+            & between # and #, # to #, # #, took, lasted, completed`,
+        },
+        {
+          cue: `when did, when was, what year & open, opened, inaugurated,
+            unveiled, become`,
+          evidence: 'opened, inaugurated, unveiled, founded, was established',
+        },
+      ],
     },
     creator: {
       suggestion: 'Who created it?',
@@ -155,10 +189,26 @@ export const englishVocabulary: Vocabulary = {
       ],
       neutralWords: `name, called, famous, known, original*, first, person, guy,
         man, drew, main, charge, building, credit*, dreamed, thought`,
-      specificWords: 'commission*, paid, funded, ordered, painted',
+      specificWords: 'paid, funded, painted',
       evidence: `designed, built, created, founded, commissioned by, sculpted,
         painted, constructed, erected, laid out, work of, design, designs, plans
         & by, architect*, sculptor, engineer, artist`,
+      refinements: [
+        {
+          cue: 'who, which king & commission*, ordered, had it built',
+          evidence: `commissioned by, ordered by, order of, orders of,
+            built for, request of, behest of, initiative of`,
+        },
+        {
+          cue: 'who, whom, which & architect, architects, design*',
+          evidence:
+            'design*, plans, architect, architects & by, architect, architects',
+        },
+        {
+          cue: 'who & founded, founder*',
+          evidence: 'founded, founder*, established by, created by',
+        },
+      ],
     },
     subject: {
       suggestion: 'Who or what does it honour?',
@@ -175,8 +225,9 @@ export const englishVocabulary: Vocabulary = {
       ],
       neutralWords: 'event, scene, saint, standing, sitting, top, famous, real',
       evidence: `depicts, depicting, portrays, represents, commemorates,
-        commemorating, honours, honors, dedicated to, in memory of, in honour of,
-        in honor of, memorial to, monument to, is a statue of`,
+        commemorating, to commemorate, to hono*, honours, honors,
+        dedicated to, in memory of, in honour of,
+        in honor of, memorial to, a monument to, a * monument to, is a statue of`,
     },
     nameOrigin: {
       suggestion: 'Where does the name come from?',
@@ -192,8 +243,16 @@ export const englishVocabulary: Vocabulary = {
       specificWords: 'nickname',
       evidence: `named after, named for, named in, * its name, * their name, its name *s, name was given,
         name comes, name derives, name means, name refers, name is derived,
-        call it, called it, nicknamed, renamed`,
+        call it, called it, nicknamed`,
       headings: 'name, names, etymology, toponymy',
+      refinements: [
+        {
+          cue: `called, name & before, originally, formerly, previously,
+            used to`,
+          evidence: `formerly, originally called, originally named, renamed,
+            was called, was known as`,
+        },
+      ],
     },
     history: {
       suggestion: 'What happened here?',
@@ -216,15 +275,30 @@ export const englishVocabulary: Vocabulary = {
     },
     height: {
       suggestion: 'How tall is it?',
-      specificWords: 'big, large, size',
       cues: [
-        'tall, taller, tallest, high, higher, height, how far up, storeys, how big, how large, size',
+        'tall, taller, tallest, high, higher, height, how far up, storeys',
         'how many & metres, meters, feet',
       ],
       neutralWords: `go, goes, reach*, stand*, rise*, top, total, overall, point,
         highest, ground, bottom, measure*, hundred, #, full, tip`,
       evidence: `metres, meters, m, feet, ft, metre, meter
         & high, tall, height, rises, rising`,
+      refinements: [
+        {
+          cue: 'how long is, how long$, length',
+          evidence: `# metre*, # meter*, # m, # km, # kilomet*, # feet, # ft,
+            # mile* & long, length`,
+        },
+        {
+          cue: 'how wide, width',
+          evidence: '# metre*, # meter*, # m, # feet, # ft & wide, width',
+        },
+        {
+          cue: 'how big, how large, size',
+          evidence: `# hectare*, # ha, # acre*, # square, # m2, # km2,
+            # * long, # * wide, # * high, # * tall, # by #`,
+        },
+      ],
     },
     hours: {
       suggestion: 'When is it open?',
@@ -290,7 +364,38 @@ export const englishVocabulary: Vocabulary = {
         first, back, day, people, main*, past, inside, put, need*`,
       evidence: `used as, used for, used by, serves as, served as, houses the, houses a, houses an, now houses, it houses, housed the, housed a,
         seat of, home to, built to, built as, built for, intended, residence of, a * residence,
-        carried, in order to`,
+        carried water, in order to`,
+      refinements: [
+        {
+          cue: `why, how come, reason & ${BUILD}, here, exist*`,
+          evidence: `built, constructed, erected, created, commissioned,
+            founded, intended & in order to, to house, to hono*,
+            to commemorate, to celebrate, to mark, to protect, to defend,
+            to replace, to serve, to provide, *ed for the, built for,
+            built to, built as, constructed as, intended`,
+        },
+        {
+          cue: 'what, how & use, used & now, today, nowadays, currently',
+          evidence: `is used, serves as, houses the, houses a, houses an,
+            now houses, is the seat, is home to, is now`,
+        },
+        {
+          cue: 'what was, what did & use, used, for$, originally',
+          evidence: `used as, used for, used by, served as, housed the,
+            housed a, a former, built as, built to, built for, was originally,
+            was the seat, carried water`,
+        },
+      ],
+    },
+    visitors: {
+      suggestion: 'How many people visit?',
+      cues: [
+        'how many, number & visitors, tourists, people visit, people come',
+      ],
+      neutralWords:
+        'year, yearly, annual*, every, each, per, come, receive*, attract*',
+      evidence:
+        '# visitors, million visitors, million tourists, million visits',
     },
     nearby: {
       suggestion: 'What is nearby?',
@@ -324,6 +429,18 @@ export const englishVocabulary: Vocabulary = {
       ],
       neutralWords: `hear, learn, share, fun, cool, other, extra, additional, go,
         dig, dive, add, makes, worth, knowing, depth, another, lot`,
+      refinements: [
+        {
+          cue: 'why, what, whats & famous, known for, so important',
+          evidence: `famous for, famous as, known for, best known, renowned,
+            noted for, icon, symbol of, the most, the oldest, the largest,
+            the tallest`,
+        },
+        {
+          cue: 'where is it$, where is this$',
+          evidence: 'located, situated, stands, lies, is a * in, is a * * in',
+        },
+      ],
     },
   },
 

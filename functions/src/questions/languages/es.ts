@@ -57,16 +57,27 @@ export const spanishVocabulary: Vocabulary = {
     'personas, gente, habitantes',
     'apodo, llaman',
     'largo, longitud',
-    'grande, tamaño, hectáreas, superficie',
-    'grande, tamaño, metros',
+    'tamaño, superficie',
+    'cuadros, pinturas',
+    'vive, habita, reside',
     'ancho, anchura',
   ],
   practicalWords: `tiempo hace, tiempo hará, llover, baño, aseo*, wifi, aparcar,
     aparcamiento, taxi, cajero, más cercan*, mañana, esta noche, qué hora, comer,
-    café, cenar, mi, mis, eres, próximo`,
-  smallTalkPhrases: `años tienes, edad tienes, eres$, te llamas, tu nombre, de ti, te hizo, te creó`,
+    café, cenar, mi, mis, eres, próximo, cómo llego, cómo se llega, cómo voy,
+    cola, es seguro, la pena, dónde está la entrada, la salida`,
+  smallTalkPhrases: `años tienes, edad tienes, eres$, te llamas, tu nombre, de ti, te hizo, te creó,
+    ^basta$, ^pausa$, ^repite$, ^ayuda$, ^cancelar$, ^prueba$, ^bien$, ^genial$`,
   overviewPhrases: `qué es esto, qué es eso, qué es este, qué es esta,
-    qué estoy viendo, dónde estoy, dónde estamos, háblame de, cómo se llama`,
+    qué estoy viendo, dónde estoy, dónde estamos, háblame de,
+    cómo se llama`,
+  presentVerbs: `es, son, está, están, hay, tiene, tienen, cuenta, consta, posee,
+    alberga, comprende, se encuentra*, mide, pesa`,
+  pastVerbs: 'era, eran, fue, fueron, había, hubo, tenía, tuvo, estaba',
+  noMoreSentences: [
+    'Ya has escuchado todo lo que puedo contarte sobre este lugar.',
+    'Si quieres, todavía puedes preguntarme por algún detalle concreto, o abrir las fuentes y leerlas con calma por tu cuenta.',
+  ],
 
   placeNouns: 'lugar, sitio',
   structureNouns: 'edificio, monumento, estructura, edificación, conjunto',
@@ -81,11 +92,16 @@ export const spanishVocabulary: Vocabulary = {
     street: 'calle, plaza',
     area: 'zona, ciudad, pueblo, barrio, distrito',
   },
+  definitionPhrases: 'es un, es una',
   aspectNouns: 'nombre, construcción, obras',
   subjectModifiers: 'el, la, los, las, este, esta, actual',
   complementWords: 'de, del',
+  foreignClause:
+    /\b(?:que|quien|cuy[oa]s?|sobre (?:el solar|los restos|los cimientos|las ruinas))\b/g,
+  foreignHeadings: 'réplica*, copia*, cultura popular, alrededores',
   subjectPronouns: `fue, es, está, era, tiene, mide, alberga, debe, recibe,
-    se construyó, se encuentra, se trata, se inauguró, se levantó`,
+    se construyó, se encuentra, se trata, se inauguró, se levantó,
+    se sitúa, posee, cuenta con, consta, su construcción`,
   possessivePronouns: 'su, sus',
   anaphors: `ella, ellos, ellas, su, sus, este, esta, esto, estos, estas, ese, esa,
     eso, ambos, ambas, dicho, dicha, allí, pero, y`,
@@ -96,7 +112,10 @@ export const spanishVocabulary: Vocabulary = {
         'cuándo, qué año, qué siglo, qué fecha, qué época, qué década, qué hora, qué día',
       evidence: 'siglo*, año #, # a c, # d c, edad media',
     },
-    person: { question: 'quién, quiénes', evidence: 'por' },
+    person: {
+      question: 'quién, quiénes',
+      evidence: 'por, arquitecto, escultor, ingeniero, rey',
+    },
     quantity: {
       question:
         'cuánto, cuánta, cuántos, cuántas, qué porcentaje, qué edad, qué distancia',
@@ -135,7 +154,18 @@ export const spanishVocabulary: Vocabulary = {
       neutralWords: 'original*, empez*, comenz*, media, tard*, #',
       evidence: `construid*, construyó, edificad*, erigid*, levantad*, levantó,
         fundad*, cread*, terminad*, data, remonta, inaugurad*, inauguró,
-        realizad*, comenzó, comenzaron, trazad*`,
+        realizad*, comenzó, comenzaron, trazad*, erigió, antigüedad de`,
+      refinements: [
+        {
+          cue: `cuánto, cuántos años & tard*, duró, duraron & ${BUILD}, obras`,
+          evidence: `constru*, edificad*, erigid*, levantad*, obras
+            & entre # y #, de # a #, duró, duraron`,
+        },
+        {
+          cue: 'cuándo, año & inaugur*, abrió, abrieron',
+          evidence: 'inaugur*, abrió, abiert*, fundad*',
+        },
+      ],
     },
     creator: {
       suggestion: '¿Quién lo hizo?',
@@ -151,6 +181,22 @@ export const spanishVocabulary: Vocabulary = {
       evidence: `diseñ*, proyect*, construid*, realizad*, fundad*, esculpid*,
         cread*, erigid*, levant*, obra de, obra del & por, arquitecto*, escultor*,
         ingeniero, obra`,
+      refinements: [
+        {
+          cue: 'quién, qué rey & mandó, ordenó, encargó',
+          evidence: `por orden, por mandato, por encargo, por iniciativa,
+            ordenad* por, encargad* por, mandad*, mandó`,
+        },
+        {
+          cue: 'quién, qué & arquitecto*, diseñ*, proyect*',
+          evidence: `arquitecto*, diseñad* por, diseño de*, proyectad* por,
+            trazas, obra de, obra del`,
+        },
+        {
+          cue: 'quién & fundó, fundador*',
+          evidence: 'fundad*, fundó, cread* por',
+        },
+      ],
     },
     subject: {
       suggestion: '¿A quién o a qué está dedicado?',
@@ -164,7 +210,7 @@ export const spanishVocabulary: Vocabulary = {
       neutralWords:
         'rinde, santo, escena, acontecimiento, hecho, escultura, levant*, erigi*',
       evidence:
-        'representa, conmemora, homenaje, en honor, dedicad* a, dedicad* al, en memoria, recuerda',
+        'representa, conmemora*, homenaje, en honor, dedicad* a, dedicad* al, en memoria, recuerda',
     },
     nameOrigin: {
       suggestion: '¿De dónde viene su nombre?',
@@ -177,9 +223,17 @@ export const spanishVocabulary: Vocabulary = {
       neutralWords:
         'así, proviene, procede, sale, lleva, puso, pusieron, dio, detrás, honor, raro, sacó, toma',
       evidence: `su nombre, el nombre de, nombre proviene, nombre procede,
-        nombre viene, nombre significa, llamad* así, la llaman, lo llaman,
+        nombre viene, nombre significa, deriva* de,
+        llamad* así, la llaman, lo llaman,
         llamaban, bautizad*`,
       headings: 'nombre, etimología, toponimia, denominación',
+      refinements: [
+        {
+          cue: 'llamaba, nombre & antes, antiguamente, anterior',
+          evidence: `llamaba, se llamó, antes llamad*, antiguo nombre,
+            rebautizad*`,
+        },
+      ],
     },
     history: {
       suggestion: '¿Qué pasó aquí?',
@@ -199,13 +253,25 @@ export const spanishVocabulary: Vocabulary = {
     },
     height: {
       suggestion: '¿Qué altura tiene?',
-      specificWords: 'tamaño, grande',
-      cues: [
-        'altura, alto, alta, cuánto mide, cuántos metros, tamaño, de grande, tan grande',
-      ],
+      cues: ['altura, alto, alta, cuánto mide, cuántos metros'],
       neutralWords:
         'llega, alcanza, eleva, total, punta, punto, cima, arriba, suelo, máxima, cien, #',
       evidence: 'metros, m & altura, alto, alta, eleva, alza',
+      refinements: [
+        {
+          cue: 'de largo, de larga, longitud',
+          evidence: '# metros, # m, # km, # kilómetros & largo, longitud',
+        },
+        {
+          cue: 'de ancho, de ancha, anchura',
+          evidence: '# metros, # m & ancho, anchura',
+        },
+        {
+          cue: 'tamaño, superficie, de grande, tan grande',
+          evidence: `# hectáreas, # m2, # km2, metros cuadrados,
+            metros de largo, metros de longitud, metros de alt*`,
+        },
+      ],
     },
     hours: {
       suggestion: '¿Cuál es el horario?',
@@ -259,7 +325,28 @@ export const spanishVocabulary: Vocabulary = {
       neutralWords:
         'hoy, día, ahora, actual*, original*, antes, antiguamente, sigue, principio, dentro, cumpl*, origen',
       evidence:
-        'sirve, servía, sirvió, alberga*, albergó, sede, utiliza*, destinad*, residencia, acoge, llevaba',
+        'sirve, servía, sirvió, alberga*, albergó, la sede, sede de, sede del, utiliza*, destinad*, residencia, acoge, llevaba',
+      refinements: [
+        {
+          cue: `por qué, porque, para qué, motivo, razón & ${BUILD}`,
+          evidence: `constru*, erigid*, levantad*, cread*, fundad*, concebid*
+            & para, con motivo, con el fin, en honor, en memoria,
+            en sustitución, destinad*`,
+        },
+        {
+          cue: 'servía, sirvió, usaba*, qué era, qué había, qué se hacía',
+          evidence: `servía, sirvió, albergó, albergaba, fue sede,
+            fue utilizad*, antiguamente, originalmente, llevaba`,
+        },
+      ],
+    },
+    visitors: {
+      suggestion: '¿Cuánta gente lo visita?',
+      cues: [
+        'cuánt*, número & visitantes, turistas, visitan, lo visita, la visita',
+      ],
+      neutralWords: 'año, anual*, cada, recibe, vienen, gente, personas',
+      evidence: '# visitantes, mill* de visitantes, mill* de turistas',
     },
     nearby: {
       suggestion: '¿Qué hay cerca?',
@@ -284,6 +371,17 @@ export const spanishVocabulary: Vocabulary = {
       ],
       neutralWords:
         'oír, escuchar, aprender, contando*, hablando, adicional*, añadir, debería, seguir, hace',
+      refinements: [
+        {
+          cue: 'por qué & famos*, conocid*, importante',
+          evidence: `famos* por, conocid* por, célebre, símbolo, emblem*,
+            más importante*, más conocid*, más visitad*`,
+        },
+        {
+          cue: 'dónde está$',
+          evidence: 'situad*, ubicad*, se encuentra, se sitúa',
+        },
+      ],
     },
   },
 

@@ -4,7 +4,7 @@ import type { Vocabulary } from './vocabulary';
 
 const BUILD = `construi*, construction, bâti, bâtie, bâtis, bâtir, édifié*,
   édification, érigé*, créé*, création, fondé*, fondation, réalisé*, fait, faite,
-  faits, fabriqué*, élevé*, aménagé*, installé*`;
+  faits, fabriqué*, élevé*, aménagé*, installé*, creusé*`;
 const STYLES = `*gothique*, *baroque*, roman, romane*, renaissance, néo*,
   classique, classicisme, rococo, art nouveau, art déco, haussmannien*, byzantin*,
   brutaliste, flamboyant`;
@@ -73,11 +73,21 @@ export const frenchVocabulary: Vocabulary = {
   ],
   practicalWords: `météo, temps fait, pleuvoir, toilettes, wc, wifi, wi-fi, garer,
     parking, taxi, distributeur, plus proche*, demain, ce soir, quelle heure,
-    manger, café, déjeuner, dîner, mon, ma, mes, es-tu, prochain*`,
-  smallTalkPhrases: `as-tu$, tu as quel âge, es-tu$, t'appelles, ton nom, de toi, t'a créé, t'a fait`,
+    manger, café, déjeuner, dîner, mon, ma, mes, es-tu, prochain*,
+    comment aller, comment je vais, itinéraire, la queue, file d'attente,
+    c'est dangereux, vaut le coup, où est l'entrée, la sortie`,
+  smallTalkPhrases: `as-tu$, tu as quel âge, es-tu$, t'appelles, ton nom, de toi, t'a créé, t'a fait,
+    ^stop$, ^arrête$, ^pause$, ^répète$, ^aide$, ^annuler$, ^test$, ^super$`,
   overviewPhrases: `c'est quoi, qu'est-ce que c'est, quel est ce, quel est cet,
     quelle est cette, où suis-je, où sommes-nous, parle-moi de, parlez-moi de,
     comment s'appelle`,
+  presentVerbs: `est, sont, y a, compte, comporte, comprend, possède, abrite,
+    se trouve*, mesure, pèse`,
+  pastVerbs: 'était, étaient, été, fut, furent, avait, avaient, eu',
+  noMoreSentences: [
+    'Vous avez maintenant entendu tout ce que je peux vous raconter sur ce lieu.',
+    'Vous pouvez encore me poser une question sur un détail précis, ou ouvrir les sources pour les lire vous-même.',
+  ],
 
   placeNouns: 'lieu, endroit, site, truc, machin',
   structureNouns: 'bâtiment, édifice, monument, bâtisse, structure, ouvrage',
@@ -92,13 +102,18 @@ export const frenchVocabulary: Vocabulary = {
     street: 'rue, place',
     area: 'ville, village, quartier, commune',
   },
-  aspectNouns: 'nom, construction',
+  definitionPhrases: 'est un, est une',
+  aspectNouns: 'nom, construction, fréquentation',
   subjectModifiers: 'le, la, l, les, ce, cet, cette, actuel, actuelle',
   complementWords: 'de, du, des, d',
-  subjectPronouns:
-    "elle, il est, il fut, il a, il doit, il abrite, il mesure, il tire, c'est",
+  foreignClause:
+    /\b(?:qui|dont|sur une? ancien(?:ne)?|l['’]emplacement|sur les (?:ruines|fondations))\b/g,
+  foreignHeadings: 'réplique*, copie*, culture populaire, alentours',
+  subjectPronouns: `elle, il est, il fut, il a, il doit, il abrite, il mesure,
+    il tire, il relie, il se, il était, c'est, sa construction`,
   possessivePronouns: 'son, sa, ses',
-  anaphors: `il est, il fut, il a, elle, ils, elles, son, sa, ses, leur*, ce, cet,
+  anaphors: `il est, il fut, il a, il se, il était,
+    elle, ils, elles, son, sa, ses, leur*, ce, cet,
     cette, ces, celui, celle*, ceux, cela, mais, et`,
 
   answerTypes: {
@@ -107,7 +122,10 @@ export const frenchVocabulary: Vocabulary = {
         quelle période, quelle heure, quel jour`,
       evidence: 'siècle*, an #, # av, # apr, moyen âge',
     },
-    person: { question: 'qui', evidence: 'par' },
+    person: {
+      question: 'qui',
+      evidence: 'par, architecte, sculpteur, ingénieur, roi, compte de',
+    },
     quantity: {
       question: `combien, quel âge, pourcentage, quelle distance,
         quelle est la longueur, quelle est la largeur, quel est le poids`,
@@ -148,8 +166,20 @@ export const frenchVocabulary: Vocabulary = {
       neutralWords:
         'origine, commencé*, débuté*, moyen, duré, fallu, pris, vers, #',
       evidence: `construit*, bâti, bâtie, édifié*, érigé*, fondé*, créé*, achevé*,
-        date de, date du, datant, remonte, inauguré*, aménagé*, élevé*, réalisé*,
+        date de, date du, daterait, datant, remonte, inauguré*, aménagé*, élevé*, réalisé*,
         construction commence, construction débute, ouvert* en`,
+      refinements: [
+        {
+          cue: `combien de temps, combien d'années & duré, fallu, pris`,
+          evidence: `construit*, bâti*, édifié*, érigé*, élevé*, travaux,
+            chantier & entre # et #, de # à #, dura, dure, duré`,
+        },
+        {
+          cue: `quand, année & inauguré*, a ouvert, a-t-il ouvert,
+            a-t-elle ouvert`,
+          evidence: 'inauguré*, ouvert, ouverte, ouvre, fondé*',
+        },
+      ],
     },
     creator: {
       suggestion: 'À qui doit-on ce lieu ?',
@@ -163,7 +193,23 @@ export const frenchVocabulary: Vocabulary = {
       neutralWords: 'nom, appel*, connu*, célèbre, responsable',
       specificWords: 'command*, payé, financé*, peint*',
       evidence: `conçu*, dessiné*, construit*, édifié*, réalisé*, fondé*, sculpté*,
-        créé*, érigé*, bâti*, œuvre, plans & par, architecte*, sculpteur, ingénieur`,
+        créé*, érigé*, bâti*, œuvre, plans
+        & par, architecte*, sculpteur, ingénieur, plans de`,
+      refinements: [
+        {
+          cue: 'qui, quel roi & fait construire, fait bâtir, command*',
+          evidence: `command*, ordre de, demande de, voulu* par, décidé* par,
+            initiative, pour le compte`,
+        },
+        {
+          cue: 'qui, quel & architecte*, conçu*, dessiné*',
+          evidence: 'architecte*, conçu* par, dessiné* par, plans, œuvre de',
+        },
+        {
+          cue: 'qui & fondé*, fondateur*',
+          evidence: 'fondé*, fondateur*, créé* par',
+        },
+      ],
     },
     subject: {
       suggestion: 'À qui ou à quoi ce lieu rend-il hommage ?',
@@ -178,7 +224,7 @@ export const frenchVocabulary: Vocabulary = {
       neutralWords:
         'rend*, événement*, scène, censé*, voit, sculpture, érigé*, sculpté*',
       evidence: `représente, représentant, commémore, hommage, en l'honneur,
-        dédié*, à la mémoire`,
+        dédié*, à la mémoire, célèbre la, célèbre les`,
     },
     nameOrigin: {
       suggestion: 'D’où vient son nom ?',
@@ -192,6 +238,13 @@ export const frenchVocabulary: Vocabulary = {
       evidence: `son nom, leur nom, le nom de, nom vient, nom provient,
         nom signifie, nommé* d'après, nommé* en, surnom*, baptisé*`,
       headings: 'nom, étymologie, toponymie, dénomination',
+      refinements: [
+        {
+          cue: "s'appelait, ancien nom",
+          evidence: `s'appelait, d'abord appelé*, anciennement, renommé*,
+            rebaptisé*, ancien nom`,
+        },
+      ],
     },
     history: {
       suggestion: 'Que s’est-il passé ici ?',
@@ -218,6 +271,21 @@ export const frenchVocabulary: Vocabulary = {
         "monte, jusqu'à, sommet, total*, atteint, point, cent, #, plus, sol",
       evidence:
         'mètres, m & haut, haute, hauts, hautes, hauteur, élève, culmin*',
+      refinements: [
+        {
+          cue: 'quelle, combien & longueur, de long, kilomètres, km',
+          evidence:
+            '# mètres, # m, # km, # kilomètres & long, longue, longueur',
+        },
+        {
+          cue: 'quelle, combien & largeur, de large',
+          evidence: '# mètres, # m & large, largeur',
+        },
+        {
+          cue: 'superficie, surface',
+          evidence: '# hectare*, # ha, # m2, # km2, mètres carrés',
+        },
+      ],
     },
     hours: {
       suggestion: 'Quels sont les horaires ?',
@@ -274,6 +342,35 @@ export const frenchVocabulary: Vocabulary = {
         "aujourd'hui, maintenant, actuel*, origine, avant, autrefois, départ, base, époque, initial*, jours",
       evidence:
         'sert, servait, servi, servit, abrite, abritait, siège, utilisé*, destiné*, résidence, accueille',
+      refinements: [
+        {
+          cue: `pourquoi, raison & ${BUILD}`,
+          evidence: `construit*, bâti*, édifié*, érigé*, élevé*, créé*,
+            fondé*, construction & pour, afin, à l'occasion, en l'honneur,
+            à la mémoire, destiné*`,
+        },
+        {
+          cue: `quoi, que, qu & aujourd'hui, maintenant, actuellement & sert,
+            abrite, trouve, c'est`,
+          evidence: `sert, abrite, accueille, aujourd'hui, désormais,
+            actuellement`,
+        },
+        {
+          cue: `servait, servi, c'était quoi, qu'est-ce que c'était`,
+          evidence: `servait, servi, servit, abritait, utilisé*, destiné*,
+            un ancien, une ancienne, autrefois, à l'origine`,
+        },
+      ],
+    },
+    visitors: {
+      suggestion: 'Combien de visiteurs viennent ici ?',
+      cues: [
+        'combien, nombre & visiteurs, touristes, visitent',
+        'fréquentation',
+      ],
+      neutralWords:
+        'an, année, annuel*, chaque, viennent, accueille, reçoit, gens, personnes',
+      evidence: '# visiteurs, million* de visiteurs, million* de touristes',
     },
     nearby: {
       suggestion: 'Qu’y a-t-il à proximité ?',
@@ -302,6 +399,17 @@ export const frenchVocabulary: Vocabulary = {
       ],
       neutralWords:
         'apprendre, entendre, autres, amusant*, dessus, supplémentaire*, ajouter, faits, long',
+      refinements: [
+        {
+          cue: 'pourquoi & connu*, célèbre, important*',
+          evidence: `connu* pour, célèbre pour, réputé*, remarquable, emblème,
+            symbole, le plus, la plus, des plus`,
+        },
+        {
+          cue: 'est où$, se trouve où$',
+          evidence: 'situé*, se situe, se trouve, dans le département',
+        },
+      ],
     },
   },
 

@@ -9,6 +9,8 @@ import type { Cue, Vocabulary, WordList } from './vocabulary';
 
 /** A shorter stem occurs inside unrelated words. */
 const MIN_WORD_PART_LENGTH = 5;
+/** The shortest noun that ends a compound: `Turm` in `Kirchturm`. */
+export const MIN_HEAD_LENGTH = 4;
 
 /** Applies a vocabulary to text. All methods but `listWords` take its output. */
 export class Matcher {
@@ -79,8 +81,12 @@ export class Matcher {
     const wordParts = stems.filter(
       (stem) => stem.length >= MIN_WORD_PART_LENGTH,
     );
+    const heads = stems.filter(
+      (stem) => hasCompounds && stem.length >= MIN_HEAD_LENGTH,
+    );
     return words.flatMap((word, index) =>
       stems.includes(stemWord(word)) ||
+      heads.some((head) => stemWord(word).endsWith(head)) ||
       wordParts.some((part) =>
         hasCompounds ? word.includes(part) : word.startsWith(part),
       )

@@ -4,11 +4,11 @@ import type { Vocabulary } from './vocabulary';
 
 const BUILD = `bygget, bygd, bygde, bygga, bygge, bygging*, oppfør*, reist*, laget,
   lagd*, laga, lage, skapt*, grunnla*, anlagt, anla, satt opp, satte opp,
-  konstruer*, etabler*`;
+  konstruer*, etabler*, opprettet`;
 const STYLES = `*gotisk*, *gotikk*, *barokk*, *romansk*, *renessanse*, *klassisis*,
   *klassisk*, rokokko*, jugend*, art deco, funkis*, modernis*, brutalis*`;
 const MATERIALS = `*stein, *steinen, tegl*, marmor*, granitt*, av tre, i tre,
-  treverk, tømmer, betong*, bronse*, kobber*, jern, støpejern, stål, metall*,
+  treverk, tømmer, betong*, bronse, bronsen, kobber*, jern, støpejern, stål, metall*,
   skifer`;
 const DAYS = `i dag, idag, i kveld, i morgen, nå, daglig, dag, dager, dagen,
   mandag*, tirsdag*, onsdag*, torsdag*, fredag*, lørdag*, søndag*, helg*,
@@ -48,17 +48,27 @@ export const norwegianVocabulary: Vocabulary = {
     'kallenavn, kalles, folkemunne',
     'innbyggere, befolkning, bor',
     'lang, langt, lengde',
-    'stor, stort, størrelse, hektar, dekar, areal',
-    'stor, stort, størrelse, meter',
+    'størrelse, areal',
+    'jobbet, arbeidet, ansatte, arbeidere',
     'bred, bredt, bredde',
     'veier, vekt, tung',
   ],
   practicalWords: `været, regn, regne, toalett*, do, wifi, parker, parkere,
     parkering*, taxi, drosje, minibank, nærmeste, i morgen, i kveld, er klokka,
-    er klokken, spise, kaffe, lunsj, middag, min, mitt, din, er du, neste buss`,
-  smallTalkPhrases: `er du$, heter du, navnet ditt, deg selv, gammel er jeg, høy er jeg, laget deg, lagde deg`,
+    er klokken, spise, kaffe, lunsj, middag, min, mitt, din, er du, neste buss,
+    kommer jeg, kommer vi, kø, er det trygt, verdt det, hvor er inngangen,
+    utgangen`,
+  smallTalkPhrases: `er du$, heter du, navnet ditt, deg selv, gammel er jeg, høy er jeg, laget deg, lagde deg,
+    ^stopp$, ^pause$, ^gjenta$, ^hjelp$, ^avbryt$, ^test$, ^bra$, ^supert$`,
   overviewPhrases: `hva er dette, hva er det, hva er denne, hva ser jeg,
     hvor er jeg, hvor er vi, fortell om, fortell meg om, hva heter`,
+  presentVerbs: `er, har, finnes, ligger, står, består, rommer, huser, veier,
+    måler`,
+  pastVerbs: 'var, ble, hadde, fikk',
+  noMoreSentences: [
+    'Nå har du hørt alt jeg kan fortelle deg om dette stedet.',
+    'Du kan fortsatt spørre meg om en bestemt detalj, eller åpne kildene og lese dem selv i ro og mak.',
+  ],
 
   placeNouns: 'sted, greie, greia, ting, severdighet',
   structureNouns: 'bygning, bygg, byggverk, monument',
@@ -75,9 +85,12 @@ export const norwegianVocabulary: Vocabulary = {
     street: 'gate, vei, torg, plass',
     area: 'område, by, byen, bydel, strøk, nabolag, tettsted',
   },
+  definitionPhrases: 'er en, er ei, er et',
   aspectNouns: 'navnet, byggingen',
   subjectModifiers: 'den, det, de, denne, dette, dagens, nåværende',
   complementWords: 'til',
+  foreignClause: /\bsom (?:ble|var|er)\b/g,
+  foreignHeadings: 'kopi*, forgjenger*, populærkultur*, omgivelser',
   subjectPronouns: 'den ble, den er, den var, den har, det ble, det har',
   possessivePronouns: 'dens, dets',
   anaphors: `den ble, den er, den var, den har, de ble, de er, de var, han, hans,
@@ -90,7 +103,7 @@ export const norwegianVocabulary: Vocabulary = {
       evidence:
         'århundre*, tallet, år #, # f kr, # e kr, år siden, middelalder*',
     },
-    person: { question: 'hvem', evidence: 'av' },
+    person: { question: 'hvem', evidence: 'av, arkitekt, arkitekten, kong' },
     quantity: {
       question: `hvor mange, hvor mye, hvor lang*, hvor lenge, hvor høy*,
         hvor stor*, hvor bred*, hvor dyp*, hvor tung*, hvor tykk*, hvor gam*,
@@ -132,7 +145,18 @@ export const norwegianVocabulary: Vocabulary = {
         'først*, opprinnelig, sto, stod, stammer, begynte, startet, tok, #',
       evidence: `bygget, bygd, oppført, reist, grunnlagt, anlagt, ferdig,
         fullført, stammer fra, er fra, åpnet, innviet, avduket, påbegynt,
-        etablert, støpt, første gang nevnt`,
+        etablert, opprettet, støpt, første gang nevnt`,
+      refinements: [
+        {
+          cue: 'hvor lang tid, hvor mange år & tok',
+          evidence: `bygget, bygd, oppført, reist, byggingen & # til #,
+            # og #, # #, tok`,
+        },
+        {
+          cue: 'når, år & åpnet, innvi*, avduk*',
+          evidence: 'åpnet, åpningen, innviet, vigslet, avduket, grunnlagt',
+        },
+      ],
     },
     creator: {
       suggestion: 'Hvem står bak dette?',
@@ -148,6 +172,12 @@ export const norwegianVocabulary: Vocabulary = {
       specificWords: 'bestil*, betalte, finansier*, malt*',
       evidence: `tegnet, bygget, bygd, oppført, laget, grunnlagt, utført, utformet,
         anlagt, reist*, malt & av, arkitekt*, billedhugger*, ingeniør*, kunstner*`,
+      refinements: [
+        {
+          cue: 'hvem, hvilken & arkitekt, arkitekten*, tegn*, design*',
+          evidence: 'tegnet, tegninger, arkitekt, arkitekten*, utformet',
+        },
+      ],
     },
     subject: {
       suggestion: 'Hvem eller hva er dette til minne om?',
@@ -176,8 +206,14 @@ export const norwegianVocabulary: Vocabulary = {
       neutralWords: 'kommer, stammer, rare, rart, ligger, person, spesiel*',
       evidence: `oppkalt etter, navn etter, navnet etter, sitt navn, navnet sitt,
         navnet kommer, navnet betyr, navnet stammer, gitt * navn, kalles den,
-        kalte den`,
+        kalte den, ga * navnet, fikk * navnet`,
       headings: 'navn*, etymologi',
+      refinements: [
+        {
+          cue: 'het, navn* & før, tidligere, opprinnelig*',
+          evidence: 'het, opprinnelig kalt, tidligere kalt, omdøpt',
+        },
+      ],
     },
     history: {
       suggestion: 'Hva har skjedd her?',
@@ -197,13 +233,28 @@ export const norwegianVocabulary: Vocabulary = {
     },
     height: {
       suggestion: 'Hvor høyt er det?',
-      specificWords: 'stor, stort, størrelse*',
       cues: [
-        'høy, høyt, høye, høg*, *høyde*, høyere, høyest*, hvor mange meter, hvor stor, hvor stort, størrelse*, hvor langt opp',
+        'høy, høyt, høye, høg*, *høyde*, høyere, høyest*, hvor mange meter, hvor langt opp',
       ],
       neutralWords:
         'rager, går, strekker, rekker, topp*, total*, måler, bakken, punkt*, hundre, #, sammen',
       evidence: 'meter, m, fot & høy, høyt, høye, høyde*, rager',
+      refinements: [
+        {
+          cue: 'hvor lang er, hvor langt er det$, lengde*',
+          evidence:
+            '# meter, # m, # km, # kilometer & lang, langt, lange, lengde*',
+        },
+        {
+          cue: 'hvor bred*, bredde*',
+          evidence: '# meter, # m & bred*',
+        },
+        {
+          cue: 'hvor stor, hvor stort, størrelse*, areal*',
+          evidence: `# hektar, # dekar, # mål, # m2, # km2, # kvadrat*,
+            # * lang*, # * bred*, # * høy*`,
+        },
+      ],
     },
     hours: {
       suggestion: 'Når er det åpent?',
@@ -262,6 +313,20 @@ export const norwegianVocabulary: Vocabulary = {
         'dag, dagens, opprinnelig*, tidligere, folk, inne, gamle, dager, tiden, utgangspunktet',
       evidence: `brukes, brukt som, brukt til, tjente som, fungerer som,
         fungerte som, huser, rommer, sete for, bygget som, bygget for, førte`,
+      refinements: [
+        {
+          cue: `hvorfor, grunnen & ${BUILD}, står, ligger`,
+          evidence: `bygget, bygd, oppført, reist, anlagt, grunnlagt & for å,
+            *et som, bygd som, oppført som, reist som, til minne, til ære,
+            i forbindelse med, fordi`,
+        },
+      ],
+    },
+    visitors: {
+      suggestion: 'Hvor mange besøker stedet?',
+      cues: ['hvor mange & besøk*, turister', 'besøkstall*'],
+      neutralWords: 'år, året, årlig, hvert, kommer, hit, folk, mennesker',
+      evidence: '# besøkende, million* besøkende, million* turister',
     },
     nearby: {
       suggestion: 'Hva finnes i nærheten?',
@@ -289,6 +354,17 @@ export const norwegianVocabulary: Vocabulary = {
       ],
       neutralWords:
         'høre, lære, flere, andre, morsom*, artig*, gøy, gå, snakk*, bør, verdt, gjør',
+      refinements: [
+        {
+          cue: 'hvorfor, hva & kjent, berømt, så viktig',
+          evidence: `kjent for, kjent som, mest kjente, berømt*, viktigste,
+            symbol, største, eldste`,
+        },
+        {
+          cue: 'hvor ligger',
+          evidence: 'ligger, beliggende, er en * i, er et * i, kommune',
+        },
+      ],
     },
   },
 

@@ -10,6 +10,13 @@ export type WordList = string;
 /** Word lists joined by `&`. A text must match each of them. */
 export type Cue = string;
 
+/** A narrower form of an intent's question, such as `Why was it built?`. */
+export interface Refinement {
+  cue: Cue;
+  /** Replaces the intent's evidence, and applies to facts too. */
+  evidence: Cue;
+}
+
 interface IntentVocabulary {
   suggestion: string;
   /** A question that matches one of these can have the intent. */
@@ -20,6 +27,8 @@ interface IntentVocabulary {
   specificWords?: WordList;
   /** Matches a sentence that answers. Absent where no prose does. */
   evidence?: Cue;
+  /** The first one whose cue matches applies. */
+  refinements?: Refinement[];
   /** Headings of the sections that are about the intent. */
   headings?: WordList;
 }
@@ -61,18 +70,31 @@ export interface Vocabulary {
   smallTalkPhrases: WordList;
   /** Asks what the place is, and not for further details. */
   overviewPhrases: WordList;
+  /** Common verbs that show the tense of a question or a sentence. */
+  presentVerbs: WordList;
+  pastVerbs: WordList;
+  /** The whole answer to `Tell me more` once everything has been told. */
+  noMoreSentences: string[];
 
   /** Nouns for any place. */
   placeNouns: WordList;
   /** Nouns for any place but an area, a street or a park. */
   structureNouns: WordList;
   categoryNouns: Partial<Record<PlaceCategory, WordList>>;
+  /** Precedes the noun with which an article defines its place. */
+  definitionPhrases: WordList;
   /** Subjects that imply the place: `Construction began in 1894.` */
   aspectNouns: WordList;
   /** Articles and adjectives that can precede the noun of a subject. */
   subjectModifiers: WordList;
+  /** Matches a phrase between article and noun: `Das 1907 eröffnete Tor`. */
+  subjectAttribute?: RegExp;
   /** After a noun, these show that it means another thing: `the church of`. */
   complementWords: WordList;
+  /** Matches the start of a relative clause, or of a phrase on a predecessor. */
+  foreignClause: RegExp;
+  /** Headings of sections in which `the church` is another church. */
+  foreignHeadings: WordList;
   /** Starts a sentence that keeps the subject of the sentence before it. */
   subjectPronouns: WordList;
   possessivePronouns: WordList;

@@ -9,6 +9,23 @@ const MAX_CLAUSE_COUNT = 2;
 /** The longest opening before an inverted subject: `Im Jahr 1894 wurde`. */
 const MAX_OPENING_WORD_COUNT = 5;
 
+/** `avenue` in `The Mall is an avenue in London`, unless an adjective obscures it. */
+function findDefiningNoun({
+  article,
+  language,
+}: PlaceSources): string | undefined {
+  const matcher = MATCHERS[language];
+  const [firstParagraph] = (article?.extract ?? '').split('\n', 1);
+  const match = matcher.findPhrase(
+    matcher.listWords(firstParagraph),
+    matcher.vocabulary.definitionPhrases,
+  );
+  const [noun, nextWord] = matcher.listWords(
+    match?.input.slice(match.index + match[0].length) ?? '',
+  );
+  return matcher.isStopWord(nextWord) ? noun : undefined;
+}
+
 /** Creates a function that finds what a sentence about the place is about. */
 export function createSubjectDetector(
   sources: PlaceSources,
@@ -17,6 +34,10 @@ export function createSubjectDetector(
   const { vocabulary } = matcher;
   const { finiteVerb } = LEXICONS[sources.language];
   const placeStems = listPlaceStems(sources);
+  const definingNoun = findDefiningNoun(sources);
+  if (definingNoun) {
+    placeStems.add(vocabulary.stemWord(definingNoun));
+  }
   const isPlaceWord = (word: string): boolean =>
     !matcher.isStopWord(word) &&
     (placeStems.has(vocabulary.stemWord(word)) ||
@@ -59,7 +80,10 @@ export function createSubjectDetector(
   }
 
   return (text, previousSubject) => {
-    const clauses = text.split(', ').slice(0, MAX_CLAUSE_COUNT);
+    const clauses = text
+      .replace(vocabulary.subjectAttribute ?? '', '')
+      .split(', ')
+      .slice(0, MAX_CLAUSE_COUNT);
     if (clauses.some(hasPlaceSubject)) {
       return 'place';
     }

@@ -20,6 +20,7 @@ function listSourcePassages(
 ): Passage[] {
   const detectSubject = createSubjectDetector(sources);
   const sentences = parseArticle(source.extract, sources.language);
+  const hasSections = sentences.some(({ headings }) => headings.length > 0);
   let subject: Subject = 'place';
   return sentences.map((sentence, index) => {
     const { headings, paragraphIndex, sentenceIndex } = sentence;
@@ -35,9 +36,16 @@ function listSourcePassages(
         : sentence.text;
     const isContinuation =
       index > 0 && isNextSentence(sentences[index - 1], sentence);
-    subject = candidate?.isDefinition
-      ? 'place'
-      : detectSubject(text, isContinuation || index === 0 ? subject : 'other');
+    // An introduction is about the place, and so are its pronouns. An article
+    // without sections has other topics too, but returns to it in each paragraph.
+    const isIntroduction =
+      headings.length === 0 && (hasSections || sentenceIndex === 0);
+    if (index === 0 || isIntroduction) {
+      subject = 'place';
+    } else if (!isContinuation) {
+      subject = 'other';
+    }
+    subject = candidate?.isDefinition ? 'place' : detectSubject(text, subject);
     return {
       ...createPassage({ text, source }, 'prose', sources),
       headings,

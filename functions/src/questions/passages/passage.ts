@@ -11,6 +11,8 @@ import type { RankableSentence } from '../ranking/createRanker';
  */
 export type Subject = 'place' | 'part' | 'other' | 'unresolved';
 
+const NUMERIC_TOPICS: (Topic | undefined)[] = ['date', 'height'];
+
 /** One sentence that an answer can use. */
 export interface Passage extends SourcedSentence, RankableSentence {
   origin: 'prose' | 'fact' | 'linkedSubject' | 'correction';
@@ -44,13 +46,20 @@ export function createPassage(
   };
 }
 
-/** Whether `words` has every number and half of the content of `passage`. */
+/**
+ * Whether `words` has every number and half of the content of `passage`. The
+ * content of a date or height fact is its numbers.
+ */
 export function isRestatedBy(
   passage: Passage,
   words: readonly string[],
   sources: PlaceSources,
 ): boolean {
   const matcher = MATCHERS[sources.language];
+  const numbers = passage.words.filter((word) => /^\d/.test(word));
+  if (numbers.length > 0 && NUMERIC_TOPICS.includes(passage.topic)) {
+    return numbers.every((number) => words.includes(number));
+  }
   const placeStems = listPlaceStems(sources);
   const contentWords = passage.words.filter(
     (word) =>
