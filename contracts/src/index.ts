@@ -21,5 +21,6 @@ export * from './models/report';
 export * from './models/route';
 export * from './models/user';
 export * from './models/walk';
+export * from './quantities';
 export * from './text';
 export * from './time';

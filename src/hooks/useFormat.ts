@@ -1,13 +1,12 @@
-import { languageSchema } from '@hereabouts/contracts';
-import { useTranslation } from 'react-i18next';
 import {
   formatBytes,
-  formatDate,
-  formatDateTime,
   formatDistance,
   formatDuration,
   formatNumber,
-} from '../i18n/format';
+  languageSchema,
+} from '@hereabouts/contracts';
+import { useTranslation } from 'react-i18next';
+import { formatDate, formatDateTime } from '../i18n/format';
 
 interface Formatters {
   formatBytes(byteCount: number): string;

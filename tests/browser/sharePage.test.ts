@@ -107,6 +107,16 @@ test.each([
   );
 });
 
+test("formats the figures in the walk's language", async () => {
+  await openSharedWalk({ language: 'de' });
+
+  expect(await page.locator('.figures div').allInnerTexts()).toEqual([
+    expect.stringMatching(/^Strecke\n\d,\d\skm$/),
+    expect.stringMatching(/^Hörzeit\n\d\sMin\.$/),
+    'Ort\n1',
+  ]);
+});
+
 test('explains why a short walk has no route', async () => {
   await openSharedWalk(buildTestWalk([path[1]], [episode]));
 

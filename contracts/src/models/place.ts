@@ -27,6 +27,9 @@ const placeCategorySchema = z.enum([
 ]);
 export type PlaceCategory = z.infer<typeof placeCategorySchema>;
 
+/** Wikimedia Commons' English name. Other licences have language-neutral codes. */
+export const PUBLIC_DOMAIN_LICENSE = 'Public domain';
+
 const photoCreditSchema = z.object({
   author: z.string().optional(),
   license: z.string(),

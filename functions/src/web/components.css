@@ -3,6 +3,7 @@
   flex: none;
   align-items: center;
   gap: 12px;
+  min-height: 48px;
   font: var(--headingFont);
   text-decoration: none;
 

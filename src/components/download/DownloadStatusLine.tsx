@@ -1,8 +1,9 @@
+import { getMegabytes } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { getMegabytes, joinDetails } from '../../i18n/format';
+import { joinDetails } from '../../i18n/format';
 import type { Download } from '../../stores/library/downloads/describeDownload';
 import { ProgressBar } from '../feedback/ProgressBar';
 import { IconLabel } from '../IconLabel';

@@ -1,4 +1,4 @@
-import type { PhotoCredit } from '@hereabouts/contracts';
+import { PUBLIC_DOMAIN_LICENSE, type PhotoCredit } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +14,6 @@ import { useTransitionProgress } from '../../hooks/useTransitionProgress';
 import { joinDetails } from '../../i18n/format';
 import { usePalette } from '../../theme/usePalette';
 import { CreditPill } from './CreditPill';
-
-/** Wikimedia Commons' English name. Other licences have language-neutral codes. */
-const PUBLIC_DOMAIN_LICENSE = 'Public domain';
 
 interface PhotoProps {
   /** The remote URL. A copy on the phone is used when there is one. */

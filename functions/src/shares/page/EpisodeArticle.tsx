@@ -2,8 +2,10 @@
 import {
   joinSentences,
   partitionSources,
+  PUBLIC_DOMAIN_LICENSE,
   splitIntoChunks,
   type Language,
+  type PhotoCredit,
 } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { Icon } from '../../web/Icon';
@@ -13,6 +15,26 @@ import { MESSAGES } from './messages';
 
 /** About eight lines on a phone. */
 const SENTENCES_PER_PARAGRAPH = 3;
+
+interface PhotoCaptionProps {
+  credit: PhotoCredit;
+  language: Language;
+}
+
+function PhotoCaption({ credit, language }: PhotoCaptionProps): ReactElement {
+  const { photo, publicDomain } = MESSAGES[language];
+  const license =
+    credit.license === PUBLIC_DOMAIN_LICENSE ? publicDomain : credit.license;
+  return (
+    <figcaption>
+      <a href={credit.url}>
+        <span>
+          {[photo, credit.author, license].filter(Boolean).join(' · ')}
+        </span>
+      </a>
+    </figcaption>
+  );
+}
 
 interface Props extends SharedEpisode {
   language: Language;
@@ -25,7 +47,6 @@ export function EpisodeArticle({
 }: Props): ReactElement {
   const messages = MESSAGES[language];
   const { citedSources } = partitionSources(episode);
-  const credit = place?.photoCredit;
   return (
     <article className="card">
       {place?.photoUrl && (
@@ -36,14 +57,8 @@ export function EpisodeArticle({
             alt={episode.title}
             loading="lazy"
           />
-          {credit && (
-            <figcaption>
-              <a href={credit.url}>
-                {[messages.photo, credit.author, credit.license]
-                  .filter(Boolean)
-                  .join(' · ')}
-              </a>
-            </figcaption>
+          {place.photoCredit && (
+            <PhotoCaption credit={place.photoCredit} language={language} />
           )}
         </figure>
       )}

@@ -1,5 +1,11 @@
 /** @jsxRuntime automatic */
-import { getPathLengthM, getSum, LOCALE_TAGS } from '@hereabouts/contracts';
+import {
+  formatDistance,
+  formatDuration,
+  formatNumber,
+  getPathLengthM,
+  getSum,
+} from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import type { SharedWalk } from '../loadSharedWalk';
 import { MAP_IMAGES } from '../mapImages';
@@ -22,25 +28,20 @@ function listFigures({
   const durationSec = getSum(
     episodes.map(({ episode }) => episode.durationSec),
   );
-  const quantities = [
-    {
+  return [
+    distanceM > 0 && {
       label: messages.distance,
-      value: Math.ceil(distanceM / 100) / 10,
-      suffix: ' km',
+      text: formatDistance(distanceM, language),
     },
-    {
+    durationSec > 0 && {
       label: messages.listening,
-      value: Math.ceil(durationSec / 60),
-      suffix: ' min',
+      text: formatDuration(durationSec / 60, language),
     },
-    { label: messages.places, value: places.length, suffix: '' },
-  ];
-  return quantities
-    .filter(({ value }) => value > 0)
-    .map(({ label, value, suffix }) => ({
-      label,
-      text: value.toLocaleString(LOCALE_TAGS[language]) + suffix,
-    }));
+    places.length > 0 && {
+      label: places.length === 1 ? messages.place : messages.places,
+      text: formatNumber(places.length, language),
+    },
+  ].filter((figure) => figure !== false);
 }
 
 export function MapCard({ walk }: { walk: SharedWalk }): ReactElement {

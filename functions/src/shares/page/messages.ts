@@ -8,6 +8,7 @@ const en = {
   mapUnavailable: 'The map isn’t available right now.',
   distance: 'Distance',
   listening: 'Listening',
+  place: 'Place',
   places: 'Places',
   privacyNote:
     'The start and end of this walk are hidden for privacy, along with the places near them.',
@@ -15,6 +16,7 @@ const en = {
   aboutArea: 'About the area',
   corrected: 'Corrected',
   photo: 'Photo',
+  publicDomain: 'Public domain',
   sources: 'Sources',
   shortWalkTitle: 'A short stroll',
   shortWalkDescription:
@@ -37,6 +39,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     mapUnavailable: 'Kartet er ikke tilgjengelig akkurat nå.',
     distance: 'Distanse',
     listening: 'Lyttetid',
+    place: 'Sted',
     places: 'Steder',
     privacyNote:
       'Av hensyn til personvernet er starten og slutten av turen skjult, sammen med stedene i nærheten.',
@@ -44,6 +47,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     aboutArea: 'Om området',
     corrected: 'Rettet',
     photo: 'Foto',
+    publicDomain: 'Offentlig eie',
     sources: 'Kilder',
     shortWalkTitle: 'En liten rusletur',
     shortWalkDescription:
@@ -63,6 +67,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     mapUnavailable: 'Die Karte ist gerade nicht verfügbar.',
     distance: 'Strecke',
     listening: 'Hörzeit',
+    place: 'Ort',
     places: 'Orte',
     privacyNote:
       'Start und Ziel sowie die Orte in ihrer Nähe sind zum Schutz der Privatsphäre ausgeblendet.',
@@ -70,6 +75,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     aboutArea: 'Über die Gegend',
     corrected: 'Korrigiert',
     photo: 'Foto',
+    publicDomain: 'Gemeinfrei',
     sources: 'Quellen',
     shortWalkTitle: 'Eine kleine Runde',
     shortWalkDescription:
@@ -89,6 +95,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     mapUnavailable: 'La carte est momentanément indisponible.',
     distance: 'Distance',
     listening: 'Écoute',
+    place: 'Lieu',
     places: 'Lieux',
     privacyNote:
       'Par respect de la vie privée, le départ, l’arrivée et les lieux à proximité sont masqués.',
@@ -96,6 +103,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     aboutArea: 'À propos des environs',
     corrected: 'Corrigé',
     photo: 'Photo',
+    publicDomain: 'Domaine public',
     sources: 'Sources',
     shortWalkTitle: 'Un petit tour',
     shortWalkDescription:
@@ -116,6 +124,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     mapUnavailable: 'El mapa no está disponible ahora.',
     distance: 'Distancia',
     listening: 'Narración',
+    place: 'Lugar',
     places: 'Lugares',
     privacyNote:
       'Por privacidad, se ocultan el inicio y el final del paseo, así como los lugares cercanos.',
@@ -123,6 +132,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     aboutArea: 'Sobre la zona',
     corrected: 'Corregido',
     photo: 'Foto',
+    publicDomain: 'Dominio público',
     sources: 'Fuentes',
     shortWalkTitle: 'Una vuelta corta',
     shortWalkDescription:

@@ -40,14 +40,27 @@ img {
   }
 }
 
-figcaption {
-  padding: 4px 16px 0;
-  color: var(--textMuted);
-  font-size: 0.8125rem;
-  text-align: right;
+figure {
+  position: relative;
+}
 
-  a:not(:hover) {
-    text-decoration: none;
+figcaption a {
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  display: flex;
+  align-items: end;
+  min-height: 48px;
+  padding: 8px;
+  outline-offset: -4px;
+  text-decoration: none;
+
+  span {
+    padding: 1px 8px;
+    border-radius: 10px;
+    background: var(--surface);
+    color: var(--textMuted);
+    font-size: 0.75rem;
   }
 }
 
@@ -127,6 +140,7 @@ footer {
   column-gap: 24px;
 
   a {
+    min-width: 48px;
     padding-block: 14px;
     color: var(--accentText);
     font: var(--labelFont);
