@@ -1,7 +1,7 @@
 import { onAuthStateChanged } from 'firebase/auth';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useBackend } from './backend';
-import { AccountMenu } from './components/AccountMenu';
+import { AccountControls } from './components/AccountControls';
 import { LoadingSkeleton } from './components/LoadingSkeleton';
 import { QueuePage } from './queue/QueuePage';
 import { ReviewPage } from './review/ReviewPage';
@@ -39,7 +39,7 @@ export function App(): ReactElement {
             Hereabouts
           </a>
           <span className="badge secondary">Reviewer console</span>
-          {isSignedIn && <AccountMenu />}
+          {isSignedIn && <AccountControls />}
         </div>
       </header>
       <main className="container stack">

@@ -15,7 +15,7 @@ interface QueryResult<Response> {
 }
 
 export interface Query<Response> extends QueryResult<Response> {
-  repeatCall(): void;
+  refetchQuery(): void;
 }
 
 export function useQuery<Name extends CallableName>(
@@ -41,5 +41,5 @@ export function useQuery<Name extends CallableName>(
     };
   }, [api, name, requestJson, callCount]);
 
-  return { ...result, repeatCall: () => setCallCount((count) => count + 1) };
+  return { ...result, refetchQuery: () => setCallCount((count) => count + 1) };
 }

@@ -72,6 +72,18 @@ test('tells a walker that they are not a reviewer', async () => {
   );
 });
 
+test('Change email keeps the typed address', async () => {
+  const signInPage = new ConsolePage(await browser.newPage(), backend);
+  onTestFinished(() => signInPage.page.close());
+  const email = createTestEmail();
+  await signInPage.openConsole();
+  await signInPage.requestCode(email);
+
+  await signInPage.pressButton('Change email');
+
+  expect(await signInPage.page.getByLabel('Email').inputValue()).toBe(email);
+});
+
 test('opens without the trailing slash', async () => {
   await consolePage.openConsole('');
 
@@ -166,6 +178,27 @@ test('a failed confirmation keeps the edit', async () => {
   await consolePage.waitForText('Something went wrong');
   expect(await page.getByLabel('Sentence 2').inputValue()).toBe(
     'It was built in 1903.',
+  );
+});
+
+test('a decision can be repeated after its response was lost', async () => {
+  await consolePage.openReport(reportId);
+  await consolePage.editSentence(2, 'It was built in 1903.');
+  await page.route(
+    '**/resolveReport',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await consolePage.pressButton('Confirm correction');
+  await page.getByRole('alert').waitFor();
+
+  await consolePage.pressButton('Confirm correction');
+
+  expect(await consolePage.waitForText('Confirmed on')).toContain(
+    'Version 2 plays now.',
   );
 });
 

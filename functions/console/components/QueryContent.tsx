@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StateMessage } from '../../src/web/StateMessage';
-import { getErrorMessage } from '../labels';
+import { getErrorMessage } from '../getErrorMessage';
 import type { Query } from '../useQuery';
 import { LoadingSkeleton } from './LoadingSkeleton';
 
@@ -11,7 +11,7 @@ interface Props<Response> {
 
 /** Renders the loading and error states of `query`, or else `children`. */
 export function QueryContent<Response>({
-  query: { response, errorCode, repeatCall },
+  query: { response, errorCode, refetchQuery },
   children: renderResponse,
 }: Props<Response>): ReactElement {
   if (errorCode === 'permissionDenied') {
@@ -21,7 +21,7 @@ export function QueryContent<Response>({
         title="This account isn’t a reviewer"
         description="Ask the operator to give your address the reviewer role, or sign out to use another account."
       >
-        <button className="button primary" onClick={repeatCall}>
+        <button className="button primary" onClick={refetchQuery}>
           Check again
         </button>
       </StateMessage>
@@ -34,9 +34,11 @@ export function QueryContent<Response>({
         title="Couldn’t load this page"
         description={getErrorMessage(errorCode)}
       >
-        <button className="button primary" onClick={repeatCall}>
-          Try again
-        </button>
+        {errorCode !== 'notFound' && (
+          <button className="button primary" onClick={refetchQuery}>
+            Try again
+          </button>
+        )}
       </StateMessage>
     );
   }

@@ -4,7 +4,7 @@ import {
   queuedReportSchema,
 } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
-import { STATE_LABELS } from '../labels';
+import { REPORT_STATE_LABELS } from '../labels';
 import { formatRoute, type ConsoleRoute } from '../route';
 
 export function QueueFilters({ route }: { route: ConsoleRoute }): ReactElement {
@@ -17,7 +17,7 @@ export function QueueFilters({ route }: { route: ConsoleRoute }): ReactElement {
             href={formatRoute({ ...route, state, cursors: [] })}
             aria-current={state === route.state}
           >
-            {STATE_LABELS[state]}
+            {REPORT_STATE_LABELS[state]}
           </a>
         ))}
       </nav>

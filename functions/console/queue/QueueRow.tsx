@@ -1,7 +1,8 @@
 import type { QueuedReport } from '@hereabouts/contracts';
 import type { ReactElement } from 'react';
 import { Icon } from '../../src/web/Icon';
-import { CATEGORY_LABELS, formatTime } from '../labels';
+import { formatDateTime } from '../formatDateTime';
+import { CATEGORY_LABELS } from '../labels';
 import { formatRoute, type ConsoleRoute } from '../route';
 
 interface Props {
@@ -23,7 +24,7 @@ export function QueueRow({ report, route }: Props): ReactElement {
         <span className="badge">{CATEGORY_LABELS[report.category]}</span>
         <span className="badge secondary">{report.language.toUpperCase()}</span>
         <time className="caption" dateTime={report.createdAt}>
-          {formatTime(report.createdAt)}
+          {formatDateTime(report.createdAt)}
         </time>
         <Icon name="chevronRight" />
       </a>

@@ -3,10 +3,10 @@ import {
   type ReportReview,
   type Resolution,
 } from '@hereabouts/contracts';
-import { useEffect, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useBackend } from '../backend';
 import { ErrorNotice } from '../components/ErrorNotice';
-import { getErrorMessage } from '../labels';
+import { getErrorMessage } from '../getErrorMessage';
 import { useAction } from '../useAction';
 import {
   countDraftWords,
@@ -16,6 +16,7 @@ import {
   type DraftSentence,
 } from './draft';
 import { RejectButton } from './RejectButton';
+import { useUnloadWarning } from './useUnloadWarning';
 import { WithdrawButton } from './WithdrawButton';
 
 interface Props {
@@ -24,20 +25,10 @@ interface Props {
   onReload(): void;
 }
 
-function useUnloadWarning(isEnabled: boolean): void {
-  useEffect(() => {
-    const requestConfirmation = (event: Event): void => event.preventDefault();
-    if (isEnabled) {
-      window.addEventListener('beforeunload', requestConfirmation);
-    }
-    return () =>
-      window.removeEventListener('beforeunload', requestConfirmation);
-  }, [isEnabled]);
-}
-
 export function DecisionBar({ review, draft, onReload }: Props): ReactElement {
   const { api } = useBackend();
   const { isPending, errorCode, runAction } = useAction();
+  const [changeIdsByResolution] = useState(() => new Map<string, string>());
   const { report, currentEpisodeId } = review;
   const [newest] = review.versions;
   const isChanged = isDraftChanged(draft, newest);
@@ -46,10 +37,18 @@ export function DecisionBar({ review, draft, onReload }: Props): ReactElement {
   const errorMessage = draftError ?? (errorCode && getErrorMessage(errorCode));
   useUnloadWarning(isChanged);
 
+  /** A retry after a lost response must not conflict with its first attempt. */
+  function getChangeId(resolution: Resolution): string {
+    const key = JSON.stringify(resolution);
+    const changeId = changeIdsByResolution.get(key) ?? crypto.randomUUID();
+    changeIdsByResolution.set(key, changeId);
+    return changeId;
+  }
+
   function resolveReport(resolution: Resolution): void {
     runAction(async () => {
       await api.callFunction('resolveReport', {
-        changeId: crypto.randomUUID(),
+        changeId: getChangeId(resolution),
         reportId: report.id,
         currentEpisodeId,
         resolution,

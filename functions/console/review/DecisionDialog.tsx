@@ -4,6 +4,7 @@ interface Props {
   ref: RefObject<HTMLDialogElement | null>;
   title: string;
   submitLabel: string;
+  isDestructive?: boolean;
   onSubmit(): void;
   children: ReactNode;
 }
@@ -13,6 +14,7 @@ export function DecisionDialog({
   ref,
   title,
   submitLabel,
+  isDestructive = false,
   onSubmit,
   children,
 }: Props): ReactElement {
@@ -27,7 +29,7 @@ export function DecisionDialog({
       <form className="stack" onSubmit={submitForm}>
         <h2 className="title">{title}</h2>
         {children}
-        <div className="toolbar trailing">
+        <div className="toolbar">
           <button
             type="button"
             className="button"
@@ -35,7 +37,11 @@ export function DecisionDialog({
           >
             Cancel
           </button>
-          <button className="button primary">{submitLabel}</button>
+          <button
+            className={isDestructive ? 'button destructive' : 'button primary'}
+          >
+            {submitLabel}
+          </button>
         </div>
       </form>
     </dialog>

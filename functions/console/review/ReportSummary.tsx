@@ -6,7 +6,8 @@ import {
 import type { ReactElement } from 'react';
 import { Icon } from '../../src/web/Icon';
 import { StateBadge } from '../components/StateBadge';
-import { CATEGORY_LABELS, formatTime, STATE_LABELS } from '../labels';
+import { formatDateTime } from '../formatDateTime';
+import { CATEGORY_LABELS, REPORT_STATE_LABELS } from '../labels';
 
 function describePlayback({
   versions,
@@ -19,7 +20,7 @@ function describePlayback({
 }
 
 function describeReport({ language, createdAt }: QueuedReport): string {
-  return `${LANGUAGE_NAMES[language]} · Reported ${formatTime(createdAt)}`;
+  return `${LANGUAGE_NAMES[language]} · Reported ${formatDateTime(createdAt)}`;
 }
 
 export function ReportSummary({
@@ -51,7 +52,8 @@ export function ReportSummary({
       {report.resolvedAt && (
         <p className="notice secondary" role="status">
           <Icon name="check" />
-          {STATE_LABELS[report.state]} on {formatTime(report.resolvedAt)}.{' '}
+          {REPORT_STATE_LABELS[report.state]} on{' '}
+          {formatDateTime(report.resolvedAt)}.{' '}
           {report.rejectionReason
             ? `Reason: ${report.rejectionReason}`
             : describePlayback(review)}

@@ -26,7 +26,7 @@ export function ReviewPage({ route, reportId }: Props): ReactElement {
           <ReviewWorkspace
             review={review}
             route={route}
-            onReload={query.repeatCall}
+            onReload={query.refetchQuery}
           />
         )}
       </QueryContent>

@@ -4,10 +4,11 @@ import type { ConsoleRoute } from '../route';
 import { DecisionBar } from './DecisionBar';
 import { createDraftSentence } from './draft';
 import { EpisodeCard, type SentenceSelection } from './EpisodeCard';
-import { EpisodeHistory } from './EpisodeHistory';
+import { OtherReports } from './OtherReports';
 import { ReportSummary } from './ReportSummary';
 import { SentenceEditor } from './SentenceEditor';
 import { SourcePanel } from './SourcePanel';
+import { VersionHistory } from './VersionHistory';
 
 interface Props {
   review: ReportReview;
@@ -72,7 +73,8 @@ export function ReviewWorkspace({
           extracts={extractsByEpisodeId[selection.episode.id]}
         />
         <div className="stack sections">
-          <EpisodeHistory review={review} route={route} />
+          <OtherReports reports={review.otherReports} route={route} />
+          <VersionHistory review={review} />
         </div>
       </div>
       {isOpen && (

@@ -24,6 +24,7 @@ export function WithdrawButton({
         ref={dialogRef}
         title="Withdraw this episode?"
         submitLabel="Withdraw episode"
+        isDestructive
         onSubmit={onWithdraw}
       >
         <p className="muted">

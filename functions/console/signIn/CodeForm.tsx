@@ -2,19 +2,19 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { useState, type ReactElement, type SubmitEvent } from 'react';
 import { useBackend } from '../backend';
 import { ErrorNotice } from '../components/ErrorNotice';
-import { getErrorMessage } from '../labels';
+import { getErrorMessage } from '../getErrorMessage';
 import { useAction } from '../useAction';
 
 interface Props {
   email: string;
-  onRequestCode(email: string): Promise<void>;
-  onChangeEmail(): void;
+  onRequestCode(): Promise<void>;
+  onBack(): void;
 }
 
 export function CodeForm({
   email,
   onRequestCode,
-  onChangeEmail,
+  onBack,
 }: Props): ReactElement {
   const { api, auth } = useBackend();
   const [code, setCode] = useState('');
@@ -36,7 +36,7 @@ export function CodeForm({
 
   function resendCode(): void {
     runAction(async () => {
-      await onRequestCode(email);
+      await onRequestCode();
       setCode('');
       setIsResent(true);
     });
@@ -79,11 +79,7 @@ export function CodeForm({
         >
           Send a new code
         </button>
-        <button
-          type="button"
-          className="text-button trailing"
-          onClick={onChangeEmail}
-        >
+        <button type="button" className="text-button trailing" onClick={onBack}>
           Change email
         </button>
       </div>

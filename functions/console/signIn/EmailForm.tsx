@@ -1,20 +1,25 @@
 import { MAX_EMAIL_LENGTH } from '@hereabouts/contracts';
-import { useState, type ReactElement, type SubmitEvent } from 'react';
+import { type ReactElement, type SubmitEvent } from 'react';
 import { ErrorNotice } from '../components/ErrorNotice';
-import { getErrorMessage } from '../labels';
+import { getErrorMessage } from '../getErrorMessage';
 import { useAction } from '../useAction';
 
 interface Props {
-  onRequestCode(email: string): Promise<void>;
+  email: string;
+  onChangeEmail(email: string): void;
+  onRequestCode(): Promise<void>;
 }
 
-export function EmailForm({ onRequestCode }: Props): ReactElement {
-  const [email, setEmail] = useState('');
+export function EmailForm({
+  email,
+  onChangeEmail,
+  onRequestCode,
+}: Props): ReactElement {
   const { isPending, errorCode, runAction } = useAction();
 
   function submitForm(event: SubmitEvent): void {
     event.preventDefault();
-    runAction(() => onRequestCode(email));
+    runAction(onRequestCode);
   }
 
   return (
@@ -32,8 +37,9 @@ export function EmailForm({ onRequestCode }: Props): ReactElement {
           autoFocus
           required
           maxLength={MAX_EMAIL_LENGTH}
+          readOnly={isPending}
           value={email}
-          onChange={(event) => setEmail(event.target.value)}
+          onChange={(event) => onChangeEmail(event.target.value)}
         />
       </label>
       {errorCode && (

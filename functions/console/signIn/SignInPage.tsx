@@ -5,28 +5,33 @@ import { EmailForm } from './EmailForm';
 
 export function SignInPage(): ReactElement {
   const { api } = useBackend();
-  const [recipientEmail, setRecipientEmail] = useState<string>();
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
 
-  async function requestCode(email: string): Promise<void> {
+  async function requestCode(): Promise<void> {
     await api.callFunction('requestLoginCode', {
       requestId: crypto.randomUUID(),
       email,
       language: 'en',
     });
-    setRecipientEmail(email);
+    setIsCodeSent(true);
   }
 
   return (
     <main className="sign-in stack">
       <span className="brand">Hereabouts</span>
-      {recipientEmail ? (
+      {isCodeSent ? (
         <CodeForm
-          email={recipientEmail}
+          email={email}
           onRequestCode={requestCode}
-          onChangeEmail={() => setRecipientEmail(undefined)}
+          onBack={() => setIsCodeSent(false)}
         />
       ) : (
-        <EmailForm onRequestCode={requestCode} />
+        <EmailForm
+          email={email}
+          onChangeEmail={setEmail}
+          onRequestCode={requestCode}
+        />
       )}
     </main>
   );

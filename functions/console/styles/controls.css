@@ -93,7 +93,7 @@ button:disabled {
   }
 
   a[aria-current='true'] {
-    background: var(--surface);
+    background: var(--surfaceSelected);
     color: var(--text);
     box-shadow: 0 1px 3px var(--shadow);
   }
@@ -133,6 +133,10 @@ dialog {
   border-radius: 28px;
   background: var(--background);
   color: inherit;
+
+  .button {
+    flex-grow: 1;
+  }
 
   &::backdrop {
     background: var(--scrim);

@@ -22,14 +22,14 @@
 
 audio {
   width: 100%;
-  height: 40px;
+  height: 48px;
 }
 
 .sentence {
   display: flex;
   align-items: baseline;
   gap: 8px;
-  padding: 8px 16px;
+  padding: 4px 16px;
 
   > .caption {
     flex: none;
@@ -67,7 +67,8 @@ audio {
 
 .sentence-text {
   width: 100%;
-  padding: 4px 8px;
+  min-height: 48px;
+  padding: 8px;
   border: 1px solid transparent;
   border-radius: 12px;
   outline-offset: -1px;

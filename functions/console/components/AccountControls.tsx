@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useBackend } from '../backend';
 import { useQuery } from '../useQuery';
 
-export function AccountMenu(): ReactElement {
+export function AccountControls(): ReactElement {
   const { auth } = useBackend();
   const { response } = useQuery('getProfile', {});
   return (
