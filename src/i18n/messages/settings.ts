@@ -55,6 +55,7 @@ export const settingsMessages = defineMessages({
     },
     about: {
       title: 'About and licences',
+      version: 'Version {{version}}',
       introduction:
         'Every story is built from open sources, written and mapped by volunteers.',
       sections: {
@@ -133,6 +134,7 @@ export const settingsMessages = defineMessages({
     },
     about: {
       title: 'Om appen og lisenser',
+      version: 'Versjon {{version}}',
       introduction:
         'Alle historiene bygger på åpne kilder som frivillige skriver og kartlegger.',
       sections: {
@@ -212,6 +214,7 @@ export const settingsMessages = defineMessages({
     },
     about: {
       title: 'Info und Lizenzen',
+      version: 'Version {{version}}',
       introduction:
         'Jede Geschichte entsteht aus offenen Quellen, die Freiwillige pflegen.',
       sections: {
@@ -290,6 +293,7 @@ export const settingsMessages = defineMessages({
     },
     about: {
       title: 'À propos et licences',
+      version: 'Version {{version}}',
       introduction:
         'Chaque récit s’appuie sur des sources ouvertes, tenues par des bénévoles.',
       sections: {
@@ -368,6 +372,7 @@ export const settingsMessages = defineMessages({
     },
     about: {
       title: 'Información y licencias',
+      version: 'Versión {{version}}',
       introduction:
         'Cada historia nace de fuentes abiertas, obra de voluntarios.',
       sections: {

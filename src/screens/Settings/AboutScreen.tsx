@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { version } from '../../../app.json';
 import { Badge } from '../../components/feedback/Badge';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/layout/Section';
@@ -22,7 +23,12 @@ export function AboutScreen(): ReactElement {
       <Card isPadded>
         <View style={styles.brand}>
           <Logo />
-          <Typography variant="heading">Hereabouts</Typography>
+          <View>
+            <Typography variant="heading">Hereabouts</Typography>
+            <Typography variant="caption" color="textMuted">
+              {t('settings.about.version', { version })}
+            </Typography>
+          </View>
         </View>
         <Typography color="textMuted">
           {t('settings.about.introduction')}

@@ -64,6 +64,12 @@ describe('Voice', () => {
   });
 });
 
+test("About shows the app's version", async () => {
+  await app.pressButton('About and licences');
+
+  expect(screen.getByText(/^Version \d+\.\d+\.\d+$/)).toBeOnTheScreen();
+});
+
 test('About links to the page for fixing the map', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   await app.pressButton('About and licences');
