@@ -113,6 +113,21 @@ describe('a place with an article', () => {
     expect(text.match(/1620/g)).toHaveLength(1);
   });
 
+  test('does not repeat a phrase to fill a long episode', () => {
+    const text = composeText({
+      place: buildPlace({ importance: 1 }),
+      article: buildArticle(
+        [
+          DEFINITION,
+          ...DETAILS.slice(0, 4),
+          'The mill is entered through a door inside the carved oak portal, past many flower pots.',
+        ].join('\n'),
+      ),
+    });
+
+    expect(text.match(/oak portal/g)).toHaveLength(1);
+  });
+
   test('claims a record once', () => {
     const text = composeArticleText(
       DETAILS[2],

@@ -4,14 +4,18 @@ import type { SourcedSentence } from './script';
 import { countSentenceWords } from './selection/candidate';
 
 /** A sentence whose final wording can depend on the sentences before it. */
-export type DraftSentence = SourcedSentence & Pick<FactSentence, 'pronounText'>;
+export type DraftSentence = SourcedSentence &
+  Pick<FactSentence, 'pronounText' | 'subjectNoun'>;
 
 /** Says `it` after `the church`, but at most twice in a row. */
 export function applyPronouns(
   sentences: readonly DraftSentence[],
 ): SourcedSentence[] {
   let runIndex = -1;
-  return sentences.map(({ text, pronounText, source }) => {
+  return sentences.map(({ text, pronounText, subjectNoun, source }, index) => {
+    if (subjectNoun !== sentences[index - 1]?.subjectNoun) {
+      runIndex = -1;
+    }
     runIndex = pronounText ? runIndex + 1 : -1;
     return {
       text: pronounText && runIndex % 3 > 0 ? pronounText : text,

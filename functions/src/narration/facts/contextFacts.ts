@@ -9,7 +9,7 @@ import { findNameNoun } from '../names/findNameNoun';
 import { isType } from '../names/includesType';
 import { selectVariant } from '../selectVariant';
 import type { FactSentence } from './factSentence';
-import { describePlace, type FactContext } from './renderFact';
+import { describePlace, findSpokenName, type FactContext } from './renderFact';
 import { getTypeNoun } from './typeNouns';
 
 const DISTANCE_STEP_M = 10;
@@ -39,7 +39,8 @@ export function describeLocation({
     .map((name, index, names) =>
       names.indexOf(name) === index ? name : undefined,
     );
-  return street || district || town
+  // The listener knows which town this is.
+  return street || district || (town && place.category === 'area')
     ? renderFact('location', templates.location, [
         { value: { street, district, town }, source: map.source },
       ])
@@ -48,7 +49,7 @@ export function describeLocation({
 
 /** `The sight “Blue Moon”` does not tell a listener what to expect. */
 function isDescribable(place: Place, language: Language): boolean {
-  const name = cleanName(place.name);
+  const name = findSpokenName(place);
   return (
     name !== undefined &&
     (findNameNoun(name) !== undefined ||
@@ -79,7 +80,7 @@ export function describeNeighbors({
   const names = [place, ...map.neighbors.map((neighbor) => neighbor.place)].map(
     ({ name }) => normalizeText(name),
   );
-  return map.neighbors
+  const neighbors = map.neighbors
     .filter(
       (neighbor, index) =>
         neighbor.distanceM >= MIN_NEIGHBOR_DISTANCE_M &&
@@ -88,7 +89,14 @@ export function describeNeighbors({
         !maySurround(neighbor.place, language) &&
         isDescribable(neighbor.place, language),
     )
-    .sort((first, second) => getNeighborCostM(first) - getNeighborCostM(second))
+    .sort(
+      (first, second) => getNeighborCostM(first) - getNeighborCostM(second),
+    );
+  const types = neighbors.map((neighbor) => neighbor.place.localizedType);
+  const firstOfEachType = neighbors.filter(
+    (_, index) => types.indexOf(types[index]) === index,
+  );
+  return [...new Set([...firstOfEachType, ...neighbors])]
     .slice(0, templates.neighbors.length + 1)
     .flatMap((neighbor, index) => {
       const value = {

@@ -26,4 +26,6 @@ export interface FactSentence extends SourcedSentence {
   topic: FactTopic;
   /** `text` with a pronoun as its subject, if that subject is the place. */
   pronounText?: string;
+  /** The noun that the pronoun stands for. */
+  subjectNoun?: string;
 }

@@ -353,3 +353,26 @@ test.each([
     ).toEqual([]);
   },
 );
+
+test('gives the date of a museum’s building to the building', () => {
+  expect(
+    listTexts('date', {
+      place: buildTypedPlace('Salt Museum', 'museum'),
+      map: buildMapFacts({ building: 'villa', start_date: '1848' }),
+    }),
+  ).toEqual(['The building dates from 1848.']);
+});
+
+test('omits an unnamed neighbor', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('Statue', 'statue'),
+      distanceM: 84,
+      bearingDeg: 0,
+    },
+  ];
+
+  expect(
+    listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
+  ).toEqual([]);
+});

@@ -22,6 +22,7 @@ import { getTypeNoun } from './typeNouns';
 
 /** Smaller values are unremarkable, and would need singular templates. */
 const MIN_MEASUREMENT = 2;
+const EMBASSY_NAME = /embassy|ambassade|botschaft|embajada/i;
 const HECTARE_M2 = 10_000;
 const MAX_INSCRIPTION_WORD_COUNT = 30;
 
@@ -42,7 +43,9 @@ export function describePurpose({
       : [];
   const type = getTypeNoun(place, language);
   const isTypedByUse =
-    place.category === 'museum' || isType(type, 'operaHouse');
+    place.category === 'museum' ||
+    isType(type, 'operaHouse') ||
+    EMBASSY_NAME.test(place.name);
   const uses =
     map?.tags.building && !isTypedByUse
       ? readTerms(sources, 'currentUse', 'tourism', 'amenity', 'office')
@@ -153,12 +156,11 @@ export function describeSize({
   const heightKeys = ['worship', 'bridge'].includes(place.category)
     ? []
     : ['height'];
+  const heights = formatMeasurements(
+    readMetres(sources, PROPERTIES.height, ...heightKeys),
+  );
   return [
-    ...renderFact(
-      'height',
-      templates.height,
-      formatMeasurements(readMetres(sources, PROPERTIES.height, ...heightKeys)),
-    ),
+    ...renderFact('height', templates.height, heights),
     ...renderFact(
       'size',
       templates.length,
@@ -166,7 +168,11 @@ export function describeSize({
     ),
     ...renderFact('size', templates.capacity, formatMeasurements(capacities)),
     ...renderFact('size', templates.areaHectares, formatMeasurements(areas)),
-    ...renderFact('size', templates.floorCount, floorCounts),
+    ...renderFact(
+      'size',
+      templates.floorCount,
+      heights.length > 0 ? [] : floorCounts,
+    ),
   ];
 }
 

@@ -26,6 +26,9 @@ test.each<NameCase>([
   ['de', 'Panorama Die Brücke', 'museum', 'das Museum „Panorama Die Brücke“'],
   ['fr', 'Église Saint-Roch', 'church', 'l’église Saint-Roch'],
   ['fr', 'La Tour Carrée', 'tower', 'la tour Carrée'],
+  ['fr', 'Maison du Sel', 'museum', 'la maison du Sel, un musée'],
+  ['es', 'Café Central', 'cafe', 'el Café Central'],
+  ['es', 'Palacio de Justicia', 'palace', 'el Palacio de Justicia'],
   ['es', 'Sky Mirror', 'sculpture', 'la escultura «Sky Mirror»'],
 ])('gives a name its article in %s: %s', (language, name, type, expected) => {
   expect(describeName(language, name, type)).toBe(expected);

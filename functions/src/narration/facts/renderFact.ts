@@ -1,15 +1,23 @@
-import { LANGUAGES, type Language, type Place } from '@hereabouts/contracts';
-import type { PlaceSources } from '../../places/placeSources';
-import { capitalizeText, findTypeNoun } from '../../places/placeTypes';
+import type { Language, Place } from '@hereabouts/contracts';
+import type { PlaceSources, SourceDocument } from '../../places/placeSources';
+import { capitalizeText } from '../../places/placeTypes';
 import type { Template, Templates } from '../languages/templates';
 import { TEMPLATES } from '../languages/templatesByLanguage';
 import { cleanName } from '../names/cleanName';
 import { findNameNoun, LEADING_ARTICLE } from '../names/findNameNoun';
-import { includesType } from '../names/includesType';
+import { includesType, isSameType } from '../names/includesType';
 import { selectVariant } from '../selectVariant';
 import type { FactSentence, FactTopic } from './factSentence';
 import type { SourcedValue } from './readValues';
-import { getSubjectNoun, getTypeNoun } from './typeNouns';
+import { getNoun, getSubjectNoun, getTypeNoun } from './typeNouns';
+
+const BUILDING_TOPICS: FactTopic[] = [
+  'creator',
+  'style',
+  'material',
+  'height',
+  'heritage',
+];
 
 /** What the functions that describe one kind of fact work with. */
 export interface FactContext {
@@ -23,19 +31,23 @@ export interface FactContext {
   ) => FactSentence[];
 }
 
+/** An unnamed place is called by its type, perhaps in the local language. */
+export function findSpokenName(place: Place): string | undefined {
+  return isSameType(place.name, place.localizedType)
+    ? undefined
+    : cleanName(place.name);
+}
+
 export function describePlace(place: Place, language: Language): string {
   const type = getTypeNoun(place, language);
-  // An unnamed place is called by its type, perhaps in the local language.
-  const isUnnamed = LANGUAGES.some((nameLanguage) =>
-    findTypeNoun(place.name, nameLanguage),
-  );
-  const name = isUnnamed ? undefined : cleanName(place.name);
+  const name = findSpokenName(place);
   // `La Tour Carrée` is inflected like `Tour Carrée`, instead of being quoted.
   const bareName = name?.replace(LEADING_ARTICLE, '') ?? '';
   const isInflectable = findNameNoun(bareName) && includesType(bareName, type);
   return TEMPLATES[language].describePlace(
     isInflectable ? bareName : name,
     type,
+    place.countryCode,
   );
 }
 
@@ -44,15 +56,33 @@ function finishSentence(text: string): string {
   return capitalizeText(text.trim()).replace(/(?<=[.!?])\.$/, '');
 }
 
+/** A museum is often much younger than its building. */
+function isAboutMuseumBuilding(
+  topic: FactTopic,
+  source: SourceDocument,
+  { place, map }: PlaceSources,
+): boolean {
+  const isBuildingTag = source === map?.source && 'building' in map.tags;
+  return (
+    place.category === 'museum' &&
+    (BUILDING_TOPICS.includes(topic) ||
+      (isBuildingTag && (topic === 'date' || topic === 'otherName')))
+  );
+}
+
 export function createFactContext(sources: PlaceSources): FactContext {
-  const { sentences, pronouns, getDefiniteNoun } = TEMPLATES[sources.language];
-  const noun = getSubjectNoun(sources.place, sources.language);
-  const { gender } = noun;
+  const { place, language } = sources;
+  const { sentences, pronouns, getDefiniteNoun } = TEMPLATES[language];
+  const placeNoun = getSubjectNoun(place, language);
   return {
     sources,
     templates: sentences,
     renderFact: (topic, template, values) =>
       values.slice(0, 1).map(({ value, source }) => {
+        const noun = isAboutMuseumBuilding(topic, source, sources)
+          ? getNoun('building', language)
+          : placeNoun;
+        const { gender } = noun;
         const [text, pronounText] = [
           getDefiniteNoun(noun),
           pronouns[gender],
@@ -60,13 +90,12 @@ export function createFactContext(sources: PlaceSources): FactContext {
           finishSentence(
             selectVariant(
               [template({ text: subjectText, gender }, value)].flat(),
-              `${sources.place.id}/${topic}`,
+              `${place.id}/${topic}`,
             ),
           ),
         );
-        return text === pronounText
-          ? { topic, text, source }
-          : { topic, text, pronounText, source };
+        const fact = { topic, text, source, subjectNoun: noun.noun };
+        return text === pronounText ? fact : { ...fact, pronounText };
       }),
   };
 }

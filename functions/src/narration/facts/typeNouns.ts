@@ -17,6 +17,7 @@ import { isType } from '../names/includesType';
 const SPECIFIC_TYPES: [PlaceType, PlaceType[]][] = [
   ['church', ['chapel', 'basilica']],
   ['park', ['garden']],
+  ['river', ['canal']],
   ['monument', ['fountain']],
   ['artwork', ['fountain']],
   ['sight', ['bridge', 'fountain', 'square', 'garden', 'tower', 'island']],
@@ -24,7 +25,7 @@ const SPECIFIC_TYPES: [PlaceType, PlaceType[]][] = [
 /** German and Norwegian call only a fortified castle a `Burg` or a `borg`. */
 const RESIDENCE_NOUN = /\b(chateau|palais|palacio)\b|schloss/;
 
-function getNoun(type: PlaceType, language: Language): TypeNoun {
+export function getNoun(type: PlaceType, language: Language): TypeNoun {
   return (
     findTypeNoun(getLocalizedType(type, language), language) ??
     TEMPLATES[language].genericNoun

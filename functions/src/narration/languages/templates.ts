@@ -39,7 +39,11 @@ export interface Templates {
   genericNoun: TypeNoun;
   getDefiniteNoun: (noun: TypeNoun) => string;
   /** A noun phrase that names a place and, unless the name does, its type. */
-  describePlace: (name: string | undefined, type: TypeNoun) => string;
+  describePlace: (
+    name: string | undefined,
+    type: TypeNoun,
+    countryCode?: string,
+  ) => string;
   announceArea: (name: string) => string[];
 
   sentences: {

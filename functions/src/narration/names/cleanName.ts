@@ -5,12 +5,10 @@ import { isSpeakableText } from '../text/isSpeakableSentence';
 const MAX_NAME_WORD_COUNT = 12;
 /** Precedes a second name or a subtitle. An abbreviation has fewer letters. */
 const NAME_SEPARATOR = /;| [-–—/] |(?<=\p{Ll}{5})\. /u;
-const DENOMINATION_PREFIX = /^(?:(?:ev|evang|kath|röm|luth|ref)\.[- ]?)+/i;
 
 /** Cleans a proper name. Returns undefined when the voice cannot read it. */
 export function cleanName(name: string): string | undefined {
   const text = cleanParagraph(name.replaceAll('_', ' '))
-    .replace(DENOMINATION_PREFIX, '')
     .split(NAME_SEPARATOR)[0]
     .replace(/["“”„]|« ?| ?»/g, '')
     .trim();

@@ -1,15 +1,19 @@
-import { LANGUAGES, normalizeText } from '@hereabouts/contracts';
+import { LANGUAGES, normalizeText, type Language } from '@hereabouts/contracts';
 import {
   getLocalizedType,
   type PlaceType,
   type TypeNoun,
 } from '../../places/placeTypes';
+import { NOUNS_BY_CATEGORY } from '../../places/placeTypeNouns';
 import { listWords } from '../text/words';
 import { findNameNoun } from './findNameNoun';
 
 /** Shorter words of a type are prepositions: `lieu de culte`. */
 const MIN_NOUN_LENGTH = 4;
 const COGNATE_KEY_LENGTH = 3;
+const PLACE_TYPES = Object.values(NOUNS_BY_CATEGORY).flatMap(
+  (nouns) => Object.keys(nouns) as PlaceType[],
+);
 
 /** Whether `name` already says what the place is, as `Flood Memorial` does. */
 export function includesType(name: string, { noun }: TypeNoun): boolean {
@@ -42,11 +46,40 @@ function includesCognate(name: string, { noun }: TypeNoun): boolean {
     .some((key) => nounKeys.includes(key));
 }
 
-export function isType({ noun }: TypeNoun, type: PlaceType): boolean {
+export function isType(
+  { noun }: Pick<TypeNoun, 'noun'>,
+  type: PlaceType,
+): boolean {
   return LANGUAGES.some(
     (language) =>
       getLocalizedType(type, language).toLowerCase() === noun.toLowerCase(),
   );
+}
+
+/** Whether both nouns mean one type, each in any language. */
+export function isSameType(firstNoun: string, secondNoun: string): boolean {
+  return PLACE_TYPES.some(
+    (type) =>
+      isType({ noun: firstNoun }, type) && isType({ noun: secondNoun }, type),
+  );
+}
+
+/** The noun of a name in the listener's language gives the type, a museum's aside. */
+export function isTypeEvident(
+  name: string,
+  type: TypeNoun,
+  language: Language,
+): boolean {
+  return (
+    isTypeRedundant(name, type) ||
+    (findNameNoun(name)?.language === language &&
+      (!isType(type, 'museum') || /galer|sammlung/i.test(name)))
+  );
+}
+
+/** Whether `name` can take the article of its type, as `Café de Paris` can. */
+export function startsWithType(name: string, { noun }: TypeNoun): boolean {
+  return normalizeText(name).startsWith(`${normalizeText(noun)} `);
 }
 
 /** Whether `type` would add nothing to `name`, as in `the Musée Rodin, a museum`. */

@@ -27,8 +27,7 @@ export interface Candidate extends MaskedSentence, SourcedSentence {
   /** Every sentence that must be spoken first, including indirect ones. */
   dependencies: Candidate[];
   terms: Set<string>;
-  /** The full names of people and other places. */
-  names: string[];
+  termPairs: string[];
 }
 
 /** Later paragraphs before a heading are the body of an unstructured article. */

@@ -14,7 +14,7 @@ import {
   listTopics,
   scoreSentence,
 } from './scoreSentence';
-import { listFullNames, listTerms } from './terms';
+import { listTermPairs, listTerms } from './terms';
 
 function listSourceCandidates(
   source: SourceDocument,
@@ -74,7 +74,7 @@ function listSourceCandidates(
         ),
         dependencies,
         terms: new Set(listTerms(maskedText, language)),
-        names: listFullNames(maskedText),
+        termPairs: listTermPairs(maskedText, language),
       });
     }
   }

@@ -15,12 +15,14 @@ const NEW_ROLE_BONUS = 1.5;
 const NEW_SOURCE_BONUS = 1;
 /** Consecutive sentences of the source sound more coherent than excerpts. */
 const CONTINUATION_BONUS = 1;
+const REPEATED_PHRASE_PENALTY = 2;
 /** Once an episode is long enough, a sentence below this score is padding. */
 const MIN_OPTIONAL_SCORE = 0.75;
 /** Once it is long enough, a jump into a section needs this mean score. */
 const MIN_EXCERPT_SCORE = 1;
 /** With more jumps inside its sources, an episode sounds like a list. */
 const MAX_EXCERPT_COUNT = 4;
+const CONTINUED_EXCERPT_WORD_COUNT = 135;
 
 export interface SelectionOptions {
   /** Spoken first. It must be in the pool and have no dependencies. */
@@ -38,6 +40,19 @@ interface Extension {
 
 function sumScores(candidates: readonly Candidate[]): number {
   return getSum(candidates.map(({ score }) => score));
+}
+
+/** A sentence may take up a phrase of the one that it continues. */
+function repeatsPhrase(
+  candidate: Candidate,
+  selection: readonly Candidate[],
+): boolean {
+  return selection.some(
+    (member) =>
+      !isAdjacent(member, candidate) &&
+      !isAdjacent(candidate, member) &&
+      member.termPairs.some((pair) => candidate.termPairs.includes(pair)),
+  );
 }
 
 function createExtension(
@@ -62,7 +77,8 @@ function createExtension(
     sumScores(candidates) +
     (hasNewRole ? NEW_ROLE_BONUS : 0) +
     (hasNewSource ? NEW_SOURCE_BONUS : 0) +
-    (continuesSelection ? CONTINUATION_BONUS : 0);
+    (continuesSelection ? CONTINUATION_BONUS : 0) -
+    (repeatsPhrase(candidate, selection) ? REPEATED_PHRASE_PENALTY : 0);
   return { candidates, score: totalScore / candidates.length };
 }
 
@@ -93,7 +109,11 @@ function isWorthAdding(
   { candidates, score }: Extension,
   selection: readonly Candidate[],
 ): boolean {
-  const hasRole = candidates[candidates.length - 1].roles.length > 0;
+  const lastCandidate = candidates[candidates.length - 1];
+  if (repeatsPhrase(lastCandidate, selection)) {
+    return false;
+  }
+  const hasRole = lastCandidate.roles.length > 0;
   const excerptCount = countExcerpts([...selection, ...candidates]);
   if (excerptCount <= countExcerpts(selection)) {
     return (
@@ -106,6 +126,20 @@ function isWorthAdding(
     excerptCount <= MAX_EXCERPT_COUNT &&
     sumScores(candidates) / candidates.length >= MIN_EXCERPT_SCORE
   );
+}
+
+/** A short episode may run over rather than stop in the middle of a paragraph. */
+function getWordLimit(
+  [first]: readonly Candidate[],
+  selection: readonly Candidate[],
+  maxWordCount: number,
+): number {
+  const continuesExcerpt =
+    !isInIntroduction(first) &&
+    selection.some((member) => isContinuation(member, first));
+  return continuesExcerpt
+    ? Math.max(maxWordCount, CONTINUED_EXCERPT_WORD_COUNT)
+    : maxWordCount;
 }
 
 function findBestExtension(
@@ -129,7 +163,8 @@ function findBestExtension(
       .sort((first, second) => second.score - first.score)
       .find(
         ({ candidates }) =>
-          wordCount + countSentenceWords(candidates) <= maxWordCount &&
+          wordCount + countSentenceWords(candidates) <=
+            getWordLimit(candidates, selection, maxWordCount) &&
           candidates.every(
             (member) => pool.has(member) && !repeatsFact(member, selection),
           ),

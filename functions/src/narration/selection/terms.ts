@@ -5,6 +5,7 @@ import { isInIntroduction, type Candidate } from './candidate';
 /** Truncation equates most inflected forms in all five languages. */
 const STEM_LENGTH = 6;
 const MIN_TERM_LENGTH = 4;
+const PERIOD_TERM = /centur|tallet|jahrhu|siecle|siglo|revolu|guerr/;
 const MAX_SHARED_TERM_RATIO = 0.4;
 /** An author rarely repeats a fact within one section. */
 const MAX_SHARED_TERM_RATIO_IN_SECTION = 0.6;
@@ -19,9 +20,13 @@ export function listTerms(text: string, language: Language): string[] {
     .map((word) => word.slice(0, STEM_LENGTH));
 }
 
-/** The runs of two or more capitalized words after the first word of `text`. */
-export function listFullNames(text: string): string[] {
-  return text.match(/(?<= )\p{Lu}[\p{L}-]+(?: \p{Lu}[\p{L}-]+)+/gu) ?? [];
+/** Consecutive terms make up a name or a phrase. A period may be told twice. */
+export function listTermPairs(text: string, language: Language): string[] {
+  const terms = listTerms(text, language);
+  return terms
+    .slice(1)
+    .map((term, index) => `${terms[index]} ${term}`)
+    .filter((pair) => !PERIOD_TERM.test(pair));
 }
 
 function isYear(term: string): boolean {
@@ -40,12 +45,8 @@ export function isSameFact(selected: Candidate, candidate: Candidate): boolean {
     selected.source === candidate.source &&
     selected.section === candidate.section &&
     isInIntroduction(selected) === isInIntroduction(candidate);
-  // The same full name, or the same year in another section, is mostly the same event.
-  const sharesName =
-    !selected.isDefinition &&
-    !candidate.dependencies.includes(selected) &&
-    candidate.names.some((name) => selected.names.includes(name));
-  if (sharesName || (!isSameSection && sharedTerms.some(isYear))) {
+  // The same year in another section is nearly always the same event.
+  if (!isSameSection && sharedTerms.some(isYear)) {
     return true;
   }
   // Most sentences share a few terms with the short definition.

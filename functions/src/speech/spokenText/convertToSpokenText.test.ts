@@ -25,6 +25,8 @@ const CONVERSIONS = {
     ['Louis XIV’s court', 'Louis the fourteenth’s court'],
     ['World War II.', 'World War 2.'],
     ['St. Olav', 'Saint Olav'],
+    ['in 1840–43', 'between eighteen forty and eighteen forty-three'],
+    ['in 5–10 minutes', 'in 5 to 10 minutes'],
     ['1 km and 45 m', 'one kilometre and 45 metres'],
     ['1250 m2', '1250 square metres'],
   ],
@@ -42,6 +44,8 @@ const CONVERSIONS = {
     ['bl.a. 20 000 m²', 'blant annet 20000 kvadratmeter'],
   ],
   de: [
+    ['eine Fläche von 800 m².', 'eine Fläche von 800 Quadratmetern.'],
+    ['mit 30 m hohen Türmen', 'mit 30 Meter hohen Türmen'],
     ['des deutschen Königs Otto II.', 'des deutschen Königs Otto des zweiten.'],
     ['die Lagerhalle IV.', 'die Lagerhalle 4.'],
     ['die Rue Albert II im Süden', 'die Rue Albert der zweite im Süden'],
@@ -77,6 +81,7 @@ const CONVERSIONS = {
     ['le 4e arrondissement', 'le quatrième arrondissement'],
     ['en 52 av. J.-C.', 'en 52 avant Jésus-Christ.'],
     ['1914-1918', '1914 à 1918'],
+    ['1963/1964', '1963 et 1964'],
     ['3,5 km', '3,5 kilomètres'],
   ],
   es: [

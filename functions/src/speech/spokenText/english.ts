@@ -68,7 +68,12 @@ export const englishRules: Rule[] = [
     'A\\.D\\.|AD': 'A-D',
     CE: 'C E',
   }),
-  createRangeRule({ to: 'to', between: 'between', and: 'and' }),
+  createRangeRule({
+    to: 'to',
+    between: 'between',
+    and: 'and',
+    pointPrepositions: ['in', 'around'],
+  }),
   createRule(
     /(\d+(?:st|nd|rd|th|s))–(\d+\w+)/u,
     ([, start, end]) => `${start} to ${end}`,

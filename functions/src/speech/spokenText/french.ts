@@ -37,7 +37,12 @@ export const frenchRules: Rule[] = [
     '(?:apr?\\.|après) J\\.-?C\\.?': 'après Jésus-Christ',
     '(?<=[IVX]e )s\\.': 'siècle',
   }),
-  createRangeRule({ to: 'à', between: 'entre', and: 'et' }),
+  createRangeRule({
+    to: 'à',
+    between: 'entre',
+    and: 'et',
+    pointPrepositions: ['en', 'vers'],
+  }),
   createRule(
     /(\d{1,2}) ?h ?(\d\d)/u,
     ([, hours, minutes]) => `${hours} heures ${minutes}`,

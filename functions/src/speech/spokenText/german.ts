@@ -128,7 +128,12 @@ export const germanRules: Rule[] = [
     'v\\. ?Chr\\.': 'vor Christus',
     'n\\. ?Chr\\.': 'nach Christus',
   }),
-  createRangeRule({ to: 'bis', between: 'zwischen', and: 'und' }),
+  createRangeRule({
+    to: 'bis',
+    between: 'zwischen',
+    and: 'und',
+    pointPrepositions: ['um'],
+  }),
   createRule(
     /(\d{1,2}\.)([–/])(\d{1,2})/u,
     ([, start, separator, end]) =>
@@ -148,6 +153,11 @@ export const germanRules: Rule[] = [
     t: ['eine Tonne', 'Tonnen'],
     '%': ['ein Prozent', 'Prozent'],
   }),
+  // The dative has no ending before what is measured: `von 30 Meter Höhe`.
+  createRule(
+    /(?<=(?:von|mit|auf|bei|nach) (?:\p{Ll}+ )?[\d.,]+ )\p{L}*[Mm]eter(?! (?:\p{Lu}|groß|lang|hoh|breit|tief|entfernt))/u,
+    ([unit]) => `${unit}n`,
+  ),
   createRule(
     `(${CAPITALIZED_WORD}) (${ROMAN_NUMERAL})(?!-)\\.?`,
     formatRegnalNumber,

@@ -62,7 +62,12 @@ export const norwegianRules: Rule[] = [
     'f\\. ?Kr\\.': 'før Kristus',
     'e\\. ?Kr\\.': 'etter Kristus',
   }),
-  createRangeRule({ to: 'til', between: 'mellom', and: 'og' }),
+  createRangeRule({
+    to: 'til',
+    between: 'mellom',
+    and: 'og',
+    pointPrepositions: ['i', 'rundt'],
+  }),
   createRule(
     /(\d{1,2}\.)–(\d{1,2})/u,
     ([, start, end]) => `${start} til ${end}`,

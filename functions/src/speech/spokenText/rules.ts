@@ -54,6 +54,8 @@ interface RangeWords {
   to: string;
   between: string;
   and: string;
+  /** Prepositions of a single year, which become `between` before a range. */
+  pointPrepositions: string[];
 }
 
 /** Completes an abbreviated end year, as in 1914–18. */
@@ -62,15 +64,25 @@ function completeRangeEnd(start: string, end: string): string {
   return start.length === 4 && completedEnd > start ? completedEnd : end;
 }
 
-export function createRangeRule({ to, between, and }: RangeWords): Rule {
+export function createRangeRule(words: RangeWords): Rule {
+  const { to, between, and, pointPrepositions } = words;
+  const prepositions = [between, ...pointPrepositions]
+    .flatMap((word) => [word, word[0].toUpperCase() + word.slice(1)])
+    .join('|');
   return createRule(
-    /(?<![-/])(\d+)(?: ?– ?|-|(?<=\d{4})\/)(\d+)(?![-/]\d)/u,
-    (match) => {
-      const [, start, end] = match;
-      const isAfterBetween = getTextBefore(match)
-        .toLowerCase()
-        .endsWith(`${between} `);
-      return `${start} ${isAfterBetween ? and : to} ${completeRangeEnd(start, end)}`;
+    String.raw`(?:(${prepositions}) )?(?<![-/])(\d+)(?: ?– ?|-|(?<=\d{4})/)(\d+)(?![-/]\d)`,
+    ([text, preposition, start, abbreviatedEnd]) => {
+      const end = completeRangeEnd(start, abbreviatedEnd);
+      if (
+        preposition?.toLowerCase() === between ||
+        (preposition && start.length > 2)
+      ) {
+        return `${between} ${start} ${and} ${end}`;
+      }
+      // A slash joins two consecutive years.
+      return [preposition, start, text.includes('/') ? and : to, end]
+        .filter(Boolean)
+        .join(' ');
     },
   );
 }

@@ -52,7 +52,12 @@ export const spanishRules: Rule[] = [
     'd\\. ?C\\.': 'después de Cristo',
     's\\.(?= [IVX]+\\b)': 'siglo',
   }),
-  createRangeRule({ to: 'a', between: 'entre', and: 'y' }),
+  createRangeRule({
+    to: 'a',
+    between: 'entre',
+    and: 'y',
+    pointPrepositions: ['en', 'hacia'],
+  }),
   createRule(
     `(${ROMAN_NUMERAL})[-–](${ROMAN_NUMERAL})`,
     ([, start, end]) => `${start} al ${end}`,

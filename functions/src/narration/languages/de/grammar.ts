@@ -1,7 +1,7 @@
 import type { Gender, TypeNoun } from '../../../places/placeTypes';
 import type { Period, PeriodModifier, SinglePeriod } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { isTypeRedundant } from '../../names/includesType';
+import { isTypeEvident, startsWithType } from '../../names/includesType';
 import { createPrefixPattern } from '../../text/wordPatterns';
 
 type GrammaticalCase = 'nominative' | 'accusative' | 'dative';
@@ -54,12 +54,13 @@ export function describePlace(
   if (!name) {
     return indefiniteNoun;
   }
-  const noun = findNameNoun(name);
-  if (!noun) {
-    return `${getDefiniteNoun(type)} „${name}“`;
+  if (!findNameNoun(name)) {
+    return startsWithType(name, type)
+      ? getDefiniteNoun({ ...type, noun: name })
+      : `${getDefiniteNoun(type)} „${name}“`;
   }
   const definiteName = declineName(name, 'nominative');
-  return noun.language === 'de' || isTypeRedundant(name, type)
+  return isTypeEvident(name, type, 'de')
     ? definiteName
     : `${definiteName}, ${indefiniteNoun}`;
 }

@@ -63,7 +63,7 @@ export const germanLexicon: Lexicon = {
     bushaltestelle*, straßenbahnlinie*, streckenkilometer, koordinaten,
     zu unterscheiden, derzeit geschlossen, derzeit * * geschlossen,
     zurzeit geschlossen, zurzeit * * geschlossen, vorübergehend geschlossen,
-    voraussichtlich`),
+    voraussichtlich, beendet sein, abgeschlossen sein, fertiggestellt sein`),
 
   omissions: [
     /(?<=(?:[Ss]traße|[Pp]latz|[Aa]llee|gasse|weg|damm|ufer)) \d{1,3}[a-z]?(?:[–/-]\d{1,3})?(?=, |\.$| i[mn] )/g,
@@ -140,5 +140,5 @@ export const germanLexicon: Lexicon = {
     menschen besucht, ist umstritten, ist unklar, ist nicht bekannt,
     ist unbekannt, prostitution, kriminalität*, *verordnung*,
     ein weiteres befindet, noch weitere, erwerbstätige*, geleitet, sanierung*,
-    instandsetzung*, *kommission`),
+    instandsetzung*, *kommission, # geschlossen`),
 };

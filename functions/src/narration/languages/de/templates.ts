@@ -70,7 +70,7 @@ export const germanTemplates: Templates = {
     capacity: ({ text }, count) =>
       `${text} bietet Platz für ${count} Menschen.`,
     areaHectares: ({ text }, area) => `${text} ist rund ${area} Hektar groß.`,
-    floorCount: (_, count) => `Das Gebäude ist ${count} Geschosse hoch.`,
+    floorCount: (_, count) => `Der Bau hat insgesamt ${count} Etagen.`,
     roofShape: (_, roof) => [
       `Wenn du nach oben schaust, siehst du ${roof}.`,
       `Heb einmal den Blick, dann erkennst du ${roof}.`,
@@ -106,7 +106,7 @@ export const germanTemplates: Templates = {
       ];
       const address = phrases.filter(Boolean).join(' ');
       return [
-        `Du befindest dich ${address}.`,
+        `Du bist gerade ${address}.`,
         `Im Moment bist du ${address}.`,
         `Zur Orientierung: Wir sind hier ${address}.`,
       ];
@@ -115,7 +115,7 @@ export const germanTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Etwa ${distanceM} Meter ${DIRECTIONS[directionIndex]} von hier befindet sich ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Gehst du in ${DIRECTIONS[directionIndex]}e Richtung, folgt nach rund ${distanceM} Metern ${description}.`,
+        `Wenn du in ${DIRECTIONS[directionIndex]}e Richtung gehst, kommt nach rund ${distanceM} Metern ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
         `Rund ${distanceM} Meter entfernt, in ${DIRECTIONS[directionIndex]}er Richtung, ist ${description}.`,
     ],

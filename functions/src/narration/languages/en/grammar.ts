@@ -18,7 +18,7 @@ const NOUN_WITH_ARTICLE = createWordPattern(
 const ADJECTIVE_WITH_ARTICLE = createPrefixPattern(`royal, imperial, national,
   former, old, new church, new palace, new town, great, federal, municipal,
   british, english, french, german, spanish, dutch, american, russian, chinese,
-  japanese, jewish, roman, soviet, protestant`);
+  japanese, jewish, roman, soviet, protestant, red, white, blue, golden`);
 const SUFFIX_WITHOUT_ARTICLE = /\b(park|island|street|square|hill|station)$/i;
 const PREFIX_WITHOUT_ARTICLE = createPrefixPattern(
   'the, st, saint, port, world war',
@@ -51,12 +51,16 @@ export function addNameArticle(name: string): string {
 export function describePlace(
   name: string | undefined,
   type: TypeNoun,
+  countryCode?: string,
 ): string {
   const indefiniteNoun = addIndefiniteArticle(type.noun);
   if (!name) {
     return indefiniteNoun;
   }
-  const definiteName = addNameArticle(name);
+  // It is `Buckingham Palace`, but `the Luxembourg Palace`.
+  const isForeignPalace =
+    /^(?!The ).+ Palace$/.test(name) && countryCode !== 'GB';
+  const definiteName = isForeignPalace ? `the ${name}` : addNameArticle(name);
   if (isTypeRedundant(name, type)) {
     return definiteName;
   }

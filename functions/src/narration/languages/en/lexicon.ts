@@ -65,7 +65,8 @@ export const englishLexicon: Lexicon = {
     bus line*, bus route*, coordinates, metro station, métro station,
     pursuant to, by metro, by bus, by tram, currently closed,
     temporarily closed, is closed for, is closed until, will reopen,
-    to reopen in`),
+    to reopen in, scheduled for, is scheduled to, is expected to,
+    are expected to, is due to be, is undergoing, are undergoing`),
 
   omissions: [
     /(?<=\bat )(?:No\. |number )?\d{1,3}[a-z]?,? (?=\p{Lu}\p{Ll}|rue |avenue )/gu,
@@ -141,5 +142,6 @@ export const englishLexicon: Lexicon = {
     chairman, is disputed, are disputed, is * disputed, are * disputed,
     is unclear, is uncertain, is unknown, is not known, head office,
     prostitution, drug dealing, crime rate, principal conductor, is headed by,
-    is directed by, another is, another one`),
+    is directed by, another is, another one, was closed on, was closed in,
+    closed for, majority stake, unions`),
 };

@@ -97,7 +97,10 @@ export const englishTemplates: Templates = {
       const area = [district && formatArea(district), town]
         .filter(Boolean)
         .join(', ');
-      const phrases = [street && `by ${street}`, area && `in ${area}`];
+      const phrases = [
+        street && `next to ${addNameArticle(street)}`,
+        area && `in ${area}`,
+      ];
       const address = phrases.filter(Boolean).join(', ');
       return [
         `You are ${address}.`,
@@ -111,7 +114,7 @@ export const englishTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Head ${DIRECTIONS[directionIndex]} from here for some ${distanceM} metres, and you come to ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `From this spot, it is only about ${distanceM} metres ${DIRECTIONS[directionIndex]} to ${description}.`,
+        `From this spot, it is about ${distanceM} metres ${DIRECTIONS[directionIndex]} to ${description}.`,
     ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Very close by, around ${distanceM} metres to the ${DIRECTIONS[directionIndex]}, is ${description}.`,

@@ -6,7 +6,7 @@ import {
   type SinglePeriod,
 } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { isTypeRedundant } from '../../names/includesType';
+import { isTypeEvident, startsWithType } from '../../names/includesType';
 
 const MODIFIERS: Record<PeriodModifier, string> = {
   around: 'de alrededor',
@@ -51,11 +51,12 @@ export function describePlace(
   if (!name) {
     return indefiniteNoun;
   }
-  const noun = findNameNoun(name);
-  if (!noun) {
-    return `${getDefiniteNoun(type)} «${name}»`;
+  if (!findNameNoun(name)) {
+    return startsWithType(name, type)
+      ? getDefiniteNoun({ ...type, noun: name })
+      : `${getDefiniteNoun(type)} «${name}»`;
   }
-  return noun.language === 'es' || isTypeRedundant(name, type)
+  return isTypeEvident(name, type, 'es')
     ? addNameArticle(name)
     : `${addNameArticle(name)}, ${indefiniteNoun}`;
 }

@@ -60,7 +60,8 @@ export const spanishLexicon: Lexicon = {
     tarifa*, en el número #, código postal, sitio web, línea* de autobús,
     línea* de autobuses, estación de metro, estaciones de metro, coordenadas,
     lo dispuesto en, decreto #, ley #, actualmente cerrad*,
-    temporalmente cerrad*, está cerrad* por, permanece cerrad* por, reabrirá`),
+    temporalmente cerrad*, está cerrad* por, permanece cerrad* por, reabrirá,
+    está previst*, se prevé, se espera que, se esperaba que`),
 
   omissions: [
     /(?<=\ben )(?:el|los) (?:números?|n\.?º) \d{1,3}(?:(?:-| y )\d{1,3})? de (?=la (?:actual )?(?:calle|avenida|plaza) )/g,
@@ -69,7 +70,7 @@ export const spanishLexicon: Lexicon = {
   connectivePrefix: createPrefixPattern(`pero, y, o, así, luego, finalmente,
     por último, por ejemplo, de hecho, es decir, ambos, ambas, otro*, otra*,
     algun*, cada, él, ella, ellos, ellas, allí, después, el resto, el último,
-    la última, el segundo, la segunda, el tercer*, la tercera`),
+    la última, el segundo, la segunda, el tercer*, la tercera, el propio`),
   backReference: createWordPattern(`este, esta, estos, estas, esto, éste, ésta,
     ese, esa, esos, esas, eso, ello, dicho, dicha, dichos, dichas, tal,
     sin embargo, no obstante, por tanto, por lo tanto, en cambio, por su parte,
@@ -133,5 +134,6 @@ export const spanishLexicon: Lexicon = {
     ministerio de cultura, aparcamiento*, metros cuadrados, limita con,
     réplica*, # visitas, patronato, varias teorías, varias hipótesis,
     se desconoce*, no se sabe, no se conoce*, prostitución, delincuencia,
-    delimitad*, dirigid* por, entrega definitiva`),
+    delimitad*, dirigid* por, entrega definitiva, fue cerrad*,
+    cerró sus puertas, permaneciendo cerrad*`),
 };

@@ -104,7 +104,7 @@ export const spanishTemplates: Templates = {
       hasFee ? 'La entrada es de pago.' : 'La entrada es gratuita.',
     wheelchairAccess: ({ text }) => `${text} es accesible en silla de ruedas.`,
     limitedWheelchairAccess: ({ text }) =>
-      `${text} solo es accesible en parte en silla de ruedas.`,
+      `${text} es parcialmente accesible en silla de ruedas.`,
     noWheelchairAccess: ({ text }) =>
       `${text} no es accesible en silla de ruedas.`,
     location: (_, { street, district, town }) => {
@@ -126,7 +126,7 @@ export const spanishTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Si caminas unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, llegarás ${prependA(description)}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Basta con andar unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]} para encontrar ${description}.`,
+        `Desde aquí hay unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]} hasta ${description}.`,
     ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Muy cerca, a unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, puedes ver ${description}.`,

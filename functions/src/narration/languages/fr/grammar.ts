@@ -6,7 +6,7 @@ import {
   type SinglePeriod,
 } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { isTypeRedundant } from '../../names/includesType';
+import { isTypeEvident, startsWithType } from '../../names/includesType';
 
 /** A vowel or a mute h. Other words with an h are treated as aspirated. */
 const ELIDING_START = /^([aeiouàâéèêîôœ]|h[oô](tel|pital|rloge)|henri)/i;
@@ -56,11 +56,12 @@ export function describePlace(
   if (!name) {
     return indefiniteNoun;
   }
-  const noun = findNameNoun(name);
-  if (!noun) {
-    return `${getDefiniteNoun(type)} « ${name} »`;
+  if (!findNameNoun(name)) {
+    return startsWithType(name, type)
+      ? getDefiniteNoun({ ...type, noun: name })
+      : `${getDefiniteNoun(type)} « ${name} »`;
   }
-  return noun.language === 'fr' || isTypeRedundant(name, type)
+  return isTypeEvident(name, type, 'fr')
     ? addNameArticle(name)
     : `${addNameArticle(name)}, ${indefiniteNoun}`;
 }

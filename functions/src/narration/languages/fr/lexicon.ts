@@ -57,7 +57,8 @@ export const frenchLexicon: Lexicon = {
     situé* au no, situé* aux #, sis* au, code postal, site web, site internet,
     desservi*, ligne* de bus, ligne* de métro, station* de métro, coordonnées,
     confondre avec, décret no, loi no, actuellement fermé*, est fermé* pour,
-    réouverture est prévue, rouvrira`),
+    réouverture est prévue, rouvrira, est prévu* pour, sont prévu* pour,
+    est prévu* en, sont en cours, est une voie publique`),
 
   omissions: [
     /(?<=situ(?:e|ée?) |trouve |, )(?:aux? )?(?:n[o°]s? ?)?\d{1,3}(?: bis)?,? (?:de la |du )?(?=(?:(?:grande-)?rue|cours|route|avenue|boulevard|place|quai|impasse|allée|chemin) )/g,
@@ -125,11 +126,11 @@ export const frenchLexicon: Lexicon = {
     caché*, au monde, du monde, patrimoine mondial`),
   lowInterestPhrase: createWordPattern(`administrati*, recensement, pour cent,
     budget, euros, géré*, établissement public, filiale, contrat, décret,
-    arrêté, salariés, chef-lieu, secteur, voie publique, fréquentation,
-    # visiteurs, stationnement, circulation, sens unique, superficie,
-    mètres carrés, m2, est limitée, est prolongée, perpendiculaire*,
-    grande randonnée, réplique*, plusieurs hypothèses, ne connaît pas,
-    ne peut être connu*, n'est pas connu*, est inconnu*, est incertain*,
-    prostitution, délinquance, institutionnellement, dirigé* par,
-    agglomération de, consensus, est bordée`),
+    arrêté, salariés, chef-lieu, secteur, fréquentation, # visiteurs,
+    stationnement, circulation, sens unique, superficie, mètres carrés, m2,
+    est limitée, est prolongée, perpendiculaire*, grande randonnée, réplique*,
+    plusieurs hypothèses, ne connaît pas, ne peut être connu*, n'est pas connu*,
+    est inconnu*, est incertain*, prostitution, délinquance,
+    institutionnellement, dirigé* par, agglomération de, consensus, est bordée,
+    ferme ses portes, fermé* en, fermé* pour`),
 };

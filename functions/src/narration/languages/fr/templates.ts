@@ -135,7 +135,7 @@ export const frenchTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `En marchant quelque ${distanceM} mètres vers ${DIRECTIONS[directionIndex]}, vous rejoindrez ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Il suffit de faire environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour trouver ${description}.`,
+        `D’ici, comptez environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour atteindre ${description}.`,
     ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Tout près, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous pourrez voir ${description}.`,
@@ -163,7 +163,7 @@ export const frenchTemplates: Templates = {
     farewells: [
       'Prenez le temps de regarder autour de vous avant de poursuivre votre chemin.',
       'Restez ici aussi longtemps que vous le souhaitez, et repartez quand bon vous semble.',
-      'Avant de repartir, voyez quel est le détail qui attire en premier votre regard.',
+      'Avant de repartir, prenez un instant pour observer les détails de plus près.',
       'Rien ne presse, alors prenez tout votre temps pour vous imprégner des lieux.',
     ],
   },

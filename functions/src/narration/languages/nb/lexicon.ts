@@ -56,7 +56,7 @@ export const norwegianLexicon: Lexicon = {
     billett*, adresse*, postnummer, nettside*, nærmeste holdeplass,
     nærmeste stasjon, busslinje*, bussrute*, betjenes av, koordinat*, avbildet,
     sett fra, fotografert, midlertidig stengt, for tiden stengt, er stengt for,
-    skal gjenåpne*`),
+    skal gjenåpne*, skal stå ferdig, er planlagt ferdig*, forventes ferdig*`),
 
   omissions: [
     /(?<=(?:gate|gata|gaten|vei|veien|plass)) \d{1,3}[A-Fa-f]?(?=[,.] |\.$| i | på )/g,
@@ -126,5 +126,5 @@ export const norwegianLexicon: Lexicon = {
     stortingsmelding, folketall*, kommunene, kvadratmeter, avgrense*,
     flere teorier, kommuneloven, er ukjent, er usikker*, er omstridt,
     *direktør*, direksjon*, prostitusjon, kriminalitet, sokner til, grense til,
-    kan * * inndeles, kommunedel*, bykommune, ledes av`),
+    kan * * inndeles, kommunedel*, bykommune, ledes av, ble stengt, stengte`),
 };

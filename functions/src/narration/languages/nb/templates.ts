@@ -101,7 +101,7 @@ export const norwegianTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Går du rundt ${distanceM} meter mot ${DIRECTIONS[directionIndex]} herfra, kommer du til ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Herfra er det ikke mer enn omtrent ${distanceM} meter mot ${DIRECTIONS[directionIndex]} til ${description}.`,
+        `Fra dette stedet er det omtrent ${distanceM} meter mot ${DIRECTIONS[directionIndex]} til ${description}.`,
     ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Like i nærheten, rundt ${distanceM} meter mot ${DIRECTIONS[directionIndex]}, har du ${description}.`,
@@ -129,7 +129,7 @@ export const norwegianTemplates: Templates = {
     farewells: [
       'Ta deg gjerne litt tid til å se deg rundt før du går videre.',
       'Bli her så lenge du vil, og gå videre når du er klar.',
-      'Før du går videre, kan du se hvilke detaljer du legger merke til.',
+      'Se gjerne litt nærmere på detaljene her før du fortsetter på turen din.',
       'Det er ingen hast, så ta deg god tid og la inntrykkene synke inn.',
     ],
   },
