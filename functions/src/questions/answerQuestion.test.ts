@@ -34,7 +34,7 @@ A staircase of 140 steps leads to the belfry. The church inspired the design of 
       town: 'Millbrook',
       neighbors: [
         {
-          place: buildTypedPlace('Abbey Park', 'park'),
+          place: { ...buildTypedPlace('Abbey Park', 'park'), areaM2: 9000 },
           distanceM: 80,
           bearingDeg: 0,
         },

@@ -4,6 +4,7 @@ import {
   type Place,
 } from '@hereabouts/contracts';
 import type { MapFacts } from '../../places/placeSources';
+import type { PlaceType } from '../../places/placeTypes';
 import { cleanName } from '../names/cleanName';
 import { findNameNoun } from '../names/findNameNoun';
 import { isType } from '../names/includesType';
@@ -19,6 +20,7 @@ const MIN_NEIGHBOR_DISTANCE_M = 15;
 const IMPORTANCE_DISTANCE_M = 600;
 const MIN_DETOUR_DISTANCE_M = 100;
 const DIRECTION_COUNT = 8;
+const LARGE_TYPES: PlaceType[] = ['island', 'park', 'garden', 'cemetery'];
 
 export function describeLocation({
   sources: { map, place },
@@ -57,9 +59,10 @@ function isDescribable(place: Place, language: Language): boolean {
   );
 }
 
-/** The listener may be standing on an island that the map has only as a point. */
+/** The listener may be inside a large place that the map has only as a point. */
 function maySurround(place: Place, language: Language): boolean {
-  return place.areaM2 === 0 && isType(getTypeNoun(place, language), 'island');
+  const noun = getTypeNoun(place, language);
+  return place.areaM2 === 0 && LARGE_TYPES.some((type) => isType(noun, type));
 }
 
 function getNeighborCostM({

@@ -376,3 +376,17 @@ test('omits an unnamed neighbor', () => {
     listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
   ).toEqual([]);
 });
+
+test('gives no distance to a park without an outline', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('Abbey Park', 'park'),
+      distanceM: 84,
+      bearingDeg: 0,
+    },
+  ];
+
+  expect(
+    listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
+  ).toEqual([]);
+});

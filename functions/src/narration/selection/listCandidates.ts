@@ -74,7 +74,11 @@ function listSourceCandidates(
         ),
         dependencies,
         terms: new Set(listTerms(maskedText, language)),
-        termPairs: listTermPairs(maskedText, language),
+        termPairs: listTermPairs(
+          maskedText,
+          `${place.name} ${source.title}`,
+          language,
+        ),
       });
     }
   }

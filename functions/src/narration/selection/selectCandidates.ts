@@ -43,16 +43,17 @@ function sumScores(candidates: readonly Candidate[]): number {
 }
 
 /** A sentence may take up a phrase of the one that it continues. */
-function repeatsPhrase(
+function countRepeatedPhrases(
   candidate: Candidate,
   selection: readonly Candidate[],
-): boolean {
-  return selection.some(
-    (member) =>
-      !isAdjacent(member, candidate) &&
-      !isAdjacent(candidate, member) &&
-      member.termPairs.some((pair) => candidate.termPairs.includes(pair)),
-  );
+): number {
+  return selection
+    .filter(
+      (member) =>
+        !isAdjacent(member, candidate) && !isAdjacent(candidate, member),
+    )
+    .flatMap(({ termPairs }) => termPairs)
+    .filter((pair) => candidate.termPairs.includes(pair)).length;
 }
 
 function createExtension(
@@ -78,7 +79,7 @@ function createExtension(
     (hasNewRole ? NEW_ROLE_BONUS : 0) +
     (hasNewSource ? NEW_SOURCE_BONUS : 0) +
     (continuesSelection ? CONTINUATION_BONUS : 0) -
-    (repeatsPhrase(candidate, selection) ? REPEATED_PHRASE_PENALTY : 0);
+    countRepeatedPhrases(candidate, selection) * REPEATED_PHRASE_PENALTY;
   return { candidates, score: totalScore / candidates.length };
 }
 
@@ -110,9 +111,6 @@ function isWorthAdding(
   selection: readonly Candidate[],
 ): boolean {
   const lastCandidate = candidates[candidates.length - 1];
-  if (repeatsPhrase(lastCandidate, selection)) {
-    return false;
-  }
   const hasRole = lastCandidate.roles.length > 0;
   const excerptCount = countExcerpts([...selection, ...candidates]);
   if (excerptCount <= countExcerpts(selection)) {
@@ -123,6 +121,7 @@ function isWorthAdding(
   }
   return (
     hasRole &&
+    countRepeatedPhrases(lastCandidate, selection) === 0 &&
     excerptCount <= MAX_EXCERPT_COUNT &&
     sumScores(candidates) / candidates.length >= MIN_EXCERPT_SCORE
   );

@@ -20,13 +20,21 @@ export function listTerms(text: string, language: Language): string[] {
     .map((word) => word.slice(0, STEM_LENGTH));
 }
 
-/** Consecutive terms make up a name or a phrase. A period may be told twice. */
-export function listTermPairs(text: string, language: Language): string[] {
+/** Consecutive terms make up a name or a phrase. Periods and the place recur. */
+export function listTermPairs(
+  text: string,
+  placeName: string,
+  language: Language,
+): string[] {
+  const nameTerms = listTerms(placeName, language);
   const terms = listTerms(text, language);
+  const isSpecific = (term: string): boolean =>
+    !PERIOD_TERM.test(term) && !nameTerms.includes(term);
   return terms
     .slice(1)
-    .map((term, index) => `${terms[index]} ${term}`)
-    .filter((pair) => !PERIOD_TERM.test(pair));
+    .map((term, index) => [terms[index], term])
+    .filter((pair) => pair.every(isSpecific))
+    .map((pair) => pair.join(' '));
 }
 
 function isYear(term: string): boolean {
