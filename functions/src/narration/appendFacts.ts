@@ -88,11 +88,12 @@ export function appendFacts(
     listFactPassages(listMainFacts(facts), sources),
     targetWordCount,
   );
+  // Neighbors are chosen by their importance, and spoken nearest first.
   const padDraft = (topics: readonly FactTopic[]): DraftSentence[] =>
     padSentences(
       draft,
       facts.filter(({ topic }) => topics.includes(topic)),
-    );
+    ).sort((first, second) => (first.distanceM ?? 0) - (second.distanceM ?? 0));
   const draftWithContext = padDraft(CONTEXT_TOPICS);
   const canBeEntered = !['memorial', 'artwork'].includes(
     sources.place.category,

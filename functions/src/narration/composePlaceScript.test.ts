@@ -223,6 +223,23 @@ describe('a place without an article in the language', () => {
     expect(text).toMatch(/^[^.]+ Old Mill\. It has a fine wheel\./);
   });
 
+  test('names the nearer neighbor first', () => {
+    const neighbors = [
+      { place: buildTypedPlace('Salt Museum', 'museum'), distanceM: 40 },
+      {
+        place: { ...buildTypedPlace('Clock Tower', 'tower'), importance: 1 },
+        distanceM: 120,
+      },
+    ].map((neighbor) => ({ ...neighbor, bearingDeg: 0 }));
+
+    expect(
+      composeText({
+        map: buildMapFacts({}, { neighbors }),
+        foreignSources: [GERMAN_ARTICLE],
+      }),
+    ).toMatch(/Salt Museum.*Clock Tower/);
+  });
+
   test('opens with a listing that names the place', () => {
     const text = composeText({
       guide: {

@@ -5,7 +5,7 @@ import { countSentenceWords } from './selection/candidate';
 
 /** A sentence whose final wording can depend on the sentences before it. */
 export type DraftSentence = SourcedSentence &
-  Pick<FactSentence, 'pronounText' | 'subjectNoun'>;
+  Pick<FactSentence, 'pronounText' | 'subjectNoun' | 'distanceM'>;
 
 /** Says `it` after `the church`, but at most twice in a row. */
 export function applyPronouns(

@@ -24,6 +24,9 @@ export const FACT_PROPERTIES = {
   use: 'P366',
   foundedBy: 'P112',
   capacity: 'P1083',
+  collectionSize: 'P1436',
+  visitorsPerYear: 'P1174',
+  earliestRecord: 'P1249',
 };
 
 export const PROPERTIES = {

@@ -114,7 +114,7 @@ export const INTENT_RULES: Record<Intent, IntentRule> = {
     questionTypes: ['reason', 'person'],
     prefersProse: true,
   },
-  visitors: { topics: [], questionTypes: ['quantity'] },
+  visitors: { topics: ['visitors'], questionTypes: ['quantity'] },
   nearby: {
     topics: ['neighbors'],
     relatedTopics: ['location'],

@@ -118,6 +118,6 @@ export function describeNeighbors({
       ];
       return renderFact('neighbors', selectVariant(variants, place.id, index), [
         { value, source: map.source },
-      ]);
+      ]).map((fact) => ({ ...fact, distanceM: value.distanceM }));
     });
 }

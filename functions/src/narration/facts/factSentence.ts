@@ -10,6 +10,8 @@ export type FactTopic =
   | 'material'
   | 'height'
   | 'size'
+  | 'collection'
+  | 'visitors'
   | 'appearance'
   | 'purpose'
   | 'religion'
@@ -28,4 +30,6 @@ export interface FactSentence extends SourcedSentence {
   pronounText?: string;
   /** The noun that the pronoun stands for. */
   subjectNoun?: string;
+  /** The distance of the neighbor that it describes. */
+  distanceM?: number;
 }

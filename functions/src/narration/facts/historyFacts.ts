@@ -135,11 +135,16 @@ export function describeDates({
     readPeriods(PROPERTIES.officialOpening),
     getExactYear,
   ).filter(({ value }) => value !== getExactYear(origins[0]?.value));
+  const recordYears =
+    origins.length === 0
+      ? convertValues(readPeriods(PROPERTIES.earliestRecord), getExactYear)
+      : [];
   return [
     ...(ranges.length > 0 &&
     STRUCTURE_CATEGORIES.includes(sources.place.category)
       ? renderFact('date', templates.construction, ranges)
       : renderFact('date', templates.origin, origins)),
+    ...renderFact('date', templates.earliestRecord, recordYears),
     ...renderFact('date', templates.opening, openingYears),
   ];
 }

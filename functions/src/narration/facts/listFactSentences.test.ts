@@ -1,32 +1,16 @@
 import { LANGUAGES } from '@hereabouts/contracts';
 import { describe, expect, test } from 'vitest';
 import { buildPlace } from '../../../../tests/support/builders';
+import { listFactTexts } from '../../../../tests/support/listFactTexts';
 import {
   buildMapFacts,
-  buildPlaceSources,
   buildTypedPlace,
   buildWikidataFacts,
 } from '../../../../tests/support/narrationBuilders';
-import type { PlaceSources } from '../../places/placeSources';
-import type { FactTopic } from './factSentence';
-import { listFactSentences } from './listFactSentences';
-
-/** The default place is a church. */
-function listTexts(
-  topic: FactTopic,
-  overrides: Partial<PlaceSources>,
-): string[] {
-  const place = buildTypedPlace('St Anne', 'church', overrides.language);
-  return listFactSentences(
-    buildPlaceSources({ place, map: buildMapFacts({}), ...overrides }),
-  )
-    .filter((fact) => fact.topic === topic)
-    .map(({ text }) => text);
-}
 
 test('varies the wording between places', () => {
   const texts = Array.from({ length: 20 }, (_, index) =>
-    listTexts('identity', { place: buildPlace({ id: `node/${index}` }) }),
+    listFactTexts('identity', { place: buildPlace({ id: `node/${index}` }) }),
   ).flat();
 
   expect(new Set(texts).size).toBeGreaterThan(2);
@@ -50,7 +34,7 @@ describe('dates', () => {
     ['~1270;1663..1666', 'dates from around 1270'],
   ])('reads start_date=%s', (value, expected) => {
     expect(
-      listTexts('date', { map: buildMapFacts({ start_date: value }) }),
+      listFactTexts('date', { map: buildMapFacts({ start_date: value }) }),
     ).toEqual([`The church ${expected}.`]);
   });
 
@@ -58,7 +42,7 @@ describe('dates', () => {
     'ignores start_date=%s',
     (value) => {
       expect(
-        listTexts('date', { map: buildMapFacts({ start_date: value }) }),
+        listFactTexts('date', { map: buildMapFacts({ start_date: value }) }),
       ).toEqual([]);
     },
   );
@@ -77,7 +61,7 @@ describe('dates', () => {
 
     expect(
       LANGUAGES.flatMap((language) =>
-        listTexts('date', { language, wikidata }),
+        listFactTexts('date', { language, wikidata }),
       ),
     ).toEqual([
       'The church dates from the 12th century.',
@@ -92,65 +76,11 @@ describe('dates', () => {
     const place = buildTypedPlace('City Museum', 'museum');
 
     expect(
-      listTexts('date', {
+      listFactTexts('date', {
         place,
         map: buildMapFacts({ start_date: '1914..1918' }),
       }),
     ).toEqual(['The museum dates from between 1914 and 1918.']);
-  });
-});
-
-describe('grammar', () => {
-  test('agrees a participle with a feminine type', () => {
-    expect(
-      listTexts('creator', {
-        language: 'fr',
-        map: buildMapFacts({ architect: 'Ada Roy;Léo Roux' }),
-      }),
-    ).toEqual(['L’église a été conçue par Ada Roy et Léo Roux.']);
-  });
-
-  test('elides a French preposition before a vowel', () => {
-    expect(
-      listTexts('style', {
-        language: 'fr',
-        map: buildMapFacts({ 'building:architecture': 'gothic' }),
-      }),
-    ).toEqual(['L’église offre un exemple d’architecture gothique.']);
-  });
-
-  test.each([
-    ['Alter Markt', 'am Alten Markt'],
-    ['Berliner Straße', 'an der Berliner Straße'],
-    ['Danziger Platz', 'am Danziger Platz'],
-    ['Am Graben', 'an der Straße „Am Graben“'],
-  ])('puts the German street %s in the dative', (street, expected) => {
-    expect(
-      listTexts('location', {
-        language: 'de',
-        map: buildMapFacts({}, { street }),
-      }),
-    ).toEqual([expect.stringContaining(` ${expected}.`)]);
-  });
-
-  test('declines the German name of a commemorated event', () => {
-    const wikidata = buildWikidataFacts({
-      P547: [{ type: 'item', id: 'Q361', label: 'Erster Weltkrieg' }],
-    });
-
-    expect(listTexts('subject', { language: 'de', wikidata })).toEqual([
-      'Die Kirche erinnert an den Ersten Weltkrieg.',
-    ]);
-  });
-
-  test('writes a decimal in the form of the language', () => {
-    expect(
-      listTexts('height', {
-        language: 'es',
-        place: buildTypedPlace('Torre Alta', 'tower', 'es'),
-        map: buildMapFacts({ height: '12.5 m' }),
-      }),
-    ).toEqual(['La torre mide 12,5 metros de altura.']);
   });
 });
 
@@ -160,21 +90,21 @@ describe('unusable values', () => {
       P186: [{ type: 'item', id: 'Q2', name: 'limestone' }],
     });
 
-    expect(listTexts('material', { language: 'de', wikidata })).toEqual([]);
+    expect(listFactTexts('material', { language: 'de', wikidata })).toEqual([]);
   });
 
   test.each(['plexiglass', 'constructor'])(
     'ignores the unknown material %s',
     (material) => {
       expect(
-        listTexts('material', { map: buildMapFacts({ material }) }),
+        listFactTexts('material', { map: buildMapFacts({ material }) }),
       ).toEqual([]);
     },
   );
 
   test('ignores a height in another unit', () => {
     expect(
-      listTexts('height', {
+      listFactTexts('height', {
         place: buildTypedPlace('Old Tower', 'tower'),
         map: buildMapFacts({ height: '40 ft' }),
       }),
@@ -183,7 +113,7 @@ describe('unusable values', () => {
 
   test('ignores the height tag of a church', () => {
     expect(
-      listTexts('height', { map: buildMapFacts({ height: '9' }) }),
+      listFactTexts('height', { map: buildMapFacts({ height: '9' }) }),
     ).toEqual([]);
   });
 
@@ -195,7 +125,7 @@ describe('unusable values', () => {
     'Mills I, II',
   ])('ignores the alternative name %s', (name) => {
     expect(
-      listTexts('otherName', {
+      listFactTexts('otherName', {
         place: buildTypedPlace('Watermill of Wend', 'mill'),
         map: buildMapFacts({ alt_name: name }),
       }),
@@ -206,7 +136,7 @@ describe('unusable values', () => {
     'omits the current use of the type %s',
     (type) => {
       expect(
-        listTexts('purpose', {
+        listFactTexts('purpose', {
           place: buildTypedPlace('Apollo', type),
           map: buildMapFacts({ building: 'yes', amenity: 'theatre' }),
         }),
@@ -216,7 +146,7 @@ describe('unusable values', () => {
 
   test('omits a denomination that the name states', () => {
     expect(
-      listTexts('religion', {
+      listFactTexts('religion', {
         place: buildTypedPlace('Lutheran Church', 'church'),
         map: buildMapFacts({
           amenity: 'place_of_worship',
@@ -229,7 +159,7 @@ describe('unusable values', () => {
 
   test('does not read an inscription of unknown language', () => {
     expect(
-      listTexts('appearance', {
+      listFactTexts('appearance', {
         map: buildMapFacts({ inscription: 'Tässä asui runoilija' }),
       }),
     ).toEqual([expect.stringContaining('an inscription')]);
@@ -238,48 +168,10 @@ describe('unusable values', () => {
 
 test('reads an inscription that is tagged with the language', () => {
   expect(
-    listTexts('appearance', {
+    listFactTexts('appearance', {
       map: buildMapFacts({ 'inscription:en': 'The water rose to here.' }),
     }),
   ).toEqual(['The inscription reads: “The water rose to here”.']);
-});
-
-test('gives the rounded distance and the direction of a neighbor', () => {
-  const neighbors = [
-    {
-      place: buildTypedPlace('City Museum', 'museum'),
-      distanceM: 84,
-      bearingDeg: 350,
-    },
-  ];
-
-  expect(
-    listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
-  ).toEqual([
-    expect.stringMatching(/(?=.* 80 metres)(?=.* north[ ,]).* the City Museum/),
-  ]);
-});
-
-test('omits a neighbor of an unknown type', () => {
-  const neighbors = [
-    {
-      place: buildTypedPlace('Blue Moon', 'sight'),
-      distanceM: 84,
-      bearingDeg: 0,
-    },
-  ];
-
-  expect(
-    listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
-  ).toEqual([]);
-});
-
-test('reads the district from the address', () => {
-  expect(
-    listTexts('location', {
-      map: buildMapFacts({ 'addr:suburb': 'Old Town' }),
-    }),
-  ).toEqual([expect.stringContaining('in the Old Town.')]);
 });
 
 test.each([
@@ -287,13 +179,13 @@ test.each([
   ['no', 'The church is not accessible by wheelchair.'],
 ])('reads wheelchair=%s', (wheelchair, expected) => {
   expect(
-    listTexts('accessibility', { map: buildMapFacts({ wheelchair }) }),
+    listFactTexts('accessibility', { map: buildMapFacts({ wheelchair }) }),
   ).toEqual([expected]);
 });
 
 test('enumerates comma-separated architects', () => {
   expect(
-    listTexts('creator', {
+    listFactTexts('creator', {
       map: buildMapFacts({ architect: 'Anna Brandt, Emil Hart' }),
     }),
   ).toEqual(['The church was designed by Anna Brandt and Emil Hart.']);
@@ -305,33 +197,12 @@ test('names a creator once', () => {
     artist_name: 'Emil Hart',
   });
 
-  expect(listTexts('creator', { map })).toHaveLength(1);
-});
-
-test.each([
-  [20, /detour/],
-  [280, /close/],
-])('words a neighbor at %i m without %s', (distanceM, pattern) => {
-  const neighbors = ['North', 'East', 'South', 'West'].map((name) => ({
-    place: buildTypedPlace(`${name} Museum`, 'museum'),
-    distanceM,
-    bearingDeg: 0,
-  }));
-
-  expect(
-    listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }).join(),
-  ).not.toMatch(pattern);
-});
-
-test('does not call a road number a street', () => {
-  expect(
-    listTexts('location', { map: buildMapFacts({}, { street: 'A-5' }) }),
-  ).toEqual([]);
+  expect(listFactTexts('creator', { map })).toHaveLength(1);
 });
 
 test('calls a church a chapel when its name does', () => {
   expect(
-    listTexts('date', {
+    listFactTexts('date', {
       place: buildTypedPlace('Chapelle Sainte-Anne', 'church'),
       map: buildMapFacts({ start_date: '1848' }),
     }),
@@ -346,7 +217,7 @@ test.each([
   'omits the %s that the name or type of %s already gives',
   (topic, name, type, tags) => {
     expect(
-      listTexts(topic, {
+      listFactTexts(topic, {
         place: buildTypedPlace(name, type),
         map: buildMapFacts(tags),
       }),
@@ -356,37 +227,96 @@ test.each([
 
 test('gives the date of a museum’s building to the building', () => {
   expect(
-    listTexts('date', {
+    listFactTexts('date', {
       place: buildTypedPlace('Salt Museum', 'museum'),
       map: buildMapFacts({ building: 'villa', start_date: '1848' }),
     }),
   ).toEqual(['The building dates from 1848.']);
 });
 
-test('omits an unnamed neighbor', () => {
-  const neighbors = [
-    {
-      place: buildTypedPlace('Statue', 'statue'),
-      distanceM: 84,
-      bearingDeg: 0,
-    },
-  ];
+test('gives the earliest record of a place without a date', () => {
+  const wikidata = buildWikidataFacts({
+    P1249: [
+      { type: 'time', year: 1230, precision: 'year', isApproximate: false },
+    ],
+  });
 
-  expect(
-    listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
-  ).toEqual([]);
+  expect(listFactTexts('date', { wikidata })).toEqual([
+    'The church is first mentioned in writing in 1230.',
+  ]);
 });
 
-test('gives no distance to a park without an outline', () => {
-  const neighbors = [
-    {
-      place: buildTypedPlace('Abbey Park', 'park'),
-      distanceM: 84,
-      bearingDeg: 0,
-    },
-  ];
+test.each([
+  ['visitors', 'P1174', 'The number of visitors in a year is about 4,300,000.'],
+  ['collection', 'P1436', 'The collection has about 4,300,000 items.'],
+] as const)('rounds the count of %s', (topic, propertyId, expected) => {
+  const wikidata = buildWikidataFacts({
+    [propertyId]: [{ type: 'quantity', amount: 4_312_345, unit: 'count' }],
+  });
 
+  expect(listFactTexts(topic, { wikidata })).toEqual([expected]);
+});
+
+describe('grammar', () => {
+  test('agrees a participle with a feminine type', () => {
+    expect(
+      listFactTexts('creator', {
+        language: 'fr',
+        map: buildMapFacts({ architect: 'Ada Roy;Léo Roux' }),
+      }),
+    ).toEqual(['L’église a été conçue par Ada Roy et Léo Roux.']);
+  });
+
+  test('elides a French preposition before a vowel', () => {
+    expect(
+      listFactTexts('style', {
+        language: 'fr',
+        map: buildMapFacts({ 'building:architecture': 'gothic' }),
+      }),
+    ).toEqual(['L’église offre un exemple d’architecture gothique.']);
+  });
+
+  test.each([
+    ['Alter Markt', 'am Alten Markt'],
+    ['Berliner Straße', 'an der Berliner Straße'],
+    ['Danziger Platz', 'am Danziger Platz'],
+    ['Am Graben', 'an der Straße „Am Graben“'],
+  ])('puts the German street %s in the dative', (street, expected) => {
+    expect(
+      listFactTexts('location', {
+        language: 'de',
+        map: buildMapFacts({}, { street }),
+      }),
+    ).toEqual([expect.stringContaining(` ${expected}.`)]);
+  });
+
+  test('declines the German name of a commemorated event', () => {
+    const wikidata = buildWikidataFacts({
+      P547: [{ type: 'item', id: 'Q361', label: 'Erster Weltkrieg' }],
+    });
+
+    expect(listFactTexts('subject', { language: 'de', wikidata })).toEqual([
+      'Die Kirche erinnert an den Ersten Weltkrieg.',
+    ]);
+  });
+
+  test('writes a decimal in the form of the language', () => {
+    expect(
+      listFactTexts('height', {
+        language: 'es',
+        place: buildTypedPlace('Torre Alta', 'tower', 'es'),
+        map: buildMapFacts({ height: '12.5 m' }),
+      }),
+    ).toEqual(['La torre mide 12,5 metros de altura.']);
+  });
+});
+
+test('does not refer to a place by a type that the opening has not said', () => {
   expect(
-    listTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
-  ).toEqual([]);
+    listFactTexts('date', {
+      language: 'es',
+      place: buildTypedPlace('Palacio de Sal', 'artsCentre', 'es'),
+      map: buildMapFacts({ start_date: '1848' }),
+    }),
+  ).toEqual(['El edificio data del año 1848.']);
 });

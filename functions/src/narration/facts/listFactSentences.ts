@@ -16,7 +16,6 @@ import {
   describeAppearance,
   describeDesign,
   describePurpose,
-  describeSize,
   describeVisit,
 } from './presentFacts';
 import {
@@ -24,6 +23,7 @@ import {
   describePlace,
   type FactContext,
 } from './renderFact';
+import { describeCounts, describeSize } from './sizeFacts';
 import { getTypeNoun, isVagueType } from './typeNouns';
 
 function describeIdentity({
@@ -64,6 +64,7 @@ export function listFactSentences(sources: PlaceSources): FactSentence[] {
     describeAppearance,
     describeNames,
     describeHeritage,
+    describeCounts,
     describeVisit,
     describeLocation,
     describeNeighbors,

@@ -1,4 +1,4 @@
-import { countWords, LOCALE_TAGS, normalizeText } from '@hereabouts/contracts';
+import { countWords, normalizeText } from '@hereabouts/contracts';
 import { PROPERTIES } from '../../places/itemProperties';
 import type { PlaceSources } from '../../places/placeSources';
 import { includesType, isType } from '../names/includesType';
@@ -12,7 +12,6 @@ import {
   readLabels,
   readMatchingTags,
   readNameTags,
-  readStatements,
   readTags,
   readTerms,
   type SourcedValue,
@@ -20,10 +19,7 @@ import {
 import type { FactContext } from './renderFact';
 import { getTypeNoun } from './typeNouns';
 
-/** Smaller values are unremarkable, and would need singular templates. */
-const MIN_MEASUREMENT = 2;
 const EMBASSY_NAME = /embassy|ambassade|botschaft|embajada/i;
-const HECTARE_M2 = 10_000;
 const MAX_INSCRIPTION_WORD_COUNT = 30;
 
 export function describePurpose({
@@ -99,79 +95,6 @@ export function describeDesign({
       'material',
       templates.material,
       joinValues(materials, sources.language),
-    ),
-  ];
-}
-
-function readMetres(
-  sources: PlaceSources,
-  propertyId: string,
-  ...tagKeys: string[]
-): SourcedValue<number>[] {
-  return [
-    ...convertValues(
-      readStatements(sources, propertyId, 'quantity'),
-      ({ amount, unit }) => (unit === 'm' ? amount : undefined),
-    ),
-    ...convertValues(readTags(sources, ...tagKeys), (text) =>
-      /^\d{1,4}(\.\d+)?( ?m)?$/.test(text) ? parseFloat(text) : undefined,
-    ),
-  ];
-}
-
-export function describeSize({
-  sources,
-  templates,
-  renderFact,
-}: FactContext): FactSentence[] {
-  const { place, language, map } = sources;
-  const formatMeasurements = (
-    values: SourcedValue<number>[],
-  ): SourcedValue<string>[] =>
-    convertValues(values, (value) =>
-      value >= MIN_MEASUREMENT
-        ? value.toLocaleString(LOCALE_TAGS[language], {
-            maximumFractionDigits: 1,
-          })
-        : undefined,
-    );
-  const areas =
-    map && place.category === 'park'
-      ? [{ value: Math.round(place.areaM2 / HECTARE_M2), source: map.source }]
-      : [];
-  const capacities = convertValues(
-    readStatements(sources, PROPERTIES.capacity, 'quantity'),
-    ({ amount }) => amount,
-  );
-  const floorCounts = convertValues(
-    readMatchingTags(sources, 'building:levels', /^\d{1,3}$/),
-    Number,
-  ).filter(
-    // Mappers give churches and monuments a level count only for 3D rendering.
-    ({ value }) =>
-      value >= MIN_MEASUREMENT &&
-      ['building', 'castle', 'museum'].includes(place.category),
-  );
-  // The tag often leaves out a church's towers, and may be a bridge's clearance.
-  const heightKeys = ['worship', 'bridge'].includes(place.category)
-    ? []
-    : ['height'];
-  const heights = formatMeasurements(
-    readMetres(sources, PROPERTIES.height, ...heightKeys),
-  );
-  return [
-    ...renderFact('height', templates.height, heights),
-    ...renderFact(
-      'size',
-      templates.length,
-      formatMeasurements(readMetres(sources, PROPERTIES.length)),
-    ),
-    ...renderFact('size', templates.capacity, formatMeasurements(capacities)),
-    ...renderFact('size', templates.areaHectares, formatMeasurements(areas)),
-    ...renderFact(
-      'size',
-      templates.floorCount,
-      heights.length > 0 ? [] : floorCounts,
     ),
   ];
 }

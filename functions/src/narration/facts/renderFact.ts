@@ -73,7 +73,11 @@ function isAboutMuseumBuilding(
 export function createFactContext(sources: PlaceSources): FactContext {
   const { place, language } = sources;
   const { sentences, pronouns, getDefiniteNoun } = TEMPLATES[language];
-  const placeNoun = getSubjectNoun(place, language);
+  const placeNoun = getSubjectNoun(
+    place,
+    describePlace(place, language),
+    language,
+  );
   return {
     sources,
     templates: sentences,

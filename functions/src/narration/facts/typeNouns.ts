@@ -3,6 +3,7 @@ import {
   normalizeText,
   type Language,
   type Place,
+  type PlaceCategory,
 } from '@hereabouts/contracts';
 import {
   findTypeNoun,
@@ -11,7 +12,7 @@ import {
   type TypeNoun,
 } from '../../places/placeTypes';
 import { TEMPLATES } from '../languages/templatesByLanguage';
-import { isType } from '../names/includesType';
+import { includesType, isType, isTypeRedundant } from '../names/includesType';
 
 /** A general type of the map, with the types that a name can reveal instead. */
 const SPECIFIC_TYPES: [PlaceType, PlaceType[]][] = [
@@ -24,6 +25,7 @@ const SPECIFIC_TYPES: [PlaceType, PlaceType[]][] = [
 ];
 /** German and Norwegian call only a fortified castle a `Burg` or a `borg`. */
 const RESIDENCE_NOUN = /\b(chateau|palais|palacio)\b|schloss/;
+const BUILDING_CATEGORIES: PlaceCategory[] = ['building', 'castle', 'worship'];
 
 export function getNoun(type: PlaceType, language: Language): TypeNoun {
   return (
@@ -61,11 +63,19 @@ export function isVagueType(type: TypeNoun): boolean {
   return isType(type, 'sight') || isType(type, 'historicSite');
 }
 
-/** The noun by which sentences after the first refer to the place. */
-export function getSubjectNoun(place: Place, language: Language): TypeNoun {
+/** The noun by which sentences refer to the place after `description` has named it. */
+export function getSubjectNoun(
+  place: Place,
+  description: string,
+  language: Language,
+): TypeNoun {
   const type = getTypeNoun(place, language);
-  if (isType(type, 'historicBuilding')) {
-    return getNoun('building', language);
+  const isIntroduced =
+    includesType(description, type) || isTypeRedundant(place.name, type);
+  if (isIntroduced && !isVagueType(type) && !isType(type, 'historicBuilding')) {
+    return type;
   }
-  return isVagueType(type) ? TEMPLATES[language].genericNoun : type;
+  return BUILDING_CATEGORIES.includes(place.category)
+    ? getNoun('building', language)
+    : TEMPLATES[language].genericNoun;
 }

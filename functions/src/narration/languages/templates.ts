@@ -60,6 +60,7 @@ export interface Templates {
     currentUse: Template;
     origin: Template<Period>;
     construction: Template<{ startYear: number; endYear: number }>;
+    earliestRecord: Template<number>;
     opening: Template<number>;
     founder: Template;
     commissioner: Template;
@@ -70,6 +71,8 @@ export interface Templates {
     height: Template;
     length: Template;
     capacity: Template;
+    collectionSize: Template;
+    visitorCount: Template;
     areaHectares: Template;
     floorCount: Template<number>;
     roofShape: Template;

@@ -1,10 +1,10 @@
 import { LANGUAGES, normalizeText, type Language } from '@hereabouts/contracts';
+import { NOUNS_BY_CATEGORY } from '../../places/placeTypeNouns';
 import {
   getLocalizedType,
   type PlaceType,
   type TypeNoun,
 } from '../../places/placeTypes';
-import { NOUNS_BY_CATEGORY } from '../../places/placeTypeNouns';
 import { listWords } from '../text/words';
 import { findNameNoun } from './findNameNoun';
 

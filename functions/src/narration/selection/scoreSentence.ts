@@ -17,6 +17,7 @@ import { statesLocation } from './subjects';
 const SUBJECT_LENGTH = 45;
 /** One date in an introduction is only the founding. */
 const MIN_SUMMARY_EVENT_COUNT = 2;
+const LEAD_IN_WORD_COUNT = 10;
 /** Above these counts, a sentence is hard to follow by ear. */
 const COMFORTABLE_WORD_COUNT = 28;
 const COMFORTABLE_NUMBER_COUNT = 3;
@@ -95,6 +96,11 @@ export function scoreSentence(
     ],
     [isHistoricalDetail && !isDated && sentenceIndex === 0, -1],
     [sentenceIndex === 0, 0.5],
+    // `After the war, changes came` only announces its paragraph.
+    [
+      isHistoricalDetail && !isDated && countWords(text) <= LEAD_IN_WORD_COUNT,
+      -2,
+    ],
     [maskedText.slice(0, SUBJECT_LENGTH).includes(PLACE_TOKEN), 0.5],
     // A sentence with `but` starts a turn of the story that may not fit.
     [lexicon.connectivePrefix.test(text), -1.25],

@@ -85,6 +85,8 @@ const CONVERSIONS = {
     ['3,5 km', '3,5 kilomètres'],
   ],
   es: [
+    ['St. Peter und Paul', 'Sankt Peter und Paul'],
+    ['la St. Annenkirche', 'la Sankt Annenkirche'],
     ['St. Martin Nr. 2', 'San Martin número 2'],
     ['el III conde', 'el tercer conde'],
     ['la IV duquesa', 'la cuarta duquesa'],

@@ -14,6 +14,8 @@ export const sharedRules: Rule[] = [
   // A voice pronounces the slash of `March/April`. `km/h` is a unit.
   (text) => text.replace(/(?<=\p{L})(?<!km) ?\/ ?(?=\p{L})/gu, ' '),
   ...createAbbreviationRules({
+    'St\\.(?=(?:[ -]\\p{Lu}\\p{L}+){1,2}(?: und | am |[ -]Kirche|(?<=kirche)))':
+      'Sankt',
     'Kath\\.(?= \\p{L}*[Kk]irche)': 'Katholische',
     'Ev\\.(?= \\p{L}*[Kk]irche)': 'Evangelische',
   }),

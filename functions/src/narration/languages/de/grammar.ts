@@ -1,7 +1,11 @@
 import type { Gender, TypeNoun } from '../../../places/placeTypes';
 import type { Period, PeriodModifier, SinglePeriod } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { isTypeEvident, startsWithType } from '../../names/includesType';
+import {
+  includesType,
+  isTypeEvident,
+  startsWithType,
+} from '../../names/includesType';
 import { createPrefixPattern } from '../../text/wordPatterns';
 
 type GrammaticalCase = 'nominative' | 'accusative' | 'dative';
@@ -55,9 +59,12 @@ export function describePlace(
     return indefiniteNoun;
   }
   if (!findNameNoun(name)) {
+    const label = includesType(name, type)
+      ? 'die Sehenswürdigkeit'
+      : getDefiniteNoun(type);
     return startsWithType(name, type)
       ? getDefiniteNoun({ ...type, noun: name })
-      : `${getDefiniteNoun(type)} „${name}“`;
+      : `${label} „${name}“`;
   }
   const definiteName = declineName(name, 'nominative');
   return isTypeEvident(name, type, 'de')

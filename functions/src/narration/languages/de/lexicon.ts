@@ -102,7 +102,7 @@ export const germanLexicon: Lexicon = {
   introducedNouns: parseWordList(`abtei, kloster, schloss, burg, festung,
     krankenhaus, gefängnis, schule, fabrik, stiftung, verein, orden, herzog,
     graf, prinz, prinzessin, königin, kurfürst, bischof, künstler, maler,
-    dichter, ehepaar`),
+    dichter, ehepaar, kapelle`),
   listDefiniteForms: (noun) =>
     ['der', 'die', 'das', 'dem', 'den', 'im', 'am', 'diese*']
       .map((determiner) => `${determiner} ${noun}`)

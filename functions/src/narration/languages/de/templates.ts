@@ -57,6 +57,8 @@ export const germanTemplates: Templates = {
     origin: ({ text }, period) => `${text} stammt ${formatPeriod(period)}.`,
     construction: ({ text }, { startYear, endYear }) =>
       `${text} wurde zwischen ${startYear} und ${endYear} erbaut.`,
+    earliestRecord: ({ text }, year) =>
+      `${text} wurde im Jahr ${year} erstmals schriftlich erwähnt.`,
     opening: ({ text }, year) => `${text} wurde im Jahr ${year} eingeweiht.`,
     founder: ({ text }, names) => `${text} wurde von ${names} gegründet.`,
     commissioner: ({ text }, names) =>
@@ -69,6 +71,9 @@ export const germanTemplates: Templates = {
     length: ({ text }, lengthM) => `${text} ist ${lengthM} Meter lang.`,
     capacity: ({ text }, count) =>
       `${text} bietet Platz für ${count} Menschen.`,
+    collectionSize: (_, count) => `Die Sammlung umfasst rund ${count} Objekte.`,
+    visitorCount: (_, count) =>
+      `Im Jahr kommen rund ${count} Besucher hierher.`,
     areaHectares: ({ text }, area) => `${text} ist rund ${area} Hektar groß.`,
     floorCount: (_, count) => `Der Bau hat insgesamt ${count} Etagen.`,
     roofShape: (_, roof) => [
@@ -135,7 +140,7 @@ export const germanTemplates: Templates = {
       'Mehr als das weiß ich über diesen Ort und seine Geschichte bisher nicht.',
     ],
     formatLinks: (provider) => [
-      `Mehr über diesen Ort steht bei ${provider}, und den Link findest du unter „Quellen“.`,
+      `Einen Text zum Weiterlesen gibt es bei ${provider}, den Link findest du unter „Quellen“.`,
     ],
     formatForeignLinks: (provider, languageName) => [
       `Bei ${provider} steht noch mehr auf ${languageName}, und den Link findest du unter „Quellen“.`,

@@ -28,7 +28,8 @@ export const englishLexicon: Lexicon = {
   wordsAfterVerb: parseWordList(`the, a, an, its, his, her, their, it, them,
     many, several, numerous, some, over, more, one, two, three, four, about,
     to, as, into, back, up`),
-  pastVerb: createWordPattern(`was, were, had, became, *ed the, *ed a, began`),
+  pastVerb: createWordPattern(`was, were, had, became, *ed the, *ed a, began,
+    came, took, went, gave, grew, fell, stood, underwent`),
   relativePronoun: createWordPattern('which, who, whose, where'),
   brokenText:
     / (?:the|an|pronounced)[,.]|\p{Ll} (?:It|He|She|They) (?:is|was|were|has) /u,
@@ -107,7 +108,7 @@ export const englishLexicon: Lexicon = {
   introducedNouns: parseWordList(`abbey, priory, monastery, convent, castle,
     château, palace, fortress, hospital, prison, school, college, factory,
     estate, foundation, society, order, duke, duchess, count, prince, princess,
-    bishop, abbot, pope, artist, painter, writer, poet, couple`),
+    bishop, abbot, pope, artist, painter, writer, poet, couple, chapel`),
   listDefiniteForms: (noun) => `the ${noun}, this ${noun}`,
   selfReferences: `the building, this building, the monument, the site,
     the structure, the facade, the façade, the main facade, the main façade,

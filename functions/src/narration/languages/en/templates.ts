@@ -54,6 +54,8 @@ export const englishTemplates: Templates = {
     origin: ({ text }, period) => `${text} dates from ${formatPeriod(period)}.`,
     construction: ({ text }, { startYear, endYear }) =>
       `${text} was built between ${startYear} and ${endYear}.`,
+    earliestRecord: ({ text }, year) =>
+      `${text} is first mentioned in writing in ${year}.`,
     opening: ({ text }, year) => `${text} was inaugurated in ${year}.`,
     founder: ({ text }, names) => `${text} was founded by ${names}.`,
     commissioner: ({ text }, names) => `${text} was commissioned by ${names}.`,
@@ -64,6 +66,9 @@ export const englishTemplates: Templates = {
     height: ({ text }, heightM) => `${text} is ${heightM} metres high.`,
     length: ({ text }, lengthM) => `${text} is ${lengthM} metres long.`,
     capacity: ({ text }, count) => `${text} has a capacity of ${count} people.`,
+    collectionSize: (_, count) => `The collection has about ${count} items.`,
+    visitorCount: (_, count) =>
+      `The number of visitors in a year is about ${count}.`,
     areaHectares: ({ text }, area) => `${text} covers about ${area} hectares.`,
     floorCount: (_, count) => `There are ${count} floors above ground.`,
     roofShape: (_, roof) => [

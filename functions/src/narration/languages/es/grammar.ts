@@ -6,7 +6,11 @@ import {
   type SinglePeriod,
 } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { isTypeEvident, startsWithType } from '../../names/includesType';
+import {
+  includesType,
+  isTypeEvident,
+  startsWithType,
+} from '../../names/includesType';
 
 const MODIFIERS: Record<PeriodModifier, string> = {
   around: 'de alrededor',
@@ -52,9 +56,12 @@ export function describePlace(
     return indefiniteNoun;
   }
   if (!findNameNoun(name)) {
+    const label = includesType(name, type)
+      ? 'el lugar llamado'
+      : getDefiniteNoun(type);
     return startsWithType(name, type)
       ? getDefiniteNoun({ ...type, noun: name })
-      : `${getDefiniteNoun(type)} «${name}»`;
+      : `${label} «${name}»`;
   }
   return isTypeEvident(name, type, 'es')
     ? addNameArticle(name)

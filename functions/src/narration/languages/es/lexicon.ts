@@ -99,7 +99,7 @@ export const spanishLexicon: Lexicon = {
   introducedNouns: parseWordList(`abadía, monasterio, convento, castillo,
     palacio, fortaleza, hospital, cárcel, colegio, fábrica, finca, cofradía,
     duque, duquesa, conde, marqués, príncipe, infante, reina, obispo, artista,
-    pintor, escritor, matrimonio`),
+    pintor, escritor, matrimonio, capilla`),
   listDefiniteForms: (noun) =>
     ['el', 'la', 'los', 'las', 'del', 'al', 'este', 'esta']
       .map((determiner) => `${determiner} ${noun}`)

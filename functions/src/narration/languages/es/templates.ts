@@ -63,6 +63,8 @@ export const spanishTemplates: Templates = {
     origin: ({ text }, period) => `${text} data ${formatPeriod(period)}.`,
     construction: ({ text }, { startYear, endYear }) =>
       `${text} se construyó entre ${startYear} y ${endYear}.`,
+    earliestRecord: ({ text }, year) =>
+      `${text} se menciona por escrito por primera vez en ${year}.`,
     opening: ({ text }, year) => `${text} se inauguró en ${year}.`,
     founder: ({ text, gender }, names) =>
       `${text} fue ${inflectParticiple('fundado', gender)} por ${names}.`,
@@ -77,6 +79,10 @@ export const spanishTemplates: Templates = {
     length: ({ text }, lengthM) => `${text} mide ${lengthM} metros de largo.`,
     capacity: ({ text }, count) =>
       `${text} tiene capacidad para ${count} personas.`,
+    collectionSize: (_, count) =>
+      `El número de piezas de la colección es de aproximadamente ${count}.`,
+    visitorCount: (_, count) =>
+      `El número de visitantes al año es de aproximadamente ${count}.`,
     areaHectares: ({ text }, area) => `${text} ocupa unas ${area} hectáreas.`,
     floorCount: (_, count) => `La construcción tiene ${count} plantas.`,
     roofShape: (_, roof) => [

@@ -6,7 +6,11 @@ import {
   type SinglePeriod,
 } from '../../facts/period';
 import { findNameNoun } from '../../names/findNameNoun';
-import { isTypeEvident, startsWithType } from '../../names/includesType';
+import {
+  includesType,
+  isTypeEvident,
+  startsWithType,
+} from '../../names/includesType';
 
 /** A vowel or a mute h. Other words with an h are treated as aspirated. */
 const ELIDING_START = /^([aeiouàâéèêîôœ]|h[oô](tel|pital|rloge)|henri)/i;
@@ -57,9 +61,10 @@ export function describePlace(
     return indefiniteNoun;
   }
   if (!findNameNoun(name)) {
+    const label = includesType(name, type) ? 'le site' : getDefiniteNoun(type);
     return startsWithType(name, type)
       ? getDefiniteNoun({ ...type, noun: name })
-      : `${getDefiniteNoun(type)} « ${name} »`;
+      : `${label} « ${name} »`;
   }
   return isTypeEvident(name, type, 'fr')
     ? addNameArticle(name)

@@ -96,7 +96,7 @@ export const frenchLexicon: Lexicon = {
   introducedNouns: parseWordList(`abbaye, prieuré, monastère, couvent, château,
     palais, forteresse, hôpital, prison, collège, usine, fondation, association,
     confrérie, duc, comte, prince, reine, évêque, abbé, maréchal, artiste,
-    peintre, écrivain, couple`),
+    peintre, écrivain, couple, chapelle`),
   listDefiniteForms: (noun) =>
     ['le ', 'la ', "l'", 'les ', 'du ', 'des ', 'au ', 'ce ', 'cet ', 'cette ']
       .map((determiner) => determiner + noun)

@@ -66,6 +66,8 @@ export const frenchTemplates: Templates = {
     origin: ({ text }, period) => `${text} date ${formatPeriod(period)}.`,
     construction: ({ text, gender }, { startYear, endYear }) =>
       `${text} a été ${inflectParticiple('construit', gender)} entre ${startYear} et ${endYear}.`,
+    earliestRecord: ({ text }, year) =>
+      `${text} apparaît pour la première fois dans un écrit en ${year}.`,
     opening: ({ text, gender }, year) =>
       `${text} a été ${inflectParticiple('inauguré', gender)} en ${year}.`,
     founder: ({ text, gender }, names) =>
@@ -83,6 +85,10 @@ export const frenchTemplates: Templates = {
     length: ({ text }, lengthM) => `${text} mesure ${lengthM} mètres de long.`,
     capacity: ({ text }, count) =>
       `${text} peut accueillir ${count} personnes.`,
+    collectionSize: (_, count) =>
+      `Le nombre de pièces de la collection avoisine ${count}.`,
+    visitorCount: (_, count) =>
+      `Le nombre de visiteurs par an avoisine ${count}.`,
     areaHectares: ({ text }, area) =>
       `${text} s’étend sur environ ${area} hectares.`,
     floorCount: (_, count) => `L’édifice compte ${count} niveaux.`,

@@ -93,7 +93,7 @@ export const norwegianLexicon: Lexicon = {
   introducedNouns: parseWordList(`kloster, slott, borg, festning, sykehus,
     fengsel, skole, fabrikk, gods, stiftelse, forening, orden, hertug, greve,
     prins, prinsesse, dronning, keiser, biskop, abbed, kunstner, maler,
-    forfatter, dikter, ektepar`),
+    forfatter, dikter, ektepar, kapell`),
   listDefiniteForms: (noun) => {
     // The definite suffix replaces a final `e` or `um`: kirken, museet.
     const stem = noun.replace(/(e|um)$/, '');

@@ -44,6 +44,8 @@ export const norwegianTemplates: Templates = {
       `${text} stammer fra ${formatPeriod(period)}.`,
     construction: ({ text }, { startYear, endYear }) =>
       `${text} ble bygd mellom ${startYear} og ${endYear}.`,
+    earliestRecord: ({ text }, year) =>
+      `${text} nevnes første gang skriftlig i ${year}.`,
     opening: ({ text }, year) => `${text} ble innviet i ${year}.`,
     founder: ({ text }, names) => `${text} ble grunnlagt av ${names}.`,
     commissioner: ({ text }, names) =>
@@ -55,6 +57,10 @@ export const norwegianTemplates: Templates = {
     height: ({ text }, heightM) => `${text} har en høyde på ${heightM} meter.`,
     length: ({ text }, lengthM) => `${text} har en lengde på ${lengthM} meter.`,
     capacity: ({ text }, count) => `${text} har plass til ${count} mennesker.`,
+    collectionSize: (_, count) =>
+      `Samlingen omfatter rundt ${count} gjenstander.`,
+    visitorCount: (_, count) =>
+      `Det årlige besøkstallet ligger på rundt ${count}.`,
     areaHectares: ({ text }, area) => `${text} dekker omtrent ${area} hektar.`,
     floorCount: (_, count) => `Bygget har ${count} etasjer over bakken.`,
     roofShape: (_, roof) => [

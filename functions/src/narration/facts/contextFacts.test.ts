@@ -1,0 +1,95 @@
+import { expect, test } from 'vitest';
+import { listFactTexts } from '../../../../tests/support/listFactTexts';
+import {
+  buildMapFacts,
+  buildTypedPlace,
+} from '../../../../tests/support/narrationBuilders';
+
+test('gives the rounded distance and the direction of a neighbor', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('City Museum', 'museum'),
+      distanceM: 84,
+      bearingDeg: 350,
+    },
+  ];
+
+  expect(
+    listFactTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
+  ).toEqual([
+    expect.stringMatching(/(?=.* 80 metres)(?=.* north[ ,]).* the City Museum/),
+  ]);
+});
+
+test('omits a neighbor of an unknown type', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('Blue Moon', 'sight'),
+      distanceM: 84,
+      bearingDeg: 0,
+    },
+  ];
+
+  expect(
+    listFactTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
+  ).toEqual([]);
+});
+
+test('reads the district from the address', () => {
+  expect(
+    listFactTexts('location', {
+      map: buildMapFacts({ 'addr:suburb': 'Old Town' }),
+    }),
+  ).toEqual([expect.stringContaining('in the Old Town.')]);
+});
+
+test.each([
+  [20, /detour/],
+  [280, /close/],
+])('words a neighbor at %i m without %s', (distanceM, pattern) => {
+  const neighbors = ['North', 'East', 'South', 'West'].map((name) => ({
+    place: buildTypedPlace(`${name} Museum`, 'museum'),
+    distanceM,
+    bearingDeg: 0,
+  }));
+
+  expect(
+    listFactTexts('neighbors', {
+      map: buildMapFacts({}, { neighbors }),
+    }).join(),
+  ).not.toMatch(pattern);
+});
+
+test('does not call a road number a street', () => {
+  expect(
+    listFactTexts('location', { map: buildMapFacts({}, { street: 'A-5' }) }),
+  ).toEqual([]);
+});
+
+test('omits an unnamed neighbor', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('Statue', 'statue'),
+      distanceM: 84,
+      bearingDeg: 0,
+    },
+  ];
+
+  expect(
+    listFactTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
+  ).toEqual([]);
+});
+
+test('gives no distance to a park without an outline', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('Abbey Park', 'park'),
+      distanceM: 84,
+      bearingDeg: 0,
+    },
+  ];
+
+  expect(
+    listFactTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
+  ).toEqual([]);
+});
