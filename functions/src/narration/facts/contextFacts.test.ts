@@ -60,11 +60,14 @@ test.each([
   ).not.toMatch(pattern);
 });
 
-test('does not call a road number a street', () => {
-  expect(
-    listFactTexts('location', { map: buildMapFacts({}, { street: 'A-5' }) }),
-  ).toEqual([]);
-});
+test.each(['A-5', 'Avenue Albert II'])(
+  'does not name the street %s',
+  (street) => {
+    expect(
+      listFactTexts('location', { map: buildMapFacts({}, { street }) }),
+    ).toEqual([]);
+  },
+);
 
 test('omits an unnamed neighbor', () => {
   const neighbors = [

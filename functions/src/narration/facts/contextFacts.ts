@@ -13,17 +13,25 @@ import type { FactSentence } from './factSentence';
 import { describePlace, findSpokenName, type FactContext } from './renderFact';
 import { getTypeNoun } from './typeNouns';
 
+type MapNeighbor = MapFacts['neighbors'][number];
+
 const DISTANCE_STEP_M = 10;
 /** A closer neighbor is a part of the place, or has no clear direction. */
 const MIN_NEIGHBOR_DISTANCE_M = 15;
 /** A neighbor of importance 1 is worth this much more walking than one of 0. */
 const IMPORTANCE_DISTANCE_M = 600;
-const MIN_DETOUR_DISTANCE_M = 100;
+const MIN_DETOUR_DISTANCE_M = 130;
 const DIRECTION_COUNT = 8;
 const LARGE_TYPES: PlaceType[] = ['island', 'park', 'garden', 'cemetery'];
 
+/** Excludes `A-5`, and a foreign name whose number the voice would translate. */
+function isSpeakableStreet(name: string, language: Language): boolean {
+  const isForeign = (findNameNoun(name)?.language ?? language) !== language;
+  return /\p{L}{3}/u.test(name) && !(isForeign && /\d|\b[IVX]+\b/.test(name));
+}
+
 export function describeLocation({
-  sources: { map, place },
+  sources: { map, place, language },
   templates,
   renderFact,
 }: FactContext): FactSentence[] {
@@ -34,8 +42,9 @@ export function describeLocation({
   const areaNames = [map.town, map.district ?? map.tags['addr:suburb']].map(
     (name = '') => (/\d/.test(name) ? '' : name),
   );
-  // A road number, such as `A-5`, is not a street name.
-  const streetName = /\p{L}{3}/u.test(map.street ?? '') ? map.street : '';
+  const streetName = isSpeakableStreet(map.street ?? '', language)
+    ? map.street
+    : '';
   const [, town, district, street] = [place.name, ...areaNames, streetName]
     .map((name) => cleanName(name ?? ''))
     .map((name, index, names) =>
@@ -65,11 +74,30 @@ function maySurround(place: Place, language: Language): boolean {
   return place.areaM2 === 0 && LARGE_TYPES.some((type) => isType(noun, type));
 }
 
-function getNeighborCostM({
-  place,
-  distanceM,
-}: MapFacts['neighbors'][number]): number {
+function getNeighborCostM({ place, distanceM }: MapNeighbor): number {
   return distanceM - place.importance * IMPORTANCE_DISTANCE_M;
+}
+
+function getDirectionIndex({ bearingDeg }: MapNeighbor): number {
+  return (
+    Math.round(((bearingDeg + 360) / 360) * DIRECTION_COUNT) % DIRECTION_COUNT
+  );
+}
+
+/** Moves a neighbor back when an earlier one has its type or its direction. */
+function sortByVariety(neighbors: readonly MapNeighbor[]): MapNeighbor[] {
+  const variedNeighbors: MapNeighbor[] = [];
+  for (const neighbor of neighbors) {
+    const isNew = variedNeighbors.every(
+      (other) =>
+        other.place.localizedType !== neighbor.place.localizedType &&
+        getDirectionIndex(other) !== getDirectionIndex(neighbor),
+    );
+    if (isNew) {
+      variedNeighbors.push(neighbor);
+    }
+  }
+  return [...new Set([...variedNeighbors, ...neighbors])];
 }
 
 export function describeNeighbors({
@@ -95,20 +123,14 @@ export function describeNeighbors({
     .sort(
       (first, second) => getNeighborCostM(first) - getNeighborCostM(second),
     );
-  const types = neighbors.map((neighbor) => neighbor.place.localizedType);
-  const firstOfEachType = neighbors.filter(
-    (_, index) => types.indexOf(types[index]) === index,
-  );
-  return [...new Set([...firstOfEachType, ...neighbors])]
+  return sortByVariety(neighbors)
     .slice(0, templates.neighbors.length + 1)
     .flatMap((neighbor, index) => {
       const value = {
         description: describePlace(neighbor.place, language),
         distanceM:
           Math.round(neighbor.distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M,
-        directionIndex:
-          Math.round(((neighbor.bearingDeg + 360) / 360) * DIRECTION_COUNT) %
-          DIRECTION_COUNT,
+        directionIndex: getDirectionIndex(neighbor),
       };
       const variants = [
         ...templates.neighbors,

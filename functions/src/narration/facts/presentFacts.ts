@@ -1,6 +1,7 @@
 import { countWords, normalizeText } from '@hereabouts/contracts';
 import { PROPERTIES } from '../../places/itemProperties';
 import type { PlaceSources } from '../../places/placeSources';
+import type { PlaceType } from '../../places/placeTypes';
 import { includesType, isType } from '../names/includesType';
 import { listTerms } from '../selection/terms';
 import { cleanParagraph } from '../text/cleanParagraph';
@@ -19,6 +20,12 @@ import {
 import type { FactContext } from './renderFact';
 import { getTypeNoun } from './typeNouns';
 
+const MULTI_FAITH_TYPES: PlaceType[] = [
+  'temple',
+  'shrine',
+  'monastery',
+  'placeOfWorship',
+];
 const EMBASSY_NAME = /embassy|ambassade|botschaft|embajada/i;
 const MAX_INSCRIPTION_WORD_COUNT = 30;
 
@@ -33,11 +40,15 @@ export function describePurpose({
     map?.tags.religion === 'christian'
       ? readTerms(sources, 'christianDenomination', 'denomination')
       : [];
-  const faiths =
-    map?.tags.amenity === 'place_of_worship'
-      ? [...denominations, ...readTerms(sources, 'religion', 'religion')]
-      : [];
   const type = getTypeNoun(place, language);
+  // A church, a mosque and a synagogue show their religion by their type.
+  const religions = MULTI_FAITH_TYPES.some((other) => isType(type, other))
+    ? readTerms(sources, 'religion', 'religion')
+    : [];
+  const faiths =
+    place.category === 'worship' && map?.tags.amenity === 'place_of_worship'
+      ? [...denominations, ...religions]
+      : [];
   const isTypedByUse =
     place.category === 'museum' ||
     isType(type, 'operaHouse') ||

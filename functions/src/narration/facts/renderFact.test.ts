@@ -38,6 +38,7 @@ test.each<NameCase>([
   ['en', 'Musée du Sel', 'museum', 'the Musée du Sel'],
   ['fr', 'Plaza Vieja', 'square', 'la Plaza Vieja'],
   ['es', 'Pont Vieux', 'bridge', 'el Pont Vieux'],
+  ['nb', 'Annenkirche', 'church', 'Annenkirche'],
   ['nb', 'Catedral Vieja', 'cathedral', 'Catedral Vieja'],
   ['de', 'Casa Azul', 'building', 'die Casa Azul'],
 ])('omits a redundant type in %s: %s', (language, name, type, expected) => {
@@ -46,6 +47,12 @@ test.each<NameCase>([
 
 test.each<NameCase>([
   ['en', 'Puente Viejo', 'sight', 'the Puente Viejo, a bridge'],
+  [
+    'en',
+    'Colonne du Sel',
+    'historicBuilding',
+    'the Colonne du Sel, a monument',
+  ],
   ['de', 'Château de Sel', 'castle', 'das Château de Sel, ein Schloss'],
 ])(
   'takes the type from the name in %s: %s',

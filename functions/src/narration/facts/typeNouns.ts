@@ -12,6 +12,7 @@ import {
   type TypeNoun,
 } from '../../places/placeTypes';
 import { TEMPLATES } from '../languages/templatesByLanguage';
+import { findNameNoun } from '../names/findNameNoun';
 import { includesType, isType, isTypeRedundant } from '../names/includesType';
 
 /** A general type of the map, with the types that a name can reveal instead. */
@@ -25,6 +26,15 @@ const SPECIFIC_TYPES: [PlaceType, PlaceType[]][] = [
 ];
 /** German and Norwegian call only a fortified castle a `Burg` or a `borg`. */
 const RESIDENCE_NOUN = /\b(chateau|palais|palacio)\b|schloss/;
+/** The map draws these as buildings, but nobody calls them that. */
+const MONUMENT_NOUN =
+  /^(arco?|colonne|columna|porte|puerta|obelisque|obelisco|pyramide) |\b(arch|column|gate|obelisk|pyramid|tor)$|saule|denkmal|ehrenmal|mahnmal/;
+const UNSPECIFIC_TYPES: PlaceType[] = [
+  'sight',
+  'historicSite',
+  'building',
+  'historicBuilding',
+];
 const BUILDING_CATEGORIES: PlaceCategory[] = ['building', 'castle', 'worship'];
 
 export function getNoun(type: PlaceType, language: Language): TypeNoun {
@@ -53,6 +63,20 @@ export function getTypeNoun(place: Place, language: Language): TypeNoun {
   ) {
     return getNoun('palace', language);
   }
+  if (
+    UNSPECIFIC_TYPES.some((type) => isType(noun, type)) &&
+    MONUMENT_NOUN.test(normalizeText(place.name))
+  ) {
+    return getNoun('monument', language);
+  }
+  // An exhibit, such as a rocket, is also drawn as a building.
+  if (
+    isType(noun, 'building') &&
+    !findNameNoun(place.name) &&
+    !includesType(place.name, noun)
+  ) {
+    return getNoun('sight', language);
+  }
   const specificType = SPECIFIC_TYPES.filter(([type]) => isType(noun, type))
     .flatMap(([, types]) => types)
     .find((type) => hasTypeInName(place.name, type));
@@ -71,11 +95,13 @@ export function getSubjectNoun(
 ): TypeNoun {
   const type = getTypeNoun(place, language);
   const isIntroduced =
-    includesType(description, type) || isTypeRedundant(place.name, type);
+    includesType(description, type) ||
+    description.startsWith(TEMPLATES[language].getDefiniteNoun(type)) ||
+    isTypeRedundant(place.name, type);
   if (isIntroduced && !isVagueType(type) && !isType(type, 'historicBuilding')) {
     return type;
   }
-  return BUILDING_CATEGORIES.includes(place.category)
+  return BUILDING_CATEGORIES.includes(place.category) && !isVagueType(type)
     ? getNoun('building', language)
     : TEMPLATES[language].genericNoun;
 }

@@ -16,7 +16,10 @@ const PLACE_TYPES = Object.values(NOUNS_BY_CATEGORY).flatMap(
 );
 
 /** Whether `name` already says what the place is, as `Flood Memorial` does. */
-export function includesType(name: string, { noun }: TypeNoun): boolean {
+export function includesType(
+  name: string,
+  { noun }: Pick<TypeNoun, 'noun'>,
+): boolean {
   const nameWords = normalizeText(name).split(' ');
   const typeWords = normalizeText(noun).split(' ');
   return typeWords.some((typeWord) =>
@@ -36,12 +39,15 @@ function listCognateKeys(word: string): string[] {
     .map((key) => key.slice(0, COGNATE_KEY_LENGTH));
 }
 
-/** A French or Spanish name has its noun first, or after one adjective. */
-function includesCognate(name: string, { noun }: TypeNoun): boolean {
-  const words = listWords(name);
-  const nounKeys = listCognateKeys(noun);
-  const isGerman = findNameNoun(name)?.language === 'de';
-  return (isGerman ? words : words.slice(0, 2))
+/** Whether `name` has a noun of its type that a listener recognizes. */
+function includesCognate(name: string, typeNoun: TypeNoun): boolean {
+  const nounKeys = listCognateKeys(typeNoun.noun);
+  const translations = PLACE_TYPES.filter((type) => isType(typeNoun, type))
+    .flatMap((type) =>
+      LANGUAGES.map((language) => getLocalizedType(type, language)),
+    )
+    .filter((noun) => includesType(name, { noun }));
+  return [...listWords(name).slice(0, 1), ...translations]
     .flatMap(listCognateKeys)
     .some((key) => nounKeys.includes(key));
 }

@@ -21,10 +21,14 @@ const DIRECTIONS = [
   'nordwestlich',
 ];
 
+function getProtectionNoun(subject: string): string {
+  return /denkmal/i.test(subject) ? 'staatlichem Schutz' : 'Denkmalschutz';
+}
+
 export const germanTemplates: Templates = {
   terms: germanTerms,
   pronouns: { masculine: 'er', feminine: 'sie', neuter: 'es' },
-  genericNoun: { noun: 'Ort', gender: 'masculine' },
+  genericNoun: { noun: 'Anlage', gender: 'feminine' },
   getDefiniteNoun,
   describePlace,
   announceArea: (name) => [
@@ -92,9 +96,9 @@ export const germanTemplates: Templates = {
     alternativeName: ({ text }, name) =>
       `${text} ist auch unter dem Namen „${name}“ bekannt.`,
     worldHeritage: ({ text }) => `${text} gehört zum Welterbe der UNESCO.`,
-    heritage: ({ text }) => `${text} steht unter Denkmalschutz.`,
+    heritage: ({ text }) => `${text} steht unter ${getProtectionNoun(text)}.`,
     heritageYear: ({ text }, year) =>
-      `${text} steht seit ${year} unter Denkmalschutz.`,
+      `${text} steht seit ${year} unter ${getProtectionNoun(text)}.`,
     operator: (_, name) => `Der Betreiber heißt „${name}“.`,
     admission: (_, hasFee) =>
       hasFee ? 'Der Besuch kostet Eintritt.' : 'Der Eintritt ist frei.',
@@ -122,7 +126,7 @@ export const germanTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Wenn du in ${DIRECTIONS[directionIndex]}e Richtung gehst, kommt nach rund ${distanceM} Metern ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Rund ${distanceM} Meter entfernt, in ${DIRECTIONS[directionIndex]}er Richtung, ist ${description}.`,
+        `Rund ${distanceM} Meter ${DIRECTIONS[directionIndex]} von deinem Standort wartet ${description}.`,
     ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Ganz in der Nähe, etwa ${distanceM} Meter weiter ${DIRECTIONS[directionIndex]}, findet sich ${description}.`,

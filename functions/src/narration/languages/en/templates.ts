@@ -22,7 +22,7 @@ const DIRECTIONS = [
 export const englishTemplates: Templates = {
   terms: englishTerms,
   pronouns: { masculine: 'it', feminine: 'it', neuter: 'it' },
-  genericNoun: { noun: 'place', gender: 'neuter' },
+  genericNoun: { noun: 'site', gender: 'neuter' },
   getDefiniteNoun: ({ noun }) =>
     `the ${noun.replace(/^(historic|memorial) /, '')}`,
   describePlace,

@@ -10,7 +10,7 @@ export const spanishNameNouns: [Gender, RegExp][] = [
     puerta, muralla, fuente, estatua, escultura, placa, casa, galería,
     fundación, biblioteca, escuela, academia, estación, calle, avenida,
     plaza, glorieta, ronda, carrera, cuesta, escalinata, gran vía, guerra,
-    batalla, revolución, inundación, riada, antigua, primera, segunda, embajada,
+    batalla, revolución, inundación, riada, antigua, nueva, vieja, primera, segunda, embajada,
     fábrica, colección, universidad, cripta, lonja, alcazaba`),
   ],
   [
@@ -20,7 +20,7 @@ export const spanishNameNouns: [Gender, RegExp][] = [
     edificio, puente, acueducto, arco, obelisco, monumento, busto, molino,
     jardín, parque, cementerio, mercado, centro, mirador, puerto,
     viaducto, palacete, espacio, paseo, camino, callejón, pasaje, barrio, casco,
-    distrito, tratado, antiguo, faro, planetario, ministerio, panteón,
+    distrito, tratado, antiguo, nuevo, viejo, faro, planetario, ministerio, panteón,
     ayuntamiento, mausoleo, santuario, observatorio`),
   ],
 ];

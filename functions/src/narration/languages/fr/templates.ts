@@ -30,7 +30,7 @@ function formatProvider(provider: string): string {
 export const frenchTemplates: Templates = {
   terms: frenchTerms,
   pronouns: { masculine: 'il', feminine: 'elle', neuter: 'il' },
-  genericNoun: { noun: 'lieu', gender: 'masculine' },
+  genericNoun: { noun: 'site', gender: 'masculine' },
   getDefiniteNoun: ({ noun, gender }) =>
     getDefiniteNoun({
       noun: noun.replace(/ (historique|commémorative)$/, ''),
@@ -106,7 +106,7 @@ export const frenchTemplates: Templates = {
       `On y lit cette inscription : « ${quotation} ».`,
     formerName: ({ text }, name) => `${text} s’appelait autrefois « ${name} ».`,
     alternativeName: ({ text }, name) =>
-      `${text} porte aussi le nom « ${name} ».`,
+      `${text} porte aussi le nom de « ${name} ».`,
     worldHeritage: ({ text }) =>
       `${text} fait partie du patrimoine mondial de l’UNESCO.`,
     heritage: ({ text, gender }) =>
