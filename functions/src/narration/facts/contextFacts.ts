@@ -7,7 +7,7 @@ import type { MapFacts } from '../../places/placeSources';
 import type { PlaceType } from '../../places/placeTypes';
 import { cleanName } from '../names/cleanName';
 import { findNameNoun } from '../names/findNameNoun';
-import { isType } from '../names/includesType';
+import { isType } from '../names/isType';
 import { selectVariant } from '../selectVariant';
 import type { FactSentence } from './factSentence';
 import { describePlace, findSpokenName, type FactContext } from './renderFact';

@@ -5,7 +5,8 @@ import type { Template, Templates } from '../languages/templates';
 import { TEMPLATES } from '../languages/templatesByLanguage';
 import { cleanName } from '../names/cleanName';
 import { findNameNoun, LEADING_ARTICLE } from '../names/findNameNoun';
-import { includesType, isSameType } from '../names/includesType';
+import { includesType } from '../names/includesType';
+import { listTypeTranslations } from '../names/isType';
 import { selectVariant } from '../selectVariant';
 import type { FactSentence, FactTopic } from './factSentence';
 import type { SourcedValue } from './readValues';
@@ -33,7 +34,9 @@ export interface FactContext {
 
 /** An unnamed place is called by its type, perhaps in the local language. */
 export function findSpokenName(place: Place): string | undefined {
-  return isSameType(place.name, place.localizedType)
+  return listTypeTranslations(place.localizedType).includes(
+    place.name.toLowerCase(),
+  )
     ? undefined
     : cleanName(place.name);
 }

@@ -12,8 +12,8 @@ import {
   type TypeNoun,
 } from '../../places/placeTypes';
 import { TEMPLATES } from '../languages/templatesByLanguage';
-import { findNameNoun } from '../names/findNameNoun';
-import { includesType, isType, isTypeRedundant } from '../names/includesType';
+import { includesType, isTypeRedundant } from '../names/includesType';
+import { isType } from '../names/isType';
 
 /** A general type of the map, with the types that a name can reveal instead. */
 const SPECIFIC_TYPES: [PlaceType, PlaceType[]][] = [
@@ -68,14 +68,6 @@ export function getTypeNoun(place: Place, language: Language): TypeNoun {
     MONUMENT_NOUN.test(normalizeText(place.name))
   ) {
     return getNoun('monument', language);
-  }
-  // An exhibit, such as a rocket, is also drawn as a building.
-  if (
-    isType(noun, 'building') &&
-    !findNameNoun(place.name) &&
-    !includesType(place.name, noun)
-  ) {
-    return getNoun('sight', language);
   }
   const specificType = SPECIFIC_TYPES.filter(([type]) => isType(noun, type))
     .flatMap(([, types]) => types)

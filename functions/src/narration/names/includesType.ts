@@ -1,19 +1,12 @@
-import { LANGUAGES, normalizeText, type Language } from '@hereabouts/contracts';
-import { NOUNS_BY_CATEGORY } from '../../places/placeTypeNouns';
-import {
-  getLocalizedType,
-  type PlaceType,
-  type TypeNoun,
-} from '../../places/placeTypes';
+import { normalizeText, type Language } from '@hereabouts/contracts';
+import type { TypeNoun } from '../../places/placeTypes';
 import { listWords } from '../text/words';
 import { findNameNoun } from './findNameNoun';
+import { isType, listTypeTranslations } from './isType';
 
 /** Shorter words of a type are prepositions: `lieu de culte`. */
 const MIN_NOUN_LENGTH = 4;
 const COGNATE_KEY_LENGTH = 3;
-const PLACE_TYPES = Object.values(NOUNS_BY_CATEGORY).flatMap(
-  (nouns) => Object.keys(nouns) as PlaceType[],
-);
 
 /** Whether `name` already says what the place is, as `Flood Memorial` does. */
 export function includesType(
@@ -29,44 +22,31 @@ export function includesType(
   );
 }
 
-/** Equates `plaza` with `place` by its start, and `pont` with `puente` by its consonants. */
-function listCognateKeys(word: string): string[] {
-  const letters = normalizeText(word)
+/** Equates `plaza` with `place`, and `cathédrale` with `katedral`. */
+function getPrefixKey(word: string): string {
+  return normalizeText(word)
     .replace(/ch?|qu/g, 'k')
-    .replace('th', 't');
-  return [letters, letters.replace(/[aeiou]/g, '').toUpperCase()]
-    .filter((key) => key.length >= COGNATE_KEY_LENGTH)
-    .map((key) => key.slice(0, COGNATE_KEY_LENGTH));
+    .replace('th', 't')
+    .slice(0, COGNATE_KEY_LENGTH);
 }
 
-/** Whether `name` has a noun of its type that a listener recognizes. */
-function includesCognate(name: string, typeNoun: TypeNoun): boolean {
-  const nounKeys = listCognateKeys(typeNoun.noun);
-  const translations = PLACE_TYPES.filter((type) => isType(typeNoun, type))
-    .flatMap((type) =>
-      LANGUAGES.map((language) => getLocalizedType(type, language)),
+/** Equates `pont` with `puente`. */
+function getConsonantKey(word: string): string {
+  return getPrefixKey(normalizeText(word).replace(/[aeio]|(?<!q)u/g, ''));
+}
+
+/** Whether `name` has a foreign noun of its type that a listener recognizes. */
+function includesCognate(name: string, { noun }: TypeNoun): boolean {
+  const [firstWord = ''] = listWords(name);
+  const consonantKey = getConsonantKey(noun);
+  return (
+    (consonantKey.length === COGNATE_KEY_LENGTH &&
+      getConsonantKey(firstWord) === consonantKey) ||
+    [firstWord, ...listTypeTranslations(noun)].some(
+      (word) =>
+        getPrefixKey(word) === getPrefixKey(noun) &&
+        includesType(name, { noun: word }),
     )
-    .filter((noun) => includesType(name, { noun }));
-  return [...listWords(name).slice(0, 1), ...translations]
-    .flatMap(listCognateKeys)
-    .some((key) => nounKeys.includes(key));
-}
-
-export function isType(
-  { noun }: Pick<TypeNoun, 'noun'>,
-  type: PlaceType,
-): boolean {
-  return LANGUAGES.some(
-    (language) =>
-      getLocalizedType(type, language).toLowerCase() === noun.toLowerCase(),
-  );
-}
-
-/** Whether both nouns mean one type, each in any language. */
-export function isSameType(firstNoun: string, secondNoun: string): boolean {
-  return PLACE_TYPES.some(
-    (type) =>
-      isType({ noun: firstNoun }, type) && isType({ noun: secondNoun }, type),
   );
 }
 

@@ -26,7 +26,9 @@ const COMFORTABLE_MEASUREMENT_COUNT = 1;
 const MEASUREMENT = /\d (?:[ck]?m|(?:kilo)?m[eè]t[er]\p{L}*)(?!\p{L})/giu;
 const DECIMAL_NUMBER = /\d[.,]\d\d?(?!\d)/;
 
-export interface ScoringContext {
+type Weight = [isApplicable: boolean, weight: number];
+
+interface ScoringContext {
   isHistorySummarized: boolean;
   isArea: boolean;
 }
@@ -68,53 +70,64 @@ function hasForeignWord(text: string, { accentedLetters }: Lexicon): boolean {
     .some((letter) => !accentedLetters.includes(letter));
 }
 
-/** Estimates how much a visitor wants to hear a sentence. 0 is neutral. */
-export function scoreSentence(
+/** Where the sentence stands in its source. */
+function listPositionWeights(
   sentence: MaskedSentence,
-  { isHistorySummarized, isArea }: ScoringContext,
   lexicon: Lexicon,
-): number {
-  const { text, maskedText, section, headings, paragraphIndex, sentenceIndex } =
-    sentence;
-  const isDated = findYear(text) !== undefined;
-  const isHistoricalDetail =
-    section !== '' && (isDated || lexicon.pastVerb.test(text));
-  const roles = listRoles(maskedText, lexicon);
-  const numberCount = text.match(/\d+(?:[., ]\d+)?/g)?.length ?? 0;
-  const hasManyMeasurements =
-    (text.match(MEASUREMENT)?.length ?? 0) > COMFORTABLE_MEASUREMENT_COUNT;
-  const isAboutPlace =
-    maskedText.includes(PLACE_TOKEN) || lexicon.pronounSubjectPrefix.test(text);
-  const weights: [isApplicable: boolean, weight: number][] = [
+): Weight[] {
+  const { text, section, headings, paragraphIndex, sentenceIndex } = sentence;
+  return [
     // The introduction is its authors' own choice of what matters.
     [isInIntroduction(sentence), 2.5 - 0.25 * paragraphIndex],
     [lexicon.preferredHeading.test(section), 0.75],
     [headings.some((heading) => lexicon.preferredHeading.test(heading)), 0.25],
+    [sentenceIndex === 0, 0.5],
+    // A sentence with `but` starts a turn of the story that may not fit.
+    [lexicon.connectivePrefix.test(text), -1.25],
+  ];
+}
+
+/** What the sentence is about. */
+function listContentWeights(
+  { text, maskedText, section, sentenceIndex, isDigression }: MaskedSentence,
+  { isHistorySummarized, isArea }: ScoringContext,
+  lexicon: Lexicon,
+): Weight[] {
+  const roles = listRoles(maskedText, lexicon);
+  const hasRole = roles.length > 0;
+  const isStory = roles.includes('story');
+  const isDated = findYear(text) !== undefined;
+  const isHistoricalDetail =
+    section !== '' && (isDated || lexicon.pastVerb.test(text));
+  const isUndatedDetail = isHistoricalDetail && !isDated;
+  const isAboutPlace =
+    maskedText.includes(PLACE_TOKEN) || lexicon.pronounSubjectPrefix.test(text);
+  return [
+    [hasRole, 1],
+    [roles.length > 1, 0.5],
+    [maskedText.slice(0, SUBJECT_LENGTH).includes(PLACE_TOKEN), 0.5],
+    [!isAboutPlace && !hasRole, -0.75],
+    [isDigression && !isArea && !isStory, -2],
+    [isHistoricalDetail && !isAboutPlace && !isStory, -1],
     [
       isHistoricalDetail && isHistorySummarized,
       roles.includes('sight') ? -1 : -3,
     ],
-    [isHistoricalDetail && !isDated && sentenceIndex === 0, -1],
-    [sentenceIndex === 0, 0.5],
+    [isUndatedDetail && sentenceIndex === 0, -1],
     // `After the war, changes came` only announces its paragraph.
-    [
-      isHistoricalDetail && !isDated && countWords(text) <= LEAD_IN_WORD_COUNT,
-      -2,
-    ],
-    [maskedText.slice(0, SUBJECT_LENGTH).includes(PLACE_TOKEN), 0.5],
-    // A sentence with `but` starts a turn of the story that may not fit.
-    [lexicon.connectivePrefix.test(text), -1.25],
-    [!isAboutPlace && roles.length === 0, -0.75],
-    [sentence.isDigression && !isArea && !roles.includes('story'), -2],
-    [isHistoricalDetail && !isAboutPlace && !roles.includes('story'), -1],
+    [isUndatedDetail && countWords(text) <= LEAD_IN_WORD_COUNT, -2],
     // The listener is standing there.
-    [
-      !isArea && roles.length === 0 && statesLocation(maskedText, lexicon),
-      -3.25,
-    ],
-    [roles.length > 0, 1],
-    [roles.length > 1, 0.5],
+    [!isArea && !hasRole && statesLocation(maskedText, lexicon), -3.25],
     [lexicon.lowInterestPhrase.test(text) || /[%€$£]/.test(text), -3.5],
+  ];
+}
+
+/** How hard the sentence is to follow by ear. */
+function listDifficultyWeights(text: string, lexicon: Lexicon): Weight[] {
+  const numberCount = text.match(/\d+(?:[., ]\d+)?/g)?.length ?? 0;
+  const hasManyMeasurements =
+    (text.match(MEASUREMENT)?.length ?? 0) > COMFORTABLE_MEASUREMENT_COUNT;
+  return [
     [hasForeignWord(text, lexicon), -3.5],
     [countWords(text) > COMFORTABLE_WORD_COUNT, -0.5],
     [countWords(text) > LONG_SENTENCE_WORD_COUNT, -4],
@@ -122,7 +135,19 @@ export function scoreSentence(
     [hasManyMeasurements && DECIMAL_NUMBER.test(text), -2],
     [text.split(', ').length - 1 > COMFORTABLE_COMMA_COUNT, -1.5],
   ];
+}
+
+/** Estimates how much a visitor wants to hear a sentence. 0 is neutral. */
+export function scoreSentence(
+  sentence: MaskedSentence,
+  context: ScoringContext,
+  lexicon: Lexicon,
+): number {
   return getSum(
-    weights.map(([isApplicable, weight]) => (isApplicable ? weight : 0)),
+    [
+      ...listPositionWeights(sentence, lexicon),
+      ...listContentWeights(sentence, context, lexicon),
+      ...listDifficultyWeights(sentence.text, lexicon),
+    ].map(([isApplicable, weight]) => (isApplicable ? weight : 0)),
   );
 }

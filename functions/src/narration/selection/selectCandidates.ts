@@ -1,27 +1,14 @@
-import { EPISODE_WORD_RANGE, getSum } from '@hereabouts/contracts';
+import { EPISODE_WORD_RANGE } from '@hereabouts/contracts';
 import {
   countSentenceWords,
-  isAdjacent,
   isContinuation,
   isInIntroduction,
   type Candidate,
 } from './candidate';
+import { createExtension, isWorthAdding, type Extension } from './extension';
 import { orderCandidates } from './orderCandidates';
 import { isSameFact } from './terms';
 
-/** An episode should have a story, something to look at and a surprise. */
-const NEW_ROLE_BONUS = 1.5;
-/** A travel guide is written for visitors, so it gets a say beside the article. */
-const NEW_SOURCE_BONUS = 1;
-/** Consecutive sentences of the source sound more coherent than excerpts. */
-const CONTINUATION_BONUS = 1;
-const REPEATED_PHRASE_PENALTY = 2;
-/** Once an episode is long enough, a sentence below this score is padding. */
-const MIN_OPTIONAL_SCORE = 0.75;
-/** Once it is long enough, a jump into a section needs this mean score. */
-const MIN_EXCERPT_SCORE = 1;
-/** With more jumps inside its sources, an episode sounds like a list. */
-const MAX_EXCERPT_COUNT = 4;
 const CONTINUED_EXCERPT_WORD_COUNT = 135;
 
 export interface SelectionOptions {
@@ -30,57 +17,6 @@ export interface SelectionOptions {
   maxWordCount: number;
   /** The score that a sentence needs while the episode is still too short. */
   minScore: number;
-}
-
-/** A candidate with those of its dependencies that are not selected yet. */
-interface Extension {
-  candidates: Candidate[];
-  score: number;
-}
-
-function sumScores(candidates: readonly Candidate[]): number {
-  return getSum(candidates.map(({ score }) => score));
-}
-
-/** A sentence may take up a phrase of the one that it continues. */
-function countRepeatedPhrases(
-  candidate: Candidate,
-  selection: readonly Candidate[],
-): number {
-  return selection
-    .filter(
-      (member) =>
-        !isAdjacent(member, candidate) && !isAdjacent(candidate, member),
-    )
-    .flatMap(({ termPairs }) => termPairs)
-    .filter((pair) => candidate.termPairs.includes(pair)).length;
-}
-
-function createExtension(
-  candidate: Candidate,
-  selection: readonly Candidate[],
-): Extension {
-  const candidates = [...candidate.dependencies, candidate].filter(
-    (member) => !selection.includes(member),
-  );
-  const hasNewRole = candidate.roles.some((role) =>
-    selection.every(
-      ({ roles, isDefinition }) => isDefinition || !roles.includes(role),
-    ),
-  );
-  const hasNewSource = selection.every(
-    ({ source }) => source !== candidate.source,
-  );
-  const continuesSelection =
-    candidate.score >= 0 &&
-    selection.some((member) => isContinuation(member, candidates[0]));
-  const totalScore =
-    sumScores(candidates) +
-    (hasNewRole ? NEW_ROLE_BONUS : 0) +
-    (hasNewSource ? NEW_SOURCE_BONUS : 0) +
-    (continuesSelection ? CONTINUATION_BONUS : 0) -
-    countRepeatedPhrases(candidate, selection) * REPEATED_PHRASE_PENALTY;
-  return { candidates, score: totalScore / candidates.length };
 }
 
 export function repeatsFact(
@@ -93,37 +29,6 @@ export function repeatsFact(
       (member.isDefinition && candidate.isDefinition) ||
       // An author does not repeat a fact in the next sentence.
       (!isContinuation(member, candidate) && isSameFact(member, candidate)),
-  );
-}
-
-/** Counts the runs of consecutive sentences outside the introduction. */
-function countExcerpts(selection: readonly Candidate[]): number {
-  return selection.filter(
-    (candidate) =>
-      !isInIntroduction(candidate) &&
-      !selection.some((member) => isAdjacent(member, candidate)),
-  ).length;
-}
-
-/** Whether an episode that is long enough gains by `extension`. */
-function isWorthAdding(
-  { candidates, score }: Extension,
-  selection: readonly Candidate[],
-): boolean {
-  const lastCandidate = candidates[candidates.length - 1];
-  const hasRole = lastCandidate.roles.length > 0;
-  const excerptCount = countExcerpts([...selection, ...candidates]);
-  if (excerptCount <= countExcerpts(selection)) {
-    return (
-      score >= MIN_OPTIONAL_SCORE &&
-      (hasRole || candidates.every((candidate) => candidate.score >= 0))
-    );
-  }
-  return (
-    hasRole &&
-    countRepeatedPhrases(lastCandidate, selection) === 0 &&
-    excerptCount <= MAX_EXCERPT_COUNT &&
-    sumScores(candidates) / candidates.length >= MIN_EXCERPT_SCORE
   );
 }
 
