@@ -15,11 +15,15 @@ import { getTypeNoun } from './typeNouns';
 
 type MapNeighbor = MapFacts['neighbors'][number];
 
+/** More sentences of distances and directions sound like a list. */
+const MAX_NEIGHBOR_COUNT = 3;
 const DISTANCE_STEP_M = 10;
 /** A closer neighbor is a part of the place, or has no clear direction. */
 const MIN_NEIGHBOR_DISTANCE_M = 15;
 /** A neighbor of importance 1 is worth this much more walking than one of 0. */
 const IMPORTANCE_DISTANCE_M = 600;
+/** A minor place with a one-word name is mostly a common noun: `Watchtower`. */
+const MIN_SINGLE_WORD_IMPORTANCE = 0.25;
 const MIN_DETOUR_DISTANCE_M = 130;
 const DIRECTION_COUNT = 8;
 const LARGE_TYPES: PlaceType[] = ['island', 'park', 'garden', 'cemetery'];
@@ -50,10 +54,14 @@ export function describeLocation({
     .map((name, index, names) =>
       names.indexOf(name) === index ? name : undefined,
     );
+  const isTownNamed = `${place.name} ${district}`.includes(town ?? '');
   // The listener knows which town this is.
-  return street || district || (town && place.category === 'area')
+  return street || district || (!isTownNamed && place.category === 'area')
     ? renderFact('location', templates.location, [
-        { value: { street, district, town }, source: map.source },
+        {
+          value: { street, district, town: isTownNamed ? undefined : town },
+          source: map.source,
+        },
       ])
     : [];
 }
@@ -63,6 +71,7 @@ function isDescribable(place: Place, language: Language): boolean {
   const name = findSpokenName(place);
   return (
     name !== undefined &&
+    (/[ -]/.test(name) || place.importance >= MIN_SINGLE_WORD_IMPORTANCE) &&
     (findNameNoun(name) !== undefined ||
       !isType(getTypeNoun(place, language), 'sight'))
   );
@@ -115,7 +124,7 @@ export function describeNeighbors({
     .filter(
       (neighbor, index) =>
         neighbor.distanceM >= MIN_NEIGHBOR_DISTANCE_M &&
-        neighbor.place.name !== map.street &&
+        names[index + 1] !== normalizeText(map.street ?? '') &&
         names.indexOf(names[index + 1]) === index + 1 &&
         !maySurround(neighbor.place, language) &&
         isDescribable(neighbor.place, language),
@@ -124,7 +133,7 @@ export function describeNeighbors({
       (first, second) => getNeighborCostM(first) - getNeighborCostM(second),
     );
   return sortByVariety(neighbors)
-    .slice(0, templates.neighbors.length + 1)
+    .slice(0, MAX_NEIGHBOR_COUNT)
     .flatMap((neighbor, index) => {
       const value = {
         description: describePlace(neighbor.place, language),

@@ -20,7 +20,10 @@ const foreignSources = [buildSourceRef({ language: 'it' })];
 
 test.each(LANGUAGES)('fills an episode in any wording in %s', (language) => {
   const wordCounts = Array.from({ length: 200 }, (_, index) => {
-    const place = buildPlace({ id: `node/${index}` });
+    const place = buildPlace({
+      id: `node/${index}`,
+      category: (['building', 'artwork', 'park'] as const)[index % 3],
+    });
     const sources = buildPlaceSources({ language, place, foreignSources });
     return countWords(joinSentences(listPaddingSentences(sources)));
   });

@@ -22,6 +22,8 @@ test.each<NameCase>([
   ['nb', 'Louvre', 'museum', 'museet Louvre'],
   ['nb', 'Odéon', 'theatre', 'teatret Odéon'],
   ['de', 'Altes Rathaus', 'townHall', 'das Alte Rathaus'],
+  ['de', 'Ulmer Historisches Museum', 'museum', 'das Ulmer Historische Museum'],
+  ['de', 'Altes Theater', 'theatre', 'das Alte Theater'],
   ['de', 'Pont Neuf', 'bridge', 'der Pont Neuf, eine Brücke'],
   ['de', 'Panorama Die Brücke', 'museum', 'das Museum „Panorama Die Brücke“'],
   ['fr', 'Église Saint-Roch', 'church', 'l’église Saint-Roch'],
@@ -75,6 +77,12 @@ test('omits the subtitle of a name', () => {
 
 test('omits a name that the voice cannot read', () => {
   expect(describeName('en', '浅草寺', 'temple')).toBe('a temple');
+});
+
+test('omits a description that stands in for a name', () => {
+  expect(
+    describeName('en', 'Ici le meunier Jean Roux a vécu dix ans', 'plaque'),
+  ).toBe('a memorial plaque');
 });
 
 test('omits a name that is only a type', () => {

@@ -1,5 +1,5 @@
-import type { Language, Place } from '@hereabouts/contracts';
-import type { PlaceSources, SourceDocument } from '../../places/placeSources';
+import { countWords, type Language, type Place } from '@hereabouts/contracts';
+import type { PlaceSources } from '../../places/placeSources';
 import { capitalizeText } from '../../places/placeTypes';
 import type { Template, Templates } from '../languages/templates';
 import { TEMPLATES } from '../languages/templatesByLanguage';
@@ -12,6 +12,7 @@ import type { FactSentence, FactTopic } from './factSentence';
 import type { SourcedValue } from './readValues';
 import { getNoun, getSubjectNoun, getTypeNoun } from './typeNouns';
 
+const MAX_TITLE_WORD_COUNT = 8;
 const BUILDING_TOPICS: FactTopic[] = [
   'creator',
   'style',
@@ -32,13 +33,17 @@ export interface FactContext {
   ) => FactSentence[];
 }
 
-/** An unnamed place is called by its type, perhaps in the local language. */
+/** Returns undefined when the map has a type or a description instead of a name. */
 export function findSpokenName(place: Place): string | undefined {
-  return listTypeTranslations(place.localizedType).includes(
-    place.name.toLowerCase(),
-  )
-    ? undefined
-    : cleanName(place.name);
+  const name = cleanName(place.name) ?? '';
+  const isDescription =
+    countWords(name) > MAX_TITLE_WORD_COUNT &&
+    !findNameNoun(name) &&
+    !includesType(name, { noun: place.localizedType });
+  const isTypeNoun = listTypeTranslations(place.localizedType).includes(
+    name.toLowerCase(),
+  );
+  return name && !isDescription && !isTypeNoun ? name : undefined;
 }
 
 export function describePlace(place: Place, language: Language): string {
@@ -62,14 +67,16 @@ function finishSentence(text: string): string {
 /** A museum is often much younger than its building. */
 function isAboutMuseumBuilding(
   topic: FactTopic,
-  source: SourceDocument,
+  { value, source }: SourcedValue<unknown>,
   { place, map }: PlaceSources,
 ): boolean {
   const isBuildingTag = source === map?.source && 'building' in map.tags;
   return (
     place.category === 'museum' &&
     (BUILDING_TOPICS.includes(topic) ||
-      (isBuildingTag && (topic === 'date' || topic === 'otherName')))
+      (isBuildingTag &&
+        (topic === 'date' ||
+          (topic === 'otherName' && !/mus[eé]/i.test(String(value))))))
   );
 }
 
@@ -86,7 +93,7 @@ export function createFactContext(sources: PlaceSources): FactContext {
     templates: sentences,
     renderFact: (topic, template, values) =>
       values.slice(0, 1).map(({ value, source }) => {
-        const noun = isAboutMuseumBuilding(topic, source, sources)
+        const noun = isAboutMuseumBuilding(topic, { value, source }, sources)
           ? getNoun('building', language)
           : placeNoun;
         const { gender } = noun;

@@ -12,7 +12,11 @@ import {
   type TypeNoun,
 } from '../../places/placeTypes';
 import { TEMPLATES } from '../languages/templatesByLanguage';
-import { includesType, isTypeRedundant } from '../names/includesType';
+import {
+  includesType,
+  isTypeRedundant,
+  startsWithSimilarNoun,
+} from '../names/includesType';
 import { isType } from '../names/isType';
 
 /** A general type of the map, with the types that a name can reveal instead. */
@@ -35,7 +39,13 @@ const UNSPECIFIC_TYPES: PlaceType[] = [
   'building',
   'historicBuilding',
 ];
-const BUILDING_CATEGORIES: PlaceCategory[] = ['building', 'castle', 'worship'];
+const CATEGORY_TYPES: Partial<Record<PlaceCategory, PlaceType>> = {
+  building: 'building',
+  castle: 'building',
+  worship: 'building',
+  memorial: 'monument',
+  artwork: 'artwork',
+};
 
 export function getNoun(type: PlaceType, language: Language): TypeNoun {
   return (
@@ -89,11 +99,13 @@ export function getSubjectNoun(
   const isIntroduced =
     includesType(description, type) ||
     description.startsWith(TEMPLATES[language].getDefiniteNoun(type)) ||
-    isTypeRedundant(place.name, type);
+    isTypeRedundant(place.name, type) ||
+    startsWithSimilarNoun(place.name, type);
   if (isIntroduced && !isVagueType(type) && !isType(type, 'historicBuilding')) {
     return type;
   }
-  return BUILDING_CATEGORIES.includes(place.category) && !isVagueType(type)
-    ? getNoun('building', language)
+  const categoryType = CATEGORY_TYPES[place.category];
+  return categoryType
+    ? getNoun(categoryType, language)
     : TEMPLATES[language].genericNoun;
 }

@@ -22,6 +22,9 @@ export interface Neighbor {
   directionIndex: number;
 }
 
+/** What a farewell invites the listener to look at. */
+export type FarewellKind = 'building' | 'artwork' | 'other';
+
 /** Returns a sentence, or several wordings of it. */
 export type Template<Value = string> = (
   subject: Subject,
@@ -98,12 +101,14 @@ export interface Templates {
     distantNeighbor: Template<Neighbor>;
   };
 
-  /** One wording of each, with any identity sentence, gives at least 60 words. */
   closing: {
+    /** These two fill a short answer. */
     invitations: string[];
     apologies: string[];
+    /** Any identity sentence, link, explanation and farewell make 60 words. */
     formatLinks: (provider: string) => string[];
     formatForeignLinks: (provider: string, languageName: string) => string[];
-    farewells: string[];
+    explanations: string[];
+    farewells: Record<FarewellKind, string[]>;
   };
 }

@@ -30,23 +30,23 @@ function getPrefixKey(word: string): string {
     .slice(0, COGNATE_KEY_LENGTH);
 }
 
-/** Equates `pont` with `puente`. */
-function getConsonantKey(word: string): string {
-  return getPrefixKey(normalizeText(word).replace(/[aeio]|(?<!q)u/g, ''));
+/** Whether `name` starts with a word like its type, as `pont` is like `puente`. */
+export function startsWithSimilarNoun(
+  name: string,
+  { noun }: TypeNoun,
+): boolean {
+  const [nameKey, nounKey] = [name.split(' ')[0], noun].map((word) =>
+    getPrefixKey(normalizeText(word).replace(/[aeio]|(?<!q)u/g, '')),
+  );
+  return nounKey.length === COGNATE_KEY_LENGTH && nameKey === nounKey;
 }
 
 /** Whether `name` has a foreign noun of its type that a listener recognizes. */
 function includesCognate(name: string, { noun }: TypeNoun): boolean {
-  const [firstWord = ''] = listWords(name);
-  const consonantKey = getConsonantKey(noun);
-  return (
-    (consonantKey.length === COGNATE_KEY_LENGTH &&
-      getConsonantKey(firstWord) === consonantKey) ||
-    [firstWord, ...listTypeTranslations(noun)].some(
-      (word) =>
-        getPrefixKey(word) === getPrefixKey(noun) &&
-        includesType(name, { noun: word }),
-    )
+  return [...listWords(name).slice(0, 1), ...listTypeTranslations(noun)].some(
+    (word) =>
+      getPrefixKey(word) === getPrefixKey(noun) &&
+      includesType(name, { noun: word }),
   );
 }
 
@@ -58,6 +58,7 @@ export function isTypeEvident(
 ): boolean {
   return (
     isTypeRedundant(name, type) ||
+    startsWithSimilarNoun(name, type) ||
     (findNameNoun(name)?.language === language &&
       (!isType(type, 'museum') || /galer|sammlung/i.test(name)))
   );
@@ -72,6 +73,7 @@ export function startsWithType(name: string, { noun }: TypeNoun): boolean {
 export function isTypeRedundant(name: string, type: TypeNoun): boolean {
   return (
     includesType(name, type) ||
+    (isType(type, 'monument') && /m[eé]morial/i.test(name)) ||
     (findNameNoun(name) !== undefined &&
       (isType(type, 'sight') ||
         isType(type, 'building') ||

@@ -3,6 +3,8 @@ import { listWords } from '../text/words';
 
 /** Excludes identifiers such as `oldMill`, and lists. */
 const SINGLE_NAME = /^\p{Lu}[^,]*$/u;
+/** `Former school` describes a place, and was never its name. */
+const DESCRIPTION_START = /^(former|tidligere|ehemalig|ancien|antigu)/i;
 /** Shorter words are mostly articles and prepositions. */
 const STEM_LENGTH = 4;
 
@@ -26,6 +28,7 @@ export function isDistinctName(otherName: string, name: string): boolean {
   const newWords = words.filter((word) => !includesSimilarWord(name, word));
   return (
     SINGLE_NAME.test(otherName) &&
+    !DESCRIPTION_START.test(otherName) &&
     !normalizeText(otherName).includes(normalizeText(name)) &&
     newWords.length >= Math.max(1, words.length / 2)
   );

@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '@hereabouts/contracts';
 import { getWikiCode } from '../../providers/mediaWiki';
+import { findTypeNoun } from '../placeTypes';
 import { getArticleTitles, type Candidate } from './candidate';
 
 const NON_LATIN_LETTER_PATTERN =
@@ -44,6 +45,14 @@ export function listAllNames(candidate: Candidate): string[] {
   ]);
 }
 
+/** A village's map calls its museum `Museum`, and the article has the name. */
+function isTypeWord(name: string): boolean {
+  return (
+    !name.includes(' ') &&
+    LANGUAGES.some((language) => findTypeNoun(name, language))
+  );
+}
+
 /** Returns a name in Latin script, which every supported voice can read. */
 export async function findSpeakableName(
   candidate: Candidate,
@@ -57,7 +66,11 @@ export async function findSpeakableName(
     ...listAllNames(candidate),
     removeQualifier(Object.values(titles).at(0)),
   ]);
-  const latinName = names.find((name) => !NON_LATIN_LETTER_PATTERN.test(name));
+  const latinNames = names.filter(
+    (name) => !NON_LATIN_LETTER_PATTERN.test(name),
+  );
+  const latinName =
+    latinNames.find((name) => !isTypeWord(name)) ?? latinNames.at(0);
   if (latinName || names.length === 0) {
     return latinName;
   }

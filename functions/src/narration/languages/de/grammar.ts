@@ -43,9 +43,13 @@ export function declineName(
   const article = ARTICLES[grammaticalCase][gender];
   const ending = article === ARTICLES.nominative[gender] ? 'e' : 'en';
   const words = name.split(' ');
-  const nounIndex = words.findIndex((word) => !INFLECTED_ADJECTIVE.test(word));
+  const nounIndex = words.findIndex(
+    (word) => !INFLECTED_ADJECTIVE.test(word) && !word.endsWith('er'),
+  );
   const declinedWords = words.map((word, index) =>
-    index < nounIndex ? word.replace(INFLECTED_ADJECTIVE, `$1${ending}`) : word,
+    index < (nounIndex === -1 ? words.length - 1 : nounIndex)
+      ? word.replace(INFLECTED_ADJECTIVE, `$1${ending}`)
+      : word,
   );
   return `${article} ${declinedWords.join(' ')}`;
 }

@@ -151,11 +151,23 @@ export const germanTemplates: Templates = {
       `Wenn du ${languageName} lesen kannst, führt dich der Link unter „Quellen“ weiter zu ${provider}.`,
       `Auf ${languageName} hat ${provider} noch mehr zu erzählen, und der Link steht unter „Quellen“.`,
     ],
-    farewells: [
-      'Nimm dir ruhig einen Moment Zeit und sieh dich um, bevor du weitergehst.',
-      'Bleib hier, so lange du magst, und geh weiter, wenn du so weit bist.',
-      'Bevor du weitergehst, schau doch einmal, welches Detail dir zuerst ins Auge fällt.',
-      'Wir haben keine Eile, also lass den Ort in Ruhe auf dich wirken.',
+    explanations: [
+      'Auf Deutsch habe ich über diesen Ort bisher nur wenig gefunden, und so ist das alles, was ich dir erzählen kann.',
+      'Ich würde dir gern noch mehr über diesen Ort erzählen, aber das ist alles, was ich bisher auf Deutsch gefunden habe.',
     ],
+    farewells: {
+      building: [
+        'Bevor du weitergehst, tritt ruhig ein paar Schritte zurück und lass den Blick an den Mauern vor dir bis ganz nach oben wandern.',
+        'Wenn du schon einmal hier bist, sieh dir die Mauern vor dir genauer an und achte darauf, welches Detail dir zuerst auffällt.',
+      ],
+      artwork: [
+        'Bevor du weitergehst, sieh dir das Werk vor dir erst aus der Nähe an und dann noch einmal mit ein paar Schritten Abstand.',
+        'Wenn du schon einmal hier bist, lass das Werk vor dir kurz auf dich wirken und achte darauf, welches Detail dir zuerst auffällt.',
+      ],
+      other: [
+        'Wir haben keine Eile, also nimm dir einen Moment Zeit, sieh dich in Ruhe um und geh weiter, wenn du so weit bist.',
+        'Bleib hier, so lange du magst, und lass alles, was du um dich herum siehst und hörst, in Ruhe auf dich wirken.',
+      ],
+    },
   },
 };

@@ -144,11 +144,23 @@ export const englishTemplates: Templates = {
       `If you can read ${languageName}, the link under Sources takes you to more on ${provider}.`,
       `${provider} has more to say in ${languageName}, and you will find the link under Sources.`,
     ],
-    farewells: [
-      'Take a moment to have a good look around before you walk on.',
-      'Stay here for as long as you like, and walk on when you are ready.',
-      'Before you move on, see which of the details catches your eye first.',
-      'There is no hurry, so take your time and let it all sink in.',
+    explanations: [
+      'So far I have found only a little about this place in English, so that is all I can tell you for now.',
+      'I wish I could tell you more about this place, but for the moment that is all I have found in English.',
     ],
+    farewells: {
+      building: [
+        'Before you walk on, step back a little and let your eyes travel up the walls in front of you, right to the top.',
+        'While you are here, have a closer look at the walls in front of you, and see which detail catches your eye first.',
+      ],
+      artwork: [
+        'Before you walk on, look at the work in front of you from close up, and then again from a few steps back.',
+        'While you are here, take a moment with the work in front of you, and see which detail catches your eye first.',
+      ],
+      other: [
+        'There is no hurry, so take a moment to have a good look around you, and walk on whenever you are ready.',
+        'Stay here for as long as you like, and let the sights and sounds around you sink in before you walk on.',
+      ],
+    },
   },
 };

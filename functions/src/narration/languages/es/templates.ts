@@ -48,7 +48,7 @@ export const spanishTemplates: Templates = {
       `Ahora puedes ver ${description}.`,
     ],
     commemoration: ({ text }, name) =>
-      `${text} recuerda ${formatDirectObject(name)}.`,
+      `${text} se erigió para recordar ${formatDirectObject(name)}.`,
     depiction: ({ text }, name) =>
       `${text} representa ${formatDirectObject(name)}.`,
     dedication: ({ text, gender }, name) =>
@@ -56,7 +56,7 @@ export const spanishTemplates: Templates = {
     quotedSubject: ({ text }, name) => `${text} tiene por tema «${name}».`,
     namedAfter: ({ text }, name) =>
       `${text} debe su nombre ${prependA(addNameArticle(name))}.`,
-    conflict: ({ text }, wars) => `${text} recuerda ${wars}.`,
+    conflict: ({ text }, wars) => `${text} se erigió para recordar ${wars}.`,
     museumTheme: (_, theme) => `Sus exposiciones están dedicadas ${theme}.`,
     religion: (_, faith) => `Es un lugar de culto ${faith}.`,
     currentUse: ({ text }, use) => `${text} alberga hoy ${use}.`,
@@ -157,11 +157,23 @@ export const spanishTemplates: Templates = {
       `Si sabes leer en ${languageName}, el enlace de la lista de fuentes te lleva a ${provider}.`,
       `Hay un texto en ${languageName} en ${provider}, con su enlace en la lista de fuentes.`,
     ],
-    farewells: [
-      'Tómate un momento para mirar a tu alrededor antes de seguir tu camino.',
-      'Quédate aquí todo el tiempo que quieras y sigue el paseo cuando te apetezca.',
-      'Antes de seguir, fíjate en cuál es el detalle que más te llama la atención.',
-      'No hay ninguna prisa, así que tómate tu tiempo para contemplar el lugar.',
+    explanations: [
+      'De momento he encontrado muy poco en español sobre este lugar, así que eso es todo lo que te puedo contar.',
+      'Me gustaría poder contarte más cosas sobre este lugar, pero por ahora eso es todo lo que he encontrado en español.',
     ],
+    farewells: {
+      building: [
+        'Antes de seguir, da unos pasos atrás y recorre con la mirada los muros que tienes delante, desde el suelo hasta lo más alto.',
+        'Ya que estás aquí, mira más de cerca los muros que tienes delante y fíjate en qué detalle te llama primero la atención.',
+      ],
+      artwork: [
+        'Antes de seguir tu camino, observa la obra que tienes delante, primero muy de cerca y después desde unos pasos más atrás.',
+        'Ya que estás aquí, detente un momento ante la obra que tienes delante y fíjate en qué detalle te llama primero la atención.',
+      ],
+      other: [
+        'No hay ninguna prisa, así que tómate un momento para mirar con calma a tu alrededor y sigue el paseo cuando te apetezca.',
+        'Quédate aquí todo el tiempo que quieras y empápate de lo que ves y oyes a tu alrededor antes de seguir tu camino.',
+      ],
+    },
   },
 };

@@ -11,6 +11,7 @@ import {
   isTypeEvident,
   startsWithType,
 } from '../../names/includesType';
+import { isType } from '../../names/isType';
 
 /** A vowel or a mute h. Other words with an h are treated as aspirated. */
 const ELIDING_START = /^([aeiouàâéèêîôœ]|h[oô](tel|pital|rloge)|henri)/i;
@@ -61,7 +62,10 @@ export function describePlace(
     return indefiniteNoun;
   }
   if (!findNameNoun(name)) {
-    const label = includesType(name, type) ? 'le site' : getDefiniteNoun(type);
+    const label =
+      includesType(name, type) || isType(type, 'sight')
+        ? 'le site'
+        : getDefiniteNoun(type);
     return startsWithType(name, type)
       ? getDefiniteNoun({ ...type, noun: name })
       : `${label} « ${name} »`;

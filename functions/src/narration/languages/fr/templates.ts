@@ -105,8 +105,8 @@ export const frenchTemplates: Templates = {
     quotedInscription: (_, quotation) =>
       `On y lit cette inscription : « ${quotation} ».`,
     formerName: ({ text }, name) => `${text} s’appelait autrefois « ${name} ».`,
-    alternativeName: ({ text }, name) =>
-      `${text} porte aussi le nom de « ${name} ».`,
+    alternativeName: ({ text, gender }, name) =>
+      `${text} est aussi ${inflectParticiple('appelé', gender)} « ${name} ».`,
     worldHeritage: ({ text }) =>
       `${text} fait partie du patrimoine mondial de l’UNESCO.`,
     heritage: ({ text, gender }) =>
@@ -166,11 +166,23 @@ export const frenchTemplates: Templates = {
       `Pour en lire davantage en ${languageName}, suivez le lien vers ${formatProvider(provider)} dans les sources.`,
       `Un texte en ${languageName} vous attend sur ${formatProvider(provider)}, avec un lien dans les sources.`,
     ],
-    farewells: [
-      'Prenez le temps de regarder autour de vous avant de poursuivre votre chemin.',
-      'Restez ici aussi longtemps que vous le souhaitez, et repartez quand bon vous semble.',
-      'Avant de repartir, prenez un instant pour observer les détails de plus près.',
-      'Rien ne presse, alors prenez tout votre temps pour vous imprégner des lieux.',
+    explanations: [
+      'Je n’ai trouvé jusqu’ici que peu de choses en français sur ce lieu, et c’est donc tout ce que je peux vous en dire.',
+      'J’aimerais pouvoir vous en dire davantage sur ce lieu, mais c’est pour le moment tout ce que j’ai pu trouver en français.',
     ],
+    farewells: {
+      building: [
+        'Avant de repartir, reculez de quelques pas et laissez votre regard monter le long des murs qui vous font face, jusque tout en haut.',
+        'Puisque vous êtes ici, regardez de plus près les murs qui vous font face, et voyez quel détail attire d’abord votre attention.',
+      ],
+      artwork: [
+        'Avant de repartir, observez l’œuvre qui se trouve devant vous, tout d’abord de très près, puis en prenant quelques pas de recul.',
+        'Puisque vous êtes ici, attardez-vous un petit instant sur l’œuvre qui vous fait face, et voyez quel détail attire d’abord votre attention.',
+      ],
+      other: [
+        'Rien ne presse, alors prenez le temps de bien regarder autour de vous, et reprenez votre chemin quand vous en aurez envie.',
+        'Restez ici aussi longtemps que vous le souhaitez, et imprégnez-vous bien de tout ce qui vous entoure avant de poursuivre votre promenade.',
+      ],
+    },
   },
 };

@@ -77,7 +77,7 @@ export const norwegianTemplates: Templates = {
     formerName: ({ text }, name) => `${text} het tidligere ${name}.`,
     alternativeName: ({ text }, name) => `${text} er også kjent som ${name}.`,
     worldHeritage: ({ text }) => `${text} er en del av UNESCOs verdensarv.`,
-    heritage: ({ text }) => `${text} har status som kulturminne.`,
+    heritage: ({ text }) => `${text} er registrert som en del av kulturarven.`,
     heritageYear: ({ text }, year) =>
       `${text} har hatt status som kulturminne siden ${year}.`,
     operator: ({ text }, name) => `${text} forvaltes av ${name}.`,
@@ -132,11 +132,23 @@ export const norwegianTemplates: Templates = {
       `Hvis du kan lese ${languageName}, tar lenken under Kilder deg videre til ${provider}.`,
       `${provider} har mer å fortelle på ${languageName}, og du finner lenken under Kilder.`,
     ],
-    farewells: [
-      'Ta deg gjerne litt tid til å se deg rundt før du går videre.',
-      'Bli her så lenge du vil, og gå videre når du er klar.',
-      'Se gjerne litt nærmere på detaljene her før du fortsetter på turen din.',
-      'Det er ingen hast, så ta deg god tid og la inntrykkene synke inn.',
+    explanations: [
+      'Foreløpig har jeg bare funnet litt om dette stedet på norsk, og derfor er det alt jeg kan fortelle deg akkurat nå.',
+      'Jeg skulle gjerne ha fortalt deg enda mer om dette stedet, men det er alt jeg har funnet på norsk så langt.',
     ],
+    farewells: {
+      building: [
+        'Før du går videre, kan du ta et par skritt tilbake og la blikket gli opp langs veggene foran deg, helt til topps.',
+        'Når du først er her, kan du se litt nærmere på veggene foran deg og legge merke til de små detaljene i dem.',
+      ],
+      artwork: [
+        'Før du går videre, kan du se på verket foran deg, først på nært hold og så på et par skritts avstand.',
+        'Når du først er her, kan du stoppe opp litt ved verket foran deg og legge merke til de små detaljene i det.',
+      ],
+      other: [
+        'Det er ingen hast, så ta deg gjerne litt tid til å se deg rundt, og gå videre når du er klar.',
+        'Bli her så lenge du vil, og la alt du ser og hører rundt deg synke inn før du går videre på turen.',
+      ],
+    },
   },
 };
