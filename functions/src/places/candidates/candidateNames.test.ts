@@ -11,6 +11,7 @@ test.each<[Tags, string]>([
   [{ name: 'Кремль', 'name:en': 'Kremlin', int_name: 'Kremlj' }, 'Kremlin'],
   [{ name: 'Кремль', int_name: 'Kremlj' }, 'Kremlj'],
   [{ name: 'Собор' }, 'Sobor'],
+  [{ name: 'Museum', wikipedia: 'de:Salzmuseum Ulm' }, 'Salzmuseum Ulm'],
   [{ name: 'Vieux Moulin', 'name:en': 'Old Mill' }, 'Vieux Moulin'],
 ])('names %j “%s” in Norwegian', async (tags, expectedName) => {
   expect(await findSpeakableName(buildMapCandidate(tags), 'nb')).toBe(
