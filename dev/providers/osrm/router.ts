@@ -1,8 +1,10 @@
 import {
   encodePath,
   findMinimum,
+  getBounds,
   getDistanceM,
   getPathLengthM,
+  padBounds,
   type Position,
 } from '@hereabouts/contracts';
 import { Router } from 'express';
@@ -38,7 +40,11 @@ function snapToGraph(
   position: Position,
   radiusM: number,
 ): StreetNode | undefined {
-  const node = findMinimum(graph, (other) => getDistanceM(position, other));
+  const { south, north } = padBounds(getBounds([position]), radiusM);
+  const candidates = graph.filter(({ lat }) => lat >= south && lat <= north);
+  const node = findMinimum(candidates, (other) =>
+    getDistanceM(position, other),
+  );
   return node && getDistanceM(position, node) <= radiusM ? node : undefined;
 }
 

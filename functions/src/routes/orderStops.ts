@@ -39,8 +39,9 @@ function applyTwoOpt(distancesM: DistanceMatrix, order: number[]): number[] {
   const getLegM = (from: number, to: number): number =>
     from < 0 || to >= order.length ? 0 : distancesM[order[from]][order[to]];
   for (let first = 0; first < order.length; first += 1) {
+    const firstLegM = getLegM(first - 1, first);
     for (let last = first + 1; last < order.length; last += 1) {
-      const currentM = getLegM(first - 1, first) + getLegM(last, last + 1);
+      const currentM = firstLegM + getLegM(last, last + 1);
       const reversedM = getLegM(first - 1, last) + getLegM(first, last + 1);
       if (currentM - reversedM > MIN_SAVING_M) {
         const section = order.slice(first, last + 1).reverse();
