@@ -1,5 +1,4 @@
 import express from 'express';
-import { loadCorpus } from '../corpus/loadCorpus';
 import { createSampleTown } from '../sample/createSampleTown';
 import { startHttpServer, type RunningServer } from '../stack/httpServer';
 import type { Dataset, Tour } from './dataset';
@@ -33,14 +32,14 @@ export interface ProviderServer extends RunningServer {
 /** Takes a second to build, so the servers of one process share it. */
 let sampleTown: Dataset | undefined;
 
-/** Serves the sample town, or the corpus in `corpusDirectory`. */
+function getSampleTown(): Dataset {
+  return (sampleTown ??= createSampleTown());
+}
+
 export async function startProviderServer(
   port: number,
-  corpusDirectory?: string,
+  dataset = getSampleTown(),
 ): Promise<ProviderServer> {
-  const dataset = corpusDirectory
-    ? loadCorpus(corpusDirectory)
-    : (sampleTown ??= createSampleTown());
   const requests: ProviderRequest[] = [];
   let faults: ProviderFaults = {};
   const app = express();

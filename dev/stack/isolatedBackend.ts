@@ -5,6 +5,7 @@ import {
   type DevDependencies,
 } from '../functions/devDependencies';
 import { startFunctionsHost } from '../functions/functionsHost';
+import type { Dataset } from '../providers/dataset';
 import { startProviderServer } from '../providers/providerServer';
 import { applyEmulatorEnvironment } from './environment';
 import { startMailServer } from './mailServer';
@@ -16,12 +17,12 @@ import { createDevSettings, STACK_DIRECTORY, type Backend } from './startStack';
  * its Auth and Firestore emulators.
  */
 export async function startIsolatedBackend(
-  corpusDirectory?: string,
+  dataset?: Dataset,
 ): Promise<Backend> {
   applyEmulatorEnvironment();
   const firestoreProjectId = `demo-${randomUUID().slice(0, 8)}`;
   const mailServer = await startMailServer(0);
-  const providerServer = await startProviderServer(0, corpusDirectory);
+  const providerServer = await startProviderServer(0, dataset);
   const host = await startFunctionsHost(0, () => dependencies);
   const dependencies: DevDependencies = createDevDependencies({
     ...createDevSettings(mailServer, providerServer),

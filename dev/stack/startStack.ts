@@ -13,12 +13,14 @@ import {
   PORTS,
   PROJECT_ID,
 } from '../addresses';
+import { loadCorpus } from '../corpus/loadCorpus';
 import {
   createDevDependencies,
   type DevDependencies,
   type DevSettings,
 } from '../functions/devDependencies';
 import { startFunctionsHost } from '../functions/functionsHost';
+import type { Dataset } from '../providers/dataset';
 import {
   startProviderServer,
   type ProviderServer,
@@ -36,8 +38,8 @@ export const FUNCTIONS_DIRECTORY = join(STACK_DIRECTORY, 'functions');
 export const MEMORY_DIRECTORY = join(STACK_DIRECTORY, 'memory');
 
 export interface StackOptions {
-  /** `sample`, `live` or a corpus directory. */
-  sources?: string;
+  /** `sample`, `live`, a corpus directory or a loaded dataset. */
+  sources?: string | Dataset;
   /** Hosts the functions in this process instead of the Functions emulator. */
   isSingleProcess?: boolean;
   /** Leaves the start of each emulated function's process to its first call. */
@@ -79,6 +81,14 @@ function readLiveSettings(): Partial<DevSettings> {
   return { operatorContact, providerUrls: PUBLIC_PROVIDER_URLS };
 }
 
+/** `undefined` selects the sample town. */
+function loadDataset(sources: string | Dataset): Dataset | undefined {
+  if (typeof sources !== 'string') {
+    return sources;
+  }
+  return ['sample', 'live'].includes(sources) ? undefined : loadCorpus(sources);
+}
+
 /** A function's first call starts a process, which can exceed the 8 s timeout. */
 async function warmFunctions(dependencies: DevDependencies): Promise<void> {
   const functionNames = Object.keys(createFunctions(() => dependencies));
@@ -94,9 +104,6 @@ export async function startStack({
   isCold = false,
 }: StackOptions = {}): Promise<Backend> {
   const liveSettings = sources === 'live' ? readLiveSettings() : {};
-  const corpusDirectory = ['sample', 'live'].includes(sources)
-    ? undefined
-    : sources;
   findExecutable('java');
   findExecutable('firebase');
   await assertPortsFree([
@@ -118,7 +125,7 @@ export async function startStack({
   const mailServer = await startMailServer(PORTS.smtp);
   const providerServer = await startProviderServer(
     PORTS.providers,
-    corpusDirectory,
+    loadDataset(sources),
   );
   const settings = {
     ...createDevSettings(mailServer, providerServer),
