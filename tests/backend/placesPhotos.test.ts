@@ -25,6 +25,12 @@ test('serves a photo as an immutable JPEG', async () => {
   });
 });
 
+test('serves a detailed photo in less than 100 kB', async () => {
+  const photo = await (await fetch(palace.photoUrl)).blob();
+
+  expect(photo.size).toBeLessThan(100_000);
+});
+
 test('serves a thumbnail 250 px wide', async () => {
   const response = await fetch(palace.thumbnailUrl);
 

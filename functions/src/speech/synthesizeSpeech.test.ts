@@ -1,8 +1,10 @@
-import { LANGUAGES } from '@hereabouts/contracts';
+import { LANGUAGES, splitIntoChunks } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { synthesizeSpeech } from './synthesizeSpeech';
 
-const BYTES_PER_MS = 4;
+const BYTES_PER_MS = 2;
+const FRAME_BYTES = 72;
+const FRAME_HEADER_BYTES = 4;
 
 test.each(LANGUAGES)(
   'the %s MP3 is as long as its speech',
@@ -15,6 +17,16 @@ test.each(LANGUAGES)(
     expect(mp3.length / BYTES_PER_MS / durationMs).toBeCloseTo(1, 1);
   },
 );
+
+test('all frames have one size, so a time maps to a byte offset', async () => {
+  const { mp3 } = await synthesizeSpeech(['Look up.', 'Walk on.'], 'en');
+
+  const headers = splitIntoChunks([...mp3], FRAME_BYTES).map((frame) =>
+    frame.slice(0, FRAME_HEADER_BYTES).join(),
+  );
+
+  expect(new Set(headers).size).toBe(1);
+});
 
 test('a longer sentence moves the next offset further', async () => {
   const { offsetsMs } = await synthesizeSpeech(

@@ -21,7 +21,8 @@ const WIDTHS_PX: Record<PhotoSize, number> = {
 };
 /** Keeps a very tall image within the size limit of `MediaStore`. */
 const MAX_HEIGHT_TO_WIDTH_RATIO = 2;
-const JPEG_QUALITY = 78;
+/** About 70 kB per photo. A phone's pixel density hides the artefacts. */
+const JPEG_OPTIONS = { quality: 60, mozjpeg: true };
 
 function getMediaKey({ photoId, size }: PhotoRequest): string {
   return `place-${size}-${photoId}.jpg`;
@@ -36,7 +37,7 @@ async function resizeImage(image: Buffer, widthPx: number): Promise<Buffer> {
         withoutEnlargement: true,
       })
       .flatten({ background: 'white' })
-      .jpeg({ quality: JPEG_QUALITY })
+      .jpeg(JPEG_OPTIONS)
       .toBuffer();
   } catch {
     throw new ProviderError('images', 'response body is not an image');
