@@ -126,6 +126,7 @@ export function describeNeighbors({
         neighbor.distanceM >= MIN_NEIGHBOR_DISTANCE_M &&
         names[index + 1] !== normalizeText(map.street ?? '') &&
         names.indexOf(names[index + 1]) === index + 1 &&
+        !names[0].includes(names[index + 1]) &&
         !maySurround(neighbor.place, language) &&
         isDescribable(neighbor.place, language),
     )

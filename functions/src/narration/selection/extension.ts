@@ -15,8 +15,9 @@ const CONTINUATION_BONUS = 1;
 const REPEATED_PHRASE_PENALTY = 2;
 /** Once an episode is long enough, a sentence below this score is padding. */
 const MIN_OPTIONAL_SCORE = 0.75;
-/** Once it is long enough, a jump into a section needs this mean score. */
+/** A nearly full episode takes an excerpt for its mean score, not because it fits. */
 const MIN_EXCERPT_SCORE = 1;
+const NEARLY_FULL_WORD_COUNT = 35;
 /** With more jumps inside its sources, an episode sounds like a list. */
 const MAX_EXCERPT_COUNT = 4;
 
@@ -84,6 +85,7 @@ function countExcerpts(selection: readonly Candidate[]): number {
 export function isWorthAdding(
   { candidates, score }: Extension,
   selection: readonly Candidate[],
+  remainingWordCount: number,
 ): boolean {
   const lastCandidate = candidates[candidates.length - 1];
   const hasRole = lastCandidate.roles.length > 0;
@@ -98,6 +100,7 @@ export function isWorthAdding(
     hasRole &&
     countRepeatedPhrases(lastCandidate, selection) === 0 &&
     excerptCount <= MAX_EXCERPT_COUNT &&
-    sumScores(candidates) / candidates.length >= MIN_EXCERPT_SCORE
+    sumScores(candidates) / candidates.length >=
+      (remainingWordCount < NEARLY_FULL_WORD_COUNT ? MIN_EXCERPT_SCORE : 0)
   );
 }

@@ -4,7 +4,7 @@ import { listWords } from '../text/words';
 import { isInIntroduction, type MaskedSentence } from './candidate';
 import { findYear } from './findYear';
 import { PLACE_TOKEN } from './placeMentions';
-import { hasOtherSubject } from './subjects';
+import { findDeterminer, hasOtherSubject } from './subjects';
 
 /** A later pronoun usually stands for the noun that opens the sentence. */
 const SUBJECT_WORD_COUNT = 6;
@@ -67,13 +67,22 @@ function hasOwnContext(
   // The listed verbs describe. With another one, the sentence tells an event.
   const isUndatedEvent =
     needsDate || (!isDated && !lexicon.finiteVerb.test(text));
-  if (isUndatedEvent || !mentionsPlace) {
+  if (isUndatedEvent) {
     return false;
   }
+  const isPlaceSubject = mentionsPlace && !hasOtherSubject(maskedText, lexicon);
   // A town's name is in most sentences, whatever they are about.
-  return place.category === 'area'
-    ? opensParagraph || (isDated && !hasOtherSubject(maskedText, lexicon))
-    : !hasOtherSubject(maskedText, lexicon);
+  if (place.category === 'area') {
+    return opensParagraph ? mentionsPlace : isPlaceSubject && isDated;
+  }
+  const describesSight =
+    lexicon.sightPhrase.test(text) &&
+    !lexicon.pastVerb.test(text) &&
+    lexicon.preferredHeading.test(section);
+  const introducesSubject = mentionsPlace && !findDeterminer(text, lexicon);
+  return (
+    isPlaceSubject || (opensParagraph && (describesSight || introducesSubject))
+  );
 }
 
 /** Whether a listener understands the sentence at `index` by itself. */

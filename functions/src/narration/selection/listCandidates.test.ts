@@ -134,3 +134,10 @@ test.each([
 ])('omits %s', (_, text) => {
   expect(getLastCandidate(text).text).toBe(DEFINITION);
 });
+
+test('a paragraph that describes what to see is independent', () => {
+  expect(
+    getLastCandidate('== Exterior ==', CONTEXT, 'The portal has two lions.')
+      .dependencies,
+  ).toEqual([]);
+});

@@ -62,7 +62,7 @@ function findBestExtension(
       .filter((extension) =>
         isTooShort
           ? extension.score >= minScore
-          : isWorthAdding(extension, selection),
+          : isWorthAdding(extension, selection, maxWordCount - wordCount),
       )
       .sort((first, second) => second.score - first.score)
       .find(

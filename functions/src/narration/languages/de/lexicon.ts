@@ -55,7 +55,7 @@ export const germanLexicon: Lexicon = {
   preferredHeading: createWordPattern(`*geschichte, entstehung, bau, name*,
     etymologie, architektur, *beschreibung, äußeres, fassade*, gestaltung,
     sage*, legende*, trivia, kultur, stadtbild, sehenswürdigkeiten, hintergrund,
-    konstruktion, bauwerk, gebäude`),
+    konstruktion, bauwerk, gebäude, inneres, innenraum, ausstattung`),
   offTopicPhrase: createWordPattern(`dieser artikel, siehe, wie folgt,
     nicht zu verwechseln, öffnungszeit*, täglich geöffnet, montags, dienstags,
     montag bis, dienstag bis, bis # uhr, eintrittspreis*, eintritt kostet,

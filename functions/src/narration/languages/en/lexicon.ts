@@ -55,7 +55,7 @@ export const englishLexicon: Lexicon = {
   preferredHeading: createWordPattern(`history, origin*, construction, name,
     etymology, architecture, design, description, exterior, facade*, façade*,
     legend*, trivia, culture, cityscape, landmarks, sights, understand, see,
-    building, layout`),
+    building, layout, interior, features`),
   offTopicPhrase: createWordPattern(`this article, this page, see also,
     see below, see above, listed below, pictured, as follows,
     not to be confused, may refer to, opening hours, open daily, open every day,

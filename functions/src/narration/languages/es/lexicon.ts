@@ -53,7 +53,7 @@ export const spanishLexicon: Lexicon = {
   preferredHeading: createWordPattern(`historia, origen, orígenes, construcción,
     nombre, toponimia, etimología, arquitectura, descripción, características,
     exterior, fachada*, leyenda*, curiosidades, cultura, patrimonio, monumentos,
-    entender, comprender, ver`),
+    entender, comprender, ver, interior`),
   offTopicPhrase: createWordPattern(`este artículo, esta página, véase,
     no debe confundirse, puede referirse, en la imagen, horario*,
     abre todos los días, de lunes a, de martes a, los lunes, la entrada cuesta,

@@ -49,7 +49,7 @@ export const frenchLexicon: Lexicon = {
   preferredHeading: createWordPattern(`histoire, historique, origine*,
     construction, nom, odonymie, toponymie, étymologie, architecture,
     description, extérieur, façade*, légende*, anecdote*, culture, patrimoine,
-    monuments, comprendre, voir`),
+    monuments, comprendre, voir, intérieur`),
   offTopicPhrase: createWordPattern(`cet article, cette page, voir aussi,
     ci-dessous, ci-dessus, ci-contre, comme suit, ne pas confondre,
     peut désigner, horaires, ouvert* tous les jours, du lundi au, du mardi au,

@@ -48,7 +48,7 @@ export const norwegianLexicon: Lexicon = {
     geologi*`),
   preferredHeading: createWordPattern(`*historie, historikk, opprinnelse,
     bygging*, navn*, etymologi, arkitektur, beskrivelse, eksteriør, utforming,
-    bygning*, sagn, kultur, severdigheter, konstruksjon`),
+    bygning*, sagn, kultur, severdigheter, konstruksjon, interiør`),
   offTopicPhrase: createWordPattern(`denne artikkelen, se også, se nedenfor,
     andre betydninger, pekerside, kan vise til, i bildet, på bildet,
     i bakgrunnen, i forgrunnen, kart over, åpningstid*, åpent daglig,
