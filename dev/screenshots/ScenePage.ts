@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import type { ColorScheme, Language, Preferences } from '@hereabouts/contracts';
 import type { Page, Request, ViewportSize } from 'playwright-core';
 import { PhonePage } from '../browser/PhonePage';
+import { findControlDefects } from './findControlDefects';
 
 export interface Variant {
   name: string;
@@ -39,6 +40,7 @@ const IMAGE_TIMEOUT_MS = 30_000;
 export type Scene = (phone: ScenePage) => Promise<void>;
 
 export class ScenePage extends PhonePage {
+  readonly controlDefects: string[] = [];
   private readonly pendingImageRequests = new Set<Request>();
 
   constructor(
@@ -78,6 +80,9 @@ export class ScenePage extends PhonePage {
     await this.page.screenshot({
       path: join(this.outputDirectory, this.variant.name, `${name}.png`),
     });
+    for (const defect of await findControlDefects(this.page)) {
+      this.controlDefects.push(`${name}: ${defect}`);
+    }
   }
 
   /** Also waits for animations. react-native-web loads images outside the DOM. */

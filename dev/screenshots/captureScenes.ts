@@ -44,14 +44,16 @@ export async function captureScenes({
       const recordFailure = (message: string): number =>
         failures.push(`${sceneName} (${name}): ${message}`);
       page.on('pageerror', (error) => recordFailure(error.message));
+      const phone = new ScenePage(page, variant, outputDirectory);
       try {
-        await runScene(new ScenePage(page, variant, outputDirectory));
+        await runScene(phone);
       } catch (error) {
         recordFailure(String(error));
         await page.screenshot({
           path: join(outputDirectory, name, `failed-${sceneName}.png`),
         });
       }
+      phone.controlDefects.forEach(recordFailure);
       await page.close();
       await setFaults({});
     }

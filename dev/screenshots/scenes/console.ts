@@ -154,10 +154,6 @@ async function captureConsole(
   await consolePage.openReport(reportIds[0]);
   await captureCorrection(scene, consolePage);
   await captureRejection(scene, consolePage, reviewer, reportIds[1]);
-
-  await scene.page.goto('about:blank');
-  await scene.page.setContent(backend.mailServer.messages[0].html);
-  await scene.captureScreen('sign-in-email');
 }
 
 /** The console is in English only, so the German variant shows its narrow layout. */

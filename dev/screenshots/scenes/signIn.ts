@@ -29,9 +29,14 @@ export async function runScene(phone: ScenePage): Promise<void> {
   await submitEmail(email, t('signIn.codeTitle'));
   await phone.captureScreen('sign-in-code');
 
-  const code = findLoginCode(await fetchInbox(), email);
+  const messages = (await fetchInbox()).filter(({ to }) => to === email);
+  const code = findLoginCode(messages, email);
   const wrongCode = code === '482913' ? '482 914' : '482 913';
   await page.getByLabel(t('signIn.codeLabel')).fill(wrongCode);
   await phone.waitForText(t('errors.wrongCode'));
   await phone.captureScreen('sign-in-code-refused');
+
+  await page.goto('about:blank');
+  await page.setContent(messages[0].html);
+  await phone.captureScreen('sign-in-email');
 }
