@@ -34,7 +34,7 @@ export type Insets = Record<'top' | 'right' | 'bottom' | 'left', number>;
 export interface Viewport extends MapCamera, Size {}
 
 /** Insets that cover a small map must not zoom it out to the whole world. */
-const MIN_FIT_SHARE = 0.25;
+const MIN_FIT_SHARE = 0.1;
 
 export function createInsets(insetPt: number): Insets {
   return { top: insetPt, right: insetPt, bottom: insetPt, left: insetPt };

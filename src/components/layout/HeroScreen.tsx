@@ -9,7 +9,7 @@ import { ScreenFooter } from './ScreenFooter';
 /** The sheet covers this much of the hero, so credits need it as their inset. */
 export const HERO_OVERLAP = RADII.sheet;
 /** Below the floating header. Fits two map markers above each other. */
-const MIN_UNCOVERED_HERO_HEIGHT = 128;
+const MIN_UNCOVERED_HERO_HEIGHT = 144;
 const BACKDROP_FADE_DISTANCE = 40;
 
 interface HeroScreenProps {
@@ -36,7 +36,10 @@ export function HeroScreen({
   footer,
   children,
 }: HeroScreenProps): ReactElement {
-  const background = { backgroundColor: usePalette().background };
+  const palette = usePalette();
+  const background = { backgroundColor: palette.background };
+  // A map's land has almost the colour of the sheet.
+  const shadow = { boxShadow: `0 -2px 8px ${palette.shadow}` };
   const insets = useSafeAreaInsets();
   const [scrollY] = useState(() => new Animated.Value(0));
   const isHeroFlexible = heroHeight === undefined;
@@ -63,6 +66,7 @@ export function HeroScreen({
         style={[
           styles.sheet,
           background,
+          Boolean(hero) && shadow,
           !isHeroFlexible && styles.grow,
           isScrollable ? { paddingBottom } : styles.fill,
         ]}

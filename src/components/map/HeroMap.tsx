@@ -7,14 +7,9 @@ import { StaticMap } from './StaticMap';
 /** A `StaticMap` whose content clears the buttons and the sheet of a `HeroScreen`. */
 export function HeroMap(props: ComponentProps<typeof StaticMap>): ReactElement {
   const insets = useSafeAreaInsets();
-  // The map's own padding clears half of the header. A map that follows the
-  // user needs that padding for markers that drift between two fits.
-  const headerInset = props.userPosition
-    ? FLOATING_HEADER_HEIGHT
-    : FLOATING_HEADER_HEIGHT / 2;
   return (
     <StaticMap
-      topInset={insets.top + headerInset}
+      topInset={insets.top + FLOATING_HEADER_HEIGHT}
       bottomInset={HERO_OVERLAP}
       {...props}
     />

@@ -7,6 +7,9 @@ import { usePalette } from '../../theme/usePalette';
 import { Touchable } from '../controls/Touchable';
 import { Typography } from '../Typography';
 
+/** The visible pill and the gap below it. */
+export const ATTRIBUTION_HEIGHT = 28;
+
 interface MapAttributionProps {
   /** The height of whatever covers the map's bottom edge. */
   bottomInset: number;

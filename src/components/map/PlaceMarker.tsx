@@ -16,7 +16,7 @@ function isNumberDisc({ stopNumber, stopStyle }: MapPlace): boolean {
   return stopNumber !== undefined && stopStyle !== 'photoBadge';
 }
 
-function getDiameterPt(mapPlace: MapPlace): number {
+export function getPlaceMarkerDiameterPt(mapPlace: MapPlace): number {
   const { place, isHighlighted, stopStyle } = mapPlace;
   if (isNumberDisc(mapPlace) && stopStyle === 'smallDisc' && !isHighlighted) {
     return SMALL_DISC_DIAMETER_PT;
@@ -31,25 +31,30 @@ function getDiameterPt(mapPlace: MapPlace): number {
 }
 
 export function getPlaceMarkerSizePt(mapPlace: MapPlace): number {
-  return Math.max(MIN_TOUCH_SIZE, getDiameterPt(mapPlace) + 2 * MARGIN_PT);
+  return Math.max(
+    MIN_TOUCH_SIZE,
+    getPlaceMarkerDiameterPt(mapPlace) + 2 * MARGIN_PT,
+  );
 }
 
 export function PlaceMarker(mapPlace: MapPlace): ReactElement {
   const { place, isHighlighted, isPlayed, isSaved, stopNumber, stopStyle } =
     mapPlace;
-  const hasPhoto = !isNumberDisc(mapPlace);
+  const hasThumbnail = !isNumberDisc(mapPlace);
   const numberVariant = stopStyle === 'smallDisc' ? 'tab' : 'label';
-  const diameterPt = getDiameterPt(mapPlace);
+  const diameterPt = getPlaceMarkerDiameterPt(mapPlace);
+  // A category tile has almost the colour of a park.
+  const ringColor = hasThumbnail && !place.photoUrl ? 'onSecondary' : 'surface';
   const ringWidthPt = diameterPt > 40 ? 3 : 2;
   return (
     <MarkerFrame sizePt={getPlaceMarkerSizePt(mapPlace)}>
       <MarkerDisc
         diameterPt={diameterPt}
-        color={hasPhoto ? 'surface' : 'text'}
-        ringColor={isHighlighted ? 'accent' : 'surface'}
+        color={hasThumbnail ? 'surface' : 'text'}
+        ringColor={isHighlighted ? 'accent' : ringColor}
         ringWidthPt={ringWidthPt}
       >
-        {hasPhoto ? (
+        {hasThumbnail ? (
           <PlaceThumbnail
             place={place}
             size={diameterPt - 2 * ringWidthPt}
@@ -65,7 +70,7 @@ export function PlaceMarker(mapPlace: MapPlace): ReactElement {
           </Typography>
         )}
       </MarkerDisc>
-      {hasPhoto && stopNumber !== undefined && (
+      {hasThumbnail && stopNumber !== undefined && (
         <View style={styles.stopBadge}>
           <MarkerDisc diameterPt={SMALL_DISC_DIAMETER_PT} color="text">
             <Typography variant="tab" color="surface" maxScale={1}>

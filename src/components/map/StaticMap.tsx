@@ -8,13 +8,14 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MapAttribution } from './MapAttribution';
+import { ATTRIBUTION_HEIGHT, MapAttribution } from './MapAttribution';
 import type { MapContent } from './mapContent';
 import { MapSurface } from './MapSurface';
 import { MarkerLayer } from './MarkerLayer';
+import { getPlaceMarkerDiameterPt } from './PlaceMarker';
 import { ShapeLayer } from './ShapeLayer';
 import { TileLayer } from './TileLayer';
-import { useFittedViewport } from './useFittedViewport';
+import { isInsideInsets, useFittedViewport } from './useFittedViewport';
 import { useMapOverlays } from './useMapOverlays';
 
 interface StaticMapProps extends MapContent {
@@ -38,8 +39,20 @@ interface StaticMapProps extends MapContent {
  * more detail, and stays below 16, where street names start.
  */
 const VARIANTS = {
-  full: { paddingPt: 44, lineWidthPt: 5, maxZoom: 17, tileZoomOffset: 0 },
-  thumbnail: { paddingPt: 8, lineWidthPt: 3, maxZoom: 15, tileZoomOffset: 1 },
+  full: {
+    minPaddingPt: 14,
+    attributionHeight: ATTRIBUTION_HEIGHT,
+    lineWidthPt: 5,
+    maxZoom: 17,
+    tileZoomOffset: 0,
+  },
+  thumbnail: {
+    minPaddingPt: 3,
+    attributionHeight: 0,
+    lineWidthPt: 3,
+    maxZoom: 15,
+    tileZoomOffset: 1,
+  },
 };
 
 function listPositions({
@@ -97,22 +110,41 @@ function FittedLayers({
   bottomInset = 0,
   variant = 'full',
   outlinedPlace,
+  places = [],
   ...content
 }: FittedLayersProps): ReactElement {
-  const { paddingPt, lineWidthPt, maxZoom, tileZoomOffset } = VARIANTS[variant];
+  const {
+    minPaddingPt,
+    attributionHeight,
+    lineWidthPt,
+    maxZoom,
+    tileZoomOffset,
+  } = VARIANTS[variant];
+  const paddingPt = Math.max(
+    minPaddingPt,
+    ...places.map((mapPlace) => getPlaceMarkerDiameterPt(mapPlace) / 2),
+  );
+  const insets = {
+    top: paddingPt + topInset,
+    right: paddingPt,
+    bottom: paddingPt + attributionHeight + bottomInset,
+    left: paddingPt,
+  };
   const viewport = useFittedViewport({
     positions,
     size,
-    insets: {
-      top: paddingPt + topInset,
-      right: paddingPt,
-      bottom: paddingPt + bottomInset,
-      left: paddingPt,
-    },
+    insets,
     maxZoom,
     isSteady: content.userPosition !== undefined,
   });
-  const { markers, lines } = useMapOverlays(content, viewport.zoom);
+  // Without gestures, a marker under a button or on an edge would stay there.
+  const uncoveredPlaces = places.filter(({ place }) =>
+    isInsideInsets(place, viewport, insets),
+  );
+  const { markers, lines } = useMapOverlays(
+    { ...content, places: uncoveredPlaces },
+    viewport.zoom,
+  );
   return (
     <>
       <TileLayer

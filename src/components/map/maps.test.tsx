@@ -61,6 +61,23 @@ describe('StaticMap', () => {
     expect(listTiles()).not.toEqual(initialTiles);
   });
 
+  test.each([
+    ['shows a marker below its top inset', 0, 1],
+    ['omits a marker that its top inset covers', 100, 0],
+  ])('%s', async (_title, northM, expectedCount) => {
+    const position = addOffset(place, { eastM: 0, northM });
+
+    await renderMap(
+      <StaticMap
+        topInset={100}
+        focusPositions={[place]}
+        places={[{ place: { ...place, ...position } }]}
+      />,
+    );
+
+    expect(screen.queryAllByLabelText(place.name)).toHaveLength(expectedCount);
+  });
+
   test('requests a failed tile again after a delay', async () => {
     const { clock } = await renderMap(buildWalkMap(0));
     fireEvent(screen.getAllByTestId('map-tile')[0], 'error');

@@ -18,11 +18,23 @@ interface FitOptions {
   isSteady: boolean;
 }
 
-/** How far a position may move into the insets before the map follows it. */
-const INSET_TOLERANCE_PT = 20;
+/** The share of the area inside the insets that a fit leaves free at each edge. */
+const MARGIN_SHARE = 0.08;
 const ZOOM_TOLERANCE = 0.75;
 
-function isVisible(
+/** Positions can move through the margins before the map follows them. */
+function addMargins({ top, right, bottom, left }: Insets, size: Size): Insets {
+  const horizontalPt = (size.width - left - right) * MARGIN_SHARE;
+  const verticalPt = (size.height - top - bottom) * MARGIN_SHARE;
+  return {
+    top: top + verticalPt,
+    right: right + horizontalPt,
+    bottom: bottom + verticalPt,
+    left: left + horizontalPt,
+  };
+}
+
+export function isInsideInsets(
   position: Position,
   viewport: Viewport,
   insets: Insets,
@@ -34,7 +46,7 @@ function isVisible(
     insets.right - (viewport.width - x),
     insets.bottom - (viewport.height - y),
   );
-  return overlapPt <= INSET_TOLERANCE_PT;
+  return overlapPt <= 0;
 }
 
 export function useFittedViewport({
@@ -44,14 +56,19 @@ export function useFittedViewport({
   maxZoom,
   isSteady,
 }: FitOptions): Viewport {
-  const fitted = fitViewport(positions, size, insets, maxZoom);
+  const fitted = fitViewport(
+    positions,
+    size,
+    addMargins(insets, size),
+    maxZoom,
+  );
   const [previous, setPrevious] = useState(fitted);
   const isPreviousAdequate =
     isSteady &&
     previous.width === size.width &&
     previous.height === size.height &&
     fitted.zoom - previous.zoom < ZOOM_TOLERANCE &&
-    positions.every((position) => isVisible(position, previous, insets));
+    positions.every((position) => isInsideInsets(position, previous, insets));
   if (
     isPreviousAdequate ||
     JSON.stringify(fitted) === JSON.stringify(previous)

@@ -6,6 +6,7 @@ import { useVisibleValue } from '../../hooks/useVisibleValue';
 import type { Stores } from '../../stores/createStores';
 import { mergePlaces } from '../../walk/candidates';
 import { HeroMap } from '../map/HeroMap';
+import { movePlaceTowardsPath } from '../map/movePlaceTowardsPath';
 
 /** The `hero` of a walk in progress, fitted to the user and the next place. */
 export const WalkMap = observer(function WalkMap() {
@@ -23,7 +24,9 @@ function getMapProps({
 }: Stores): ComponentProps<typeof HeroMap> {
   const { position } = location;
   const { route, stops } = routeProgress;
-  const nextPlace = guide.nextPlace?.place;
+  const nextPlace =
+    guide.nextPlace &&
+    movePlaceTowardsPath(guide.nextPlace.place, position ? [position] : []);
   const focusPositions = [position, nextPlace].filter(
     (focusPosition) => focusPosition !== undefined,
   );

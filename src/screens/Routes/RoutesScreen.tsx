@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { SkeletonList } from '../../components/feedback/SkeletonList';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { ThumbnailAttribution } from '../../components/map/ThumbnailAttribution';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/tokens';
@@ -31,6 +32,7 @@ export const RoutesScreen = observer(function RoutesScreen() {
           showsVerticalScrollIndicator={false}
           contentContainerStyle={styles.content}
           ListHeaderComponent={CreateRouteButtons}
+          ListFooterComponent={ThumbnailAttribution}
           renderItem={({ item }) => <RouteCard route={item} />}
         />
       </TabScreen>

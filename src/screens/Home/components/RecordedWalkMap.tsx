@@ -1,6 +1,7 @@
 import { decodePath, type WalkSession } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { HeroMap } from '../../../components/map/HeroMap';
+import { movePlaceTowardsPath } from '../../../components/map/movePlaceTowardsPath';
 import { CategoryTile } from '../../../components/place/CategoryTile';
 import { useStores } from '../../../hooks/useStores';
 
@@ -16,7 +17,10 @@ export const RecordedWalkMap = observer(function RecordedWalkMap({
   }
   return (
     <HeroMap
-      places={places.map((place) => ({ place, isPlayed: true }))}
+      places={places.map((place) => ({
+        place: movePlaceTowardsPath(place, path),
+        isPlayed: true,
+      }))}
       lines={[{ path }]}
     />
   );

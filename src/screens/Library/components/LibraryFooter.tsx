@@ -1,10 +1,9 @@
-import { MAP_ATTRIBUTIONS } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
-import { Typography } from '../../../components/Typography';
+import { ThumbnailAttribution } from '../../../components/map/ThumbnailAttribution';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
 import type { LibrarySection } from '../libraryItems';
@@ -23,9 +22,7 @@ export const LibraryFooter = observer(function LibraryFooter({
   }
   return (
     <View style={styles.footer}>
-      <Typography variant="credit" color="textMuted" isCentered>
-        {MAP_ATTRIBUTIONS.map(({ notice }) => notice).join(' ')}
-      </Typography>
+      <ThumbnailAttribution />
       {section === 'walks' && hasMoreWalks && (
         <>
           {loadMoreErrorCode && (
@@ -47,5 +44,5 @@ export const LibraryFooter = observer(function LibraryFooter({
 });
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.md, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.md },
 });

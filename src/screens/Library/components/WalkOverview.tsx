@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/lists/Card';
+import { movePlaceTowardsPath } from '../../../components/map/movePlaceTowardsPath';
 import { StaticMap } from '../../../components/map/StaticMap';
 import { WalkFigures } from '../../../components/WalkFigures';
 import { useStores } from '../../../hooks/useStores';
@@ -20,7 +21,9 @@ export const WalkOverview = observer(function WalkOverview({
       {(path.length > 0 || places.length > 0) && (
         <StaticMap
           label={t('library.walk.map')}
-          places={places.map((place) => ({ place }))}
+          places={places.map((place) => ({
+            place: movePlaceTowardsPath(place, path),
+          }))}
           lines={[{ path }]}
           style={styles.map}
         />
