@@ -21,7 +21,7 @@ const en = {
   shortWalkTitle: 'A short stroll',
   shortWalkDescription:
     'This walk stayed close to its start and end. We keep those private, so there’s no route to show.',
-  noEpisodes: 'No stories were told on this part of the walk.',
+  noEpisodes: 'There are no stories to show for this part of the walk.',
   licenseNotice:
     'Texts are adapted from Wikipedia, Wikivoyage, Wikidata and OpenStreetMap, and may be reused under CC BY-SA 4.0. Map data © OpenStreetMap contributors. Photos are credited individually.',
   missingTitle: 'This walk isn’t shared',
@@ -52,7 +52,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     shortWalkTitle: 'En liten rusletur',
     shortWalkDescription:
       'Denne turen holdt seg nær start og slutt. Dem holder vi private, så det er ingen rute å vise.',
-    noEpisodes: 'Ingen historier ble fortalt på denne delen av turen.',
+    noEpisodes: 'Det er ingen historier å vise for denne delen av turen.',
     licenseNotice:
       'Tekstene er bearbeidet fra Wikipedia, Wikivoyage, Wikidata og OpenStreetMap og kan gjenbrukes under CC BY-SA 4.0. Kartdata © OpenStreetMap-bidragsytere. Bildene er kreditert hver for seg.',
     missingTitle: 'Denne turen er ikke delt',
@@ -80,7 +80,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     shortWalkTitle: 'Eine kleine Runde',
     shortWalkDescription:
       'Dieser Spaziergang verlief nah an Start und Ziel. Beides bleibt privat, deshalb ist keine Strecke zu sehen.',
-    noEpisodes: 'Auf diesem Teil des Weges wurde keine Geschichte erzählt.',
+    noEpisodes: 'Zu diesem Teil des Weges sind keine Geschichten zu sehen.',
     licenseNotice:
       'Die Texte beruhen auf Wikipedia, Wikivoyage, Wikidata und OpenStreetMap und dürfen unter CC BY-SA 4.0 weiterverwendet werden. Kartendaten © OpenStreetMap-Mitwirkende. Bildnachweise stehen bei den Fotos.',
     missingTitle: 'Dieser Spaziergang wird nicht geteilt',
@@ -108,8 +108,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     shortWalkTitle: 'Un petit tour',
     shortWalkDescription:
       'Cette balade est restée près de son départ et de son arrivée. Comme ils restent privés, il n’y a pas de parcours à afficher.',
-    noEpisodes:
-      'Aucune histoire n’a été racontée sur cette partie de la balade.',
+    noEpisodes: 'Aucune histoire à afficher pour cette partie de la balade.',
     licenseNotice:
       'Les textes sont adaptés de Wikipédia, Wikivoyage, Wikidata et OpenStreetMap, et réutilisables sous licence CC BY-SA 4.0. Données cartographiques © les contributeurs d’OpenStreetMap. Chaque photo est créditée.',
     missingTitle: 'Cette balade n’est pas partagée',
@@ -137,7 +136,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     shortWalkTitle: 'Una vuelta corta',
     shortWalkDescription:
       'Este paseo no se alejó de su inicio ni de su final. Como son privados, no hay recorrido que mostrar.',
-    noEpisodes: 'En esta parte del paseo no se contó ninguna historia.',
+    noEpisodes: 'No hay historias que mostrar en esta parte del paseo.',
     licenseNotice:
       'Los textos están adaptados de Wikipedia, Wikiviajes, Wikidata y OpenStreetMap, y pueden reutilizarse con la licencia CC BY-SA 4.0. Datos del mapa © colaboradores de OpenStreetMap. Cada foto indica su autoría.',
     missingTitle: 'Este paseo no está compartido',
