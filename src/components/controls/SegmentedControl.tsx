@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  /** Limits the labels' text scale. */
+  maxScale?: number;
   onChange(value: Value): void;
 }
 
@@ -21,9 +23,14 @@ export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
+  maxScale,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
+  const selectedStyle = {
+    ...getFloatingStyle(palette),
+    backgroundColor: palette.surfaceSelected,
+  };
   return (
     <View
       role="radiogroup"
@@ -40,13 +47,12 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View
-              style={[styles.segment, isSelected && getFloatingStyle(palette)]}
-            >
+            <View style={[styles.segment, isSelected && selectedStyle]}>
               <Typography
                 variant="label"
                 color={isSelected ? 'text' : 'textMuted'}
                 isCentered
+                maxScale={maxScale}
               >
                 {option.label}
               </Typography>
@@ -67,13 +73,15 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     maxWidth: '100%',
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     padding: SEGMENT_INSET,
   },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.control - SEGMENT_INSET,
     borderWidth: 1,
     borderColor: 'transparent',

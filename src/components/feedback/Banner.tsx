@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { TONES } from '../../theme/surfaces';
+import { useTextScale } from '../../theme/textScale';
 import { RADII, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { PillButton } from '../controls/Chip';
@@ -13,6 +14,9 @@ const DEFAULT_ICONS = {
   accentSoft: 'alert-outline',
   danger: 'alert-circle-outline',
 } as const;
+
+/** With less width for the message, at scale 1, the action moves below it. */
+const MIN_MESSAGE_WIDTH = 210;
 
 interface BannerProps {
   message: string;
@@ -30,10 +34,11 @@ export function Banner({
 }: BannerProps): ReactElement {
   const palette = usePalette();
   const { background, foreground } = TONES[tone];
+  const messageWidth = MIN_MESSAGE_WIDTH * useTextScale();
   useAnnouncement(message);
   return (
     <View style={[styles.banner, { backgroundColor: palette[background] }]}>
-      <View style={styles.row}>
+      <View style={[styles.row, { flexBasis: messageWidth }]}>
         <Icon name={icon} size={22} color={foreground} />
         <Typography
           role="alert"
@@ -54,8 +59,22 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: SPACING.md, borderRadius: RADII.control },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   message: { flex: 1 },
-  action: { alignItems: 'flex-end', marginBottom: -SPACING.xs },
+  action: { maxWidth: '100%', marginVertical: -SPACING.xs },
 });

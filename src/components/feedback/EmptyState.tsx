@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     padding: SPACING.sm,
   },
-  small: { gap: SPACING.md, paddingHorizontal: 0 },
+  small: { gap: SPACING.lg, paddingHorizontal: 0 },
   title: { paddingHorizontal: SCREEN_MARGIN },
   text: { gap: SPACING.sm },
   actions: { gap: SPACING.md },

@@ -7,7 +7,7 @@ interface ScreenTitleProps {
   title: string;
   subtitle?: ReactNode;
   /** Tabs use `display`. */
-  variant?: 'display' | 'title';
+  variant?: 'display' | 'title' | 'heading';
 }
 
 export function ScreenTitle({

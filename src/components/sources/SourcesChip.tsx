@@ -23,7 +23,7 @@ export function SourcesChip({
     <>
       <Chip
         tone={tone}
-        icon="book-open-variant"
+        icon="book-open-variant-outline"
         label={joinDetails(t('common.sources'), String(citedSources.length))}
         onPress={() => setIsSheetVisible(true)}
       />

@@ -126,8 +126,8 @@ export const homeMessages = defineMessages({
     search: 'Ort suchen',
     locating: 'Standort wird gesucht\u00a0…',
     morePlaces_zero: 'Sieh dich um',
-    morePlaces_one: '{{count}} weiterer Ort in der Nähe',
-    morePlaces_other: '{{count}} weitere Orte in der Nähe',
+    morePlaces_one: '{{count}} weiterer Ort',
+    morePlaces_other: '{{count}} weitere Orte',
     nothingNearby: 'Nichts im Umkreis von {{distance}}',
     unknownArea: 'Eine ruhige Ecke',
     nothingNearbyHint:

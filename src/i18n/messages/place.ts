@@ -49,7 +49,7 @@ export const placeMessages = defineMessages({
     around: 'In der Umgebung',
     aroundFailed: 'Die Orte in der Umgebung ließen sich nicht laden.',
     showOnMap: 'Auf der Karte zeigen',
-    suggestRoute: 'Route ab hier vorschlagen',
+    suggestRoute: 'Route ab hier planen',
   },
   fr: {
     save: 'Enregistrer',

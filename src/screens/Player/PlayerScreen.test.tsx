@@ -70,7 +70,7 @@ describe('during a narration', () => {
     const app = await renderWalk(createServices());
 
     await app.pressButton('Speed 1×');
-    fireEvent.press(screen.getByRole('radio', { name: '1.25×' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'Fast · 1.25×' }));
     await app.advanceSeconds(0);
 
     expect(app.preferences.values.playbackRate).toBe(1.25);

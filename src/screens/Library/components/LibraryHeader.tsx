@@ -10,6 +10,9 @@ import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
 import { LIBRARY_SECTIONS, type LibrarySection } from '../libraryItems';
 
+/** The three German labels must fit in one row on a 360 pt screen. */
+const MAX_SECTION_LABEL_SCALE = 1.15;
+
 interface LibraryHeaderProps {
   section: LibrarySection;
   onSelectSection(section: LibrarySection): void;
@@ -35,6 +38,7 @@ export const LibraryHeader = observer(function LibraryHeader({
           label: t(`library.sections.${value}`),
         }))}
         value={section}
+        maxScale={MAX_SECTION_LABEL_SCALE}
         onChange={onSelectSection}
       />
       {section === 'downloads' && downloads.items.length > 0 && (

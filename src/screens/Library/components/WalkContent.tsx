@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { SkeletonText } from '../../../components/feedback/SkeletonText';
-import { ScreenTitle } from '../../../components/layout/ScreenTitle';
+import { NameTitle } from '../../../components/layout/NameTitle';
 import { Card } from '../../../components/lists/Card';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRequest } from '../../../hooks/useRequest';
@@ -68,7 +68,7 @@ export const WalkContent = observer(function WalkContent({
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ScreenTitle
+          <NameTitle
             title={walk.title ?? t('sync.untitledWalk')}
             subtitle={formatDateTime(walk.startedAt)}
           />

@@ -20,7 +20,11 @@ export const PlaceActions = observer(function PlaceActions({
   const { savedPlaces } = useStores();
   const [isRouteSheetVisible, setIsRouteSheetVisible] = useState(false);
   const isSaved = savedPlaces.isSaved(place.id);
-  const tileProps = { isFilled: true, isInline: isStacked, style: styles.tile };
+  const tileProps = {
+    isFilled: true,
+    isInline: isStacked,
+    style: !isStacked && styles.tile,
+  };
   return (
     <View style={isStacked ? styles.column : styles.row}>
       <IconAction
@@ -40,6 +44,7 @@ export const PlaceActions = observer(function PlaceActions({
         icon="map-marker-plus-outline"
         label={t('place.addToRoute')}
         onPress={() => setIsRouteSheetVisible(true)}
+        style={!isStacked && [styles.tile, styles.wrappingTile]}
       />
       <AddToRouteSheet
         place={place}
@@ -51,7 +56,8 @@ export const PlaceActions = observer(function PlaceActions({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   column: { gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '30%' },
+  tile: { flexGrow: 1, minWidth: '30%', justifyContent: 'flex-start' },
+  wrappingTile: { flexShrink: 1 },
 });

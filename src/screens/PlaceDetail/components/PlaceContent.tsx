@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { SkeletonText } from '../../../components/feedback/SkeletonText';
-import { ScreenTitle } from '../../../components/layout/ScreenTitle';
+import { NameTitle } from '../../../components/layout/NameTitle';
 import { Section } from '../../../components/layout/Section';
 import { useWalkTexts } from '../../../components/player/useWalkTexts';
 import { SourceList } from '../../../components/sources/SourceList';
@@ -88,7 +88,7 @@ const PlaceTitle = observer(function PlaceTitle({ place }: { place: Place }) {
   const { formatDirection } = useWalkTexts();
   const distanceM = useStores().location.getDistanceM(place);
   return (
-    <ScreenTitle
+    <NameTitle
       title={place.name}
       subtitle={joinDetails(
         place.localizedType,

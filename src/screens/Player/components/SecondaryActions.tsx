@@ -12,8 +12,16 @@ import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRootStore, useStores } from '../../../hooks/useStores';
+import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme/tokens';
 import { useDisplayedNarration } from '../useDisplayedNarration';
+
+const SPEED_NAMES = {
+  0.75: 'slow',
+  1: 'normal',
+  1.25: 'fast',
+  1.5: 'veryFast',
+} as const;
 
 type Appearance = Pick<IconActionProps, 'isFilled' | 'style'>;
 
@@ -132,7 +140,10 @@ const SpeedAction = observer(function SpeedAction(appearance: Appearance) {
         title={t('player.speedTitle')}
         options={PLAYBACK_RATES.map((rate) => ({
           value: rate,
-          label: formatRate(rate),
+          label: joinDetails(
+            t(`player.speeds.${SPEED_NAMES[rate]}`),
+            formatRate(rate),
+          ),
         }))}
         value={playbackRate}
         onChange={(rate) =>
@@ -148,5 +159,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   action: { flexGrow: 1, flexShrink: 1, minWidth: '24%' },
   tiles: { flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '48%' },
+  tile: { flexGrow: 1, minWidth: '48.5%' },
 });

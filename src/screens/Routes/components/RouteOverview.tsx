@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { PillButton } from '../../../components/controls/Chip';
 import { HeroScreen } from '../../../components/layout/HeroScreen';
-import { ScreenTitle } from '../../../components/layout/ScreenTitle';
+import { NameTitle } from '../../../components/layout/NameTitle';
 import { HeroMap } from '../../../components/map/HeroMap';
 import { Typography } from '../../../components/Typography';
 import { useRouteTexts } from '../../../hooks/useRouteTexts';
@@ -61,7 +61,7 @@ export const RouteOverview = observer(function RouteOverview({
       footer={footer}
     >
       {status}
-      <ScreenTitle title={name} subtitle={formatRouteFigures(geometry)} />
+      <NameTitle title={name} subtitle={formatRouteFigures(geometry)} />
       {notice}
       <StopList {...routeProps} />
       {geometry.isApproximate && (

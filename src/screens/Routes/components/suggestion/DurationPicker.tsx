@@ -10,11 +10,14 @@ import { SegmentedControl } from '../../../../components/controls/SegmentedContr
 import { Card } from '../../../../components/lists/Card';
 import { Typography } from '../../../../components/Typography';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useTextScale } from '../../../../theme/textScale';
 import { MIN_TOUCH_SIZE } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
 
 const STEP_MINUTES = 15;
 const PRESET_DURATIONS_MINUTES = [30, 60, 120, 180, 240];
+/** Only three enlarged labels fit in one row. */
+const LARGE_TEXT_PRESET_DURATIONS_MINUTES = [60, 120, 240];
 
 interface DurationPickerProps {
   durationMinutes: number;
@@ -28,6 +31,10 @@ export function DurationPicker({
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const palette = usePalette();
+  const presets =
+    useTextScale() > 1
+      ? LARGE_TEXT_PRESET_DURATIONS_MINUTES
+      : PRESET_DURATIONS_MINUTES;
   return (
     <Card isPadded>
       <View>
@@ -57,7 +64,7 @@ export function DurationPicker({
       />
       <SegmentedControl
         label={t('routes.suggest.durationTitle')}
-        options={PRESET_DURATIONS_MINUTES.map((value) => ({
+        options={presets.map((value) => ({
           value,
           label: formatDuration(value),
         }))}
