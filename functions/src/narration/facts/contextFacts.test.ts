@@ -96,3 +96,19 @@ test('gives no distance to a park without an outline', () => {
     listFactTexts('neighbors', { map: buildMapFacts({}, { neighbors }) }),
   ).toEqual([]);
 });
+
+test('omits a neighbor that is the street of the place', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('Mill-Square – Peace Esplanade', 'square'),
+      distanceM: 84,
+      bearingDeg: 0,
+    },
+  ];
+
+  expect(
+    listFactTexts('neighbors', {
+      map: buildMapFacts({}, { neighbors, street: 'Mill Square' }),
+    }),
+  ).toEqual([]);
+});

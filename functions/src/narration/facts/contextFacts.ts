@@ -9,6 +9,7 @@ import { cleanName } from '../names/cleanName';
 import { findNameNoun } from '../names/findNameNoun';
 import { isType } from '../names/isType';
 import { selectVariant } from '../selectVariant';
+import { hasNumber } from '../text/words';
 import type { FactSentence } from './factSentence';
 import { describePlace, findSpokenName, type FactContext } from './renderFact';
 import { getTypeNoun } from './typeNouns';
@@ -31,7 +32,7 @@ const LARGE_TYPES: PlaceType[] = ['island', 'park', 'garden', 'cemetery'];
 /** Excludes `A-5`, and a foreign name whose number the voice would translate. */
 function isSpeakableStreet(name: string, language: Language): boolean {
   const isForeign = (findNameNoun(name)?.language ?? language) !== language;
-  return /\p{L}{3}/u.test(name) && !(isForeign && /\d|\b[IVX]+\b/.test(name));
+  return /\p{L}{3}/u.test(name) && !(isForeign && hasNumber(name));
 }
 
 export function describeLocation({
@@ -109,6 +110,10 @@ function sortByVariety(neighbors: readonly MapNeighbor[]): MapNeighbor[] {
   return [...new Set([...variedNeighbors, ...neighbors])];
 }
 
+function getNameKey(name = ''): string {
+  return normalizeText(cleanName(name) ?? name);
+}
+
 export function describeNeighbors({
   sources: { map, place, language },
   templates,
@@ -118,13 +123,13 @@ export function describeNeighbors({
     return [];
   }
   const names = [place, ...map.neighbors.map((neighbor) => neighbor.place)].map(
-    ({ name }) => normalizeText(name),
+    ({ name }) => getNameKey(name),
   );
   const neighbors = map.neighbors
     .filter(
       (neighbor, index) =>
         neighbor.distanceM >= MIN_NEIGHBOR_DISTANCE_M &&
-        names[index + 1] !== normalizeText(map.street ?? '') &&
+        names[index + 1] !== getNameKey(map.street) &&
         names.indexOf(names[index + 1]) === index + 1 &&
         !names[0].includes(names[index + 1]) &&
         !maySurround(neighbor.place, language) &&

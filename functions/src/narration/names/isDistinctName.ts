@@ -1,5 +1,5 @@
 import { normalizeText } from '@hereabouts/contracts';
-import { listWords } from '../text/words';
+import { hasNumber, listWords } from '../text/words';
 
 /** Excludes identifiers such as `oldMill`, and lists. */
 const SINGLE_NAME = /^\p{Lu}[^,]*$/u;
@@ -28,6 +28,7 @@ export function isDistinctName(otherName: string, name: string): boolean {
   const newWords = words.filter((word) => !includesSimilarWord(name, word));
   return (
     SINGLE_NAME.test(otherName) &&
+    !hasNumber(otherName) &&
     !DESCRIPTION_START.test(otherName) &&
     !normalizeText(otherName).includes(normalizeText(name)) &&
     newWords.length >= Math.max(1, words.length / 2)

@@ -25,6 +25,6 @@ export const germanNameNouns: [Gender, RegExp][] = [
     createPrefixPattern(`*museum, *haus, *gebäude, *schloss, *kloster, *theater,
     *denkmal, *ehrenmal, *mahnmal, *grabmal, *standbild, *forum, *zentrum,
     *stadion, *kreuz, *ufer, *viertel, tor, *stadttor, *palais, *kabinett,
-    *gefängnis, mausoleum, planetarium, *hochwasser`),
+    *gefängnis, *arium, *orium, *eum, *hochwasser`),
   ],
 ];

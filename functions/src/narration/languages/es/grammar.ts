@@ -96,7 +96,7 @@ function formatUnit({ unit, value }: SinglePeriod): string {
 /** The complement of `data`. */
 export function formatPeriod(period: Period): string {
   if (period.unit === 'range') {
-    return `de entre ${period.startYear} y ${period.endYear}`;
+    return `de los años ${period.startYear} a ${period.endYear}`;
   }
   const { modifier, isBce } = period;
   return [

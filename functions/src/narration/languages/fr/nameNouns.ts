@@ -16,7 +16,8 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     promenade, cité, rotonde, montée, nouvelle, esplanade, rampe, guerre,
     bataille, révolution, libération, résistance, inondation, crue, ancienne,
     petite, vieille, première, seconde, opéra, université, salle, piscine,
-    collégiale, citadelle, caserne, grotte, manufacture, *thèque`),
+    collégiale, citadelle, caserne, grotte, manufacture, *thèque, ambassade,
+    préfecture, conciergerie, orangerie, tombe`),
   ],
   [
     'masculine',
@@ -27,6 +28,6 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     parvis, port, escalier, muséum, espace, casino, donjon, nouveau, quartier,
     traité, ancien, petit, vieux, hôpital, temple, atelier, presbytère,
     laboratoire, immeuble, manoir, prieuré, lavoir, phare, panthéon,
-    observatoire, beffroi, monastère, viaduc, stade`),
+    observatoire, beffroi, monastère, viaduc, stade, tribunal, ministère`),
   ],
 ];
