@@ -128,6 +128,23 @@ describe('a place with an article', () => {
     expect(text.match(/oak portal/g)).toHaveLength(1);
   });
 
+  test('does not announce a list that it then omits', () => {
+    expect(
+      composeArticleText('The mill has three famous parts. One is open daily.'),
+    ).not.toContain('three');
+  });
+
+  test('omits a person whose introduction was dropped', () => {
+    const text = composeArticleText(
+      '== Transport ==',
+      'A ferry was run by the miller Anna Brandt.',
+      '== History ==',
+      'Anna Brandt bought the mill in 1700.',
+    );
+
+    expect(text).not.toContain('Brandt');
+  });
+
   test('claims a record once', () => {
     const text = composeArticleText(
       DETAILS[2],

@@ -64,6 +64,7 @@ export interface Lexicon {
   locationVerb: RegExp;
   /** Says that something is a protected monument. */
   heritagePhrase: RegExp;
+  smallNumber: RegExp;
   storyPhrase: RegExp;
   sightPhrase: RegExp;
   superlative: RegExp;

@@ -18,6 +18,8 @@ export interface MaskedSentence extends ArticleSentence {
 export interface Candidate extends MaskedSentence, SourcedSentence {
   /** Whether it is the sentence that says what the place is. */
   isDefinition: boolean;
+  /** Whether it needs the next sentence to make its point. */
+  isLeadIn: boolean;
   /** The year that it states, or in the past tense the one of its section. */
   year: number | undefined;
   /** An episode has one sentence per topic: `location`, `heritage`, `oldest`. */

@@ -15,7 +15,7 @@ const CONTINUATION_BONUS = 1;
 const REPEATED_PHRASE_PENALTY = 2;
 /** Once an episode is long enough, a sentence below this score is padding. */
 const MIN_OPTIONAL_SCORE = 0.75;
-/** A nearly full episode takes an excerpt for its mean score, not because it fits. */
+/** A nearly full episode takes an excerpt for what it adds, not because it fits. */
 const MIN_EXCERPT_SCORE = 1;
 const NEARLY_FULL_WORD_COUNT = 35;
 /** With more jumps inside its sources, an episode sounds like a list. */
@@ -45,17 +45,23 @@ function countRepeatedPhrases(
     .filter((pair) => candidate.termPairs.includes(pair)).length;
 }
 
+function addsRole(
+  candidate: Candidate,
+  selection: readonly Candidate[],
+): boolean {
+  return candidate.roles.some((role) =>
+    selection.every(
+      ({ roles, isDefinition }) => isDefinition || !roles.includes(role),
+    ),
+  );
+}
+
 export function createExtension(
   candidate: Candidate,
   selection: readonly Candidate[],
 ): Extension {
   const candidates = [...candidate.dependencies, candidate].filter(
     (member) => !selection.includes(member),
-  );
-  const hasNewRole = candidate.roles.some((role) =>
-    selection.every(
-      ({ roles, isDefinition }) => isDefinition || !roles.includes(role),
-    ),
   );
   const hasNewSource = selection.every(
     ({ source }) => source !== candidate.source,
@@ -65,7 +71,7 @@ export function createExtension(
     selection.some((member) => isContinuation(member, candidates[0]));
   const totalScore =
     sumScores(candidates) +
-    (hasNewRole ? NEW_ROLE_BONUS : 0) +
+    (addsRole(candidate, selection) ? NEW_ROLE_BONUS : 0) +
     (hasNewSource ? NEW_SOURCE_BONUS : 0) +
     (continuesSelection ? CONTINUATION_BONUS : 0) -
     countRepeatedPhrases(candidate, selection) * REPEATED_PHRASE_PENALTY;
@@ -96,11 +102,15 @@ export function isWorthAdding(
       (hasRole || candidates.every((candidate) => candidate.score >= 0))
     );
   }
+  const isNearlyFull = remainingWordCount < NEARLY_FULL_WORD_COUNT;
   return (
-    hasRole &&
+    (isNearlyFull
+      ? addsRole(lastCandidate, selection) ||
+        lastCandidate.roles.includes('sight')
+      : hasRole) &&
     countRepeatedPhrases(lastCandidate, selection) === 0 &&
     excerptCount <= MAX_EXCERPT_COUNT &&
     sumScores(candidates) / candidates.length >=
-      (remainingWordCount < NEARLY_FULL_WORD_COUNT ? MIN_EXCERPT_SCORE : 0)
+      (isNearlyFull ? MIN_EXCERPT_SCORE : 0)
   );
 }

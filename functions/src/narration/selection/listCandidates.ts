@@ -6,6 +6,7 @@ import type { Candidate } from './candidate';
 import { createDependencyFinder } from './createDependencyFinder';
 import { findDefinition, findListingDefinition } from './findDefinition';
 import { findYear, listSentenceYears } from './findYear';
+import { isLeadIn } from './isLeadIn';
 import { isNarratable, listUnexplainedAcronyms } from './isNarratable';
 import { maskSentences } from './maskSentences';
 import {
@@ -60,6 +61,7 @@ function listSourceCandidates(
         ...sentence,
         source,
         isDefinition,
+        isLeadIn: isLeadIn(sentences, index, lexicon),
         // A description in the present tense is not part of the chronology.
         year:
           findYear(text) || lexicon.pastVerb.test(text)

@@ -17,7 +17,6 @@ import { statesLocation } from './subjects';
 const SUBJECT_LENGTH = 45;
 /** One date in an introduction is only the founding. */
 const MIN_SUMMARY_EVENT_COUNT = 2;
-const LEAD_IN_WORD_COUNT = 10;
 /** Above these counts, a sentence is hard to follow by ear. */
 const COMFORTABLE_WORD_COUNT = 28;
 const COMFORTABLE_NUMBER_COUNT = 3;
@@ -114,8 +113,6 @@ function listContentWeights(
       roles.includes('sight') ? -1 : -3,
     ],
     [isUndatedDetail && sentenceIndex === 0, -1],
-    // `After the war, changes came` only announces its paragraph.
-    [isUndatedDetail && countWords(text) <= LEAD_IN_WORD_COUNT, -2],
     // The listener is standing there.
     [!isArea && !hasRole && statesLocation(maskedText, lexicon), -3.25],
     [lexicon.lowInterestPhrase.test(text) || /[%€$£]/.test(text), -3.5],

@@ -56,6 +56,11 @@ function findBestExtension(
   return (
     [...pool]
       .filter((candidate) => !selection.includes(candidate))
+      .filter(
+        (candidate) =>
+          !candidate.isLeadIn ||
+          selection.some((member) => isContinuation(candidate, member)),
+      )
       // Bonuses rank the sentences, but do not make up for a dull one.
       .filter(({ score }) => score >= (isTooShort ? Math.min(0, minScore) : 0))
       .map((candidate) => createExtension(candidate, selection))

@@ -20,6 +20,15 @@ function listNameOccurrences(sentence: MaskedSentence): NameOccurrence[] {
     .filter(({ word }) => CAPITALIZED_WORD.test(word));
 }
 
+/** `Emil Hart built it` does not say who he was, as `Emil Hart, a miller,` does. */
+function isBareSubject({
+  sentence,
+  word,
+  previousWord,
+}: NameOccurrence): boolean {
+  return sentence.maskedText.startsWith(`${previousWord} ${word} `);
+}
+
 /**
  * Maps each sentence that calls people by their surnames to the occurrences of
  * their full names. A surname is a capitalized word that first occurs
@@ -53,7 +62,7 @@ export function mapSurnameIntroductions(
     } else if (
       first.sentence !== sentence &&
       isFullName(first) &&
-      !isFullName(occurrence) &&
+      (!isFullName(occurrence) || isBareSubject(occurrence)) &&
       !commonNouns.has(first.word)
     ) {
       introductions.set(sentence, [

@@ -117,6 +117,7 @@ export const germanLexicon: Lexicon = {
     steht auf, steht im, steht in`),
   heritagePhrase: createWordPattern(`denkmalschutz, denkmalliste,
     denkmalgeschützt*`),
+  smallNumber: createWordPattern(`drei, vier, fünf, sechs, mehrere*`),
   storyPhrase: createWordPattern(`erbau*, gebaut, erricht*, gegründet, angelegt,
     entworfen, entstand*, geschaffen, vollendet, eröffnet, *geweiht, enthüllt,
     wiederaufgebaut, zerstört*, brannte, ursprünglich, benannt, auftrag, *krieg,

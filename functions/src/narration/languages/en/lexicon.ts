@@ -120,6 +120,7 @@ export const englishLexicon: Lexicon = {
   heritagePhrase: createWordPattern(`listed as, listed building,
     historic monument, monument historique, national register,
     scheduled monument`),
+  smallNumber: createWordPattern(`three, four, five, six, several`),
   storyPhrase: createWordPattern(`built, rebuilt, founded, erected, constructed,
     commissioned, designed, created, completed, opened, inaugurated, unveiled,
     consecrated, destroyed, burned, burnt, bombed, besieged, originally,

@@ -115,6 +115,7 @@ export const spanishLexicon: Lexicon = {
     está enclavad*`),
   heritagePhrase: createWordPattern(`bien de interés cultural,
     monumento nacional, monumento histórico*`),
+  smallNumber: createWordPattern(`tres, cuatro, cinco, seis, varios, varias`),
   storyPhrase: createWordPattern(`constru*, reconstru*, edificad*, erigi*,
     levantad*, fundad*, fundó, cread*, diseñ*, proyectad*, encarg*, inaugur*,
     consagrad*, destruid*, incendio, bombarde*, original*, guerra, revolución`),

@@ -110,6 +110,7 @@ export const frenchLexicon: Lexicon = {
     est implanté*, est localisé*`),
   heritagePhrase: createWordPattern(`monument historique, monuments historiques,
     site inscrit, site classé`),
+  smallNumber: createWordPattern(`trois, quatre, cinq, six, plusieurs`),
   storyPhrase: createWordPattern(`construit*, reconstruit*, construction, bâti,
     bâtie, édifié*, érigé*, élevé*, fondé*, créé*, conçu*, aménagé*, achevé*,
     inauguré*, consacré*, détruit*, incendi*, bombard*, à l'origine, guerre,

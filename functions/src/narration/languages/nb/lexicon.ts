@@ -106,6 +106,7 @@ export const norwegianLexicon: Lexicon = {
   locationVerb: createWordPattern(`ligger, befinner seg, er beliggende,
     er plassert, står på, står ved`),
   heritagePhrase: createWordPattern(`fredet, freda, fredning*, listeført`),
+  smallNumber: createWordPattern(`tre, fire, fem, seks, flere`),
   storyPhrase: createWordPattern(`bygget, bygd, oppført, reist, grunnlagt,
     anlagt, tegnet, åpnet, innviet, avduket, ferdig, fullført, gjenreist,
     gjenoppbyg*, ødelagt, brant, bombet, opprinnelig, oppkalt, *krig, *krigen,
