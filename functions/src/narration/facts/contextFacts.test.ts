@@ -112,3 +112,28 @@ test('omits a neighbor that is the street of the place', () => {
     }),
   ).toEqual([]);
 });
+
+test('says the type of two similar neighbors once', () => {
+  const neighbors = ['Hôtel Roux', 'Hôtel Blanc'].map((name) => ({
+    place: buildTypedPlace(name, 'mansion'),
+    distanceM: 84,
+    bearingDeg: 0,
+  }));
+
+  expect(
+    listFactTexts('neighbors', { map: buildMapFacts({}, { neighbors }) })
+      .join()
+      .match(/mansion/g),
+  ).toHaveLength(1);
+});
+
+test('omits a district that the street name contains', () => {
+  const map = buildMapFacts(
+    {},
+    { street: 'Wendham Road', district: 'Wendham' },
+  );
+
+  expect(listFactTexts('location', { map })).toEqual([
+    expect.stringMatching(/ Wendham Road\.$/),
+  ]);
+});

@@ -44,25 +44,23 @@ export function describeLocation({
     return [];
   }
   // A numbered district, such as `5th Ward`, would need an article and a case.
-  const areaNames = [map.town, map.district ?? map.tags['addr:suburb']].map(
+  const areaNames = [map.district ?? map.tags['addr:suburb'], map.town].map(
     (name = '') => (/\d/.test(name) ? '' : name),
   );
   const streetName = isSpeakableStreet(map.street ?? '', language)
     ? map.street
     : '';
-  const [, town, district, street] = [place.name, ...areaNames, streetName]
+  const [, street, district, town] = [place.name, streetName, ...areaNames]
     .map((name) => cleanName(name ?? ''))
     .map((name, index, names) =>
-      names.indexOf(name) === index ? name : undefined,
+      names.slice(0, index).some((other) => name && other?.includes(name))
+        ? undefined
+        : name,
     );
-  const isTownNamed = `${place.name} ${district}`.includes(town ?? '');
   // The listener knows which town this is.
-  return street || district || (!isTownNamed && place.category === 'area')
+  return street || district || (town && place.category === 'area')
     ? renderFact('location', templates.location, [
-        {
-          value: { street, district, town: isTownNamed ? undefined : town },
-          source: map.source,
-        },
+        { value: { street, district, town }, source: map.source },
       ])
     : [];
 }
@@ -140,9 +138,12 @@ export function describeNeighbors({
     );
   return sortByVariety(neighbors)
     .slice(0, MAX_NEIGHBOR_COUNT)
-    .flatMap((neighbor, index) => {
+    .flatMap((neighbor, index, selection) => {
+      const isTypeRepeated = [{ place }, ...selection.slice(0, index)].some(
+        (other) => other.place.localizedType === neighbor.place.localizedType,
+      );
       const value = {
-        description: describePlace(neighbor.place, language),
+        description: describePlace(neighbor.place, language, isTypeRepeated),
         distanceM:
           Math.round(neighbor.distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M,
         directionIndex: getDirectionIndex(neighbor),

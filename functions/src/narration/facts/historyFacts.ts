@@ -1,12 +1,11 @@
-import type { PlaceCategory } from '@hereabouts/contracts';
 import { PROPERTIES } from '../../places/itemProperties';
 import type { LinkedSubject, PlaceSources } from '../../places/placeSources';
 import { cleanName } from '../names/cleanName';
 import { findNameNoun } from '../names/findNameNoun';
 import { isDistinctName } from '../names/isDistinctName';
 import type { FactSentence } from './factSentence';
-import { convertTimeToPeriod, parseDateTag } from './parsePeriod';
-import { getExactYear, type Period } from './period';
+import { parseDateTag } from './parsePeriod';
+import { getExactYear } from './period';
 import {
   convertValues,
   joinValues,
@@ -21,13 +20,6 @@ import {
 } from './readValues';
 import type { FactContext } from './renderFact';
 
-/** The date of any other place may be that of an institution or a garden. */
-const STRUCTURE_CATEGORIES: PlaceCategory[] = [
-  'worship',
-  'castle',
-  'ruins',
-  'bridge',
-];
 /** World Heritage Site, and part of one. */
 const WORLD_HERITAGE_IDS = ['Q9259', 'Q43113623'];
 /** Capitalized words and particles. Any other name may be a foreign phrase. */
@@ -102,51 +94,6 @@ export function describeSubject({
     category === 'artwork' ? templates.depiction : templates.dedication,
     names,
   );
-}
-
-export function describeDates({
-  sources,
-  templates,
-  renderFact,
-}: FactContext): FactSentence[] {
-  const readPeriods = (propertyId: string): SourcedValue<Period>[] =>
-    convertValues(
-      readStatements(sources, propertyId, 'time').sort(
-        (first, second) => first.value.year - second.value.year,
-      ),
-      convertTimeToPeriod,
-    );
-  const origins = [
-    ...readPeriods(PROPERTIES.inception),
-    ...convertValues(
-      readTags(
-        sources,
-        'start_date',
-        'year_of_construction',
-        'construction_date',
-      ),
-      parseDateTag,
-    ),
-  ].slice(0, 1);
-  const ranges = convertValues(origins, (period) =>
-    period.unit === 'range' ? period : undefined,
-  );
-  const openingYears = convertValues(
-    readPeriods(PROPERTIES.officialOpening),
-    getExactYear,
-  ).filter(({ value }) => value !== getExactYear(origins[0]?.value));
-  const recordYears =
-    origins.length === 0
-      ? convertValues(readPeriods(PROPERTIES.earliestRecord), getExactYear)
-      : [];
-  return [
-    ...(ranges.length > 0 &&
-    STRUCTURE_CATEGORIES.includes(sources.place.category)
-      ? renderFact('date', templates.construction, ranges)
-      : renderFact('date', templates.origin, origins)),
-    ...renderFact('date', templates.earliestRecord, recordYears),
-    ...renderFact('date', templates.opening, openingYears),
-  ];
 }
 
 /** Splits `Anna Brandt, Emil Hart`, but not `Brandt, Anna`. */

@@ -320,3 +320,12 @@ test('does not refer to a place by a type that the opening has not said', () => 
     }),
   ).toEqual(['El edificio data del año 1848.']);
 });
+
+test('gives a museum without a building its year of establishment', () => {
+  expect(
+    listFactTexts('date', {
+      place: buildTypedPlace('Salt Museum', 'museum'),
+      map: buildMapFacts({ start_date: '1987' }),
+    }),
+  ).toEqual(['The museum has existed since 1987.']);
+});

@@ -4,10 +4,10 @@ import { TEMPLATES } from '../languages/templatesByLanguage';
 import { findNameNoun } from '../names/findNameNoun';
 import { includesType } from '../names/includesType';
 import { describeLocation, describeNeighbors } from './contextFacts';
+import { describeDates } from './dateFacts';
 import type { FactSentence } from './factSentence';
 import {
   describeCreators,
-  describeDates,
   describeHeritage,
   describeNames,
   describeSubject,

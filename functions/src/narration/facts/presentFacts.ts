@@ -99,7 +99,7 @@ export function describeDesign({
     ...readLabels(sources, PROPERTIES.material),
     ...readTerms(sources, 'material', 'material', 'building:material'),
   ].filter(
-    ({ value }) => !type.noun.toLowerCase().endsWith(value.toLowerCase()),
+    ({ value }) => !type.noun.toLowerCase().includes(value.toLowerCase()),
   );
   return [
     ...renderFact('style', templates.style, styles),

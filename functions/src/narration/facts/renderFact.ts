@@ -46,9 +46,17 @@ export function findSpokenName(place: Place): string | undefined {
   return name && !isDescription && !isTypeNoun ? name : undefined;
 }
 
-export function describePlace(place: Place, language: Language): string {
-  const type = getTypeNoun(place, language);
+/** With `isTypeOptional`, a name that has its own article stands alone. */
+export function describePlace(
+  place: Place,
+  language: Language,
+  isTypeOptional = false,
+): string {
   const name = findSpokenName(place);
+  const type =
+    isTypeOptional && findNameNoun(name ?? '')
+      ? getNoun('sight', language)
+      : getTypeNoun(place, language);
   // `La Tour Carrée` is inflected like `Tour Carrée`, instead of being quoted.
   const bareName = name?.replace(LEADING_ARTICLE, '') ?? '';
   const isInflectable = findNameNoun(bareName) && includesType(bareName, type);

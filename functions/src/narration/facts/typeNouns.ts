@@ -1,5 +1,4 @@
 import {
-  LANGUAGES,
   normalizeText,
   type Language,
   type Place,
@@ -19,26 +18,32 @@ import {
 } from '../names/includesType';
 import { isType } from '../names/isType';
 
-/** A general type of the map, with the types that a name can reveal instead. */
-const SPECIFIC_TYPES: [PlaceType, PlaceType[]][] = [
-  ['church', ['chapel', 'basilica']],
-  ['park', ['garden']],
-  ['river', ['canal']],
-  ['monument', ['fountain']],
-  ['artwork', ['fountain']],
-  ['sight', ['bridge', 'fountain', 'square', 'garden', 'tower', 'island']],
+const VAGUE_TYPES: PlaceType[] = ['sight', 'historicSite'];
+
+/** General types of the map, and the type that a normalized name reveals instead. */
+const REFINEMENTS: [PlaceType[], RegExp, PlaceType][] = [
+  [['church'], /^(chapelle|capilla) |(chapel|kapelle?)$/, 'chapel'],
+  [['church'], /^basili(que|ca) |basili[ck]a$/, 'basilica'],
+  [['river'], /^[ck]anal |[ck]anal$/, 'canal'],
+  [['park', ...VAGUE_TYPES], /^jardin |(gardens?|garten|hage)$/, 'garden'],
+  [
+    ['monument', 'artwork', ...VAGUE_TYPES],
+    /^(fontaine|fuente) |(fountain|brunnen)$/,
+    'fountain',
+  ],
+  [VAGUE_TYPES, /^(pont|puente) |(bridge|brucke|bro)$/, 'bridge'],
+  [VAGUE_TYPES, /^(place|plaza) |(square|platz|plass)$/, 'square'],
+  [VAGUE_TYPES, /^(tour|torre) |(tower|turm)$/, 'tower'],
+  [VAGUE_TYPES, /^(ile|isla) |(island|insel)$/, 'island'],
+  [VAGUE_TYPES, /rempart|muralla|stadtmauer/, 'cityWall'],
+  [
+    ['building', 'historicBuilding', ...VAGUE_TYPES],
+    /^(arco?|colonne|columna|porte|puerta|obelisque|obelisco|pyramide) |\b(arch|column|gate|obelisk|pyramid|tor)$|saule$|denkmal|ehrenmal|mahnmal/,
+    'monument',
+  ],
 ];
 /** German and Norwegian call only a fortified castle a `Burg` or a `borg`. */
 const RESIDENCE_NOUN = /\b(chateau|palais|palacio)\b|schloss/;
-/** The map draws these as buildings, but nobody calls them that. */
-const MONUMENT_NOUN =
-  /^(arco?|colonne|columna|porte|puerta|obelisque|obelisco|pyramide) |\b(arch|column|gate|obelisk|pyramid|tor)$|saule|denkmal|ehrenmal|mahnmal/;
-const UNSPECIFIC_TYPES: PlaceType[] = [
-  'sight',
-  'historicSite',
-  'building',
-  'historicBuilding',
-];
 const CATEGORY_TYPES: Partial<Record<PlaceCategory, PlaceType>> = {
   building: 'building',
   castle: 'building',
@@ -54,39 +59,29 @@ export function getNoun(type: PlaceType, language: Language): TypeNoun {
   );
 }
 
-function hasTypeInName(name: string, type: PlaceType): boolean {
-  const words = normalizeText(name).split(' ');
-  return LANGUAGES.map((language) => getLocalizedType(type, language))
-    .map(normalizeText)
-    .some((noun) => noun === words[0] || words.at(-1)?.endsWith(noun));
-}
-
 export function getTypeNoun(place: Place, language: Language): TypeNoun {
   const noun = findTypeNoun(place.localizedType, language);
   if (!noun) {
     return TEMPLATES[language].genericNoun;
   }
+  const name = normalizeText(place.name);
   if (
     isType(noun, 'castle') &&
     ['de', 'nb'].includes(language) &&
-    RESIDENCE_NOUN.test(normalizeText(place.name))
+    RESIDENCE_NOUN.test(name)
   ) {
     return getNoun('palace', language);
   }
-  if (
-    UNSPECIFIC_TYPES.some((type) => isType(noun, type)) &&
-    MONUMENT_NOUN.test(normalizeText(place.name))
-  ) {
-    return getNoun('monument', language);
-  }
-  const specificType = SPECIFIC_TYPES.filter(([type]) => isType(noun, type))
-    .flatMap(([, types]) => types)
-    .find((type) => hasTypeInName(place.name, type));
-  return specificType ? getNoun(specificType, language) : noun;
+  const [, , refinedType] =
+    REFINEMENTS.find(
+      ([types, pattern]) =>
+        pattern.test(name) && types.some((type) => isType(noun, type)),
+    ) ?? [];
+  return refinedType ? getNoun(refinedType, language) : noun;
 }
 
-export function isVagueType(type: TypeNoun): boolean {
-  return isType(type, 'sight') || isType(type, 'historicSite');
+export function isVagueType(noun: TypeNoun): boolean {
+  return VAGUE_TYPES.some((type) => isType(noun, type));
 }
 
 /** The noun by which sentences refer to the place after `description` has named it. */
@@ -104,7 +99,9 @@ export function getSubjectNoun(
   if (isIntroduced && !isVagueType(type) && !isType(type, 'historicBuilding')) {
     return type;
   }
-  const categoryType = CATEGORY_TYPES[place.category];
+  const categoryType = isType(type, 'monument')
+    ? 'monument'
+    : CATEGORY_TYPES[place.category];
   return categoryType
     ? getNoun(categoryType, language)
     : TEMPLATES[language].genericNoun;

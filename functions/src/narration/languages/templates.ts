@@ -64,6 +64,7 @@ export interface Templates {
     origin: Template<Period>;
     construction: Template<{ startYear: number; endYear: number }>;
     earliestRecord: Template<number>;
+    establishment: Template<number>;
     opening: Template<number>;
     founder: Template;
     commissioner: Template;

@@ -43,10 +43,11 @@ export function startsWithSimilarNoun(
 
 /** Whether `name` has a foreign noun of its type that a listener recognizes. */
 function includesCognate(name: string, { noun }: TypeNoun): boolean {
-  return [...listWords(name).slice(0, 1), ...listTypeTranslations(noun)].some(
+  const nameWords = listWords(name.toLowerCase());
+  return [...nameWords.slice(0, 1), ...listTypeTranslations(noun)].some(
     (word) =>
       getPrefixKey(word) === getPrefixKey(noun) &&
-      includesType(name, { noun: word }),
+      nameWords.some((nameWord) => nameWord.endsWith(word)),
   );
 }
 

@@ -63,6 +63,7 @@ export const germanTemplates: Templates = {
       `${text} wurde zwischen ${startYear} und ${endYear} erbaut.`,
     earliestRecord: ({ text }, year) =>
       `${text} wurde im Jahr ${year} erstmals schriftlich erwähnt.`,
+    establishment: ({ text }, year) => `${text} besteht seit dem Jahr ${year}.`,
     opening: ({ text }, year) => `${text} wurde im Jahr ${year} eingeweiht.`,
     founder: ({ text }, names) => `${text} wurde von ${names} gegründet.`,
     commissioner: ({ text }, names) =>
@@ -126,7 +127,7 @@ export const germanTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Wenn du in ${DIRECTIONS[directionIndex]}e Richtung gehst, kommt nach rund ${distanceM} Metern ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Rund ${distanceM} Meter ${DIRECTIONS[directionIndex]} von deinem Standort wartet ${description}.`,
+        `Rund ${distanceM} Meter ${DIRECTIONS[directionIndex]} von deinem Standort liegt ${description}.`,
     ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Ganz in der Nähe, etwa ${distanceM} Meter weiter ${DIRECTIONS[directionIndex]}, findet sich ${description}.`,
@@ -152,8 +153,8 @@ export const germanTemplates: Templates = {
       `Auf ${languageName} hat ${provider} noch mehr zu erzählen, und der Link steht unter „Quellen“.`,
     ],
     explanations: [
-      'Auf Deutsch habe ich über diesen Ort bisher nur wenig gefunden, und so ist das alles, was ich dir erzählen kann.',
-      'Ich würde dir gern noch mehr über diesen Ort erzählen, aber das ist alles, was ich bisher auf Deutsch gefunden habe.',
+      'Leider weiß ich über diesen Ort bisher nur sehr wenig, und so kann ich dir seine ganze Geschichte heute nicht erzählen.',
+      'Ich würde dir gern die ganze Geschichte dieses Ortes erzählen, aber bisher habe ich leider nur sehr wenig über ihn erfahren.',
     ],
     farewells: {
       building: [

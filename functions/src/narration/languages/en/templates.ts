@@ -56,6 +56,7 @@ export const englishTemplates: Templates = {
       `${text} was built between ${startYear} and ${endYear}.`,
     earliestRecord: ({ text }, year) =>
       `${text} is first mentioned in writing in ${year}.`,
+    establishment: ({ text }, year) => `${text} has existed since ${year}.`,
     opening: ({ text }, year) => `${text} was inaugurated in ${year}.`,
     founder: ({ text }, names) => `${text} was founded by ${names}.`,
     commissioner: ({ text }, names) => `${text} was commissioned by ${names}.`,
@@ -102,10 +103,7 @@ export const englishTemplates: Templates = {
       const area = [district && formatArea(district), town]
         .filter(Boolean)
         .join(', ');
-      const phrases = [
-        street && `next to ${addNameArticle(street)}`,
-        area && `in ${area}`,
-      ];
+      const phrases = [street && `just off ${street}`, area && `in ${area}`];
       const address = phrases.filter(Boolean).join(', ');
       return [
         `You are ${address}.`,
@@ -145,8 +143,8 @@ export const englishTemplates: Templates = {
       `${provider} has more to say in ${languageName}, and you will find the link under Sources.`,
     ],
     explanations: [
-      'So far I have found only a little about this place in English, so that is all I can tell you for now.',
-      'I wish I could tell you more about this place, but for the moment that is all I have found in English.',
+      'I am afraid that I know very little about this place so far, so I cannot tell you its whole story today.',
+      'I wish I could tell you the whole story of this place, but so far I have learned very little about it.',
     ],
     farewells: {
       building: [

@@ -65,6 +65,7 @@ export const spanishTemplates: Templates = {
       `${text} se construyó entre ${startYear} y ${endYear}.`,
     earliestRecord: ({ text }, year) =>
       `${text} se menciona por escrito por primera vez en ${year}.`,
+    establishment: ({ text }, year) => `${text} existe desde el año ${year}.`,
     opening: ({ text }, year) => `${text} se inauguró en ${year}.`,
     founder: ({ text, gender }, names) =>
       `${text} fue ${inflectParticiple('fundado', gender)} por ${names}.`,
@@ -158,8 +159,8 @@ export const spanishTemplates: Templates = {
       `Hay un texto en ${languageName} en ${provider}, con su enlace en la lista de fuentes.`,
     ],
     explanations: [
-      'De momento he encontrado muy poco en español sobre este lugar, así que eso es todo lo que te puedo contar.',
-      'Me gustaría poder contarte más cosas sobre este lugar, pero por ahora eso es todo lo que he encontrado en español.',
+      'Por desgracia, todavía sé muy poco acerca de este lugar, así que hoy no te puedo contar su historia de principio a fin.',
+      'Me gustaría poder contarte toda la historia de este lugar, pero por ahora es muy poco lo que he podido averiguar sobre él.',
     ],
     farewells: {
       building: [

@@ -68,6 +68,7 @@ export const frenchTemplates: Templates = {
       `${text} a été ${inflectParticiple('construit', gender)} entre ${startYear} et ${endYear}.`,
     earliestRecord: ({ text }, year) =>
       `${text} apparaît pour la première fois dans un écrit en ${year}.`,
+    establishment: ({ text }, year) => `${text} existe depuis ${year}.`,
     opening: ({ text, gender }, year) =>
       `${text} a été ${inflectParticiple('inauguré', gender)} en ${year}.`,
     founder: ({ text, gender }, names) =>
@@ -167,8 +168,8 @@ export const frenchTemplates: Templates = {
       `Un texte en ${languageName} vous attend sur ${formatProvider(provider)}, avec un lien dans les sources.`,
     ],
     explanations: [
-      'Je n’ai trouvé jusqu’ici que peu de choses en français sur ce lieu, et c’est donc tout ce que je peux vous en dire.',
-      'J’aimerais pouvoir vous en dire davantage sur ce lieu, mais c’est pour le moment tout ce que j’ai pu trouver en français.',
+      'Je ne sais malheureusement encore que très peu de choses sur ce lieu, et je ne peux donc pas vous raconter toute son histoire.',
+      'J’aimerais pouvoir vous raconter toute l’histoire de ce lieu, mais je n’ai appris jusqu’ici que très peu de choses à son sujet.',
     ],
     farewells: {
       building: [

@@ -46,6 +46,7 @@ export const norwegianTemplates: Templates = {
       `${text} ble bygd mellom ${startYear} og ${endYear}.`,
     earliestRecord: ({ text }, year) =>
       `${text} nevnes første gang skriftlig i ${year}.`,
+    establishment: ({ text }, year) => `${text} har eksistert siden ${year}.`,
     opening: ({ text }, year) => `${text} ble innviet i ${year}.`,
     founder: ({ text }, names) => `${text} ble grunnlagt av ${names}.`,
     commissioner: ({ text }, names) =>
@@ -133,8 +134,8 @@ export const norwegianTemplates: Templates = {
       `${provider} har mer å fortelle på ${languageName}, og du finner lenken under Kilder.`,
     ],
     explanations: [
-      'Foreløpig har jeg bare funnet litt om dette stedet på norsk, og derfor er det alt jeg kan fortelle deg akkurat nå.',
-      'Jeg skulle gjerne ha fortalt deg enda mer om dette stedet, men det er alt jeg har funnet på norsk så langt.',
+      'Dessverre vet jeg foreløpig svært lite om dette stedet, så hele historien om det kan jeg ikke fortelle deg her i dag.',
+      'Jeg skulle gjerne ha fortalt deg hele historien om dette stedet, men så langt har jeg fått vite svært lite om det.',
     ],
     farewells: {
       building: [
