@@ -1,10 +1,12 @@
 import type { PlaceCategory } from '@hereabouts/contracts';
 import { PROPERTIES } from '../../places/itemProperties';
+import type { PlaceSources } from '../../places/placeSources';
 import type { FactSentence } from './factSentence';
 import { convertTimeToPeriod, parseDateTag } from './parsePeriod';
 import { getExactYear, type Period } from './period';
 import {
   convertValues,
+  readMatchingTags,
   readStatements,
   readTags,
   type SourcedValue,
@@ -18,6 +20,18 @@ const STRUCTURE_CATEGORIES: PlaceCategory[] = [
   'ruins',
   'bridge',
 ];
+const OLD_STYLE = /^(romanesque|gothic|renaissance|baroque|rococo)$/;
+const MIN_RECONSTRUCTION_YEAR = 1945;
+
+/** A recent date on a building in an old style is that of a reconstruction. */
+function isReconstruction(period: Period, sources: PlaceSources): boolean {
+  const year =
+    period.unit === 'range' ? period.startYear : getExactYear(period);
+  return (
+    (year ?? 0) >= MIN_RECONSTRUCTION_YEAR &&
+    readMatchingTags(sources, 'building:architecture', OLD_STYLE).length > 0
+  );
+}
 
 function describeOrigin(
   { sources: { place, map }, templates, renderFact }: FactContext,
@@ -56,7 +70,9 @@ export function describeDates(context: FactContext): FactSentence[] {
       ),
       parseDateTag,
     ),
-  ].slice(0, 1);
+  ]
+    .slice(0, 1)
+    .filter(({ value }) => !isReconstruction(value, sources));
   const openingYears = convertValues(
     readPeriods(PROPERTIES.officialOpening),
     getExactYear,

@@ -18,7 +18,7 @@ import {
   readTerms,
   type SourcedValue,
 } from './readValues';
-import type { FactContext } from './renderFact';
+import { MUSEUM_WORD, type FactContext } from './renderFact';
 
 /** World Heritage Site, and part of one. */
 const WORLD_HERITAGE_IDS = ['Q9259', 'Q43113623'];
@@ -177,6 +177,9 @@ export function describeNames({
       readLabels(sources, PROPERTIES.dedicatedTo),
     ),
   ];
+  // Its other name may be that of the building, which is a place of its own.
+  const isMuseumInBuilding =
+    sources.place.category === 'museum' && !sources.map?.tags.building;
   const readOtherNames = (...keys: string[]): SourcedValue<string>[] =>
     readNameTags(
       sources,
@@ -184,8 +187,7 @@ export function describeNames({
     ).filter(
       ({ value }) =>
         isDistinctName(value, sources.place.name) &&
-        // A museum can carry the name of its building, which is a place too.
-        !sources.map?.neighbors.some(({ place }) => place.name === value),
+        (!isMuseumInBuilding || MUSEUM_WORD.test(value)),
     );
   return [
     ...nameOrigins.slice(0, 1),

@@ -329,3 +329,12 @@ test('gives a museum without a building its year of establishment', () => {
     }),
   ).toEqual(['The museum has existed since 1987.']);
 });
+
+test('omits the date of a reconstruction', () => {
+  const map = buildMapFacts({
+    start_date: '1987',
+    'building:architecture': 'baroque',
+  });
+
+  expect(listFactTexts('date', { map })).toEqual([]);
+});

@@ -12,6 +12,7 @@ import type { FactSentence, FactTopic } from './factSentence';
 import type { SourcedValue } from './readValues';
 import { getNoun, getSubjectNoun, getTypeNoun } from './typeNouns';
 
+export const MUSEUM_WORD = /mus[eé]/i;
 const MAX_TITLE_WORD_COUNT = 8;
 const BUILDING_TOPICS: FactTopic[] = [
   'creator',
@@ -84,7 +85,7 @@ function isAboutMuseumBuilding(
     (BUILDING_TOPICS.includes(topic) ||
       (isBuildingTag &&
         (topic === 'date' ||
-          (topic === 'otherName' && !/mus[eé]/i.test(String(value))))))
+          (topic === 'otherName' && !MUSEUM_WORD.test(String(value))))))
   );
 }
 

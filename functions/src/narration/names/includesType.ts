@@ -27,6 +27,7 @@ function getPrefixKey(word: string): string {
   return normalizeText(word)
     .replace(/ch?|qu/g, 'k')
     .replace('th', 't')
+    .replace('y', 'i')
     .slice(0, COGNATE_KEY_LENGTH);
 }
 

@@ -8,9 +8,12 @@ const DESCRIPTION_START = /^(former|tidligere|ehemalig|ancien|antigu)/i;
 /** Shorter words are mostly articles and prepositions. */
 const STEM_LENGTH = 4;
 
-/** Spellings of one name differ mostly in vowels and spaces. */
+/** Spellings of one name differ mostly in vowels, spaces and doubled letters. */
 function getConsonants(text: string): string {
-  return normalizeText(text).replace(/[aeiouy ]/g, '');
+  return normalizeText(text)
+    .replace(/[aeiouy ]/g, '')
+    .replaceAll('j', 'g')
+    .replace(/(.)\1/g, '$1');
 }
 
 function includesSimilarWord(name: string, word: string): boolean {

@@ -102,7 +102,9 @@ export const germanTemplates: Templates = {
       `${text} steht seit ${year} unter ${getProtectionNoun(text)}.`,
     operator: (_, name) => `Der Betreiber heißt „${name}“.`,
     admission: (_, hasFee) =>
-      hasFee ? 'Der Besuch kostet Eintritt.' : 'Der Eintritt ist frei.',
+      hasFee
+        ? 'Für den Besuch brauchst du eine Eintrittskarte.'
+        : 'Der Eintritt ist frei.',
     wheelchairAccess: ({ text }) => `${text} ist mit dem Rollstuhl zugänglich.`,
     limitedWheelchairAccess: ({ text }) =>
       `${text} ist mit dem Rollstuhl nur teilweise zugänglich.`,

@@ -79,7 +79,7 @@ export const frenchTemplates: Templates = {
       `${text} a été ${inflectParticiple('conçu', gender)} par ${names}.`,
     artist: ({ text, gender }, names) =>
       `${text} a été ${inflectParticiple('créé', gender)} par ${names}.`,
-    style: ({ text }, style) => `${text} offre un exemple ${prependDe(style)}.`,
+    style: ({ text }, style) => `${text} est un exemple ${prependDe(style)}.`,
     material: ({ text, gender }, materials) =>
       `${text} est ${inflectParticiple('réalisé', gender)} en ${materials}.`,
     height: ({ text }, heightM) => `${text} mesure ${heightM} mètres de haut.`,

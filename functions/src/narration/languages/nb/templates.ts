@@ -78,12 +78,12 @@ export const norwegianTemplates: Templates = {
     formerName: ({ text }, name) => `${text} het tidligere ${name}.`,
     alternativeName: ({ text }, name) => `${text} er også kjent som ${name}.`,
     worldHeritage: ({ text }) => `${text} er en del av UNESCOs verdensarv.`,
-    heritage: ({ text }) => `${text} er registrert som en del av kulturarven.`,
+    heritage: ({ text }) => `${text} står på listen over vernede kulturminner.`,
     heritageYear: ({ text }, year) =>
       `${text} har hatt status som kulturminne siden ${year}.`,
     operator: ({ text }, name) => `${text} forvaltes av ${name}.`,
     admission: (_, hasFee) =>
-      hasFee ? 'Det koster penger å komme inn.' : 'Det er gratis inngang.',
+      hasFee ? 'Du må løse billett for å komme inn.' : 'Det er gratis inngang.',
     wheelchairAccess: ({ text }) => `${text} er tilgjengelig med rullestol.`,
     limitedWheelchairAccess: ({ text }) =>
       `${text} er bare delvis tilgjengelig med rullestol.`,
