@@ -92,6 +92,54 @@ test.each<Case>([
     'Elle est célèbre pour ses vitraux du Moyen Âge.',
   ],
   ['its location', 'es', 'donde esta', 'Está situada junto al puente viejo.'],
+  [
+    'an origin',
+    'en',
+    'where does the altar come from',
+    'The altar was a gift of the queen.',
+  ],
+  [
+    'an agent without a name',
+    'en',
+    'who owns it now',
+    'It is owned by a local charity.',
+  ],
+  [
+    'the fate of a part',
+    'nb',
+    'hva skjedde med tårnet',
+    'Tårnet ble revet i 1902.',
+  ],
+  [
+    'a pronoun after a date',
+    'de',
+    'was ist da heute drin',
+    'Seit 1990 beherbergt sie eine Bibliothek.',
+  ],
+  [
+    'the root of a participle',
+    'de',
+    'wurde hier etwas ausgestellt',
+    'Die erste Ausstellung fand 1950 statt.',
+  ],
+  [
+    'a narrower word',
+    'en',
+    'was it damaged in the war',
+    'It was bombed in 1941.',
+  ],
+  [
+    'a past opening',
+    'en',
+    'when did it open to the public',
+    'It was opened in 1831.',
+  ],
+  [
+    'a count after its keyword',
+    'en',
+    'what is the population',
+    'The population of the parish is about 900.',
+  ],
 ])('answers with %s', (_description, language, question, text) => {
   expect(getLead(language, question, text)).toBe(text.trim());
 });
@@ -194,6 +242,91 @@ test.each<Case>([
     'who designed the pulpit',
     'The design of the pulpit follows that of York Minster.',
   ],
+  [
+    'a part’s weight for its own',
+    'en',
+    'how much does it weigh',
+    'The largest bell weighs 4 tonnes.',
+  ],
+  [
+    'a location for an origin',
+    'en',
+    'where does the altar come from',
+    'The altar stands in the north aisle.',
+  ],
+  [
+    'a time adverb for a present use',
+    'en',
+    'whats inside it now',
+    'The vicarage is now called Mill House.',
+  ],
+  [
+    'a past event for a present existence',
+    'en',
+    'is there a garden',
+    'A garden was proposed in 1890.',
+  ],
+  [
+    'another noun’s count',
+    'en',
+    'how many windows are there',
+    'The windows show twelve apostles.',
+  ],
+  [
+    'a month for a builder',
+    'en',
+    'who built it',
+    'It was built by March 1831.',
+  ],
+  [
+    'a building for an owner',
+    'en',
+    'who owns it',
+    'Its owner also restored Mill Abbey.',
+  ],
+  [
+    'a construction date for a fate',
+    'fr',
+    'qu’est-il arrivé au clocher',
+    'Le clocher est édifié en 1551.',
+  ],
+  [
+    'a namesake for the origin of its name',
+    'fr',
+    'pourquoi ce nom',
+    'Elle a donné son nom au quartier.',
+  ],
+  [
+    'an exhibit’s date',
+    'en',
+    'how old is it',
+    'It houses a font created in 1520.',
+  ],
+  [
+    'a plural for the place',
+    'en',
+    'how old is it',
+    'The buildings were erected in 1908 for the clergy.',
+  ],
+  [
+    'a passive verb for the place',
+    'nb',
+    'når ble den bygget',
+    'Orgelet ble bygget i 1930.',
+  ],
+  ['a broader word', 'en', 'was it bombed', 'It was a hospital in the war.'],
+  [
+    'the ending of a simple word for a compound',
+    'de',
+    'wo ist der turm',
+    'Ein Sturm ist im Chor dargestellt.',
+  ],
+  [
+    'prose for the day’s programme',
+    'en',
+    'is there a concert today',
+    'Its nave is a popular concert venue.',
+  ],
 ])('does not take %s', (_description, language, question, text) => {
   expect(getLead(language, question, text)).toBeUndefined();
 });
@@ -217,6 +350,28 @@ test('reads the noun of the definition as the place', () => {
   );
 
   expect(answer?.sentences[0].text).toBe('The minster was built in 1831.');
+});
+
+test('does not give the opening hours for a question in the past tense', () => {
+  const base = createChurchBase('en', '', {
+    opening_hours: 'Mo-Fr 09:00-17:00',
+  });
+
+  expect(answerQuestion('when was it closed', base)).toBeUndefined();
+});
+
+test('reads the noun of the definition as the place in a question', () => {
+  const article = buildArticle(
+    'High Church is a small Gothic basilica in York. It is 40 metres long.',
+  );
+  const { sources } = createChurchBase('en', '');
+
+  const answer = answerQuestion(
+    'how long is the basilica',
+    createKnowledgeBase({ ...sources, article }),
+  );
+
+  expect(answer?.sentences[0].text).toBe('It is 40 metres long.');
 });
 
 test('prefers the introduction for a question with one keyword', () => {

@@ -24,6 +24,7 @@ export const ANSWER_TYPES = [
   'person',
   'quantity',
   'location',
+  'origin',
   'reason',
   'permission',
   'any',
@@ -68,7 +69,7 @@ export const INTENT_RULES: Record<Intent, IntentRule> = {
   nameOrigin: {
     topics: ['nameOrigin'],
     relatedTopics: ['otherName'],
-    questionTypes: ['person', 'reason', 'location'],
+    questionTypes: ['person', 'reason', 'location', 'origin'],
     isAnsweredByPart: true,
     appliesToAreas: true,
   },

@@ -8,7 +8,7 @@ import {
 } from './intents';
 import { MATCHERS, type Matcher } from './languages/matchers';
 import type { Refinement } from './languages/vocabulary';
-import { listPlaceStems } from './placeWords';
+import { isPlaceWord } from './placeWords';
 
 export interface ParsedQuestion {
   words: string[];
@@ -53,21 +53,20 @@ function listContentWords(
   sources: PlaceSources,
 ): string[] {
   const matcher = MATCHERS[sources.language];
-  const { answerTypes, fillerWords, stemWord } = matcher.vocabulary;
-  const placeStems = listPlaceStems(sources);
+  const { answerTypes, fillerWords, presentAdverbs } = matcher.vocabulary;
   const townWords = matcher.listWords(sources.map?.town ?? '');
   // An answer to `In what year…?` has a year, but not the word.
-  const timeWords = matcher
-    .findPhrase(words, answerTypes.time.question)?.[0]
-    .split(' ');
+  const timeWords = [answerTypes.time.question, presentAdverbs].flatMap(
+    (wordList) => matcher.findPhrase(words, wordList)?.[0].split(' ') ?? [],
+  );
   const meaningfulWords = [...new Set(words)].filter(
     (word) =>
-      !timeWords?.includes(word) &&
+      !timeWords.includes(word) &&
       !matcher.isStopWord(word) &&
       !matcher.hasPhrase([word], fillerWords),
   );
   const placeWords = meaningfulWords.filter((word) =>
-    placeStems.has(stemWord(word)),
+    isPlaceWord(word, sources),
   );
   // `York` alone does not mean York Minster.
   return placeWords.every((word) => townWords.includes(word))
@@ -106,6 +105,16 @@ function acceptsAnswerType(intent: Intent, answerType: AnswerType): boolean {
   );
 }
 
+/** `When did it close?` asks for an event, and not for the opening hours. */
+function asksForPastTime(words: readonly string[], matcher: Matcher): boolean {
+  const { answerTypes, pastVerbs } = matcher.vocabulary;
+  const match = matcher.findPhrase(words, answerTypes.time.question);
+  return (
+    match !== null &&
+    matcher.hasPhrase(match.input.slice(match.index).split(' '), pastVerbs)
+  );
+}
+
 /** Selects the intent that explains the most words, then the longest cue. */
 export function parseQuestion(
   text: string,
@@ -119,6 +128,7 @@ export function parseQuestion(
   const match = INTENTS.filter((intent) =>
     acceptsAnswerType(intent, answerType),
   )
+    .filter((intent) => intent !== 'hours' || !asksForPastTime(words, matcher))
     .map((intent) => matchIntent(intent, { words, contentWords }, matcher))
     .filter(({ cueWordCount }) => cueWordCount > 0)
     .sort(

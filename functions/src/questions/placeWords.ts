@@ -11,19 +11,36 @@ function listCompoundHeads(word: string): string[] {
     .filter((ending) => ending.length >= MIN_HEAD_LENGTH);
 }
 
-/** The stems of the place's names and of the nouns that can stand for it. */
-export function listPlaceStems({
-  place,
-  language,
-  article,
-}: PlaceSources): Set<string> {
+/** `park` in `The Wood is a large public park in Paris`. */
+function listDefiningNouns({ article, language }: PlaceSources): string[] {
   const matcher = MATCHERS[language];
-  const { placeNouns, structureNouns, categoryNouns, hasCompounds, stemWord } =
+  const [firstParagraph] = (article?.extract ?? '').split('\n', 1);
+  const match = matcher.findPhrase(
+    matcher.listWords(firstParagraph),
+    matcher.vocabulary.definitionPhrases,
+  );
+  const words = matcher.listWords(
+    match?.input.slice(match.index + match[0].length) ?? '',
+  );
+  const endIndex = words.findIndex((word) => matcher.isStopWord(word));
+  const phrase = words.slice(0, Math.max(0, endIndex));
+  // Only the lexicon can tell the noun of a longer phrase from its adjectives.
+  return phrase.length === 1
+    ? phrase
+    : phrase.filter((word) => matcher.isPlaceNoun(word));
+}
+
+/** The words of the place's names, and the nouns that can stand for it. */
+function listPlaceWords(sources: PlaceSources): string[] {
+  const { place, language, article } = sources;
+  const matcher = MATCHERS[language];
+  const { placeNouns, structureNouns, categoryNouns, hasCompounds } =
     matcher.vocabulary;
   const names = [
     place.name,
     place.localizedType,
     article?.title,
+    ...listDefiningNouns(sources),
     placeNouns,
     categoryNouns[place.category],
     OPEN_CATEGORIES.includes(place.category) ? '' : structureNouns,
@@ -31,11 +48,31 @@ export function listPlaceStems({
   const heads = hasCompounds
     ? matcher.listWords(place.name).flatMap(listCompoundHeads)
     : [];
-  return new Set(
-    [...matcher.listWords(removeBracketedText(names.join(' '))), ...heads].map(
-      stemWord,
-    ),
-  );
+  return [...matcher.listWords(removeBracketedText(names.join(' '))), ...heads];
+}
+
+interface PlaceWords {
+  words: Set<string>;
+  stems: Set<string>;
+}
+
+const placeWordsBySources = new WeakMap<PlaceSources, PlaceWords>();
+
+function createPlaceWords(sources: PlaceSources): PlaceWords {
+  const { stemWord } = MATCHERS[sources.language].vocabulary;
+  const words = listPlaceWords(sources);
+  return { words: new Set(words), stems: new Set(words.map(stemWord)) };
+}
+
+/** Whether `word` can mean the place. A plural, `the statues`, means its parts. */
+export function isPlaceWord(word: string, sources: PlaceSources): boolean {
+  const { singularEnding, stemWord } = MATCHERS[sources.language].vocabulary;
+  const placeWords =
+    placeWordsBySources.get(sources) ?? createPlaceWords(sources);
+  placeWordsBySources.set(sources, placeWords);
+  return singularEnding?.test(word)
+    ? placeWords.stems.has(stemWord(word))
+    : placeWords.words.has(word);
 }
 
 /** The words of the place's and its town's names, which answer no question. */

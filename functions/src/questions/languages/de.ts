@@ -8,7 +8,7 @@ const BUILD = `gebaut, erbau*, bauen, baute*, bau, baus, erricht*, entstand*,
 const STYLES = `*gotisch*, *gotik, *barock*, *romanisch*, *romanik, *renaissance*,
   *klassizis*, rokoko*, art déco, bauhaus, historismus, brutalis*, byzantinisch*`;
 const MATERIALS = `*stein, *steine, *steinen, ziegel*, marmor*, granit*, holz,
-  *beton, bronze, bronzen*, kupfer*, eisen, gusseisen, stahl, metall, schiefer, fachwerk`;
+  *beton, bronze, bronzen*, kupfer, kupfern*, eisen, gusseisen, stahl, metall, schiefer, fachwerk`;
 const DAYS = `heute, morgen, jetzt, gerade, momentan, aktuell, täglich, tag, tage*,
   montag*, dienstag*, mittwoch*, donnerstag*, freitag*, samstag*, sonntag*,
   woche*, feiertag*, morgens, abend*, *mittag*, nachts, winter, sommer`;
@@ -20,6 +20,7 @@ const STATUES =
 export const germanVocabulary: Vocabulary = {
   stemWord: stemmer,
   transliteration: /(?<=[aou])e/g,
+  participle: /^(ab|an|auf|aus|ein|um)?ge(.{3,})(?<!ich)t$/,
   hasGenderedPossessives: true,
   hasInversion: true,
   hasCompounds: true,
@@ -48,17 +49,18 @@ export const germanVocabulary: Vocabulary = {
     überhaupt, wohl, schon, eben, halt, bloß, vielleicht, zufällig, wirklich,
     echt, ganz*, ziemlich, eher, bisschen, nochmal, immer, je, jemals, jemand*,
     irgend*, art, sorte, schön*, riesig*, toll*, s, n, ne, nen, is, darüber,
-    davon, daran, rein, geworden, drüben, stimmt, kurz, insgesamt`,
+    davon, daran, rein, geworden, drüben, stimmt, kurz, insgesamt, liegen,
+    befinde*, rund, knapp, fast`,
   synonyms: [
     'bauen, gebaut, erbaut, errichtet, Bau',
     'fertig, fertiggestellt, vollendet, vollendete',
     'eröffnet, eingeweiht',
     'begann, begonnen, Beginn',
     'zerstört, Zerstörung, beschädigt, Beschädigung, kaputt, bombardiert, Bombe',
-    'Krieg, Weltkrieg, Bombe',
+    'Krieg, Weltkrieg',
     'Brand, Feuer, gebrannt, abgebrannt, brannte',
     'restauriert, renoviert, saniert, repariert, Reparatur',
-    'starb, gestorben, Tod',
+    'starb, gestorben, Tod, getötet',
     'begraben, bestattet, beigesetzt, Grab',
     'bezahlt, finanziert',
     'Stufen, Treppe, Treppenstufen',
@@ -71,17 +73,22 @@ export const germanVocabulary: Vocabulary = {
     'wiegt, Gewicht, schwer',
     'barrierefrei, Rollstuhl, rollstuhlgerecht',
   ],
+  narrowerWords: { Krieg: 'Bombe' },
   practicalWords: `wetter, regne*, toilette*, klo, wc, wlan, parken, parkplatz,
     taxi, geldautomat, nächste*, morgen, heute abend, wie spät, essen, kaffee,
     mein*, dein*, bist du, uhr$, wie komme ich, wie kommen wir, warteschlange,
-    anstehen, hier sicher, lohnt, wo ist der eingang, der ausgang`,
+    anstehen, hier sicher, lohnt, wo ist der eingang, der ausgang,
+    gibt es heute`,
   smallTalkPhrases: `bist du$, heißt du, dein name, über dich, alt bin ich, groß bin ich, hat dich,
     ^stopp$, ^pause$, ^hilfe$, ^abbrechen$, ^test$, ^gut$, ^super$`,
   overviewPhrases: `was ist das, was ist dies*, was sehe ich, wo bin ich,
     wo sind wir, wie heißt, was über, etwas über`,
   presentVerbs: `ist, sind, hat, haben, gibt, steht, stehen, liegt, liegen,
-    befindet, befinden, besteht, umfasst, wiegt, misst, zählt, bietet`,
-  pastVerbs: 'war, waren, wurde, wurden, hatte, hatten, gab',
+    befindet, befinden, besteht, umfasst, wiegt, misst, zählt, bietet, beträgt`,
+  pastVerbs: `war, waren, wurde, wurden, hatte, hatten, gab, gewesen,
+    gestorben, gefallen, gekostet`,
+  presentAdverbs: 'heute, heutzutage, jetzt, aktuell, derzeit',
+  existencePhrases: 'gibt es, gibts',
   noMoreSentences: [
     'Du hast jetzt alles gehört, was ich dir über diesen Ort erzählen kann.',
     'Du kannst mich noch nach einem bestimmten Detail fragen oder die Quellen öffnen und dort selbst in Ruhe nachlesen.',
@@ -92,7 +99,7 @@ export const germanVocabulary: Vocabulary = {
   categoryNouns: {
     worship: 'Kirche, Gotteshaus',
     castle: 'Schloss, Burg, Palast, Festung',
-    ruins: 'Ruine',
+    ruins: 'Ruine, Ruinen',
     memorial: STATUES,
     artwork: STATUES,
     building: 'Haus',
@@ -100,17 +107,21 @@ export const germanVocabulary: Vocabulary = {
     street: 'Straße, Platz',
     area: 'Gegend, Stadt, Dorf, Viertel, Stadtteil, Bezirk',
   },
-  definitionPhrases: 'ist ein, ist eine',
+  singularEnding: /s$/,
+  questionSubjects: 'er$, sie$, wurde es$, war es$, ist es$',
+  definitionPhrases: 'ist ein, ist eine, war ein, war eine',
   aspectNouns: 'Name, Namen, Bauarbeiten, Grundstein',
   subjectModifiers:
     'der, die, das, dieser, diese, dieses, heutige, seinen, ihren',
   subjectAttribute:
     /(?<=^(?:Der|Die|Das) )(?:\d|(?:vo[nm]|i[mn]|nach|zwischen|als) )[^,]*? \p{Ll}+(?:te|ene) (?=\p{Lu})/u,
   complementWords: 'des, der, von',
-  foreignClause: /, (?:der|die|das|dessen|deren|welche[rs]?) /g,
+  foreignClause:
+    /, (?:der|die|das|dessen|deren|welche[rs]?) |(?<= (?:beherbergt|enthält) \S+) /g,
   foreignHeadings: 'nachbau*, kopie*, vorgänger*, umgebung',
   subjectPronouns: `er, sie, es wurde, es ist, es war, wurde er, wurde sie,
-    wurde es, ist er, ist sie, ist es, *te er, *te sie`,
+    wurde es, ist er, ist sie, ist es, *t er, *t sie, *te er, *te sie, *te es,
+    *tet es, dient es, beherbergt es`,
   possessivePronouns: 'sein, seine, seinen, ihr, ihre, ihren',
   anaphors: `er, sie, sein, seine*, ihr, ihre*, dies*, dessen, deren, beide*,
     solche*, dabei, dadurch, damit, danach, daher, dort, aber, und, letztere*`,
@@ -129,8 +140,13 @@ export const germanVocabulary: Vocabulary = {
         zwölf, *zig, hundert*, *tausend*, million*, hälfte`,
     },
     location: {
-      question: 'wo, woher, wohin',
+      question: 'wo, wohin',
       evidence: 'in, im, an, am, auf, bei, unter, hinter, neben, aus, nach',
+    },
+    origin: {
+      question: 'woher, wo … her$',
+      evidence:
+        'stamm*, kam* aus, kam* … aus, geschenk*, ursprünglich, gebracht',
     },
     reason: {
       question: 'warum, wieso, weshalb, weswegen, welchem grund',
@@ -160,7 +176,7 @@ export const germanVocabulary: Vocabulary = {
       neutralWords:
         'ursprünglich, erstmals, begann, angefangen, her, gedauert, dauerte, #, richtig',
       evidence: `erbaut*, gebaut, errichtet*, gegründet*, angelegt*, vollendet*,
-        fertiggestellt*, entstand*, stammt aus, eröffnet*, eingeweiht*, enthüllt*,
+        fertiggestellt*, entstand, entstanden, stammt aus, eröffnet*, eingeweiht*, enthüllt*,
         geschaffen*, gegossen, erstmals`,
       refinements: [
         {
@@ -187,7 +203,7 @@ export const germanVocabulary: Vocabulary = {
       neutralWords:
         'hieß, heißt, name*, bekannt*, berühmt*, ursprünglich, ließ, lassen, steckt, gegeben, damals, ausgedacht',
       specificWords: 'bezahlt, finanziert, gemalt',
-      evidence: `entworfen*, entwarf, entwurf, entwürfen, plänen, erbaut, errichtet,
+      evidence: `entworfen*, entwarf, nach … entw*rf*, plänen, erbaut, errichtet,
         geschaffen, schuf, gegründet, gestaltet, angelegt, werk
         & von, durch, unter, architekt*, *baumeister*, bildhauer*`,
       refinements: [
@@ -198,7 +214,8 @@ export const germanVocabulary: Vocabulary = {
         },
         {
           cue: 'wer, wem, welcher & architekt, architekten, architektin, entw*rf*, geplant, plante',
-          evidence: `entw*rf*, plänen, geplant*, architekt, architekten,
+          evidence: `entworfen*, entwarf, nach … entw*rf*, stammt von,
+            plänen, geplant*, architekt, architekten,
             *baumeister*, erbaut, errichtet`,
         },
         {
@@ -234,7 +251,8 @@ export const germanVocabulary: Vocabulary = {
       ],
       neutralWords:
         'stammt, her, wonach, steckt, trägt, komisch*, seltsam*, erhalten, leitet, ab, rührt',
-      evidence: `benannt, seinen namen, ihren namen, den namen, name geht,
+      evidence: `benannt, seinen namen, ihren namen, seinen * namen,
+        ihren * namen, den namen, name geht,
         name stammt, name leitet, name bedeutet, namensgeb*, volksmund`,
       headings: 'name*, etymologie',
       refinements: [
@@ -261,6 +279,13 @@ export const germanVocabulary: Vocabulary = {
         '*krieg*, bomb*, zerstört, beschädigt, brand, *gebrannt, wiederaufgebaut, schlacht, restauriert',
       evidence: 'wurde*, war, waren, ließ, kam, entstand*, begann, *te, *ten',
       headings: '*geschichte, entstehung',
+      refinements: [
+        {
+          cue: 'mit dem, mit der, mit den & passiert*, geschah, geschehen',
+          evidence: `zerstört*, abgerissen, abriss, gesprengt, *stürzt*, *brannt*,
+            beschädigt, entfernt, ersetzt, versetzt, eingeschmolzen, verkauft`,
+        },
+      ],
     },
     height: {
       suggestion: 'Wie hoch ist das?',
@@ -353,13 +378,14 @@ export const germanVocabulary: Vocabulary = {
         {
           cue: `was, wozu, wofür, wie & heute, heutzutage, aktuell & drin,
             dient, genutzt, benutzt`,
-          evidence:
-            'dient, beherbergt, beheimatet, ist sitz, seit # sitz, heute',
+          evidence: `dient, beherbergt, beheimatet, ist sitz, seit # sitz,
+            heute als, heute ein*, wird … genutzt`,
         },
         {
           cue: `wozu, wofür, was & diente, gedient, früher, ursprünglich
             & diente, gedient, genutzt, benutzt, war das`,
-          evidence: `diente*, beherbergte, ehemalige*, ursprünglich, war sitz,
+          evidence: `diente*, beherbergte, ist * ehemalige*, war ursprünglich,
+            ursprünglich als, ursprünglich ein*, war sitz,
             leitete, führte`,
         },
       ],

@@ -39,14 +39,15 @@ export const spanishVocabulary: Vocabulary = {
     podemos, podría*, quiero, quisiera, gustaría, dame, dar*, tienes, exact*,
     aproximad*, menos, realmente, verdad, realidad, entonces, bastante, mucho,
     poco, poquito, todavía, aún, vez, tipo, clase, cosa*, alguien, bonit*, enorme,
-    precioso, preciosa, delante, enfrente, dentro, mismo, acerca, supone, acaso, existe`,
+    precioso, preciosa, delante, enfrente, dentro, mismo, acerca, supone, acaso, existe,
+    pasa, pasan, viene, vienen, encuentra*, casi, alrededor`,
   synonyms: [
     'construir, construyó, construido, construida, construcción, edificado, erigido, levantado',
     'terminó, terminado, acabado, finalizado, completado',
     'abrió, inaugurado',
     'empezó, comenzó, inició',
     'destruido, destruyó, destruyera, dañado, bombardeado, bomba',
-    'guerra, bomba',
+
     'incendio, fuego, quemó',
     'restaurado, renovado, reparado, reparaciones, reconstruido',
     'murió, muerte, falleció',
@@ -62,10 +63,11 @@ export const spanishVocabulary: Vocabulary = {
     'vive, habita, reside',
     'ancho, anchura',
   ],
+  narrowerWords: { guerra: 'bomba' },
   practicalWords: `tiempo hace, tiempo hará, llover, baño, aseo*, wifi, aparcar,
     aparcamiento, taxi, cajero, más cercan*, mañana, esta noche, qué hora, comer,
     café, cenar, mi, mis, eres, próximo, cómo llego, cómo se llega, cómo voy,
-    cola, es seguro, la pena, dónde está la entrada, la salida`,
+    cola, es seguro, la pena, dónde está la entrada, la salida, hay … hoy`,
   smallTalkPhrases: `años tienes, edad tienes, eres$, te llamas, tu nombre, de ti, te hizo, te creó,
     ^basta$, ^pausa$, ^repite$, ^ayuda$, ^cancelar$, ^prueba$, ^bien$, ^genial$`,
   overviewPhrases: `qué es esto, qué es eso, qué es este, qué es esta,
@@ -74,32 +76,36 @@ export const spanishVocabulary: Vocabulary = {
   presentVerbs: `es, son, está, están, hay, tiene, tienen, cuenta, consta, posee,
     alberga, comprende, se encuentra*, mide, pesa`,
   pastVerbs: 'era, eran, fue, fueron, había, hubo, tenía, tuvo, estaba',
+  presentAdverbs: 'ahora, hoy en día, hoy, actualmente',
+  existencePhrases: 'hay',
   noMoreSentences: [
     'Ya has escuchado todo lo que puedo contarte sobre este lugar.',
     'Si quieres, todavía puedes preguntarme por algún detalle concreto, o abrir las fuentes y leerlas con calma por tu cuenta.',
   ],
 
   placeNouns: 'lugar, sitio',
-  structureNouns: 'edificio, monumento, estructura, edificación, conjunto',
+  structureNouns:
+    'edificio, monumento, estructura, edificación, conjunto, inmueble',
   categoryNouns: {
     worship: 'iglesia, templo',
     castle: 'castillo, palacio, fortaleza',
-    ruins: 'ruinas, restos',
+    ruins: 'ruina, ruinas, restos',
     memorial: STATUES,
     artwork: STATUES,
-    building: 'casa, inmueble',
-    park: 'parque, jardín',
+    building: 'casa',
+    park: 'parque, jardín, jardines',
     street: 'calle, plaza',
     area: 'zona, ciudad, pueblo, barrio, distrito',
   },
-  definitionPhrases: 'es un, es una',
+  questionSubjects: 'lo$, esto$',
+  definitionPhrases: 'es un, es una, fue un, fue una',
   aspectNouns: 'nombre, construcción, obras',
   subjectModifiers: 'el, la, los, las, este, esta, actual',
   complementWords: 'de, del',
   foreignClause:
-    /\b(?:que|quien|cuy[oa]s?|sobre (?:el solar|los restos|los cimientos|las ruinas))\b/g,
+    /\b(?:que|quien|cuy[oa]s?|a partir de un|sobre (?:el solar|los restos|los cimientos|las ruinas))\b|(?<= (?:alberga|contiene|conserva) \S+) /g,
   foreignHeadings: 'réplica*, copia*, cultura popular, alrededores',
-  subjectPronouns: `fue, es, está, era, tiene, mide, alberga, debe, recibe,
+  subjectPronouns: `fue, es, está, era, tiene, mide, alberga, acoge, debe, recibe,
     se construyó, se encuentra, se trata, se inauguró, se levantó,
     se sitúa, posee, cuenta con, consta, su construcción`,
   possessivePronouns: 'su, sus',
@@ -127,6 +133,10 @@ export const spanishVocabulary: Vocabulary = {
       question: 'dónde, adónde',
       evidence: 'en, bajo, junto, cerca, detrás, dentro, desde, alrededor',
     },
+    origin: {
+      question: 'de dónde',
+      evidence: 'proced*, provien*, originari*, traíd*, regal*, donad*',
+    },
     reason: {
       question: 'por qué, ^porque, qué motivo, qué razón',
       evidence:
@@ -151,10 +161,10 @@ export const spanishVocabulary: Vocabulary = {
         'desde cuándo, cuánto tiempo, cuánto lleva & existe, aquí, en pie, lleva',
         'es & antiguo, antigua, viejo, vieja, nuevo, nueva, reciente, medieval, moderno, moderna',
       ],
-      neutralWords: 'original*, empez*, comenz*, media, tard*, #',
+      neutralWords: 'original*, empez*, comenz*, media, tard*, público, #',
       evidence: `construid*, construyó, edificad*, erigid*, levantad*, levantó,
         fundad*, cread*, terminad*, data, remonta, inaugurad*, inauguró,
-        realizad*, comenzó, comenzaron, trazad*, erigió, antigüedad de`,
+        fue realizad*, realizad* en*, comenzó, comenzaron, trazad*, erigió, antigüedad de`,
       refinements: [
         {
           cue: `cuánto, cuántos años & tard*, duró, duraron & ${BUILD}, obras`,
@@ -250,6 +260,13 @@ export const spanishVocabulary: Vocabulary = {
         'guerra*, bombarde*, destru*, dañ*, incendi*, quemó, reconstru*, batalla*, restaur*',
       evidence: 'fue, fueron, era, hubo, se, *ó, *ron',
       headings: 'historia, orígenes, antecedentes',
+      refinements: [
+        {
+          cue: 'pasó con, le pasó a, le pasó al, ocurrió con',
+          evidence: `destru*, derrib*, demol*, derrumb*, incendi*, dañad*,
+            desmont*, sustitu*, traslad*, fundid*, robad*, vendid*`,
+        },
+      ],
     },
     height: {
       suggestion: '¿Qué altura tiene?',
@@ -302,7 +319,7 @@ export const spanishVocabulary: Vocabulary = {
         `estilo*, arquitectura, arquitectónic*, corriente, movimiento, ${STYLES}`,
       ],
       neutralWords: `${BUILD}, diseñ*, pertenece, llama, arte, artístic*, sigue, corresponde, considera, época, trata`,
-      evidence: `estilo, ${STYLES}`,
+      evidence: `estilo, estilos arquitectónicos, ${STYLES}`,
     },
     material: {
       suggestion: '¿De qué está hecho?',
@@ -320,7 +337,7 @@ export const spanishVocabulary: Vocabulary = {
       cues: [
         'para qué, sirve, servía, sirvió, función, uso, usa, usaba*, usan, usando, utiliza*, propósito, finalidad, objetivo, qué fin, funciona*',
         `por qué, porque, motivo, razón, para quién & ${BUILD}`,
-        'qué era, qué había, qué se hace, qué se hacía, qué hacen, alberga',
+        'qué era, qué había, qué se hace, qué se hacía, qué hacen, qué hay dentro, alberga',
       ],
       neutralWords:
         'hoy, día, ahora, actual*, original*, antes, antiguamente, sigue, principio, dentro, cumpl*, origen',
@@ -328,10 +345,16 @@ export const spanishVocabulary: Vocabulary = {
         'sirve, servía, sirvió, alberga*, albergó, la sede, sede de, sede del, utiliza*, destinad*, residencia, acoge, llevaba',
       refinements: [
         {
-          cue: `por qué, porque, para qué, motivo, razón & ${BUILD}`,
-          evidence: `constru*, erigid*, levantad*, cread*, fundad*, concebid*
+          cue: `por qué, porque, para qué, para quién, motivo, razón & ${BUILD}`,
+          evidence: `construid*, construyó, erigid*, levantad*, cread*,
+            fundad*, concebid*
             & para, con motivo, con el fin, en honor, en memoria,
             en sustitución, destinad*`,
+        },
+        {
+          cue: 'ahora, hoy, actualmente, qué hay dentro',
+          evidence: `sirve, alberga, acoge, es sede, es la sede, se utiliza,
+            es utilizad*, es la residencia`,
         },
         {
           cue: 'servía, sirvió, usaba*, qué era, qué había, qué se hacía',

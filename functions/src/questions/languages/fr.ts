@@ -49,14 +49,14 @@ export const frenchVocabulary: Vocabulary = {
     exact*, précis*, environ, peu, vraiment, bien, très, assez, plutôt, tout,
     toute, tous, encore, toujours, jamais, coup, fait, genre, type, sorte, quelque*,
     chose*, ci, beau, bel, belle, magnifique, énorme, devant, face, dedans, intérieur, comme, vrai,
-    sujet, propos, existe, près, là-bas`,
+    sujet, propos, existe, près, là-bas, pouvai*, vient, viennent`,
   synonyms: [
     'construit, construite, construire, construction, bâti, édifié, érigé',
     'achevé, terminé, fini',
     'ouvert, inauguré',
     'commencé, débuté, début',
     'détruit, détruite, endommagé, bombardé, bombe',
-    'guerre, bombe',
+    'classé, inscrit',
     'incendie, feu, brûlé',
     'restauré, rénové, réparé, réparation, reconstruit',
     'mort, meurt, décédé, mourut, décès',
@@ -71,11 +71,13 @@ export const frenchVocabulary: Vocabulary = {
     'superficie, surface, hectares',
     'pèse, poids',
   ],
+  narrowerWords: { guerre: 'bombe' },
   practicalWords: `météo, temps fait, pleuvoir, toilettes, wc, wifi, wi-fi, garer,
     parking, taxi, distributeur, plus proche*, demain, ce soir, quelle heure,
     manger, café, déjeuner, dîner, mon, ma, mes, es-tu, prochain*,
     comment aller, comment je vais, itinéraire, la queue, file d'attente,
-    c'est dangereux, vaut le coup, où est l'entrée, la sortie`,
+    c'est dangereux, vaut le coup, où est l'entrée, la sortie,
+    y a … aujourd'hui`,
   smallTalkPhrases: `as-tu$, tu as quel âge, es-tu$, t'appelles, ton nom, de toi, t'a créé, t'a fait,
     ^stop$, ^arrête$, ^pause$, ^répète$, ^aide$, ^annuler$, ^test$, ^super$`,
   overviewPhrases: `c'est quoi, qu'est-ce que c'est, quel est ce, quel est cet,
@@ -83,7 +85,9 @@ export const frenchVocabulary: Vocabulary = {
     comment s'appelle`,
   presentVerbs: `est, sont, y a, compte, comporte, comprend, possède, abrite,
     se trouve*, mesure, pèse`,
-  pastVerbs: 'était, étaient, été, fut, furent, avait, avaient, eu',
+  pastVerbs: 'était, étaient, été, fut, furent, avait, avaient, eu, sont mort*',
+  presentAdverbs: "aujourd'hui, maintenant, actuellement, de nos jours",
+  existencePhrases: 'y a',
   noMoreSentences: [
     'Vous avez maintenant entendu tout ce que je peux vous raconter sur ce lieu.',
     'Vous pouvez encore me poser une question sur un détail précis, ou ouvrir les sources pour les lire vous-même.',
@@ -94,20 +98,22 @@ export const frenchVocabulary: Vocabulary = {
   categoryNouns: {
     worship: 'église, temple',
     castle: 'château, palais, forteresse',
-    ruins: 'ruines, vestiges',
+    ruins: 'ruine, ruines, vestiges',
     memorial: STATUES,
     artwork: STATUES,
     building: 'maison, immeuble',
-    park: 'parc, jardin',
+    park: 'parc, jardin, jardins',
     street: 'rue, place',
     area: 'ville, village, quartier, commune',
   },
-  definitionPhrases: 'est un, est une',
+  questionSubjects: `il a été$, elle a été$, il été$, elle été$, il est$, elle est$,
+    est-il$, est-elle$, ça a$, ça a été$`,
+  definitionPhrases: 'est un, est une, était un, était une',
   aspectNouns: 'nom, construction, fréquentation',
   subjectModifiers: 'le, la, l, les, ce, cet, cette, actuel, actuelle',
   complementWords: 'de, du, des, d',
   foreignClause:
-    /\b(?:qui|dont|sur une? ancien(?:ne)?|l['’]emplacement|sur les (?:ruines|fondations))\b/g,
+    /\b(?:qui|dont|auquel|laquelle|lequel|sur une? ancien(?:ne)?|l['’]emplacement|sur les (?:ruines|fondations))\b|(?<= (?:abrite|renferme|conserve) \S+) /g,
   foreignHeadings: 'réplique*, copie*, culture populaire, alentours',
   subjectPronouns: `elle, il est, il fut, il a, il doit, il abrite, il mesure,
     il tire, il relie, il se, il était, c'est, sa construction`,
@@ -135,8 +141,13 @@ export const frenchVocabulary: Vocabulary = {
     },
     location: {
       // Without its accent, `où` is also the conjunction `ou`.
-      question: "^où, où$, d'où, où est, où sont, où se",
+      question: '^où, où$, où est, où sont, où se',
       evidence: 'à, au, dans, en, sur, sous, près, derrière, autour',
+    },
+    origin: {
+      question: "d'où",
+      evidence:
+        'provien*, provenant, vient de, viennent de, originaire*, offert*, rapporté*',
     },
     reason: {
       question: 'pourquoi, quelle raison, quelles raisons',
@@ -164,7 +175,7 @@ export const frenchVocabulary: Vocabulary = {
         "est, c'est & ancien, ancienne, vieux, vieille, récent*, médiéval*, moderne",
       ],
       neutralWords:
-        'origine, commencé*, débuté*, moyen, duré, fallu, pris, vers, #',
+        'origine, commencé*, débuté*, moyen, duré, fallu, pris, vers, public, #',
       evidence: `construit*, bâti, bâtie, édifié*, érigé*, fondé*, créé*, achevé*,
         date de, date du, daterait, datant, remonte, inauguré*, aménagé*, élevé*, réalisé*,
         construction commence, construction débute, ouvert* en`,
@@ -234,8 +245,10 @@ export const frenchVocabulary: Vocabulary = {
         `nom, appellation & pourquoi, où, origine, signifi*, veut dire, sens, doit,
           tire, tient, histoire, donné, porte, vient, référence, reçu, eu, explique*`,
       ],
-      neutralWords: 'ainsi, provient, derrière, drôle, bizarre, obtenu',
-      evidence: `son nom, leur nom, le nom de, nom vient, nom provient,
+      neutralWords:
+        'ainsi, provient, derrière, drôle, bizarre, obtenu, avant, autrefois',
+      evidence: `^son nom, doit … nom, tir* son nom, tient son nom,
+        pr* son nom, reç* son nom, leur nom, le nom de, nom vient, nom provient,
         nom signifie, nommé* d'après, nommé* en, surnom*, baptisé*`,
       headings: 'nom, étymologie, toponymie, dénomination',
       refinements: [
@@ -260,6 +273,13 @@ export const frenchVocabulary: Vocabulary = {
         'guerre*, bombard*, détruit*, endommagé*, incendie*, brûlé*, reconstruit*, bataille*, restauré*',
       evidence: 'fut, furent, été, était, est, sont, a, ont, *it, *ent',
       headings: 'histoire, historique, origines',
+      refinements: [
+        {
+          cue: 'arrivé à, arrivé au, arrivé aux',
+          evidence: `détruit*, démoli*, effondr*, écroul*, brûl*, incendié*,
+            endommagé*, démonté*, remplacé*, déplacé*, fondu*, volé*, vendu*`,
+        },
+      ],
     },
     height: {
       suggestion: 'Quelle est sa hauteur ?',
@@ -337,6 +357,7 @@ export const frenchVocabulary: Vocabulary = {
           pour quoi faire`,
         `pourquoi, raison, pour qui, pour quoi & ${BUILD}`,
         "c'était quoi, qu'est-ce que c'était",
+        "quoi, que, qu & y a & dedans, à l'intérieur",
       ],
       neutralWords:
         "aujourd'hui, maintenant, actuel*, origine, avant, autrefois, départ, base, époque, initial*, jours",
@@ -344,21 +365,22 @@ export const frenchVocabulary: Vocabulary = {
         'sert, servait, servi, servit, abrite, abritait, siège, utilisé*, destiné*, résidence, accueille',
       refinements: [
         {
-          cue: `pourquoi, raison & ${BUILD}`,
+          cue: `pourquoi, raison, pour qui, pour quoi & ${BUILD}`,
           evidence: `construit*, bâti*, édifié*, érigé*, élevé*, créé*,
             fondé*, construction & pour, afin, à l'occasion, en l'honneur,
             à la mémoire, destiné*`,
         },
         {
-          cue: `quoi, que, qu & aujourd'hui, maintenant, actuellement & sert,
-            abrite, trouve, c'est`,
-          evidence: `sert, abrite, accueille, aujourd'hui, désormais,
-            actuellement`,
+          cue: `quoi, que, qu & aujourd'hui, maintenant, actuellement, dedans
+            & sert, abrite, trouve, c'est, y a`,
+          evidence: `sert, abrite, accueille le*, accueille la, accueille un*,
+            accueille des, reconverti*, aujourd'hui un*, désormais un*`,
         },
         {
           cue: `servait, servi, c'était quoi, qu'est-ce que c'était`,
           evidence: `servait, servi, servit, abritait, utilisé*, destiné*,
-            un ancien, une ancienne, autrefois, à l'origine`,
+            est un ancien, est une ancienne, autrefois, à l'origine un*,
+            ^à l'origine`,
         },
       ],
     },

@@ -1,5 +1,7 @@
 import { normalizeText, type Language } from '@hereabouts/contracts';
+import { LEXICONS } from '../../narration/languages/lexicons';
 import { parseWordList } from '../../narration/text/wordPatterns';
+import { getMonthName } from '../visit/calendarNames';
 import { germanVocabulary } from './de';
 import { englishVocabulary } from './en';
 import { spanishVocabulary } from './es';
@@ -11,18 +13,39 @@ import type { Cue, Vocabulary, WordList } from './vocabulary';
 const MIN_WORD_PART_LENGTH = 5;
 /** The shortest noun that ends a compound: `Turm` in `Kirchturm`. */
 export const MIN_HEAD_LENGTH = 4;
+/** The shortest word that starts a compound. `Sturm` is no `Turm`. */
+const MIN_MODIFIER_LENGTH = 3;
 
 /** Applies a vocabulary to text. All methods but `listWords` take its output. */
 export class Matcher {
   /** Bounded, because the keys come from the vocabulary only. */
   private readonly patterns = new Map<WordList, RegExp>();
   private readonly stopWords: Set<string>;
+  private readonly placeNounStems: Set<string>;
+  private readonly monthNames: string[];
   private readonly synonymStems: string[][];
+  private readonly narrowerStems: Map<string, string[]>;
 
-  constructor(readonly vocabulary: Vocabulary) {
+  constructor(
+    readonly vocabulary: Vocabulary,
+    language: Language,
+  ) {
+    const { structureNouns, openPlaceNouns } = LEXICONS[language];
     this.stopWords = new Set(this.listWords(vocabulary.stopWords.join(' ')));
-    this.synonymStems = vocabulary.synonyms.map((group) =>
-      this.listWords(group).map(vocabulary.stemWord),
+    const listStems = (text: string): string[] =>
+      this.listWords(text).map(vocabulary.stemWord);
+    this.placeNounStems = new Set(
+      [...structureNouns, ...openPlaceNouns].flatMap(listStems),
+    );
+    this.monthNames = Array.from({ length: 12 }, (_, index) =>
+      getMonthName(index, language),
+    ).flatMap((name) => this.listWords(name));
+    this.synonymStems = vocabulary.synonyms.map(listStems);
+    this.narrowerStems = new Map(
+      Object.entries(vocabulary.narrowerWords).map(([word, wordList]) => [
+        listStems(word)[0],
+        listStems(wordList),
+      ]),
     );
   }
 
@@ -39,6 +62,15 @@ export class Matcher {
 
   isStopWord(word: string): boolean {
     return this.stopWords.has(word);
+  }
+
+  /** Whether `word` names a kind of place, such as `church` or `square`. */
+  isPlaceNoun(word: string): boolean {
+    return this.placeNounStems.has(this.vocabulary.stemWord(word));
+  }
+
+  isMonthName(word: string): boolean {
+    return this.monthNames.includes(word);
   }
 
   /** The first match of `wordList`, and the longest at that index. */
@@ -67,11 +99,20 @@ export class Matcher {
       : phrases.join(' ').split(' ').length;
   }
 
-  /** The stem of `word`, then those of its synonyms. */
+  /** The stem of `word`, then those of its root, synonyms and narrower words. */
   listSynonymStems(word: string): string[] {
-    const stem = this.vocabulary.stemWord(word);
+    const { stemWord, participle } = this.vocabulary;
+    const stem = stemWord(word);
+    const root = participle?.exec(word)?.slice(1).join('') ?? stem;
     const groups = this.synonymStems.filter((group) => group.includes(stem));
-    return [...new Set([stem, ...groups.flat()])];
+    return [
+      ...new Set([
+        stem,
+        root,
+        ...groups.flat(),
+        ...(this.narrowerStems.get(stem) ?? []),
+      ]),
+    ];
   }
 
   /** The indexes of the forms, compounds and synonyms of `keyword` in `words`. */
@@ -86,7 +127,9 @@ export class Matcher {
     );
     return words.flatMap((word, index) =>
       stems.includes(stemWord(word)) ||
-      heads.some((head) => stemWord(word).endsWith(head)) ||
+      heads.some((head) =>
+        stemWord(word).slice(MIN_MODIFIER_LENGTH).endsWith(head),
+      ) ||
       wordParts.some((part) =>
         hasCompounds ? word.includes(part) : word.startsWith(part),
       )
@@ -109,16 +152,19 @@ export class Matcher {
       )
       .sort((first, second) => second.length - first.length)
       .map((entry) =>
-        entry.replaceAll('*', '[a-z]*').replaceAll('#', '[0-9]+'),
+        entry
+          .replaceAll('*', '[a-z]*')
+          .replaceAll('#', '[0-9]+')
+          .replaceAll('…', '.+'),
       );
     return new RegExp(String.raw`\b(?:${alternatives.join('|')})\b`);
   }
 }
 
 export const MATCHERS: Record<Language, Matcher> = {
-  en: new Matcher(englishVocabulary),
-  nb: new Matcher(norwegianVocabulary),
-  de: new Matcher(germanVocabulary),
-  fr: new Matcher(frenchVocabulary),
-  es: new Matcher(spanishVocabulary),
+  en: new Matcher(englishVocabulary, 'en'),
+  nb: new Matcher(norwegianVocabulary, 'nb'),
+  de: new Matcher(germanVocabulary, 'de'),
+  fr: new Matcher(frenchVocabulary, 'fr'),
+  es: new Matcher(spanishVocabulary, 'es'),
 };

@@ -29,14 +29,17 @@ export const norwegianVocabulary: Vocabulary = {
     nøyaktig, akkurat, omtrent, cirka, ca, liksom, altså, vel, jo, nok, kanskje,
     forresten, faktisk, virkelig, veldig, ganske, helt, hele, litt, igjen, slags,
     type, sort, fortsatt, fremdeles, ennå, enda, gang, noensinne, flott*, fin,
-    fine, vakre, svære, digre, foran, inne, finnes, fins, tror, herre, derre, sant, må`,
+    fine, vakre, svære, digre, foran, inne, finnes, fins, tror, herre, derre, sant, må,
+    rundt, nesten`,
   synonyms: [
     'bygge, bygget, bygd, bygde, oppført, reist',
     'ferdig, fullført',
     'åpnet, innviet',
     'begynte, startet',
     'ødelagt, ødela, skadet, bombet, bombe',
-    'krig, bombe, verdenskrig',
+    'krig, verdenskrig',
+    'nedlagt, nedleggelse',
+    'utvunnet, utvant, utvinning',
     'brann, brant, brent',
     'restaurert, reparert, reparasjon, gjenoppbygd',
     'døde, død',
@@ -53,11 +56,12 @@ export const norwegianVocabulary: Vocabulary = {
     'bred, bredt, bredde',
     'veier, vekt, tung',
   ],
+  narrowerWords: { krig: 'bombe' },
   practicalWords: `været, regn, regne, toalett*, do, wifi, parker, parkere,
     parkering*, taxi, drosje, minibank, nærmeste, i morgen, i kveld, er klokka,
     er klokken, spise, kaffe, lunsj, middag, min, mitt, din, er du, neste buss,
     kommer jeg, kommer vi, kø, er det trygt, verdt det, hvor er inngangen,
-    utgangen`,
+    utgangen, er det … i dag`,
   smallTalkPhrases: `er du$, heter du, navnet ditt, deg selv, gammel er jeg, høy er jeg, laget deg, lagde deg,
     ^stopp$, ^pause$, ^gjenta$, ^hjelp$, ^avbryt$, ^test$, ^bra$, ^supert$`,
   overviewPhrases: `hva er dette, hva er det, hva er denne, hva ser jeg,
@@ -65,18 +69,20 @@ export const norwegianVocabulary: Vocabulary = {
   presentVerbs: `er, har, finnes, ligger, står, består, rommer, huser, veier,
     måler`,
   pastVerbs: 'var, ble, hadde, fikk',
+  presentAdverbs: 'nå, i dag, idag, for tiden',
+  existencePhrases: 'finnes, fins',
   noMoreSentences: [
     'Nå har du hørt alt jeg kan fortelle deg om dette stedet.',
     'Du kan fortsatt spørre meg om en bestemt detalj, eller åpne kildene og lese dem selv i ro og mak.',
   ],
 
   placeNouns: 'sted, greie, greia, ting, severdighet',
-  structureNouns: 'bygning, bygg, byggverk, monument',
+  structureNouns: 'bygning, bygg, anlegg, byggverk, monument',
   categoryNouns: {
     worship: 'kirke, kirka, tempel',
     castle: 'slott, borg, festning, palass',
     museum: 'museum, museet',
-    ruins: 'ruin',
+    ruins: 'ruin, ruinene',
     memorial: STATUES,
     artwork: STATUES,
     building: 'hus',
@@ -85,11 +91,15 @@ export const norwegianVocabulary: Vocabulary = {
     street: 'gate, vei, torg, plass',
     area: 'område, by, byen, bydel, strøk, nabolag, tettsted',
   },
-  definitionPhrases: 'er en, er ei, er et',
+  singularEnding: /(?:en|et|a)s?$/,
+  falseSubjects: 'ble bygget, er bygget, var bygget',
+  questionSubjects: 'ble den$, har den$, ble det$, har det$',
+  definitionPhrases: 'er en, er ei, er et, var en, var ei, var et',
   aspectNouns: 'navnet, byggingen',
   subjectModifiers: 'den, det, de, denne, dette, dagens, nåværende',
   complementWords: 'til',
-  foreignClause: /\bsom (?:ble|var|er)\b/g,
+  foreignClause:
+    /\bsom (?:ble|var|er|sto|stod)\b|(?<= (?:huser|inneholder) \S+) /g,
   foreignHeadings: 'kopi*, forgjenger*, populærkultur*, omgivelser',
   subjectPronouns: 'den ble, den er, den var, den har, det ble, det har',
   possessivePronouns: 'dens, dets',
@@ -114,6 +124,10 @@ export const norwegianVocabulary: Vocabulary = {
     location: {
       question: 'hvor, hvorfra',
       evidence: 'i, på, ved, under, bak, nær, fra, rundt',
+    },
+    origin: {
+      question: 'hvorfra, hvor … fra$',
+      evidence: 'kom* fra, kom* * fra, stamme*, hentet, gave, opprinnelig',
     },
     reason: {
       question: 'hvorfor, hva er grunnen, hva var grunnen, hva skyldes',
@@ -142,7 +156,7 @@ export const norwegianVocabulary: Vocabulary = {
           nyere, moderne, middelalder*, tallet, vikingtid*`,
       ],
       neutralWords:
-        'først*, opprinnelig, sto, stod, stammer, begynte, startet, tok, #',
+        'først*, opprinnelig, sto, stod, stammer, begynte, startet, tok, publikum, #',
       evidence: `bygget, bygd, oppført, reist, grunnlagt, anlagt, ferdig,
         fullført, stammer fra, er fra, åpnet, innviet, avduket, påbegynt,
         etablert, opprettet, støpt, første gang nevnt`,
@@ -176,6 +190,10 @@ export const norwegianVocabulary: Vocabulary = {
         {
           cue: 'hvem, hvilken & arkitekt, arkitekten*, tegn*, design*',
           evidence: 'tegnet, tegninger, arkitekt, arkitekten*, utformet',
+        },
+        {
+          cue: 'hvem & grunnla*, grunnlegger*',
+          evidence: 'grunnla*, grunnlegger*, stiftet, opprettet, etablert',
         },
       ],
     },
@@ -230,6 +248,13 @@ export const norwegianVocabulary: Vocabulary = {
         'krig*, bombe*, ødelagt, skadet, brann, brent, gjenopp*, slag, restaurert',
       evidence: 'ble, var, hadde, fikk, kom, sto, *te, *et',
       headings: 'histori*, bakgrunn',
+      refinements: [
+        {
+          cue: 'skjedde med, skjedd med',
+          evidence: `ødelagt, revet, raste, brant, *brent, skadet, fjernet,
+            erstattet, flyttet, smeltet, stjålet, solgt`,
+        },
+      ],
     },
     height: {
       suggestion: 'Hvor høyt er det?',
@@ -243,7 +268,7 @@ export const norwegianVocabulary: Vocabulary = {
         {
           cue: 'hvor lang er, hvor langt er det$, lengde*',
           evidence:
-            '# meter, # m, # km, # kilometer & lang, langt, lange, lengde*',
+            '# meter, # m, # km, # kilometer & lang, langt, lange, leng*',
         },
         {
           cue: 'hvor bred*, bredde*',
@@ -307,7 +332,7 @@ export const norwegianVocabulary: Vocabulary = {
         'hva & til$, til for, godt for',
         `hvorfor, grunnen & ${BUILD}, står, ligger`,
         'hvem, hva & bygget for, bygd for',
-        'hva & skjer, foregår, gjør de, gjør man, holder til, opprinnelig, før$, tidligere',
+        'hva & skjer, foregår, gjør de, gjør man, holder til, inni, opprinnelig, før$, tidligere',
       ],
       neutralWords:
         'dag, dagens, opprinnelig*, tidligere, folk, inne, gamle, dager, tiden, utgangspunktet',
@@ -319,6 +344,11 @@ export const norwegianVocabulary: Vocabulary = {
           evidence: `bygget, bygd, oppført, reist, anlagt, grunnlagt & for å,
             *et som, bygd som, oppført som, reist som, til minne, til ære,
             i forbindelse med, fordi`,
+        },
+        {
+          cue: 'hva, hvordan & nå, i dag, idag, inni & brukes, bruker, inni',
+          evidence:
+            'brukes, benyttes, fungerer som, huser, rommer, er sete for',
         },
       ],
     },

@@ -3,7 +3,8 @@ import type { AnswerType, Intent } from '../intents';
 
 /**
  * Comma-separated phrases, matched without case, accents or punctuation. `*`
- * stands for any letters, `#` for a number, `^` and `$` for the text's ends.
+ * stands for any letters, `…` for any words, `#` for a number, and `^` and `$`
+ * for the text's ends.
  */
 export type WordList = string;
 
@@ -53,6 +54,8 @@ export interface Vocabulary {
   stemWord: (word: string) => string;
   /** Matches the letter that replaces an accent: the `e` of `Hoehe`. */
   transliteration?: RegExp;
+  /** Matches a past participle, whose groups form its root: `aus-ge-tausch-t`. */
+  participle?: RegExp;
   /** Whether nouns join into one word, as in `Kupferkuppel`. */
   hasCompounds: boolean;
   /** Whether `its` depends on the gender of the noun that it refers to. */
@@ -60,10 +63,12 @@ export interface Vocabulary {
   /** Whether the verb precedes the subject after an opening phrase. */
   hasInversion: boolean;
   stopWords: readonly string[];
-  /** Politeness, hesitation and emphasis, which no answer needs to contain. */
+  /** Politeness, emphasis and verbs such as `come`, which no answer needs to contain. */
   fillerWords: WordList;
   /** Groups of words that stand for each other. */
   synonyms: WordList[];
+  /** A question's word, and words that answer it but that it cannot replace. */
+  narrowerWords: Record<string, WordList>;
   /** Visitors' needs and current affairs, which an encyclopedia cannot answer. */
   practicalWords: WordList;
   /** Asks about the guide or the visitor, in words that also fit a place. */
@@ -73,6 +78,10 @@ export interface Vocabulary {
   /** Common verbs that show the tense of a question or a sentence. */
   presentVerbs: WordList;
   pastVerbs: WordList;
+  /** `Now`: an answer must be in the present, but need not contain the word. */
+  presentAdverbs: WordList;
+  /** Asks whether something exists at present: `Is there a garden?` */
+  existencePhrases: WordList;
   /** The whole answer to `Tell me more` once everything has been told. */
   noMoreSentences: string[];
 
@@ -81,6 +90,12 @@ export interface Vocabulary {
   /** Nouns for any place but an area, a street or a park. */
   structureNouns: WordList;
   categoryNouns: Partial<Record<PlaceCategory, WordList>>;
+  /** Matches the ending of an inflected singular: `des Turms`, `kirken`. */
+  singularEnding?: RegExp;
+  /** Passive verbs that look like a verb and one of those nouns: `ble bygget`. */
+  falseSubjects?: WordList;
+  /** Ends the part of a question before what it asks of the place: `Did it` burn? */
+  questionSubjects: WordList;
   /** Precedes the noun with which an article defines its place. */
   definitionPhrases: WordList;
   /** Subjects that imply the place: `Construction began in 1894.` */
@@ -91,7 +106,7 @@ export interface Vocabulary {
   subjectAttribute?: RegExp;
   /** After a noun, these show that it means another thing: `the church of`. */
   complementWords: WordList;
-  /** Matches the start of a relative clause, or of a phrase on a predecessor. */
+  /** Matches the start of a relative clause, or of a phrase on a predecessor or an exhibit. */
   foreignClause: RegExp;
   /** Headings of sections in which `the church` is another church. */
   foreignHeadings: WordList;

@@ -1,30 +1,13 @@
 import { LEXICONS } from '../../narration/languages/lexicons';
 import type { PlaceSources } from '../../places/placeSources';
 import { MATCHERS } from '../languages/matchers';
-import { listPlaceStems } from '../placeWords';
+import { isPlaceWord } from '../placeWords';
 import type { Subject } from './passage';
 
 /** The main clause starts a sentence, or follows one introductory phrase. */
 const MAX_CLAUSE_COUNT = 2;
 /** The longest opening before an inverted subject: `Im Jahr 1894 wurde`. */
 const MAX_OPENING_WORD_COUNT = 5;
-
-/** `avenue` in `The Mall is an avenue in London`, unless an adjective obscures it. */
-function findDefiningNoun({
-  article,
-  language,
-}: PlaceSources): string | undefined {
-  const matcher = MATCHERS[language];
-  const [firstParagraph] = (article?.extract ?? '').split('\n', 1);
-  const match = matcher.findPhrase(
-    matcher.listWords(firstParagraph),
-    matcher.vocabulary.definitionPhrases,
-  );
-  const [noun, nextWord] = matcher.listWords(
-    match?.input.slice(match.index + match[0].length) ?? '',
-  );
-  return matcher.isStopWord(nextWord) ? noun : undefined;
-}
 
 /** Creates a function that finds what a sentence about the place is about. */
 export function createSubjectDetector(
@@ -33,19 +16,16 @@ export function createSubjectDetector(
   const matcher = MATCHERS[sources.language];
   const { vocabulary } = matcher;
   const { finiteVerb } = LEXICONS[sources.language];
-  const placeStems = listPlaceStems(sources);
-  const definingNoun = findDefiningNoun(sources);
-  if (definingNoun) {
-    placeStems.add(vocabulary.stemWord(definingNoun));
-  }
-  const isPlaceWord = (word: string): boolean =>
+  const isSubjectWord = (word: string): boolean =>
     !matcher.isStopWord(word) &&
-    (placeStems.has(vocabulary.stemWord(word)) ||
+    (isPlaceWord(word, sources) ||
       matcher.hasPhrase([word], vocabulary.aspectNouns));
   const isComplement = (word: string): boolean =>
     matcher.hasPhrase([word], vocabulary.complementWords);
+  const endsTimePhrase = (word: string): boolean =>
+    /^\d+$/.test(word) || matcher.hasPhrase([word], vocabulary.presentAdverbs);
   const canPrecedeSubject = (word: string): boolean =>
-    /^\d+$/.test(word) || (vocabulary.hasInversion && finiteVerb.test(word));
+    endsTimePhrase(word) || (vocabulary.hasInversion && finiteVerb.test(word));
 
   function hasPlaceSubject(clause: string): boolean {
     const words = matcher
@@ -55,16 +35,21 @@ export function createSubjectDetector(
       );
     const startIndex = words
       .slice(0, MAX_OPENING_WORD_COUNT + 1)
-      .findIndex(isPlaceWord);
+      .findIndex(isSubjectWord);
     if (
       startIndex < 0 ||
-      (startIndex > 0 && !canPrecedeSubject(words[startIndex - 1]))
+      (startIndex > 0 &&
+        (!canPrecedeSubject(words[startIndex - 1]) ||
+          matcher.hasPhrase(
+            words.slice(0, startIndex + 1),
+            vocabulary.falseSubjects,
+          )))
     ) {
       return false;
     }
     const endIndex = words.findIndex(
       (word, index) =>
-        index > startIndex && !isPlaceWord(word) && !isComplement(word),
+        index > startIndex && !isSubjectWord(word) && !isComplement(word),
     );
     // `The church of the abbey` and `Saint Paul` are not Saint Peter's Church.
     const capitalizedWords = matcher.listWords(
@@ -79,6 +64,15 @@ export function createSubjectDetector(
     );
   }
 
+  function hasPronounSubject(clause: string): boolean {
+    const words = matcher.listWords(clause);
+    const openingWordCount =
+      words.slice(0, MAX_OPENING_WORD_COUNT).findIndex(endsTimePhrase) + 1;
+    return [words, words.slice(openingWordCount)].some((mainWords) =>
+      matcher.startsWithPhrase(mainWords, vocabulary.subjectPronouns),
+    );
+  }
+
   return (text, previousSubject) => {
     const clauses = text
       .replace(vocabulary.subjectAttribute ?? '', '')
@@ -87,11 +81,7 @@ export function createSubjectDetector(
     if (clauses.some(hasPlaceSubject)) {
       return 'place';
     }
-    const hasPrefix = (wordList: string): boolean =>
-      clauses.some((clause) =>
-        matcher.startsWithPhrase(matcher.listWords(clause), wordList),
-      );
-    if (previousSubject === 'place' && hasPrefix(vocabulary.subjectPronouns)) {
+    if (previousSubject === 'place' && clauses.some(hasPronounSubject)) {
       return 'place';
     }
     const words = matcher.listWords(text);

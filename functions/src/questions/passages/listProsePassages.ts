@@ -1,5 +1,6 @@
 import { countWords } from '@hereabouts/contracts';
 import {
+  isInIntroduction,
   isNextSentence,
   type Candidate,
 } from '../../narration/selection/candidate';
@@ -37,9 +38,10 @@ function listSourcePassages(
     const isContinuation =
       index > 0 && isNextSentence(sentences[index - 1], sentence);
     // An introduction is about the place, and so are its pronouns. An article
-    // without sections has other topics too, but returns to it in each paragraph.
+    // without sections goes on to other topics, but returns to it in each paragraph.
     const isIntroduction =
-      headings.length === 0 && (hasSections || sentenceIndex === 0);
+      headings.length === 0 &&
+      (hasSections || sentenceIndex === 0 || isInIntroduction(sentence));
     if (index === 0 || isIntroduction) {
       subject = 'place';
     } else if (!isContinuation) {

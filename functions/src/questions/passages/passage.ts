@@ -2,7 +2,7 @@ import type { SourcedSentence } from '../../narration/script';
 import type { PlaceSources } from '../../places/placeSources';
 import type { Topic } from '../intents';
 import { MATCHERS } from '../languages/matchers';
-import { listPlaceStems } from '../placeWords';
+import { isPlaceWord } from '../placeWords';
 import type { RankableSentence } from '../ranking/createRanker';
 
 /**
@@ -60,11 +60,8 @@ export function isRestatedBy(
   if (numbers.length > 0 && NUMERIC_TOPICS.includes(passage.topic)) {
     return numbers.every((number) => words.includes(number));
   }
-  const placeStems = listPlaceStems(sources);
   const contentWords = passage.words.filter(
-    (word) =>
-      !matcher.isStopWord(word) &&
-      !placeStems.has(matcher.vocabulary.stemWord(word)),
+    (word) => !matcher.isStopWord(word) && !isPlaceWord(word, sources),
   );
   const missingWords = contentWords.filter(
     (word) => matcher.listKeywordIndexes(words, word).length === 0,

@@ -1,6 +1,6 @@
 import type { PlaceSources } from '../../places/placeSources';
 import { MATCHERS } from '../languages/matchers';
-import { listNameWords, listPlaceStems } from '../placeWords';
+import { isPlaceWord, listNameWords } from '../placeWords';
 import type { Passage } from './passage';
 
 const PHRASE_AFTER_NAME = /(?<=\p{Lu}\p{L}+), (\p{Ll}+)/gu;
@@ -18,16 +18,13 @@ export function removeForeignClauses(
     return passage;
   }
   const matcher = MATCHERS[sources.language];
-  const { foreignClause, stemWord } = matcher.vocabulary;
-  const ownStems = new Set([
-    ...listPlaceStems(sources),
-    ...listNameWords(sources).map(stemWord),
-  ]);
+  const { foreignClause } = matcher.vocabulary;
+  const nameWords = listNameWords(sources);
   const followsPlaceWord = (index: number): boolean =>
     matcher
       .listWords(passage.text.slice(0, index))
       .slice(-1)
-      .some((word) => ownStems.has(stemWord(word)));
+      .some((word) => isPlaceWord(word, sources) || nameWords.includes(word));
   const participles = [...passage.text.matchAll(PHRASE_AFTER_NAME)].filter(
     ([, word]) => !matcher.isStopWord(matcher.listWords(word)[0]),
   );

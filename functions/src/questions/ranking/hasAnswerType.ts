@@ -13,10 +13,14 @@ function hasPersonalName(
   const { evidence } = matcher.vocabulary.answerTypes.person;
   return [...text.matchAll(NAME)].some(([name, previousText]) => {
     const previousWords = matcher.listWords(previousText);
+    const [nameWord] = matcher.listWords(name);
     const followsName =
       /^\p{Lu}/u.test(previousText) && !matcher.isStopWord(previousWords[0]);
     return (
-      !knownWords.includes(matcher.listWords(name)[0]) &&
+      !knownWords.includes(nameWord) &&
+      // Neither `by March` nor `Mill Abbey` names a person.
+      !matcher.isMonthName(nameWord) &&
+      ![...previousWords, nameWord].some((word) => matcher.isPlaceNoun(word)) &&
       (followsName || matcher.hasPhrase(previousWords, evidence))
     );
   });
