@@ -60,7 +60,7 @@ test.each([
   ).not.toMatch(pattern);
 });
 
-test.each(['A-5', 'Avenue Albert II'])(
+test.each(['A-5', 'Avenue Albert II', 'Am Markt'])(
   'does not name the street %s',
   (street) => {
     expect(

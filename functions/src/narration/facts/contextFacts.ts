@@ -29,10 +29,14 @@ const MIN_DETOUR_DISTANCE_M = 130;
 const DIRECTION_COUNT = 8;
 const LARGE_TYPES: PlaceType[] = ['island', 'park', 'garden', 'cemetery'];
 
-/** Excludes `A-5`, and a foreign name whose number the voice would translate. */
+/** Excludes `A-5`, `by Am Markt`, and a foreign name with a number. */
 function isSpeakableStreet(name: string, language: Language): boolean {
   const isForeign = (findNameNoun(name)?.language ?? language) !== language;
-  return /\p{L}{3}/u.test(name) && !(isForeign && hasNumber(name));
+  return (
+    /\p{L}{3}/u.test(name) &&
+    !(isForeign && hasNumber(name)) &&
+    (language === 'de' || !/^(Am|An|Auf|Im|In|Zum|Zur) /.test(name))
+  );
 }
 
 export function describeLocation({

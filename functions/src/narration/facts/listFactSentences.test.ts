@@ -273,7 +273,7 @@ describe('grammar', () => {
         language: 'fr',
         map: buildMapFacts({ 'building:architecture': 'gothic' }),
       }),
-    ).toEqual(['L’église offre un exemple d’architecture gothique.']);
+    ).toEqual(['L’église est un exemple d’architecture gothique.']);
   });
 
   test.each([
@@ -337,4 +337,12 @@ test('omits the date of a reconstruction', () => {
   });
 
   expect(listFactTexts('date', { map })).toEqual([]);
+});
+
+test('gives building:material to the facade', () => {
+  expect(
+    listFactTexts('material', {
+      map: buildMapFacts({ 'building:material': 'brick' }),
+    }),
+  ).toEqual(['The facade is made of brick.']);
 });

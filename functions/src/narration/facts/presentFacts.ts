@@ -97,16 +97,25 @@ export function describeDesign({
   ];
   const materials = [
     ...readLabels(sources, PROPERTIES.material),
-    ...readTerms(sources, 'material', 'material', 'building:material'),
+    ...readTerms(sources, 'material', 'material'),
   ].filter(
     ({ value }) => !type.noun.toLowerCase().includes(value.toLowerCase()),
   );
+  const facades =
+    materials.length > 0
+      ? []
+      : readTerms(sources, 'material', 'building:material');
   return [
     ...renderFact('style', templates.style, styles),
     ...renderFact(
       'material',
       templates.material,
       joinValues(materials, sources.language),
+    ),
+    ...renderFact(
+      'material',
+      templates.facade,
+      joinValues(facades, sources.language),
     ),
   ];
 }

@@ -27,7 +27,7 @@ const REFINEMENTS: [PlaceType[], RegExp, PlaceType][] = [
   [['river'], /^[ck]anal |[ck]anal$/, 'canal'],
   [['park', ...VAGUE_TYPES], /^jardin |(gardens?|garten|hage)$/, 'garden'],
   [
-    ['monument', 'artwork', ...VAGUE_TYPES],
+    ['monument', 'artwork', 'building', 'historicBuilding', ...VAGUE_TYPES],
     /^(fontaine|fuente) |(fountain|brunnen)$/,
     'fountain',
   ],

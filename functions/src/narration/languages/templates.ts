@@ -72,6 +72,7 @@ export interface Templates {
     artist: Template;
     style: Template;
     material: Template;
+    facade: Template;
     height: Template;
     length: Template;
     capacity: Template;

@@ -20,9 +20,14 @@ export function isType(
   );
 }
 
+/** The types that `noun` means in any language. */
+export function listTypes(noun: string): PlaceType[] {
+  return PLACE_TYPES.filter((type) => isType({ noun }, type));
+}
+
 /** The lowercase nouns of the type that `noun` means, in every language. */
 export function listTypeTranslations(noun: string): string[] {
-  return PLACE_TYPES.filter((type) => isType({ noun }, type)).flatMap((type) =>
+  return listTypes(noun).flatMap((type) =>
     LANGUAGES.map((language) => getLocalizedType(type, language).toLowerCase()),
   );
 }

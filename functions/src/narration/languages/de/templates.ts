@@ -72,6 +72,7 @@ export const germanTemplates: Templates = {
     artist: ({ text }, names) => `${text} wurde von ${names} geschaffen.`,
     style: ({ text }, style) => `${text} ist ein Beispiel für ${style}.`,
     material: ({ text }, materials) => `${text} besteht aus ${materials}.`,
+    facade: (_, materials) => `Die Fassade ist aus ${materials}.`,
     height: ({ text }, heightM) => `${text} ist ${heightM} Meter hoch.`,
     length: ({ text }, lengthM) => `${text} ist ${lengthM} Meter lang.`,
     capacity: ({ text }, count) =>

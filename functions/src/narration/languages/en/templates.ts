@@ -64,6 +64,7 @@ export const englishTemplates: Templates = {
     artist: ({ text }, names) => `${text} was created by ${names}.`,
     style: ({ text }, style) => `${text} is an example of ${style}.`,
     material: ({ text }, materials) => `${text} is made of ${materials}.`,
+    facade: (_, materials) => `The facade is made of ${materials}.`,
     height: ({ text }, heightM) => `${text} is ${heightM} metres high.`,
     length: ({ text }, lengthM) => `${text} is ${lengthM} metres long.`,
     capacity: ({ text }, count) => `${text} has a capacity of ${count} people.`,

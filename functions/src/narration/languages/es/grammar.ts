@@ -51,6 +51,10 @@ export function describePlace(
   name: string | undefined,
   type: TypeNoun,
 ): string {
+  // `Llegar a la ruina` means to go bankrupt.
+  if (type.noun === 'ruina') {
+    return describePlace(name, { ...type, noun: 'construcción en ruinas' });
+  }
   const indefiniteNoun = `${type.gender === 'feminine' ? 'una' : 'un'} ${type.noun}`;
   if (!name) {
     return indefiniteNoun;

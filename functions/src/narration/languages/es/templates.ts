@@ -76,6 +76,7 @@ export const spanishTemplates: Templates = {
     style: ({ text }, style) => `${text} es un ejemplo de ${style}.`,
     material: ({ text, gender }, materials) =>
       `${text} está ${inflectParticiple('hecho', gender)} de ${materials}.`,
+    facade: (_, materials) => `La fachada es de ${materials}.`,
     height: ({ text }, heightM) => `${text} mide ${heightM} metros de altura.`,
     length: ({ text }, lengthM) => `${text} mide ${lengthM} metros de largo.`,
     capacity: ({ text }, count) =>
@@ -173,7 +174,7 @@ export const spanishTemplates: Templates = {
       ],
       other: [
         'No hay ninguna prisa, así que tómate un momento para mirar con calma a tu alrededor y sigue el paseo cuando te apetezca.',
-        'Quédate aquí todo el tiempo que quieras y empápate de lo que ves y oyes a tu alrededor antes de seguir tu camino.',
+        'Quédate aquí todo el tiempo que quieras y presta atención a lo que ves y oyes a tu alrededor antes de seguir tu camino.',
       ],
     },
   },

@@ -82,6 +82,7 @@ export const frenchTemplates: Templates = {
     style: ({ text }, style) => `${text} est un exemple ${prependDe(style)}.`,
     material: ({ text, gender }, materials) =>
       `${text} est ${inflectParticiple('réalisé', gender)} en ${materials}.`,
+    facade: (_, materials) => `La façade est en ${materials}.`,
     height: ({ text }, heightM) => `${text} mesure ${heightM} mètres de haut.`,
     length: ({ text }, lengthM) => `${text} mesure ${lengthM} mètres de long.`,
     capacity: ({ text }, count) =>

@@ -55,6 +55,7 @@ export const norwegianTemplates: Templates = {
     artist: ({ text }, names) => `${text} er laget av ${names}.`,
     style: ({ text }, style) => `${text} er et eksempel på ${style}.`,
     material: ({ text }, materials) => `${text} er utført i ${materials}.`,
+    facade: (_, materials) => `Fasaden er utført i ${materials}.`,
     height: ({ text }, heightM) => `${text} har en høyde på ${heightM} meter.`,
     length: ({ text }, lengthM) => `${text} har en lengde på ${lengthM} meter.`,
     capacity: ({ text }, count) => `${text} har plass til ${count} mennesker.`,
