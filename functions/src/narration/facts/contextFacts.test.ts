@@ -60,7 +60,7 @@ test.each([
   ).not.toMatch(pattern);
 });
 
-test.each(['A-5', 'Avenue Albert II', 'Am Markt'])(
+test.each(['A-5', 'Avenue Albert II', 'Am Markt', 'Allées Jean Roux'])(
   'does not name the street %s',
   (street) => {
     expect(

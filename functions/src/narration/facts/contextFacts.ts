@@ -21,6 +21,8 @@ const MAX_NEIGHBOR_COUNT = 3;
 const DISTANCE_STEP_M = 10;
 /** A closer neighbor is a part of the place, or has no clear direction. */
 const MIN_NEIGHBOR_DISTANCE_M = 15;
+/** A closer street or square is the one on which the place stands. */
+const MIN_STREET_DISTANCE_M = 70;
 /** A neighbor of importance 1 is worth this much more walking than one of 0. */
 const IMPORTANCE_DISTANCE_M = 600;
 /** A minor place with a one-word name is mostly a common noun: `Watchtower`. */
@@ -32,7 +34,12 @@ const LARGE_TYPES: PlaceType[] = ['island', 'park', 'garden', 'cemetery'];
 /** Excludes `A-5`, `by Am Markt`, and a foreign name with a number. */
 function isSpeakableStreet(name: string, language: Language): boolean {
   const isForeign = (findNameNoun(name)?.language ?? language) !== language;
+  // The grammar has no plural articles.
+  const isPlural =
+    !findNameNoun(name) &&
+    findNameNoun(name.replace(/^(\S+)s /, '$1 ')) !== undefined;
   return (
+    !isPlural &&
     /\p{L}{3}/u.test(name) &&
     !(isForeign && hasNumber(name)) &&
     (language === 'de' || !/^(Am|An|Auf|Im|In|Zum|Zur) /.test(name))
@@ -130,7 +137,10 @@ export function describeNeighbors({
   const neighbors = map.neighbors
     .filter(
       (neighbor, index) =>
-        neighbor.distanceM >= MIN_NEIGHBOR_DISTANCE_M &&
+        neighbor.distanceM >=
+          (neighbor.place.category === 'street'
+            ? MIN_STREET_DISTANCE_M
+            : MIN_NEIGHBOR_DISTANCE_M) &&
         names[index + 1] !== getNameKey(map.street) &&
         names.indexOf(names[index + 1]) === index + 1 &&
         !names[0].includes(names[index + 1]) &&

@@ -150,7 +150,13 @@ export function describeCreators({
       templates.commissioner,
       readPeople(PROPERTIES.commissionedBy),
     ),
-    ...renderFact('creator', templates.architect, architects),
+    ...renderFact(
+      'creator',
+      sources.place.category === 'artwork' && artists.length === 0
+        ? templates.artist
+        : templates.architect,
+      architects,
+    ),
     ...renderFact('creator', templates.artist, artists),
   ];
 }

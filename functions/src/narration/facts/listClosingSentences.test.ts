@@ -5,10 +5,11 @@ import {
   LANGUAGES,
 } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
-import { buildPlace, buildSourceRef } from '../../../../tests/support/builders';
+import { buildSourceRef } from '../../../../tests/support/builders';
 import {
   buildArticle,
   buildPlaceSources,
+  buildTypedPlace,
 } from '../../../../tests/support/narrationBuilders';
 import {
   listClosingSentences,
@@ -20,10 +21,11 @@ const foreignSources = [buildSourceRef({ language: 'it' })];
 
 test.each(LANGUAGES)('fills an episode in any wording in %s', (language) => {
   const wordCounts = Array.from({ length: 200 }, (_, index) => {
-    const place = buildPlace({
+    const type = (['church', 'statue', 'park'] as const)[index % 3];
+    const place = {
+      ...buildTypedPlace('Anna', type, language),
       id: `node/${index}`,
-      category: (['building', 'artwork', 'park'] as const)[index % 3],
-    });
+    };
     const sources = buildPlaceSources({ language, place, foreignSources });
     return countWords(joinSentences(listPaddingSentences(sources)));
   });

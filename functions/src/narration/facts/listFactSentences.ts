@@ -39,13 +39,17 @@ function describeIdentity({
     templates.identity,
     listSourceDocuments(sources).map((source) => ({ value, source })),
   );
-  const { pronouns } = TEMPLATES[language];
-  const nameGender = findNameNoun(place.name)?.gender ?? type.gender;
+  const { pronouns, getDefiniteNoun } = TEMPLATES[language];
+  const nameGender = findNameNoun(place.name)?.gender;
   // After `le Palacio Real, une demeure`, neither `il` nor `elle` sounds right.
-  const hasTwoGenders =
-    value.includes(', ') && pronouns[nameGender] !== pronouns[type.gender];
+  const hasOneGender = nameGender
+    ? pronouns[nameGender] === pronouns[type.gender]
+    : !includesType(place.name, type) || language === 'en';
   // Once the type noun has been said, the next sentence can use its pronoun.
-  return includesType(value, type) && !isVagueType(type) && !hasTwoGenders
+  const canUsePronoun =
+    value.startsWith(getDefiniteNoun(type)) ||
+    (includesType(value, type) && hasOneGender);
+  return canUsePronoun && !isVagueType(type)
     ? facts.map((fact) => ({ ...fact, pronounText: fact.text }))
     : facts;
 }

@@ -85,6 +85,16 @@ export function describePurpose({
   ];
 }
 
+/** Mappers give towers and monuments these tags only for 3D rendering. */
+function hasRoofAndFacade({ place, language }: PlaceSources): boolean {
+  const type = getTypeNoun(place, language);
+  return (
+    !isType(type, 'tower') &&
+    !isType(type, 'monument') &&
+    place.category !== 'artwork'
+  );
+}
+
 export function describeDesign({
   sources,
   templates,
@@ -102,7 +112,7 @@ export function describeDesign({
     ({ value }) => !type.noun.toLowerCase().includes(value.toLowerCase()),
   );
   const facades =
-    materials.length > 0
+    materials.length > 0 || !hasRoofAndFacade(sources)
       ? []
       : readTerms(sources, 'material', 'building:material');
   return [
@@ -169,7 +179,9 @@ export function describeAppearance({
     ...renderFact(
       'appearance',
       templates.roofShape,
-      readTerms(sources, 'roofShape', 'roof:shape'),
+      hasRoofAndFacade(sources)
+        ? readTerms(sources, 'roofShape', 'roof:shape')
+        : [],
     ),
     ...inscriptions.slice(0, 1),
   ];

@@ -31,6 +31,8 @@ test.each<NameCase>([
   ['fr', 'Maison du Sel', 'museum', 'la maison du Sel, un musée'],
   ['es', 'Café Central', 'cafe', 'el Café Central'],
   ['es', 'Palacio de Justicia', 'palace', 'el Palacio de Justicia'],
+  ['es', 'Salzplatz', 'square', 'la Salzplatz'],
+  ['es', 'Schale im Garten', 'artwork', 'la obra de arte «Schale im Garten»'],
   ['es', 'Sky Mirror', 'sculpture', 'la escultura «Sky Mirror»'],
 ])('gives a name its article in %s: %s', (language, name, type, expected) => {
   expect(describeName(language, name, type)).toBe(expected);

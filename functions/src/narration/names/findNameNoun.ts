@@ -33,6 +33,11 @@ function findGermanNoun(name: string): NameNoun | undefined {
     .find((noun) => noun !== undefined);
 }
 
+/** French and Spanish say `la Alexanderplatz`, after `place` and `plaza`. */
+export function getRomanceGender(name: string, { gender }: NameNoun): Gender {
+  return /platz$/i.test(name) ? 'feminine' : gender;
+}
+
 /** Returns undefined for a name that takes no article, or an unknown one. */
 export function findNameNoun(name: string): NameNoun | undefined {
   if (LEADING_ARTICLE.test(name)) {

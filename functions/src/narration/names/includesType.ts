@@ -17,7 +17,9 @@ export function includesType(
   const typeWords = normalizeText(noun).split(' ');
   return typeWords.some((typeWord) =>
     typeWord.length >= MIN_NOUN_LENGTH
-      ? nameWords.some((word) => word.includes(typeWord))
+      ? nameWords.some(
+          (word) => word.startsWith(typeWord) || word.endsWith(typeWord),
+        )
       : typeWords.length === 1 && nameWords.includes(typeWord),
   );
 }

@@ -5,7 +5,7 @@ import {
   type PeriodModifier,
   type SinglePeriod,
 } from '../../facts/period';
-import { findNameNoun } from '../../names/findNameNoun';
+import { findNameNoun, getRomanceGender } from '../../names/findNameNoun';
 import {
   includesType,
   isTypeEvident,
@@ -39,7 +39,9 @@ export function prependA(phrase: string): string {
 
 export function addNameArticle(name: string): string {
   const noun = findNameNoun(name);
-  return noun ? getDefiniteNoun({ noun: name, gender: noun.gender }) : name;
+  return noun
+    ? getDefiniteNoun({ noun: name, gender: getRomanceGender(name, noun) })
+    : name;
 }
 
 /** A person takes the preposition `a`, and a thing takes its article. */

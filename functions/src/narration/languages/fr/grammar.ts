@@ -5,7 +5,7 @@ import {
   type PeriodModifier,
   type SinglePeriod,
 } from '../../facts/period';
-import { findNameNoun } from '../../names/findNameNoun';
+import { findNameNoun, getRomanceGender } from '../../names/findNameNoun';
 import {
   includesType,
   isTypeEvident,
@@ -49,7 +49,7 @@ export function addNameArticle(name: string): string {
     !/^(Sainte|Grand|Petit|Première|Seconde)/.test(name);
   return getDefiniteNoun({
     noun: isGeneric ? name.charAt(0).toLowerCase() + name.slice(1) : name,
-    gender: noun.gender,
+    gender: getRomanceGender(name, noun),
   });
 }
 
