@@ -33,6 +33,12 @@ test.each<NameCase>([
   ['es', 'Palacio de Justicia', 'palace', 'el Palacio de Justicia'],
   ['es', 'Salzplatz', 'square', 'la Salzplatz'],
   ['es', 'Schale im Garten', 'artwork', 'la obra de arte «Schale im Garten»'],
+  [
+    'fr',
+    'Brunnen am Salzplatz',
+    'fountain',
+    'le Brunnen am Salzplatz, une fontaine',
+  ],
   ['es', 'Sky Mirror', 'sculpture', 'la escultura «Sky Mirror»'],
 ])('gives a name its article in %s: %s', (language, name, type, expected) => {
   expect(describeName(language, name, type)).toBe(expected);

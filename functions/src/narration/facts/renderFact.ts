@@ -1,4 +1,5 @@
 import { countWords, type Language, type Place } from '@hereabouts/contracts';
+import { MAX_PROPER_NAME_WORD_COUNT } from '../../places/candidates/candidateNames';
 import type { PlaceSources } from '../../places/placeSources';
 import { capitalizeText } from '../../places/placeTypes';
 import type { Template, Templates } from '../languages/templates';
@@ -13,7 +14,6 @@ import type { SourcedValue } from './readValues';
 import { getNoun, getSubjectNoun, getTypeNoun } from './typeNouns';
 
 export const MUSEUM_WORD = /mus[eé]/i;
-const MAX_TITLE_WORD_COUNT = 8;
 const BUILDING_TOPICS: FactTopic[] = [
   'creator',
   'style',
@@ -38,7 +38,7 @@ export interface FactContext {
 export function findSpokenName(place: Place): string | undefined {
   const name = cleanName(place.name) ?? '';
   const isDescription =
-    countWords(name) > MAX_TITLE_WORD_COUNT &&
+    countWords(name) > MAX_PROPER_NAME_WORD_COUNT &&
     !findNameNoun(name) &&
     !includesType(name, { noun: place.localizedType });
   const isTypeNoun = listTypeTranslations(place.localizedType).includes(

@@ -24,6 +24,7 @@ const VAGUE_TYPES: PlaceType[] = ['sight', 'historicSite'];
 const REFINEMENTS: [PlaceType[], RegExp, PlaceType][] = [
   [['church'], /^(chapelle|capilla) |(chapel|kapelle?)$/, 'chapel'],
   [['church'], /^basili(que|ca) |basili[ck]a$/, 'basilica'],
+  [['church', 'castle', ...VAGUE_TYPES], /^ruin|ruine?$/, 'ruin'],
   [['river'], /^[ck]anal |[ck]anal$/, 'canal'],
   [['park', ...VAGUE_TYPES], /^jardin |(gardens?|garten|hage)$/, 'garden'],
   [

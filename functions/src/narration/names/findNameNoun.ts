@@ -35,7 +35,9 @@ function findGermanNoun(name: string): NameNoun | undefined {
 
 /** French and Spanish say `la Alexanderplatz`, after `place` and `plaza`. */
 export function getRomanceGender(name: string, { gender }: NameNoun): Gender {
-  return /platz$/i.test(name) ? 'feminine' : gender;
+  return gender === 'masculine' && /^(\p{Lu}\S* )*\S*[Pp]latz$/u.test(name)
+    ? 'feminine'
+    : gender;
 }
 
 /** Returns undefined for a name that takes no article, or an unknown one. */

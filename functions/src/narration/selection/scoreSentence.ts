@@ -23,6 +23,7 @@ const COMFORTABLE_NUMBER_COUNT = 3;
 const COMFORTABLE_COMMA_COUNT = 4;
 const COMFORTABLE_MEASUREMENT_COUNT = 1;
 const MEASUREMENT = /\d (?:[ck]?m|(?:kilo)?m[eè]t[er]\p{L}*)(?!\p{L})/giu;
+const GROUPED_NUMBER = /\d[., ]\d{3}\b/;
 const DECIMAL_NUMBER = /\d[.,]\d\d?(?!\d)/;
 
 type Weight = [isApplicable: boolean, weight: number];
@@ -129,6 +130,10 @@ function listDifficultyWeights(text: string, lexicon: Lexicon): Weight[] {
     [countWords(text) > COMFORTABLE_WORD_COUNT, -0.5],
     [countWords(text) > LONG_SENTENCE_WORD_COUNT, -4],
     [numberCount > COMFORTABLE_NUMBER_COUNT || hasManyMeasurements, -1.5],
+    [
+      numberCount >= COMFORTABLE_NUMBER_COUNT && GROUPED_NUMBER.test(text),
+      -1.5,
+    ],
     [hasManyMeasurements && DECIMAL_NUMBER.test(text), -2],
     [text.split(', ').length - 1 > COMFORTABLE_COMMA_COUNT, -1.5],
   ];

@@ -1,8 +1,9 @@
-import { LANGUAGES, type Language } from '@hereabouts/contracts';
+import { countWords, LANGUAGES, type Language } from '@hereabouts/contracts';
 import { getWikiCode } from '../../providers/mediaWiki';
 import { findTypeNoun } from '../placeTypes';
 import { getArticleTitles, type Candidate } from './candidate';
 
+export const MAX_PROPER_NAME_WORD_COUNT = 8;
 const NON_LATIN_LETTER_PATTERN =
   /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
 
@@ -45,12 +46,12 @@ export function listAllNames(candidate: Candidate): string[] {
   ]);
 }
 
-/** A village's map calls its museum `Museum`, and the article has the name. */
-function isTypeWord(name: string): boolean {
-  return (
-    !name.includes(' ') &&
-    LANGUAGES.some((language) => findTypeNoun(name, language))
-  );
+/** A map can say `Museum` or give a description, where the article has the name. */
+function isProperName(name: string): boolean {
+  const wordCount = countWords(name);
+  return wordCount === 1
+    ? !LANGUAGES.some((language) => findTypeNoun(name, language))
+    : wordCount <= MAX_PROPER_NAME_WORD_COUNT;
 }
 
 /** Returns a name in Latin script, which every supported voice can read. */
@@ -59,8 +60,9 @@ export async function findSpeakableName(
   language: Language,
 ): Promise<string | undefined> {
   const titles = getArticleTitles(candidate);
+  const localizedNames = listLocalizedNames(candidate, language);
   const names = selectDefinedNames([
-    ...listLocalizedNames(candidate, language),
+    ...localizedNames,
     candidate.feature?.tags.name,
     removeQualifier(titles[getWikiCode(language)]),
     ...listAllNames(candidate),
@@ -70,7 +72,9 @@ export async function findSpeakableName(
     (name) => !NON_LATIN_LETTER_PATTERN.test(name),
   );
   const latinName =
-    latinNames.find((name) => !isTypeWord(name)) ?? latinNames.at(0);
+    latinNames.find(
+      (name) => localizedNames.includes(name) || isProperName(name),
+    ) ?? latinNames.at(0);
   if (latinName || names.length === 0) {
     return latinName;
   }

@@ -10,7 +10,7 @@ const CONVERSIONS = {
     ['the 1860-70s', 'the eighteen sixties to eighteen seventies'],
     ['£12 million', '12 million pounds'],
     ['a 1:50 model', 'a one to 50 model'],
-    ['in March/April', 'in March April'],
+    ['in March/April', 'in March, April'],
     ['Rue Henri-IV', 'Rue Henri the fourth'],
     ['Quai Albert 1er', 'Quai Albert the first'],
     ['Ev. Dorfkirche', 'Evangelische Dorfkirche'],

@@ -12,7 +12,7 @@ export const sharedRules: Rule[] = [
   // Plain-text extracts lose the superscript of m².
   (text) => text.replace(/(?<=\d k?m)2\b/g, '²'),
   // A voice pronounces the slash of `March/April`. `km/h` is a unit.
-  (text) => text.replace(/(?<=\p{L})(?<!km) ?\/ ?(?=\p{L})/gu, ' '),
+  (text) => text.replace(/(?<=\p{L})(?<!km) ?\/ ?(?=\p{L})/gu, ', '),
   ...createAbbreviationRules({
     'St\\.(?=(?:[ -]\\p{Lu}\\p{L}+){1,2}(?: und | am |[ -]Kirche|(?<=kirche)))':
       'Sankt',

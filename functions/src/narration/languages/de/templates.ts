@@ -128,7 +128,7 @@ export const germanTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Etwa ${distanceM} Meter ${DIRECTIONS[directionIndex]} von hier befindet sich ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Wenn du in ${DIRECTIONS[directionIndex]}e Richtung gehst, kommt nach rund ${distanceM} Metern ${description}.`,
+        `Nach rund ${distanceM} Metern Fußweg in ${DIRECTIONS[directionIndex]}er Richtung kommt ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
         `Rund ${distanceM} Meter ${DIRECTIONS[directionIndex]} von deinem Standort liegt ${description}.`,
     ],

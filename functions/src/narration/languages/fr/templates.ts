@@ -143,12 +143,12 @@ export const frenchTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `En marchant quelque ${distanceM} mètres vers ${DIRECTIONS[directionIndex]}, vous rejoindrez ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `D’ici, comptez environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour atteindre ${description}.`,
+        `À pied, comptez environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour atteindre ${description}.`,
     ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Tout près, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous pourrez voir ${description}.`,
     distantNeighbor: (_, { description, distanceM, directionIndex }) =>
-      `Si vous avez le temps, un détour de ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]} vous fera découvrir ${description}.`,
+      `Si vous avez le temps, un détour de ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]} vous mènera ${prependA(description)}.`,
   },
 
   closing: {
@@ -183,7 +183,7 @@ export const frenchTemplates: Templates = {
       ],
       other: [
         'Rien ne presse, alors prenez le temps de bien regarder autour de vous, et reprenez votre chemin quand vous en aurez envie.',
-        'Restez ici aussi longtemps que vous le souhaitez, et imprégnez-vous bien de tout ce qui vous entoure avant de poursuivre votre promenade.',
+        'Restez ici aussi longtemps que vous le souhaitez, et prêtez bien attention à tout ce qui vous entoure avant de poursuivre votre promenade.',
       ],
     },
   },
