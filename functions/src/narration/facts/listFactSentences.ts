@@ -3,7 +3,6 @@ import { listSourceDocuments } from '../createScript';
 import { TEMPLATES } from '../languages/templatesByLanguage';
 import { findNameNoun } from '../names/findNameNoun';
 import { includesType } from '../names/includesType';
-import { describeLocation, describeNeighbors } from './contextFacts';
 import { describeDates } from './dateFacts';
 import type { FactSentence } from './factSentence';
 import {
@@ -12,6 +11,8 @@ import {
   describeNames,
   describeSubject,
 } from './historyFacts';
+import { describeLocation } from './locationFacts';
+import { describeNeighbors } from './neighborFacts';
 import {
   describeAppearance,
   describeDesign,

@@ -98,7 +98,7 @@ export interface Templates {
     location: Template<Address>;
     /** Variants, which consecutive neighbors take in turn. */
     neighbors: Template<Neighbor>[];
-    /** One of these two is a further variant, depending on the distance. */
+    /** Further variants for the nearest and the farthest neighbor. */
     closeNeighbor: Template<Neighbor>;
     distantNeighbor: Template<Neighbor>;
   };

@@ -44,6 +44,10 @@ const CONVERSIONS = {
     ['bl.a. 20 000 m²', 'blant annet 20000 kvadratmeter'],
   ],
   de: [
+    [
+      'das Standbild Otto II. von Ulm',
+      'das Standbild Ottos des zweiten von Ulm',
+    ],
     ['eine Fläche von 800 m².', 'eine Fläche von 800 Quadratmetern.'],
     ['mit 30 m hohen Türmen', 'mit 30 Meter hohen Türmen'],
     ['des deutschen Königs Otto II.', 'des deutschen Königs Otto des zweiten.'],

@@ -41,6 +41,7 @@ const GENITIVE_WORD = /^(des|seines|ihres)$/i;
 /** A final -s marks the genitive, except in these names. */
 const NOMINATIVE_WITH_S =
   /(us|Andreas|Charles|Clemens|François|Hans|James|Johannes|Louis|Matthias|Ramses)$/;
+const MONUMENT_NOUN = /(standbild|denkmal|büste|grabmal) $/i;
 const MONTHS =
   'Januar|Februar|März|April|Mai|Juni|Juli|August|September|Oktober|November|Dezember';
 const COUNTED_NOUNS =
@@ -73,7 +74,12 @@ function findCase(textBefore: string, name: string): GrammaticalCase {
 }
 
 function formatRegnalNumber(match: RegExpExecArray): string {
-  const [, name, numeral] = match;
+  const [, writtenName, numeral] = match;
+  // A monument's name leaves out the genitive ending: `Standbild Otto II.`
+  const name =
+    MONUMENT_NOUN.test(getTextBefore(match)) && !writtenName.endsWith('s')
+      ? `${writtenName}s`
+      : writtenName;
   const forms = isFeminineName(isGenitiveName(name) ? name.slice(0, -1) : name)
     ? FEMININE_FORMS
     : MASCULINE_FORMS;

@@ -137,7 +137,7 @@ export const spanishTemplates: Templates = {
         `Desde aquí hay unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]} hasta ${description}.`,
     ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
-      `Muy cerca, a unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, puedes ver ${description}.`,
+      `Muy cerca, a unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, tienes ${description}.`,
     distantNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Si tienes tiempo para un desvío, a unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]} está ${description}.`,
   },

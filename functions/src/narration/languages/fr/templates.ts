@@ -146,7 +146,7 @@ export const frenchTemplates: Templates = {
         `À pied, comptez environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour atteindre ${description}.`,
     ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
-      `Tout près, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous pourrez voir ${description}.`,
+      `Tout près, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous trouverez ${description}.`,
     distantNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Si vous avez le temps, un détour de ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]} vous mènera ${prependA(description)}.`,
   },
