@@ -44,6 +44,10 @@ function describeOrigin(
     return renderFact('date', templates.construction, ranges);
   }
   const years = convertValues(origins, getExactYear);
+  // The map dates a monument by its erection, also an ancient obelisk.
+  if (map && years[0]?.source === map.source && place.category === 'memorial') {
+    return renderFact('date', templates.erection, years);
+  }
   // `Dates from` would sound like the age of the museum's building.
   return years.length > 0 && place.category === 'museum' && !map?.tags.building
     ? renderFact('date', templates.establishment, years)

@@ -346,3 +346,12 @@ test('gives building:material to the facade', () => {
     }),
   ).toEqual(['The facade is made of brick.']);
 });
+
+test('takes the map’s date of a monument for its erection', () => {
+  expect(
+    listFactTexts('date', {
+      place: buildTypedPlace('Salt Obelisk', 'monument'),
+      map: buildMapFacts({ start_date: '1836' }),
+    }),
+  ).toEqual(['The monument was erected in 1836.']);
+});

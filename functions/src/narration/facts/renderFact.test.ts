@@ -19,6 +19,7 @@ test.each<NameCase>([
   ['en', 'Memorial Park', 'park', 'Memorial Park'],
   ['en', 'Marienkirche', 'church', 'the Marienkirche, a church'],
   ['en', 'British Cemetery', 'cemetery', 'the British Cemetery'],
+  ['en', 'Salzinsel Castle', 'palace', 'Salzinsel Castle'],
   ['nb', 'Louvre', 'museum', 'museet Louvre'],
   ['nb', 'Odéon', 'theatre', 'teatret Odéon'],
   ['de', 'Altes Rathaus', 'townHall', 'das Alte Rathaus'],

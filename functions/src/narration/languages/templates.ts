@@ -65,6 +65,7 @@ export interface Templates {
     construction: Template<{ startYear: number; endYear: number }>;
     earliestRecord: Template<number>;
     establishment: Template<number>;
+    erection: Template<number>;
     opening: Template<number>;
     founder: Template;
     commissioner: Template;

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import {
+  addItem,
   buildArticleCandidate,
   buildMapCandidate,
 } from '../../../../tests/support/candidates';
@@ -23,4 +24,13 @@ test('removes the qualifier from an article title', async () => {
   const candidate = buildArticleCandidate({ title: 'Old Mill (Milltown)' });
 
   expect(await findSpeakableName(candidate, 'en')).toBe('Old Mill');
+});
+
+test('prefers the Wikidata label to the map’s translation', async () => {
+  const candidate = addItem(
+    buildMapCandidate({ name: 'Pont Vieux', 'name:de': 'Alte Brücke' }),
+    { labels: { de: 'Pont Vieux' } },
+  );
+
+  expect(await findSpeakableName(candidate, 'de')).toBe('Pont Vieux');
 });

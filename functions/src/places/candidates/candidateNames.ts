@@ -23,10 +23,11 @@ function listLocalizedNames(
   const { feature, item, listings } = candidate;
   const wikiCode = getWikiCode(language);
   return selectDefinedNames([
-    feature?.tags[`name:${language}`],
-    feature?.tags[`name:${wikiCode}`],
     item?.labels[language],
     removeQualifier(item?.articleTitles[wikiCode]),
+    // The map's translation can be literal: `Neue Brücke` for `Pont Neuf`.
+    feature?.tags[`name:${language}`],
+    feature?.tags[`name:${wikiCode}`],
     listings[wikiCode]?.name,
   ]);
 }

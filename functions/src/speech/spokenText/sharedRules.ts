@@ -1,3 +1,4 @@
+import { toCardinal } from 'n2words/fr-FR';
 import {
   CAPITALIZED_WORD,
   isNumberedNoun,
@@ -5,6 +6,9 @@ import {
   ROMAN_NUMERAL,
 } from './romanNumerals';
 import { createAbbreviationRules, createRule, type Rule } from './rules';
+
+const FRENCH_NAME_NOUNS =
+  'Allée|Avenue|Boulevard|Lycée|Place|Pont|Quai|Rue|Square|Stade';
 
 /** Names keep their local spelling, so these precede each language's rules. */
 export const sharedRules: Rule[] = [
@@ -27,6 +31,12 @@ export const sharedRules: Rule[] = [
   createRule(
     `(?!Les )(${CAPITALIZED_WORD})[ -][1I]er`,
     ([, name]) => `${name} I`,
+  ),
+  // The number in a French name stays French, like the rest of that name.
+  createRule(
+    `((?:${FRENCH_NAME_NOUNS}) \\p{Lu}[\\p{L}-]+) (${ROMAN_NUMERAL})`,
+    ([, name, numeral]) =>
+      `${name} ${numeral === 'I' ? 'premier' : toCardinal(parseRomanNumeral(numeral))}`,
   ),
   // German adds a full stop: Friedrich II. von Preußen.
   createRule(

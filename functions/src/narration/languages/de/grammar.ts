@@ -21,7 +21,7 @@ const NEUTER_FOREIGN_NOUN = createPrefixPattern(`musée, museo, palais, grand
   centro, institut*, collège, lycée, monument*, mémorial, quartier,
   muséum, monasterio, real monasterio, ancien hôtel, hôpital, edificio, casino,
   atelier, panthéon, panteón, observatoire, observatorio, planetario, immeuble,
-  ministerio, monastère, laboratoire, colegio`);
+  ministerio, monastère, laboratoire, colegio, stade, estadio`);
 /** Adjectives from place names, such as `Berliner`, are not inflected. */
 const INFLECTED_ADJECTIVE =
   /^(alt|neu|groß|klein|hoh|lang|breit|ober|unter|rot|weiß|schwarz|grün|golden|erst|zweit|\p{L}+(?:isch|lich|malig)|heilig|deutsch)e[rs]?$/iu;

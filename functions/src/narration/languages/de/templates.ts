@@ -64,6 +64,7 @@ export const germanTemplates: Templates = {
     earliestRecord: ({ text }, year) =>
       `${text} wurde im Jahr ${year} erstmals schriftlich erwähnt.`,
     establishment: ({ text }, year) => `${text} besteht seit dem Jahr ${year}.`,
+    erection: ({ text }, year) => `${text} wurde im Jahr ${year} errichtet.`,
     opening: ({ text }, year) => `${text} wurde im Jahr ${year} eingeweiht.`,
     founder: ({ text }, names) => `${text} wurde von ${names} gegründet.`,
     commissioner: ({ text }, names) =>

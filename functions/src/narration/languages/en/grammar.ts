@@ -19,6 +19,7 @@ const ADJECTIVE_WITH_ARTICLE = createPrefixPattern(`royal, imperial, national,
   former, old, new church, new palace, new town, great, federal, municipal,
   british, english, french, german, spanish, dutch, american, russian, chinese,
   japanese, jewish, roman, soviet, protestant, red, white, blue, golden`);
+const ENGLISH_NOUN_SUFFIX = / (Castle|Church|Cathedral|Abbey|Bridge|Hall)$/;
 const SUFFIX_WITHOUT_ARTICLE = /\b(park|island|street|square|hill|station)$/i;
 const PREFIX_WITHOUT_ARTICLE = createPrefixPattern(
   'the, st, saint, port, world war',
@@ -42,7 +43,7 @@ export function addNameArticle(name: string): string {
   const hasArticle =
     (NOUN_WITH_ARTICLE.test(name) ||
       ADJECTIVE_WITH_ARTICLE.test(name) ||
-      findNameNoun(name)) &&
+      (findNameNoun(name) && !ENGLISH_NOUN_SUFFIX.test(name))) &&
     !PREFIX_WITHOUT_ARTICLE.test(name) &&
     !SUFFIX_WITHOUT_ARTICLE.test(name);
   return hasArticle ? `the ${name}` : name;
@@ -61,7 +62,9 @@ export function describePlace(
   const isForeignPalace =
     /^(?!The ).+ Palace$/.test(name) && countryCode !== 'GB';
   const definiteName = isForeignPalace ? `the ${name}` : addNameArticle(name);
-  if (isTypeRedundant(name, type)) {
+  const isPalaceCalledCastle =
+    type.noun === 'palace' && name.endsWith('Castle');
+  if (isTypeRedundant(name, type) || isPalaceCalledCastle) {
     return definiteName;
   }
   const participle = TITLED_NOUN.test(type.noun) ? 'titled' : 'called';

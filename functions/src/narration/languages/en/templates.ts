@@ -57,6 +57,7 @@ export const englishTemplates: Templates = {
     earliestRecord: ({ text }, year) =>
       `${text} is first mentioned in writing in ${year}.`,
     establishment: ({ text }, year) => `${text} has existed since ${year}.`,
+    erection: ({ text }, year) => `${text} was erected in ${year}.`,
     opening: ({ text }, year) => `${text} was inaugurated in ${year}.`,
     founder: ({ text }, names) => `${text} was founded by ${names}.`,
     commissioner: ({ text }, names) => `${text} was commissioned by ${names}.`,

@@ -66,6 +66,7 @@ export const spanishTemplates: Templates = {
     earliestRecord: ({ text }, year) =>
       `${text} se menciona por escrito por primera vez en ${year}.`,
     establishment: ({ text }, year) => `${text} existe desde el año ${year}.`,
+    erection: ({ text }, year) => `${text} se levantó en el año ${year}.`,
     opening: ({ text }, year) => `${text} se inauguró en ${year}.`,
     founder: ({ text, gender }, names) =>
       `${text} fue ${inflectParticiple('fundado', gender)} por ${names}.`,

@@ -28,6 +28,7 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     parvis, port, escalier, muséum, espace, casino, donjon, nouveau, quartier,
     traité, ancien, petit, vieux, hôpital, temple, atelier, presbytère,
     laboratoire, immeuble, manoir, prieuré, lavoir, phare, panthéon,
-    observatoire, beffroi, monastère, viaduc, stade, tribunal, ministère, rempart, mur, bastion`),
+    observatoire, beffroi, monastère, viaduc, stade, tribunal, ministère, rempart, mur, bastion, chêne, orme,
+    tilleul, platane, cèdre, marronnier`),
   ],
 ];

@@ -69,6 +69,8 @@ export const frenchTemplates: Templates = {
     earliestRecord: ({ text }, year) =>
       `${text} apparaît pour la première fois dans un écrit en ${year}.`,
     establishment: ({ text }, year) => `${text} existe depuis ${year}.`,
+    erection: ({ text, gender }, year) =>
+      `${text} a été ${inflectParticiple('érigé', gender)} en ${year}.`,
     opening: ({ text, gender }, year) =>
       `${text} a été ${inflectParticiple('inauguré', gender)} en ${year}.`,
     founder: ({ text, gender }, names) =>

@@ -47,6 +47,7 @@ export const norwegianTemplates: Templates = {
     earliestRecord: ({ text }, year) =>
       `${text} nevnes første gang skriftlig i ${year}.`,
     establishment: ({ text }, year) => `${text} har eksistert siden ${year}.`,
+    erection: ({ text }, year) => `${text} ble reist i ${year}.`,
     opening: ({ text }, year) => `${text} ble innviet i ${year}.`,
     founder: ({ text }, names) => `${text} ble grunnlagt av ${names}.`,
     commissioner: ({ text }, names) =>
