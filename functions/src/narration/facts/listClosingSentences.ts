@@ -4,14 +4,11 @@ import {
   type PlaceCategory,
 } from '@hereabouts/contracts';
 import type { PlaceSources, SourceDocument } from '../../places/placeSources';
-import { getCategory } from '../../places/placeTypes';
 import { listSourceDocuments } from '../createScript';
 import type { FarewellKind } from '../languages/templates';
 import { TEMPLATES } from '../languages/templatesByLanguage';
-import { listTypes } from '../names/isType';
 import type { SourcedSentence } from '../script';
 import { selectVariant } from '../selectVariant';
-import { getTypeNoun } from './typeNouns';
 
 const FAREWELL_KINDS: Partial<Record<PlaceCategory, FarewellKind>> = {
   worship: 'building',
@@ -68,9 +65,6 @@ export function listClosingSentences(sources: PlaceSources): SourcedSentence[] {
 /** The last resort of an episode that its facts and surroundings do not fill. */
 export function listPaddingSentences(sources: PlaceSources): SourcedSentence[] {
   const { farewells, explanations } = TEMPLATES[sources.language].closing;
-  const [type = 'sight'] = listTypes(
-    getTypeNoun(sources.place, sources.language).noun,
-  );
-  const kind = FAREWELL_KINDS[getCategory(type)] ?? 'other';
+  const kind = FAREWELL_KINDS[sources.place.category] ?? 'other';
   return createSentences(sources, [farewells[kind], explanations], 1);
 }

@@ -20,14 +20,9 @@ export function isType(
   );
 }
 
-/** The types that `noun` means in any language. */
-export function listTypes(noun: string): PlaceType[] {
-  return PLACE_TYPES.filter((type) => isType({ noun }, type));
-}
-
 /** The lowercase nouns of the type that `noun` means, in every language. */
 export function listTypeTranslations(noun: string): string[] {
-  return listTypes(noun).flatMap((type) =>
+  return PLACE_TYPES.filter((type) => isType({ noun }, type)).flatMap((type) =>
     LANGUAGES.map((language) => getLocalizedType(type, language).toLowerCase()),
   );
 }

@@ -58,6 +58,11 @@ test.each<[Tags, string]>([
   [{ highway: 'primary', name: 'Mühlenbrücke' }, 'bridge'],
   [{ highway: 'primary', name: 'Rue du Pont' }, 'street'],
   [{ natural: 'water', name: 'Fontaine du Moulin' }, 'fountain'],
+  [{ building: 'church', name: 'Chapelle Sainte-Anne' }, 'chapel'],
+  [{ tourism: 'attraction', name: 'Puente Viejo' }, 'bridge'],
+  [{ tourism: 'attraction', name: 'Haus am Marktplatz' }, 'sight'],
+  [{ historic: 'building', name: 'Colonne du Sel' }, 'monument'],
+  [{ building: 'yes', tourism: 'attraction' }, 'sight'],
 ])('classifies %j as %s', (tags, expectedType) => {
   expect(getPlaceType(buildMapCandidate(tags))).toBe(expectedType);
 });

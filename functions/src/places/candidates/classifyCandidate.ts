@@ -4,8 +4,9 @@ import { getElementType, isAreaElement } from '../map/elementTypes';
 import { getCategory, type PlaceType } from '../placeTypes';
 import { findGeometry, getArticleTitles, type Candidate } from './candidate';
 import { isPlaceKind } from './itemKinds';
+import { refineTypeByName } from './refineTypeByName';
 
-/** Map types that Wikidata or the name can make more specific. */
+/** Map types that Wikidata can make more specific. */
 const GENERAL_TYPES: PlaceType[] = [
   'street',
   'building',
@@ -16,23 +17,6 @@ const GENERAL_TYPES: PlaceType[] = [
   'sight',
 ];
 
-/** Bridges and squares are often tagged as streets, and fountains as water. */
-const NAME_PATTERNS: Partial<Record<PlaceType, [RegExp, PlaceType][]>> = {
-  street: [
-    [
-      /^(\S+-)?(pont|ponte|puente|passerelle)\b|(bridge|brücke|\bbr[ou])$/i,
-      'bridge',
-    ],
-    [
-      /^(place|plaza|piazza|parvis)\b|(square|platz|plass|torg|torget)$/i,
-      'square',
-    ],
-  ],
-  lake: [
-    [/^(fontaine|fontana|fuente)\b|(fountain|brunnen|fontenen?)$/i, 'fountain'],
-  ],
-};
-
 const COORDINATE_TYPES: [RegExp, PlaceType][] = [
   [/^city/, 'town'],
   [/^(adm|state)/, 'region'],
@@ -42,13 +26,6 @@ const COORDINATE_TYPES: [RegExp, PlaceType][] = [
   [/^river/, 'river'],
   [/^railwaystation/, 'station'],
 ];
-
-function matchType(
-  patterns: [RegExp, PlaceType][],
-  text = '',
-): PlaceType | undefined {
-  return patterns.find(([pattern]) => pattern.test(text))?.[1];
-}
 
 function getCoordinateType({ articles }: Candidate): string | undefined {
   return Object.values(articles).find(({ coordinateType }) => coordinateType)
@@ -63,21 +40,21 @@ export function getPlaceType(candidate: Candidate): PlaceType {
     const defaultType = hasClaim(item, 'population') ? 'municipality' : 'sight';
     return (
       itemType ??
-      matchType(COORDINATE_TYPES, getCoordinateType(candidate)) ??
+      COORDINATE_TYPES.find(([pattern]) =>
+        pattern.test(getCoordinateType(candidate) ?? ''),
+      )?.[1] ??
       defaultType
     );
   }
-  if (!GENERAL_TYPES.includes(mapType)) {
-    return mapType;
-  }
   if (
+    GENERAL_TYPES.includes(mapType) &&
     itemType &&
     !GENERAL_TYPES.includes(itemType) &&
     getCategory(itemType) !== 'area'
   ) {
     return itemType;
   }
-  return matchType(NAME_PATTERNS[mapType] ?? [], feature.tags.name) ?? mapType;
+  return refineTypeByName(mapType, feature.tags.name);
 }
 
 export function isEvent(candidate: Candidate): boolean {

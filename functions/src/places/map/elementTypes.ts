@@ -168,5 +168,13 @@ export function getElementType(tags: Tags): PlaceType | undefined {
   ) {
     return 'historicBuilding';
   }
+  // An exhibit, such as a rocket, is also drawn with `building=yes`.
+  if (
+    type === 'building' &&
+    tags.building === 'yes' &&
+    tags.tourism === 'attraction'
+  ) {
+    return 'sight';
+  }
   return type;
 }
