@@ -17,17 +17,17 @@ const FIREBASE_AUTH_ORIGINS = [
 
 /** The page is public and holds no data; the callables check the role. */
 export async function serveConsole(
-  { config }: Dependencies,
+  dependencies: Dependencies,
   request: Request,
   response: Response,
 ): Promise<void> {
   if (request.path.startsWith(ASSET_PATH)) {
-    return serveAsset(config, request, response);
+    return serveAsset(dependencies, request, response);
   }
   if (request.path !== '/') {
     throw new ApiError('notFound', 'the console has no page at this path');
   }
-  const { functionsBaseUrl, webApp } = config;
+  const { functionsBaseUrl, webApp } = dependencies.config;
   const settings: ConsoleSettings = { functionsBaseUrl, webApp };
   // Absolute, because the page's URL may lack its trailing slash.
   const assetBaseUrl = `${functionsBaseUrl}/reviewConsole${ASSET_PATH}`;

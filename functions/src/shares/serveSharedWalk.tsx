@@ -103,7 +103,7 @@ export async function serveSharedWalk(
   response: Response,
 ): Promise<void> {
   if (request.path.startsWith(ASSET_PATH)) {
-    return serveAsset(dependencies.config, request, response);
+    return serveAsset(dependencies, request, response);
   }
   const [, slug, fileName] = request.path.split('/');
   if (!fileName) {

@@ -4,18 +4,23 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { ApiError } from '@hereabouts/contracts';
 import type { Request, Response } from 'express';
-import type { Config } from '../core/config';
+import type { Dependencies } from '../core/dependencies';
+import { createMemoryCache } from '../core/memoryCache';
 import { IMMUTABLE_CACHE_CONTROL } from '../media/serveMedia';
 
 /** Each page's function also serves the page's assets, below this path. */
 export const ASSET_PATH = '/assets/';
+/** More than the number of assets. */
+const MAX_CACHED_ASSET_COUNT = 20;
+
+const readCachedGzip = createMemoryCache<Buffer>(MAX_CACHED_ASSET_COUNT);
 
 export async function serveAsset(
-  config: Config,
+  dependencies: Dependencies,
   request: Request,
   response: Response,
 ): Promise<void> {
-  const directory = join(config.assetDirectory, 'web');
+  const directory = join(dependencies.config.assetDirectory, 'web');
   const fileName = request.path.slice(ASSET_PATH.length);
   if (!(await readdir(directory)).includes(fileName)) {
     throw new ApiError('notFound', 'no asset has this name');
@@ -30,7 +35,10 @@ export async function serveAsset(
   );
   // Cloud Functions does not compress responses.
   if (request.acceptsEncodings('gzip')) {
-    response.set('Content-Encoding', 'gzip').send(await promisify(gzip)(bytes));
+    const compressedBytes = await readCachedGzip(dependencies, fileName, () =>
+      promisify(gzip)(bytes),
+    );
+    response.set('Content-Encoding', 'gzip').send(compressedBytes);
   } else {
     response.send(bytes);
   }
