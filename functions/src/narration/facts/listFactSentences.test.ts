@@ -346,3 +346,11 @@ test('takes the map’s date of a monument for its erection', () => {
     }),
   ).toEqual(['The monument was erected in 1836.']);
 });
+
+test('gives a ruin no roof', () => {
+  const map = buildMapFacts({ ruins: 'yes', 'roof:shape': 'gabled' });
+
+  expect(listFactTexts('appearance', { map })).toEqual([
+    'Today only ruins remain.',
+  ]);
+});

@@ -85,13 +85,13 @@ export function describePurpose({
   ];
 }
 
-/** Mappers give towers and monuments these tags only for 3D rendering. */
-function hasRoofAndFacade({ place, language }: PlaceSources): boolean {
+/** Mappers give ruins, towers and monuments these tags only for 3D rendering. */
+function hasRoofAndFacade({ place, language, map }: PlaceSources): boolean {
   const type = getTypeNoun(place, language);
   return (
+    map?.tags.ruins !== 'yes' &&
     !isType(type, 'tower') &&
-    !isType(type, 'monument') &&
-    place.category !== 'artwork'
+    !['ruins', 'memorial', 'artwork'].includes(place.category)
   );
 }
 

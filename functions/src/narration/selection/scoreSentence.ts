@@ -10,7 +10,10 @@ import {
 } from './candidate';
 import { findYear } from './findYear';
 import { PLACE_TOKEN } from './placeMentions';
-import { LONG_SENTENCE_WORD_COUNT } from './shortenSentence';
+import {
+  COMFORTABLE_WORD_COUNT,
+  LONG_SENTENCE_WORD_COUNT,
+} from './shortenSentence';
 import { statesLocation } from './subjects';
 
 /** A sentence that mentions the place only later is about something else. */
@@ -18,7 +21,6 @@ const SUBJECT_LENGTH = 45;
 /** One date in an introduction is only the founding. */
 const MIN_SUMMARY_EVENT_COUNT = 2;
 /** Above these counts, a sentence is hard to follow by ear. */
-const COMFORTABLE_WORD_COUNT = 28;
 const COMFORTABLE_NUMBER_COUNT = 3;
 const COMFORTABLE_COMMA_COUNT = 4;
 const COMFORTABLE_MEASUREMENT_COUNT = 1;

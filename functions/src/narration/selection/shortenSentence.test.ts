@@ -53,3 +53,9 @@ test.each([
 ])('does not cut %s', (_, text) => {
   expect(shortenSentence(text, 'en')).toBeUndefined();
 });
+
+test('keeps an aside that the rest of the sentence describes', () => {
+  const text = `The mill is on Salt Square—once Star Square—named for its ${'very '.repeat(20)}odd shape.`;
+
+  expect(shortenSentence(text, 'en')).toBe(text);
+});

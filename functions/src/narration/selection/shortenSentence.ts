@@ -4,6 +4,8 @@ import { LEXICONS } from '../languages/lexicons';
 import { hasMainVerb } from '../text/hasMainVerb';
 import { hasBalancedQuotes } from '../text/isSpeakableSentence';
 
+/** A longer sentence is hard to follow by ear. */
+export const COMFORTABLE_WORD_COUNT = 28;
 /** About 15 seconds of speech, beyond which a listener loses the subject. */
 export const LONG_SENTENCE_WORD_COUNT = 38;
 /** A sentence that cannot be cut below this length is never spoken. */
@@ -78,9 +80,13 @@ function removeTrailingClauses(text: string, lexicon: Lexicon): string {
   return shortText;
 }
 
-function removeDashedAside(text: string): string {
+function removeDashedAside(text: string, lexicon: Lexicon): string {
+  // In `X—once Y—named after a saint`, the end describes the aside.
+  const isDescribed = lexicon.optionalClausePrefix.test(
+    text.split(DASHED_ASIDE)[1] ?? '',
+  );
   // With a third dash, it is unclear which two enclose the aside.
-  return text.match(/—| –/g)?.length === 2
+  return text.match(/—| –/g)?.length === 2 && !isDescribed
     ? text.replace(DASHED_ASIDE, ' ').replace(/ (?=[,.])/, '')
     : text;
 }
@@ -98,11 +104,10 @@ export function shortenSentence(
     (result, pattern) => result.replace(pattern, ''),
     text,
   );
-  for (const removePart of [
-    removeDashedAside,
-    removeApposition,
-    removeTrailingClauses,
-  ]) {
+  if (countWords(shortText) > COMFORTABLE_WORD_COUNT) {
+    shortText = removeDashedAside(shortText, lexicon);
+  }
+  for (const removePart of [removeApposition, removeTrailingClauses]) {
     if (countWords(shortText) > LONG_SENTENCE_WORD_COUNT) {
       shortText = removePart(shortText, lexicon);
     }

@@ -51,7 +51,7 @@ export const englishLexicon: Lexicon = {
     notable people, infrastructure, predecessor*, background, get in,
     get around, buy, eat, drink, sleep, connect, cope, stay safe, stay healthy,
     go next, talk, locations, branches, international, econom*, companies,
-    quality of life, health*, geolog*`),
+    quality of life, health*, geolog*, prelude, precursor*`),
   preferredHeading: createWordPattern(`history, origin*, construction, name,
     etymology, architecture, design, description, exterior, facade*, façade*,
     legend*, trivia, culture, cityscape, landmarks, sights, understand, see,

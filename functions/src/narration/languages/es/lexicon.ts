@@ -49,7 +49,7 @@ export const spanishLexicon: Lexicon = {
     clima, educación, deporte*, hermana*, personalidades, infraestructura*,
     antecedentes, contexto, llegar, desplazarse, circular, comprar, comer,
     beber, dormir, seguridad, siguiente destino, sucursales, otras sedes,
-    economía, empresas, sanidad, geología`),
+    economía, empresas, sanidad, geología, preámbulo*, precedentes`),
   preferredHeading: createWordPattern(`historia, origen, orígenes, construcción,
     nombre, toponimia, etimología, arquitectura, descripción, características,
     exterior, fachada*, leyenda*, curiosidades, cultura, patrimonio, monumentos,

@@ -11,7 +11,8 @@ export const spanishNameNouns: [Gender, RegExp][] = [
     fundación, biblioteca, escuela, academia, estación, calle, avenida,
     plaza, glorieta, ronda, carrera, cuesta, escalinata, gran vía, guerra,
     batalla, revolución, inundación, riada, antigua, nueva, vieja, primera, segunda, embajada,
-    fábrica, colección, universidad, cripta, lonja, alcazaba`),
+    fábrica, colección, universidad, cripta, lonja, alcazaba, travesía,
+    vía, rambla, carretera, plazuela`),
   ],
   [
     'masculine',

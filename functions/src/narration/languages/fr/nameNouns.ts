@@ -17,7 +17,8 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     bataille, révolution, libération, résistance, inondation, crue, ancienne,
     petite, vieille, première, seconde, opéra, université, salle, piscine,
     collégiale, citadelle, caserne, grotte, manufacture, *thèque, ambassade,
-    préfecture, conciergerie, orangerie, tombe`),
+    préfecture, conciergerie, orangerie, tombe, terrasse, voie,
+    chaussée, traverse, venelle`),
   ],
   [
     'masculine',
@@ -29,6 +30,7 @@ export const frenchNameNouns: [Gender, RegExp][] = [
     traité, ancien, petit, vieux, hôpital, temple, atelier, presbytère,
     laboratoire, immeuble, manoir, prieuré, lavoir, phare, panthéon,
     observatoire, beffroi, monastère, viaduc, stade, tribunal, ministère, rempart, mur, bastion, chêne, orme,
-    tilleul, platane, cèdre, marronnier`),
+    tilleul, platane, cèdre, marronnier, rond-point, carrefour,
+    faubourg, sentier`),
   ],
 ];
