@@ -25,6 +25,8 @@ test.each<NameCase>([
   ['de', 'Altes Rathaus', 'townHall', 'das Alte Rathaus'],
   ['de', 'Ulmer Historisches Museum', 'museum', 'das Ulmer Historische Museum'],
   ['de', 'Altes Theater', 'theatre', 'das Alte Theater'],
+  ['de', 'Canal du Sel', 'canal', 'der Canal du Sel'],
+  ['de', 'Passage du Sel', 'street', 'die Passage du Sel, eine Straße'],
   ['de', 'Pont Neuf', 'bridge', 'der Pont Neuf, eine Brücke'],
   ['de', 'Panorama Die Brücke', 'museum', 'das Museum „Panorama Die Brücke“'],
   ['fr', 'Église Saint-Roch', 'church', 'l’église Saint-Roch'],

@@ -70,7 +70,10 @@ export function isTypeEvident(
 
 /** Whether `name` can take the article of its type, as `Café de Paris` can. */
 export function startsWithType(name: string, { noun }: TypeNoun): boolean {
-  return normalizeText(name).startsWith(`${normalizeText(noun)} `);
+  const [nameKey, nounKey] = [name, noun].map((text) =>
+    normalizeText(text).replaceAll('c', 'k'),
+  );
+  return nameKey.startsWith(`${nounKey} `);
 }
 
 /** Whether `type` would add nothing to `name`, as in `the Musée Rodin, a museum`. */

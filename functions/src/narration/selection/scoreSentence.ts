@@ -25,6 +25,8 @@ const COMFORTABLE_NUMBER_COUNT = 3;
 const COMFORTABLE_COMMA_COUNT = 4;
 const COMFORTABLE_MEASUREMENT_COUNT = 1;
 const MEASUREMENT = /\d (?:[ck]?m|(?:kilo)?m[eè]t[er]\p{L}*)(?!\p{L})/giu;
+/** Tone marks and Old Norse vowels, such as `ǎ` and `ǫ`. */
+const SCHOLARLY_LETTER = /[\u01cd-\u0217]/;
 const GROUPED_NUMBER = /\d[., ]\d{3}\b/;
 const DECIMAL_NUMBER = /\d[.,]\d\d?(?!\d)/;
 
@@ -128,7 +130,7 @@ function listDifficultyWeights(text: string, lexicon: Lexicon): Weight[] {
   const hasManyMeasurements =
     (text.match(MEASUREMENT)?.length ?? 0) > COMFORTABLE_MEASUREMENT_COUNT;
   return [
-    [hasForeignWord(text, lexicon), -3.5],
+    [hasForeignWord(text, lexicon) || SCHOLARLY_LETTER.test(text), -3.5],
     [countWords(text) > COMFORTABLE_WORD_COUNT, -0.5],
     [countWords(text) > LONG_SENTENCE_WORD_COUNT, -4],
     [numberCount > COMFORTABLE_NUMBER_COUNT || hasManyMeasurements, -1.5],

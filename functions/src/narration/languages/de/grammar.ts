@@ -22,12 +22,20 @@ const NEUTER_FOREIGN_NOUN = createPrefixPattern(`musée, museo, palais, grand
   muséum, monasterio, real monasterio, ancien hôtel, hôpital, edificio, casino,
   atelier, panthéon, panteón, observatoire, observatorio, planetario, immeuble,
   ministerio, monastère, laboratoire, colegio, stade, estadio`);
+const FEMININE_FOREIGN_NOUN = createPrefixPattern('passage, bastion');
 /** Adjectives from place names, such as `Berliner`, are not inflected. */
 const INFLECTED_ADJECTIVE =
   /^(alt|neu|groß|klein|hoh|lang|breit|ober|unter|rot|weiß|schwarz|grün|golden|erst|zweit|\p{L}+(?:isch|lich|malig)|heilig|deutsch)e[rs]?$/iu;
 
 export function getDefiniteNoun({ noun, gender }: TypeNoun): string {
   return `${ARTICLES.nominative[gender]} ${noun}`;
+}
+
+function findLoanwordGender(name: string): Gender | undefined {
+  if (FEMININE_FOREIGN_NOUN.test(name)) {
+    return 'feminine';
+  }
+  return NEUTER_FOREIGN_NOUN.test(name) ? 'neuter' : undefined;
 }
 
 /** Adds the article, and gives leading adjectives their weak ending. */
@@ -39,7 +47,7 @@ export function declineName(
   if (!noun) {
     return name;
   }
-  const gender = NEUTER_FOREIGN_NOUN.test(name) ? 'neuter' : noun.gender;
+  const gender = findLoanwordGender(name) ?? noun.gender;
   const article = ARTICLES[grammaticalCase][gender];
   const ending = article === ARTICLES.nominative[gender] ? 'e' : 'en';
   const words = name.split(' ');

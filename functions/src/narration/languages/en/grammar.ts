@@ -89,7 +89,7 @@ function formatUnit({ unit, value }: SinglePeriod): string {
 /** The complement of `dates from`. */
 export function formatPeriod(period: Period): string {
   if (period.unit === 'range') {
-    return `between ${period.startYear} and ${period.endYear}`;
+    return `the years ${period.startYear} to ${period.endYear}`;
   }
   const { unit, modifier, isBce } = period;
   const article = unit !== 'year' && 'the';

@@ -78,7 +78,8 @@ export const englishTemplates: Templates = {
       `Look up, and you will see that it has ${roof}.`,
       `If you raise your eyes, you can see ${roof}.`,
     ],
-    bridgeStructure: (_, structure) => `By design, it is ${structure}.`,
+    bridgeStructure: (_, structure) =>
+      `In terms of structure, it is ${structure}.`,
     ruins: () => 'Today only ruins remain.',
     inscription: () => [
       'Take a closer look, and you will find an inscription.',
