@@ -1,10 +1,9 @@
-import { ApiError, MINUTE_MS, SECOND_MS } from '@hereabouts/contracts';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import { ApiError, SECOND_MS } from '@hereabouts/contracts';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { z } from 'zod';
 import type { Dependencies } from '../core/dependencies';
 import { createInstanceState } from '../core/instanceState';
-import { incrementCounter } from '../core/rateLimit';
+import { extendBlock, isQuotaBlocked, reserveWikimediaRequest } from './quotas';
 
 /** Overpass sends no `Retry-After` and requires a pause of this length. */
 const DEFAULT_BLOCK_SEC = 30;
@@ -48,45 +47,6 @@ const getQueues = createInstanceState(
   (): Partial<Record<Provider, LimitFunction>> => ({}),
 );
 
-function getBlockReference(
-  { firestore }: Dependencies,
-  provider: Provider,
-): DocumentReference {
-  return firestore.collection('providerBlocks').doc(PROVIDERS[provider].quota);
-}
-
-async function assertNotBlocked(
-  dependencies: Dependencies,
-  provider: Provider,
-): Promise<void> {
-  const block = await getBlockReference(dependencies, provider).get();
-  if (block.exists && block.get('expiresAt').toMillis() > Date.now()) {
-    throw new ProviderError(provider, 'blocked until Retry-After has elapsed');
-  }
-}
-
-/** The block keeps further requests from writing to the counter. */
-async function enforceWikimediaLimit(
-  dependencies: Dependencies,
-  provider: Provider,
-): Promise<void> {
-  const maxCount = dependencies.config.wikimediaRequestsPerMinute;
-  const { count, windowEndMs } = await incrementCounter(
-    dependencies,
-    'provider/wikimedia',
-    MINUTE_MS,
-  );
-  if (count > maxCount) {
-    await getBlockReference(dependencies, provider).set({
-      expiresAt: new Date(windowEndMs),
-    });
-    throw new ProviderError(
-      provider,
-      `limit of ${maxCount} requests per minute exceeded`,
-    );
-  }
-}
-
 async function storeRequestedBlock(
   dependencies: Dependencies,
   provider: Provider,
@@ -98,9 +58,11 @@ async function storeRequestedBlock(
       retryAfterSec || DEFAULT_BLOCK_SEC,
       MAX_BLOCK_SEC,
     );
-    await getBlockReference(dependencies, provider).set({
-      expiresAt: new Date(Date.now() + blockSec * SECOND_MS),
-    });
+    await extendBlock(
+      dependencies,
+      PROVIDERS[provider].quota,
+      Date.now() + blockSec * SECOND_MS,
+    );
   }
 }
 
@@ -134,13 +96,26 @@ function enqueueRequest(
   request: ProviderRequest,
 ): Promise<Reply | undefined> {
   const { provider } = request;
+  const { concurrency, quota } = PROVIDERS[provider];
   const signal = AbortSignal.timeout(dependencies.config.timeoutsMs[provider]);
   const queues = getQueues(dependencies);
-  queues[provider] ??= pLimit(PROVIDERS[provider].concurrency);
+  queues[provider] ??= pLimit(concurrency);
   return queues[provider](async () => {
-    await assertNotBlocked(dependencies, provider);
-    if (PROVIDERS[provider].quota === 'wikimedia') {
-      await enforceWikimediaLimit(dependencies, provider);
+    if (await isQuotaBlocked(dependencies, quota)) {
+      throw new ProviderError(provider, `quota ${quota} is blocked`);
+    }
+    // A request that timed out in the queue must not use up the quota.
+    if (signal.aborted) {
+      return undefined;
+    }
+    if (
+      quota === 'wikimedia' &&
+      !(await reserveWikimediaRequest(dependencies))
+    ) {
+      throw new ProviderError(
+        provider,
+        `limit of ${dependencies.config.wikimediaRequestsPerMinute} requests per minute exceeded`,
+      );
     }
     const reply = await sendRequest(dependencies, request, signal);
     if (reply) {
