@@ -2,6 +2,8 @@ import { countWords, LANGUAGES, type Language } from '@hereabouts/contracts';
 import { LEXICONS } from '../languages/lexicons';
 import { listWords } from './words';
 
+/** Longer text is not prose, and some later patterns take quadratic time. */
+export const MAX_SENTENCE_LENGTH = 1500;
 const MIN_WORD_COUNT = 3;
 /** A foreign name, such as `Place de la Concorde`, has fewer function words. */
 const MIN_FOREIGN_WORD_COUNT = 3;
@@ -70,6 +72,7 @@ export function isSpeakableText(text: string): boolean {
 /** Whether `text` is a whole sentence that the voice of `language` can read. */
 export function isSpeakableSentence(text: string, language: Language): boolean {
   return (
+    text.length <= MAX_SENTENCE_LENGTH &&
     countWords(text) >= MIN_WORD_COUNT &&
     SENTENCE_START.test(text) &&
     SENTENCE_END.test(text) &&

@@ -21,6 +21,7 @@ test.each([
   ['a cut-off sentence', 'It was built in the'],
   ['a sentence that is cut off at an abbreviation', 'It is dedicated to St.'],
   ['a sentence that is cut off at initials', 'It was restored by A.M.'],
+  ['a sentence of 2,000 characters', `It is ${'very '.repeat(400)}old.`],
   ['an unbalanced bracket', 'It was built (in 1850.'],
   ['markup', 'It is {{convert|5|m}} high.'],
   ['a pronunciation guide', 'It is pronounced /ˈmɪl/ locally.'],

@@ -51,6 +51,12 @@ test.each([
   );
 });
 
+test('says nothing for a guide’s hours of 2,000 characters', () => {
+  const hours = '9AM-5PM or '.repeat(182);
+
+  expect(getVisitText({ guide: { source, hours } })).toBe('');
+});
+
 test('prefers the guide’s hours to the map’s', () => {
   expect(
     getVisitText({

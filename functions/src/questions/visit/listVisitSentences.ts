@@ -1,6 +1,9 @@
 import { LOCALE_TAGS, type Language } from '@hereabouts/contracts';
 import type { SourcedSentence } from '../../narration/script';
-import { isSpeakableText } from '../../narration/text/isSpeakableSentence';
+import {
+  isSpeakableText,
+  MAX_SENTENCE_LENGTH,
+} from '../../narration/text/isSpeakableSentence';
 import type {
   GuideEntry,
   MapFacts,
@@ -43,7 +46,13 @@ function expandWeekdays(text: string, language: Language): string {
 }
 
 /** Keeps the text of a parenthesis, which often restricts a time or a price. */
-function cleanListingField(text: string, language: Language): string {
+function cleanListingField(
+  text: string,
+  language: Language,
+): string | undefined {
+  if (text.length > MAX_SENTENCE_LENGTH) {
+    return undefined;
+  }
   return expandWeekdays(text, language)
     .replace(/\s*\(([^()]*)\)/g, ', $1')
     .replace(/[\s.,;]+$/, '');
