@@ -242,6 +242,14 @@ describe('a lost Auth session', () => {
     expect(listUserData().join()).not.toContain(TEST_USER.id);
   });
 
+  test('does not send the unsent changes for another user', async () => {
+    backend.user = { ...TEST_USER, id: 'user-2', email: 'ben@example.com' };
+
+    await signIn();
+
+    expect(backend.savedPlaces.size).toBe(0);
+  });
+
   test('leaves nothing for another user who signs in', async () => {
     backend.user = { ...TEST_USER, id: 'user-2', email: 'ben@example.com' };
 
@@ -249,6 +257,18 @@ describe('a lost Auth session', () => {
 
     expect(listUserData()).toEqual([]);
   });
+});
+
+test('a download that a lost Auth session interrupted finishes after sign-in', async () => {
+  const releaseFiles = delayFiles(phone);
+  await downloadPlace();
+  phone.services.auth.isSessionLost = async () => true;
+  await savePlaceWithError('unauthenticated');
+  await releaseFiles();
+
+  const { downloads } = await signIn();
+
+  expect(downloads.items).toMatchObject([{ state: 'ready' }]);
 });
 
 test('a failed token refresh keeps the user signed in and retries the change', async () => {
