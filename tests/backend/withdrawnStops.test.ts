@@ -1,9 +1,15 @@
-import type { Language, Place } from '@hereabouts/contracts';
-import { expect, test } from 'vitest';
+import { DAY_MS, type Language, type Place } from '@hereabouts/contracts';
+import { describe, expect, test } from 'vitest';
 import { createTestEmail } from '../../dev/testEmail';
 import { resolveTestReport, submitTestReport } from '../../dev/testReports';
 import { createTestReviewer } from '../../dev/testReviewer';
 import { createTestUser } from '../../dev/testUsers';
+import {
+  getSlotCollection,
+  getSlotId,
+  type SlotDocument,
+} from '../../functions/src/episodes/episodeDocuments';
+import { GENERATOR_VERSION } from '../../functions/src/narration/generatorVersion';
 import { setUpBackend } from '../support/backend';
 
 const backend = await setUpBackend();
@@ -59,4 +65,39 @@ test('the sights of a download omit the place', async () => {
   });
 
   expect(listIds(sights)).not.toContain(withdrawnStop.id);
+});
+
+describe('a place whose sources were insufficient', () => {
+  const placeId = withdrawnStop.id;
+
+  function storeEmptySlot(overrides: Partial<SlotDocument> = {}) {
+    return getSlotCollection(backend.dependencies)
+      .doc(getSlotId({ placeId, language: 'fr', kind: 'place', partIndex: 0 }))
+      .set({
+        formatVersion: 1,
+        episodeId: null,
+        latestVersion: 0,
+        partCount: 0,
+        facts: [],
+        generatorVersion: GENERATOR_VERSION,
+        checkedAtMs: Date.now(),
+        isReviewed: false,
+        ...overrides,
+      });
+  }
+
+  test('is not suggested', async () => {
+    await storeEmptySlot();
+
+    expect(listIds((await suggestRoute('fr')).stops)).not.toContain(placeId);
+  });
+
+  test.each([
+    ['by an earlier generator', { generatorVersion: GENERATOR_VERSION - 1 }],
+    ['30 days ago', { checkedAtMs: Date.now() - 30 * DAY_MS }],
+  ])('is suggested if they were checked %s', async (_title, overrides) => {
+    await storeEmptySlot(overrides);
+
+    expect(listIds((await suggestRoute('fr')).stops)).toContain(placeId);
+  });
 });

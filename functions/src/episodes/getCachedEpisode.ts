@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DAY_MS, getErrorCode, type ApiResponse } from '@hereabouts/contracts';
+import { getErrorCode, type ApiResponse } from '@hereabouts/contracts';
 import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '../core/dependencies';
 import { DOCUMENT_FORMAT_VERSION } from '../core/firebase';
@@ -15,10 +15,9 @@ import {
   type SlotDocument,
   type SlotKey,
 } from './episodeDocuments';
+import { isSlotFresh } from './isSlotFresh';
 import { readEpisodeDocuments } from './readEpisodeDocuments';
 import { listSpokenTexts, recordEpisode } from './recordEpisode';
-
-const SOURCE_CHECK_INTERVAL_MS = 30 * DAY_MS;
 
 export interface EpisodeRecipe extends SlotKey {
   generatorVersion: number;
@@ -53,14 +52,6 @@ async function attachDocument(
   return { slot, document };
 }
 
-function isFresh(slot: SlotDocument, generatorVersion: number): boolean {
-  return (
-    slot.isReviewed ||
-    (slot.generatorVersion >= generatorVersion &&
-      Date.now() - slot.checkedAtMs < SOURCE_CHECK_INTERVAL_MS)
-  );
-}
-
 async function hasSameNarration(
   document: EpisodeDocument,
   script: Script,
@@ -88,7 +79,7 @@ function storeSlot(
   const reference = getSlotCollection(dependencies).doc(slotId);
   return dependencies.firestore.runTransaction(async (transaction) => {
     const storedSlot = (await transaction.get(reference)).data();
-    if (storedSlot && isFresh(storedSlot, slot.generatorVersion)) {
+    if (storedSlot && isSlotFresh(storedSlot, slot.generatorVersion)) {
       return storedSlot;
     }
     if (recorded) {
@@ -153,7 +144,7 @@ export async function getCachedEpisode(
     key: `episode/${slotId}`,
     async readResult() {
       const state = await readSlotState(dependencies, slotId);
-      return state && isFresh(state.slot, recipe.generatorVersion)
+      return state && isSlotFresh(state.slot, recipe.generatorVersion)
         ? state
         : undefined;
     },

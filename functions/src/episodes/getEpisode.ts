@@ -1,5 +1,6 @@
 import type { ApiResponse, ParsedRequest } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
+import { GENERATOR_VERSION } from '../narration/generatorVersion';
 import { getPlaceType } from '../places/candidates/classifyCandidate';
 import { loadPlaceSources } from '../places/loadPlaceSources';
 import { getPlaceRecord } from '../places/placeRecords';
@@ -11,8 +12,7 @@ export async function getEpisode(
   { placeId, language, partIndex }: ParsedRequest<'getEpisode'>,
 ): Promise<ApiResponse<'getEpisode'>> {
   // Narration loads a native addon, which would delay every function's start.
-  const { composeScripts, GENERATOR_VERSION } =
-    await import('../narration/composeScripts');
+  const { composeScripts } = await import('../narration/composeScripts');
   const { listFactSentences } =
     await import('../narration/facts/listFactSentences');
   const record = await getPlaceRecord(dependencies, placeId);

@@ -3,9 +3,6 @@ import { composeAreaScripts } from './composeAreaScripts';
 import { composePlaceScript } from './composePlaceScript';
 import type { Script } from './script';
 
-/** Raising this rebuilds every cached episode that no reviewer has changed. */
-export const GENERATOR_VERSION = 2;
-
 /** Returns at most one script for a place, and one per part for an area. */
 export function composeScripts(sources: PlaceSources): Script[] {
   if (sources.place.category === 'area') {

@@ -12,7 +12,7 @@ import { DOCUMENT_FORMAT_VERSION, getUserReference } from '../core/firebase';
 import { computeHash } from '../core/hashes';
 import { getCachedEpisode } from '../episodes/getCachedEpisode';
 import { getEpisodesById } from '../episodes/getEpisodesById';
-import { GENERATOR_VERSION } from '../narration/composeScripts';
+import { GENERATOR_VERSION } from '../narration/generatorVersion';
 import type { Script } from '../narration/script';
 import { answerQuestion, asksForMore } from './answerQuestion';
 import { composeContinuation, composeNoMoreAnswer } from './continuation';

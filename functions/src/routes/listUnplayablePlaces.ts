@@ -1,10 +1,16 @@
 import type { Language, Place } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
-import { getSlotCollection, getSlotId } from '../episodes/episodeDocuments';
+import {
+  getSlotCollection,
+  getSlotId,
+  type SlotDocument,
+} from '../episodes/episodeDocuments';
+import { isSlotFresh } from '../episodes/isSlotFresh';
+import { GENERATOR_VERSION } from '../narration/generatorVersion';
 
 /**
  * Those of `places` that are known to have no episode in `language`, because a
- * reviewer withdrew it or its sources were insufficient.
+ * reviewer withdrew it or a recent check found its sources insufficient.
  */
 export async function listUnplayablePlaces(
   dependencies: Dependencies,
@@ -19,8 +25,9 @@ export async function listUnplayablePlaces(
       getSlotId({ placeId: id, language, kind: 'place', partIndex: 0 }),
     ),
   );
-  const slots = await dependencies.firestore.getAll(...references);
-  return places.filter(
-    (_place, index) => slots[index].get('episodeId') === null,
-  );
+  const snapshots = await dependencies.firestore.getAll(...references);
+  return places.filter((_place, index) => {
+    const slot = snapshots[index].data() as SlotDocument | undefined;
+    return slot?.episodeId === null && isSlotFresh(slot, GENERATOR_VERSION);
+  });
 }
