@@ -140,13 +140,39 @@ describe('“Tell me more”', () => {
       : [answer];
   }
 
-  test('continues until it says that there is no more', async () => {
+  test('is the last of six suggestions for a place with many answers', async () => {
+    const questions = await listSuggestedQuestions(cathedral.id);
+
+    expect(questions.slice(5)).toEqual(['Tell me more']);
+  });
+
+  test('gives another answer each time', async () => {
     const answers = await listAllAnswers(await createTestUser(backend));
 
     const leads = answers.map(({ sentences }) => sentences[0].text);
     expect(leads.length).toBeGreaterThan(1);
     expect(leads).toEqual([...new Set(leads)]);
-    expect(leads.at(-1)).toContain('heard everything');
+  });
+
+  test('ends by saying that there is no more', async () => {
+    const answers = await listAllAnswers(await createTestUser(backend));
+
+    expect(answers.at(-1).sentences[0].text).toContain('heard everything');
+  });
+
+  test('does not repeat a reviewer’s sentence from the place’s episode', async () => {
+    const { id: placeId } = await loadPlaceAt(backend, 'River Palace');
+    const request = { placeId, language: 'de' } as const;
+    const { episode } = await walker.api.callFunction('getEpisode', request);
+    const text = 'Das Schloss diente im Winter 1921 als Getreidelager.';
+    await reviewEpisode(episode, {
+      action: 'correct',
+      sentences: episode.sentences.with(-1, { ...episode.sentences[0], text }),
+    });
+
+    const { answer } = await askQuestion('Erzähl mir mehr', request);
+
+    expect(joinSentences(answer.sentences)).not.toContain('Getreidelager');
   });
 
   test('starts again a day later', async () => {

@@ -29,7 +29,12 @@ async function composeReply(
   if (!asksForMore(text, base)) {
     return { script: answerQuestion(text, base), isRepeatable: false };
   }
-  const heardTexts = await loadHeardTexts(dependencies, request, userId);
+  const heardTexts = await loadHeardTexts(
+    dependencies,
+    request,
+    userId,
+    base.sources.place.category,
+  );
   const script = composeContinuation(heardTexts, base);
   return script
     ? { script, isRepeatable: true }
