@@ -1,5 +1,5 @@
 import { MAX_EMAIL_LENGTH } from '@hereabouts/contracts';
-import { type ReactElement, type SubmitEvent } from 'react';
+import type { ReactElement, SubmitEvent } from 'react';
 import { ErrorNotice } from '../components/ErrorNotice';
 import { getErrorMessage } from '../getErrorMessage';
 import { useAction } from '../useAction';

@@ -13,7 +13,7 @@ import {
 import type { Dependencies } from '../core/dependencies';
 import { DOCUMENT_FORMAT_VERSION } from '../core/firebase';
 import { computeSignature } from '../core/hashes';
-import { type EpisodeDocument } from '../episodes/episodeDocuments';
+import type { EpisodeDocument } from '../episodes/episodeDocuments';
 import { readEpisodeDocuments } from '../episodes/readEpisodeDocuments';
 import { getPlaces } from '../places/getPlaces';
 import {
