@@ -80,7 +80,7 @@ describe('dates', () => {
         place,
         map: buildMapFacts({ start_date: '1914..1918' }),
       }),
-    ).toEqual(['The museum dates from between 1914 and 1918.']);
+    ).toEqual(['The museum dates from the years 1914 to 1918.']);
   });
 });
 
