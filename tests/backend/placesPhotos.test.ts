@@ -2,7 +2,9 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { PHOTOS } from '../../dev/sample/photoFiles';
 import { getPhotoUrl } from '../../functions/src/places/photos/photoUrls';
+import { getPlaceRecord } from '../../functions/src/places/placeRecords';
 import { listReferencePhotos } from '../../functions/src/places/referencePhotos';
+import { storeCandidates } from '../../functions/src/places/storeCandidates';
 import { downloadImage } from '../../functions/src/providers/images';
 import { setUpBackend } from '../support/backend';
 import { loadPlaceAt } from '../support/placeQueries';
@@ -48,6 +50,18 @@ test('downloads a photo once for concurrent requests of both sizes', async () =>
   await Promise.all([fetch(photoUrl), fetch(thumbnailUrl)]);
 
   expect(countDownloads()).toBe(downloadCount + 1);
+});
+
+test('serves the previous photo of a place whose photo was replaced', async () => {
+  const { id, photoUrl } = await loadPlaceAt(backend, 'Imperial Baths');
+  const { photo } = await getPlaceRecord(dependencies, palace.id);
+  await storeCandidates(dependencies, [
+    { ...(await getPlaceRecord(dependencies, id)), photo },
+  ]);
+
+  const { status } = await fetch(photoUrl);
+
+  expect(status).toBe(200);
 });
 
 test('a photo URL does not depend on the server secret', () => {

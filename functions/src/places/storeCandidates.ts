@@ -1,4 +1,4 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../core/dependencies';
 import { DOCUMENT_FORMAT_VERSION } from '../core/firebase';
@@ -71,6 +71,25 @@ function registerCandidate(
   return record;
 }
 
+/** Cached cells and phones still hold the URL of a photo that a place had before. */
+function keepReplacedPhoto(
+  dependencies: Dependencies,
+  batch: WriteBatch,
+  { placeId, recordJson }: PlaceDocument,
+  newPhotoId: string | undefined,
+): void {
+  const photo = parseRecord({ placeId, recordJson })?.photo;
+  const photoId = photo && getPhotoId(photo.fileName);
+  if (photoId && photoId !== newPhotoId) {
+    batch.set(getPlaceReference(dependencies, `photo/${photoId}`), {
+      formatVersion: DOCUMENT_FORMAT_VERSION,
+      placeId,
+      recordJson,
+      photoId,
+    });
+  }
+}
+
 /** The batch fails as a whole when another instance has written since the read. */
 async function writeCandidates(
   dependencies: Dependencies,
@@ -97,6 +116,7 @@ async function writeCandidates(
       batch.update(reference, fields, {
         lastUpdateTime: storedDocument.updateTime,
       });
+      keepReplacedPhoto(dependencies, batch, storedDocument, photoId);
     }
   }
   await batch.commit();
