@@ -61,6 +61,8 @@ test.each<[Tags, string]>([
   [{ building: 'church', name: 'Chapelle Sainte-Anne' }, 'chapel'],
   [{ tourism: 'attraction', name: 'Puente Viejo' }, 'bridge'],
   [{ tourism: 'attraction', name: 'Haus am Marktplatz' }, 'sight'],
+  [{ tourism: 'attraction', name: 'Alter Kindergarten' }, 'sight'],
+  [{ tourism: 'attraction', name: 'Møllers gate' }, 'sight'],
   [{ historic: 'building', name: 'Colonne du Sel' }, 'monument'],
   [{ building: 'yes', tourism: 'attraction' }, 'sight'],
 ])('classifies %j as %s', (tags, expectedType) => {

@@ -9,7 +9,11 @@ const REFINEMENTS: [PlaceType[], RegExp, PlaceType][] = [
   [['church'], /^(chapelle|capilla) |(chapel|kapelle?)$/i, 'chapel'],
   [['church'], /^bas[ií]li(que|ca) |basili[ck]a$/i, 'basilica'],
   [['river'], /^[ck]anal |[ck]anal$/i, 'canal'],
-  [['park', ...VAGUE_TYPES], /^jard[ií]n |(gardens?|garten|hage)$/i, 'garden'],
+  [
+    ['park', ...VAGUE_TYPES],
+    /^jard[ií]n |(gardens?|(?<!kinder|bier)garten|(?<!barne)hage)$/i,
+    'garden',
+  ],
   [
     ['lake', 'monument', 'artwork', ...BUILDING_TYPES, ...VAGUE_TYPES],
     /^(fontaine|fontana|fuente)\b|(fountain|brunnen|fontenen?)$/i,
@@ -30,7 +34,7 @@ const REFINEMENTS: [PlaceType[], RegExp, PlaceType][] = [
   [VAGUE_TYPES, /rempart|muralla|stadtmauer/i, 'cityWall'],
   [
     [...BUILDING_TYPES, ...VAGUE_TYPES],
-    /^(arco?|colonne|columna|porte|puerta|ob[eé]lis(que|co)|pyramide) |\b(arch|column|gate|obelisk|pyramid|tor)$|(säule|denkmal|ehrenmal|mahnmal)\b/i,
+    /^(arco?|colonne|columna|porte|puerta|ob[eé]lis(que|co)|pyramide) |\b(arch|column|obelisk|pyramid|tor)$|(säule|denkmal|ehrenmal|mahnmal)\b/i,
     'monument',
   ],
 ];

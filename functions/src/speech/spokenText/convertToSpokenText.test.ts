@@ -26,7 +26,9 @@ const CONVERSIONS = {
     ['World War II.', 'World War 2.'],
     ['St. Olav', 'Saint Olav'],
     ['in 1840–43', 'between eighteen forty and eighteen forty-three'],
-    ['in 5–10 minutes', 'in 5 to 10 minutes'],
+    ['resulted in 300–400 deaths', 'resulted in 300 to 400 deaths'],
+    ['and/or', 'and or'],
+    ['Madison Square Garden II', 'Madison Square Garden the second'],
     ['1 km and 45 m', 'one kilometre and 45 metres'],
     ['1250 m2', '1250 square metres'],
   ],
@@ -44,6 +46,7 @@ const CONVERSIONS = {
     ['bl.a. 20 000 m²', 'blant annet 20000 kvadratmeter'],
   ],
   de: [
+    ['eine Tiefe von 1 Meter.', 'eine Tiefe von 1 Meter.'],
     [
       'das Standbild Otto II. von Ulm',
       'das Standbild Ottos des zweiten von Ulm',

@@ -161,7 +161,7 @@ export const germanRules: Rule[] = [
   }),
   // The dative has no ending before what is measured: `von 30 Meter Höhe`.
   createRule(
-    /(?<=(?:von|mit|auf|bei|nach) (?:\p{Ll}+ )?[\d.,]+ )\p{L}*[Mm]eter(?! (?:\p{Lu}|groß|lang|hoh|breit|tief|entfernt))/u,
+    /(?<=(?:von|mit|auf|bei|nach) (?:\p{Ll}+ )?[\d.,]+ )(?<! 1 )\p{L}*[Mm]eter(?! (?:\p{Lu}|groß|lang|hoh|breit|tief|entfernt))/u,
     ([unit]) => `${unit}n`,
   ),
   createRule(

@@ -58,6 +58,8 @@ interface RangeWords {
   pointPrepositions: string[];
 }
 
+const YEAR = /^(1\d|20)\d\d$/;
+
 /** Completes an abbreviated end year, as in 1914–18. */
 function completeRangeEnd(start: string, end: string): string {
   const completedEnd = start.slice(0, -end.length) + end;
@@ -75,7 +77,7 @@ export function createRangeRule(words: RangeWords): Rule {
       const end = completeRangeEnd(start, abbreviatedEnd);
       if (
         preposition?.toLowerCase() === between ||
-        (preposition && start.length > 2)
+        (preposition && YEAR.test(start))
       ) {
         return `${between} ${start} ${and} ${end}`;
       }

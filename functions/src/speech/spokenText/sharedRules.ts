@@ -15,8 +15,9 @@ export const sharedRules: Rule[] = [
   (text) => text.replace(/\s+/g, ' '),
   // Plain-text extracts lose the superscript of m².
   (text) => text.replace(/(?<=\d k?m)2\b/g, '²'),
-  // A voice pronounces the slash of `March/April`. `km/h` is a unit.
-  (text) => text.replace(/(?<=\p{L})(?<!km) ?\/ ?(?=\p{L})/gu, ', '),
+  // A voice pronounces the slash of `March/April` and `and/or`. `km/h` is a unit.
+  (text) => text.replace(/(?<=\p{Ll}{2}) ?\/ ?(?=\p{Lu})/gu, ', '),
+  (text) => text.replace(/(?<=\p{L})(?<!km) ?\/ ?(?=\p{L})/gu, ' '),
   ...createAbbreviationRules({
     'St\\.(?=(?:[ -]\\p{Lu}\\p{L}+){1,2}(?: und | am |[ -]Kirche|(?<=kirche)))':
       'Sankt',
@@ -34,7 +35,7 @@ export const sharedRules: Rule[] = [
   ),
   // The number in a French name stays French, like the rest of that name.
   createRule(
-    `((?:${FRENCH_NAME_NOUNS}) \\p{Lu}[\\p{L}-]+) (${ROMAN_NUMERAL})`,
+    `(?<!\\p{Lu}\\p{Ll}{3,30} )((?:${FRENCH_NAME_NOUNS}) \\p{Lu}[\\p{L}-]+) (${ROMAN_NUMERAL})`,
     ([, name, numeral]) =>
       `${name} ${numeral === 'I' ? 'premier' : toCardinal(parseRomanNumeral(numeral))}`,
   ),

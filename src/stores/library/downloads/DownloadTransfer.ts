@@ -18,7 +18,7 @@ const MAX_TILE_BYTES = 48_000_000;
 /** A download must leave room for the outbox and for a walk's records. */
 const RESERVED_BYTES = 20_000_000;
 /** Only audio sizes are known in advance. */
-const ESTIMATED_IMAGE_BYTES = 100_000;
+const ESTIMATED_IMAGE_BYTES = 50_000;
 const ESTIMATED_TILE_BYTES = 30_000;
 
 export interface DownloadProgress {
