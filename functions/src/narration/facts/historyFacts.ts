@@ -193,6 +193,7 @@ export function describeNames({
     ).filter(
       ({ value }) =>
         isDistinctName(value, sources.place.name) &&
+        !sources.map?.neighbors.some(({ place }) => place.name === value) &&
         (!isMuseumInBuilding || MUSEUM_WORD.test(value)),
     );
   return [

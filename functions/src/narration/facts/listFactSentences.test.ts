@@ -354,3 +354,16 @@ test('gives a ruin no roof', () => {
     'Today only ruins remain.',
   ]);
 });
+
+test('omits another name that belongs to a neighbor', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('Salt Tower', 'tower'),
+      distanceM: 84,
+      bearingDeg: 0,
+    },
+  ];
+  const map = buildMapFacts({ alt_name: 'Salt Tower' }, { neighbors });
+
+  expect(listFactTexts('otherName', { map })).toEqual([]);
+});

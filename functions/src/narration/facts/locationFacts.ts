@@ -3,6 +3,7 @@ import { cleanName } from '../names/cleanName';
 import { findNameNoun } from '../names/findNameNoun';
 import { hasNumber } from '../text/words';
 import type { FactSentence } from './factSentence';
+import { isExtensive } from './isExtensive';
 import type { FactContext } from './renderFact';
 
 /** Excludes `A-5`, `by Am Markt`, and a foreign name with a number. */
@@ -32,9 +33,10 @@ export function describeLocation({
   const areaNames = [map.district ?? map.tags['addr:suburb'], map.town].map(
     (name = '') => (/\d/.test(name) ? '' : name),
   );
-  const streetName = isSpeakableStreet(map.street ?? '', language)
-    ? map.street
-    : '';
+  const streetName =
+    !isExtensive(place) && isSpeakableStreet(map.street ?? '', language)
+      ? map.street
+      : '';
   const [, street, district, town] = [place.name, streetName, ...areaNames]
     .map((name) => cleanName(name ?? ''))
     .map((name, index, names) =>

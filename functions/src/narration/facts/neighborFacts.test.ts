@@ -1,3 +1,4 @@
+import { addOffset, encodePath } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import { listFactTexts } from '../../../../tests/support/listFactTexts';
 import {
@@ -108,4 +109,28 @@ test('says the type of two similar neighbors once', () => {
       .join()
       .match(/mansion/g),
   ).toHaveLength(1);
+});
+
+test('gives no distance from a place that the listener can reach anywhere along 400 m', () => {
+  const bridge = buildTypedPlace('Long Bridge', 'bridge');
+  const place = {
+    ...bridge,
+    outline: [
+      encodePath([bridge, addOffset(bridge, { eastM: 400, northM: 0 })]),
+    ],
+  };
+  const neighbors = [
+    {
+      place: buildTypedPlace('City Museum', 'museum'),
+      distanceM: 84,
+      bearingDeg: 0,
+    },
+  ];
+
+  expect(
+    listFactTexts('neighbors', {
+      place,
+      map: buildMapFacts({}, { neighbors }),
+    }),
+  ).toEqual([expect.stringMatching(/^\D+ the City Museum\.$/)]);
 });

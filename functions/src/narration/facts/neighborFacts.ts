@@ -1,5 +1,6 @@
 import { selectVariant } from '../selectVariant';
 import type { FactSentence } from './factSentence';
+import { isExtensive } from './isExtensive';
 import { describePlace, type FactContext } from './renderFact';
 import { getDirectionIndex, selectNeighbors } from './selectNeighbors';
 
@@ -22,8 +23,16 @@ export function describeNeighbors({
     const isTypeRepeated = [{ place }, ...neighbors.slice(0, index)].some(
       (other) => other.place.localizedType === neighbor.place.localizedType,
     );
+    const description = describePlace(neighbor.place, language, isTypeRepeated);
+    if (isExtensive(place)) {
+      return renderFact(
+        'neighbors',
+        selectVariant(templates.surroundings, place.id, index),
+        [{ value: description, source: map.source }],
+      );
+    }
     const value = {
-      description: describePlace(neighbor.place, language, isTypeRepeated),
+      description,
       distanceM:
         Math.round(neighbor.distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M,
       directionIndex: getDirectionIndex(neighbor),

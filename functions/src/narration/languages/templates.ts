@@ -102,6 +102,8 @@ export interface Templates {
     /** Further variants for the nearest and the farthest neighbor. */
     closeNeighbor: Template<Neighbor>;
     distantNeighbor: Template<Neighbor>;
+    /** Variants without a distance or a direction, for an extensive place. */
+    surroundings: Template[];
   };
 
   closing: {

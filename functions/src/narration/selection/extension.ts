@@ -15,7 +15,7 @@ const CONTINUATION_BONUS = 1;
 const REPEATED_PHRASE_PENALTY = 2;
 /** Once an episode is long enough, a sentence below this score is padding. */
 const MIN_OPTIONAL_SCORE = 0.75;
-/** A nearly full episode takes an excerpt for what it adds, not because it fits. */
+/** A nearly full episode takes an excerpt for its mean score, not because it fits. */
 const MIN_EXCERPT_SCORE = 1;
 const NEARLY_FULL_WORD_COUNT = 35;
 /** With more jumps inside its sources, an episode sounds like a list. */
@@ -104,10 +104,7 @@ export function isWorthAdding(
   }
   const isNearlyFull = remainingWordCount < NEARLY_FULL_WORD_COUNT;
   return (
-    (isNearlyFull
-      ? addsRole(lastCandidate, selection) ||
-        lastCandidate.roles.includes('sight')
-      : hasRole) &&
+    hasRole &&
     countRepeatedPhrases(lastCandidate, selection) === 0 &&
     excerptCount <= MAX_EXCERPT_COUNT &&
     sumScores(candidates) / candidates.length >=

@@ -8,6 +8,7 @@ const REFINEMENTS: [PlaceType[], RegExp, PlaceType][] = [
   [['church', 'castle', ...VAGUE_TYPES], /^ruin|ruine?$/i, 'ruin'],
   [['church'], /^(chapelle|capilla) |(chapel|kapelle?)$/i, 'chapel'],
   [['church'], /^bas[ií]li(que|ca) |basili[ck]a$/i, 'basilica'],
+  [['street'], /^(parc|parque) /i, 'park'],
   [['river'], /^[ck]anal |[ck]anal$/i, 'canal'],
   [
     ['park', ...VAGUE_TYPES],

@@ -133,6 +133,13 @@ export const germanTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Rund ${distanceM} Meter ${DIRECTIONS[directionIndex]} von deinem Standort liegt ${description}.`,
     ],
+    surroundings: [
+      (_, description) =>
+        `In derselben Gegend befindet sich auch ${description}.`,
+      (_, description) =>
+        `Ein weiteres Ziel hier in der Umgebung ist ${description}.`,
+      (_, description) => `Zur Nachbarschaft gehört außerdem ${description}.`,
+    ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Ganz in der Nähe, etwa ${distanceM} Meter weiter ${DIRECTIONS[directionIndex]}, findet sich ${description}.`,
     distantNeighbor: (_, { description, distanceM, directionIndex }) =>

@@ -122,6 +122,12 @@ export const englishTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `From this spot, it is about ${distanceM} metres ${DIRECTIONS[directionIndex]} to ${description}.`,
     ],
+    surroundings: [
+      (_, description) => `In the same area, you can also find ${description}.`,
+      (_, description) => `Another place to see around here is ${description}.`,
+      (_, description) =>
+        `If you explore the surroundings, you will come across ${description}.`,
+    ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Very close by, around ${distanceM} metres to the ${DIRECTIONS[directionIndex]}, is ${description}.`,
     distantNeighbor: (_, { description, distanceM, directionIndex }) =>

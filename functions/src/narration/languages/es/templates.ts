@@ -137,6 +137,14 @@ export const spanishTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Desde aquí hay unos ${distanceM} metros en dirección ${DIRECTIONS[directionIndex]} hasta ${description}.`,
     ],
+    surroundings: [
+      (_, description) =>
+        `En la misma zona también encontrarás ${description}.`,
+      (_, description) =>
+        `Otra cosa que puedes ver por aquí es ${description}.`,
+      (_, description) =>
+        `Si exploras los alrededores, te encontrarás con ${description}.`,
+    ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Muy cerca, a unos ${distanceM} metros hacia el ${DIRECTIONS[directionIndex]}, tienes ${description}.`,
     distantNeighbor: (_, { description, distanceM, directionIndex }) =>

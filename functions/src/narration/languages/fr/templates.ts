@@ -147,6 +147,14 @@ export const frenchTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `À pied, comptez environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour atteindre ${description}.`,
     ],
+    surroundings: [
+      (_, description) =>
+        `Dans le même secteur, vous trouverez aussi ${description}.`,
+      (_, description) =>
+        `Parmi les autres lieux à voir dans les environs figure ${description}.`,
+      (_, description) =>
+        `En explorant les alentours, vous rencontrerez ${description}.`,
+    ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Tout près, à ${distanceM} mètres environ vers ${DIRECTIONS[directionIndex]}, vous trouverez ${description}.`,
     distantNeighbor: (_, { description, distanceM, directionIndex }) =>

@@ -112,6 +112,12 @@ export const norwegianTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Fra dette stedet er det omtrent ${distanceM} meter mot ${DIRECTIONS[directionIndex]} til ${description}.`,
     ],
+    surroundings: [
+      (_, description) => `I det samme området finner du også ${description}.`,
+      (_, description) => `Et annet sted å se her omkring er ${description}.`,
+      (_, description) =>
+        `Hvis du utforsker omgivelsene, kommer du over ${description}.`,
+    ],
     closeNeighbor: (_, { description, distanceM, directionIndex }) =>
       `Like i nærheten, rundt ${distanceM} meter mot ${DIRECTIONS[directionIndex]}, har du ${description}.`,
     distantNeighbor: (_, { description, distanceM, directionIndex }) =>
