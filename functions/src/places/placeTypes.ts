@@ -18,6 +18,9 @@ export interface TypeNoun {
   gender: Gender;
 }
 
+/** Types that do not say what a place is. */
+export const VAGUE_TYPES: PlaceType[] = ['sight', 'historicSite'];
+
 const GENDERS: Record<string, Gender> = {
   m: 'masculine',
   f: 'feminine',

@@ -37,21 +37,27 @@ test('omits a neighbor of an unknown type', () => {
 });
 
 test.each([
-  [20, /detour/],
-  [280, /close/],
-])('words a neighbor at %i m without %s', (distanceM, pattern) => {
-  const neighbors = ['North', 'East', 'South', 'West'].map((name) => ({
-    place: buildTypedPlace(`${name} Museum`, 'museum'),
-    distanceM,
-    bearingDeg: 0,
-  }));
+  ['detour', 20, false],
+  ['detour', 280, true],
+  ['close', 20, true],
+  ['close', 280, false],
+])(
+  'whether any wording says "%s" at %i m is %s',
+  (word, distanceM, expected) => {
+    const texts = Array.from({ length: 20 }, (_, index) => {
+      const place = {
+        ...buildTypedPlace('City Museum', 'museum'),
+        id: `node/${index}`,
+      };
+      const neighbors = [{ place, distanceM, bearingDeg: 0 }];
+      return listFactTexts('neighbors', {
+        map: buildMapFacts({}, { neighbors }),
+      });
+    });
 
-  expect(
-    listFactTexts('neighbors', {
-      map: buildMapFacts({}, { neighbors }),
-    }).join(),
-  ).not.toMatch(pattern);
-});
+    expect(texts.join().includes(word)).toBe(expected);
+  },
+);
 
 test('omits an unnamed neighbor', () => {
   const neighbors = [

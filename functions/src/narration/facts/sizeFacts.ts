@@ -26,7 +26,7 @@ function readCounts(
   );
 }
 
-function readMetres(
+function readLengthsM(
   sources: PlaceSources,
   propertyId: string,
   ...tagKeys: string[]
@@ -77,14 +77,14 @@ export function describeSize({
     ? []
     : ['height'];
   const heights = formatMeasurements(
-    readMetres(sources, PROPERTIES.height, ...heightKeys),
+    readLengthsM(sources, PROPERTIES.height, ...heightKeys),
   );
   return [
     ...renderFact('height', templates.height, heights),
     ...renderFact(
       'size',
       templates.length,
-      formatMeasurements(readMetres(sources, PROPERTIES.length)),
+      formatMeasurements(readLengthsM(sources, PROPERTIES.length)),
     ),
     ...renderFact('size', templates.capacity, formatMeasurements(capacities)),
     ...renderFact('size', templates.areaHectares, formatMeasurements(areas)),

@@ -7,6 +7,7 @@ import {
 import {
   findTypeNoun,
   getLocalizedType,
+  VAGUE_TYPES,
   type PlaceType,
   type TypeNoun,
 } from '../../places/placeTypes';
@@ -17,8 +18,6 @@ import {
   startsWithSimilarNoun,
 } from '../names/includesType';
 import { isType } from '../names/isType';
-
-const VAGUE_TYPES: PlaceType[] = ['sight', 'historicSite'];
 
 /** German and Norwegian call only a fortified castle a `Burg` or a `borg`. */
 const RESIDENCE_NOUN = /\b(chateau|palais|palacio)\b|schloss/;

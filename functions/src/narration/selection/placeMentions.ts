@@ -34,7 +34,7 @@ export function hasComplement(text: string, endIndex: number): boolean {
 }
 
 /** Both functions replace mentions of a place with `PLACE_TOKEN`. */
-export interface PlaceMasker {
+interface PlaceMasker {
   /** Replaces its name, and its name in the definition. */
   maskNames: (text: string) => string;
   /** Also replaces phrases such as `the church`. */

@@ -1,6 +1,5 @@
-import type { PlaceType } from '../placeTypes';
+import { VAGUE_TYPES, type PlaceType } from '../placeTypes';
 
-const VAGUE_TYPES: PlaceType[] = ['sight', 'historicSite'];
 const BUILDING_TYPES: PlaceType[] = ['building', 'historicBuilding'];
 
 /** The types that the map gives, a name, and the type that this name reveals. */
