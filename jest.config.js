@@ -12,10 +12,8 @@ const ES_MODULE_PACKAGES = [
   'yocto-queue',
 ];
 
-/** Runs the phone app's tests. vitest.config.mts runs the server's. */
-module.exports = {
+const SHARED_OPTIONS = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/tests/acceptance'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   transform: {
     '\\.(m?js|tsx?)$': 'babel-jest',
@@ -24,6 +22,33 @@ module.exports = {
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+};
+
+/** Runs the phone app's tests. vitest.config.mts runs the server's. */
+module.exports = {
+  projects: [
+    {
+      ...SHARED_OPTIONS,
+      displayName: 'unit',
+      roots: ['<rootDir>/src'],
+      // Lists, navigators and animations render from their own timers, which
+      // on real time would run at a different step of a test in each run.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: [
+          'clearImmediate',
+          'nextTick',
+          'queueMicrotask',
+          'setImmediate',
+        ],
+      },
+    },
+    {
+      ...SHARED_OPTIONS,
+      displayName: 'acceptance',
+      roots: ['<rootDir>/tests/acceptance'],
+    },
   ],
   // On a slow machine, a download or the first render with a cold transform
   // cache takes minutes: React Native requires its components on first use.

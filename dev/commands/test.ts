@@ -20,7 +20,7 @@ async function main(): Promise<void> {
   applyEmulatorEnvironment();
   if (isSelected('unit')) {
     await runVitest('unit');
-    await runCommand('jest', [...runnerArguments, '--roots', 'src']);
+    await runCommand('jest', [...runnerArguments, '--selectProjects', 'unit']);
   }
   if (partName === 'unit') {
     return;
@@ -36,8 +36,8 @@ async function main(): Promise<void> {
       await runCommand('jest', [
         ...runnerArguments,
         '--runInBand',
-        '--roots',
-        'tests/acceptance',
+        '--selectProjects',
+        'acceptance',
       ]);
     }
     if (isSelected('backend')) {

@@ -5,6 +5,9 @@ import { crashReporter, startCrashReporting } from './crashReporter';
 // Without its native module, the real SDK sends events with `fetch`.
 const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
+// `flush` and `close` poll with the SDK's own timers.
+jest.useRealTimers();
+
 afterAll(() => close());
 
 test('the app opens when the report of a start-up error cannot reach Sentry', async () => {

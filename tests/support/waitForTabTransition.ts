@@ -6,7 +6,8 @@ const TIMEOUT_MS = 50;
 
 /**
  * After a mount or a tab change, the tab navigator sets its state from two
- * consecutive real timers, which must run inside `act`.
+ * consecutive timers. In the acceptance tests they are real, and must run
+ * inside `act`.
  */
 export function waitForTabTransition() {
   return act(async () => {
