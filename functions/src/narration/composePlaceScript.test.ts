@@ -171,6 +171,17 @@ describe('a place with an article', () => {
     );
   });
 
+  test('tells the events of different sections in the order of their years', () => {
+    expect(
+      composeArticleText(
+        '== History ==',
+        DETAILS[5],
+        '== Origins ==',
+        DETAILS[0],
+      ),
+    ).toMatch(/1620.*1944/);
+  });
+
   test('omits the details of a history that the introduction tells', () => {
     const text = composeArticleText(
       ...DETAILS.slice(0, 2),

@@ -1,14 +1,16 @@
+import { EPISODE_WORD_RANGE } from '@hereabouts/contracts';
 import type { PlaceSources } from '../../places/placeSources';
 import { LEXICONS } from '../languages/lexicons';
 import type { ArticleSentence } from '../text/parseArticle';
-import type { Candidate, MaskedSentence } from './candidate';
+import {
+  countSentenceWords,
+  type Candidate,
+  type MaskedSentence,
+} from './candidate';
 import { isSelfContained } from './isSelfContained';
 import { listAntecedents } from './listAntecedents';
 import { listPresupposedNouns } from './listPresupposedNouns';
 import { mapSurnameIntroductions } from './surnames';
-
-/** A longer chain of dependent sentences would fill an episode by itself. */
-const MAX_DEPENDENCY_COUNT = 6;
 
 /**
  * Lists the `candidates` that must be spoken before the sentence at `index`.
@@ -31,7 +33,7 @@ function resolveDependencies(
       antecedent,
     ]),
   );
-  return dependencies.size <= MAX_DEPENDENCY_COUNT
+  return countSentenceWords([...dependencies]) < EPISODE_WORD_RANGE.max
     ? [...dependencies]
     : undefined;
 }

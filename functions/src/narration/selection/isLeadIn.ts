@@ -1,3 +1,4 @@
+import { countWords } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
 import {
   isInIntroduction,
@@ -5,6 +6,9 @@ import {
   type MaskedSentence,
 } from './candidate';
 import { findYear } from './findYear';
+
+/** A paragraph that opens this briefly states only its topic: `It was no accident.` */
+const MAX_TOPIC_WORD_COUNT = 8;
 
 /**
  * Whether the sentence at `index` only announces the next one: `The mill has
@@ -24,5 +28,9 @@ export function isLeadIn(
   const announcesList = lexicon.smallNumber.test(text) && !/[,:;]/.test(text);
   const announcesStory =
     !isInIntroduction(sentence) && lexicon.storyPhrase.test(text);
-  return sentenceIndex === 0 && (announcesList || announcesStory);
+  const isTopicSentence =
+    index > 0 && countWords(text) <= MAX_TOPIC_WORD_COUNT && !/\d/.test(text);
+  return (
+    sentenceIndex === 0 && (announcesList || announcesStory || isTopicSentence)
+  );
 }

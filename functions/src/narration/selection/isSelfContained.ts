@@ -1,13 +1,15 @@
 import type { Place } from '@hereabouts/contracts';
 import type { Lexicon } from '../languages/lexicon';
+import { hasMainVerb } from '../text/hasMainVerb';
 import { listWords } from '../text/words';
 import { isInIntroduction, type MaskedSentence } from './candidate';
 import { findYear } from './findYear';
 import { PLACE_TOKEN } from './placeMentions';
-import { findDeterminer, hasOtherSubject } from './subjects';
+import { findDeterminer, hasOtherSubject, startsWithPlace } from './subjects';
 
 /** A later pronoun usually stands for the noun that opens the sentence. */
 const SUBJECT_WORD_COUNT = 6;
+const CLAUSE_SEPARATOR = /[,;:] | (?:and|og|und|et|y) /g;
 
 /** Whether a pronoun precedes both the place and a subject of the sentence's own. */
 function hasLeadingPronoun(maskedText: string, lexicon: Lexicon): boolean {
@@ -28,13 +30,41 @@ function hasLatePronounSubject(maskedText: string, lexicon: Lexicon): boolean {
   );
 }
 
+/**
+ * `maskedText` up to the end of its first statement about the place. A later
+ * clause refers to that statement: `The mill burned, and was then rebuilt.`
+ */
+function getMainClause(maskedText: string, lexicon: Lexicon): string {
+  const mainClause = [...maskedText.matchAll(CLAUSE_SEPARATOR)]
+    .map(({ index }) => maskedText.slice(0, index))
+    .find(
+      (prefix) =>
+        prefix.includes(PLACE_TOKEN) &&
+        !lexicon.subordinatorPrefix.test(prefix) &&
+        (hasMainVerb(prefix, lexicon) || lexicon.pastVerb.test(prefix)),
+    );
+  return mainClause ?? maskedText;
+}
+
 export function hasBackReference(
   maskedText: string,
   lexicon: Lexicon,
 ): boolean {
   return (
     lexicon.connectivePrefix.test(maskedText) ||
-    lexicon.backReference.test(maskedText)
+    lexicon.backReference.test(getMainClause(maskedText, lexicon))
+  );
+}
+
+/** Inside a section's paragraph, `this building` is the one that was named last. */
+function hasDemonstrativeSubject(
+  sentence: MaskedSentence,
+  lexicon: Lexicon,
+): boolean {
+  return (
+    !isInIntroduction(sentence) &&
+    sentence.sentenceIndex > 0 &&
+    lexicon.backReference.test(sentence.text.split(lexicon.finiteVerb)[0])
   );
 }
 
@@ -73,7 +103,9 @@ function hasOwnContext(
   const isPlaceSubject = mentionsPlace && !hasOtherSubject(maskedText, lexicon);
   // A town's name is in most sentences, whatever they are about.
   if (place.category === 'area') {
-    return opensParagraph ? mentionsPlace : isPlaceSubject && isDated;
+    return opensParagraph
+      ? mentionsPlace
+      : isPlaceSubject && (isDated || startsWithPlace(maskedText, lexicon));
   }
   const describesSight =
     lexicon.sightPhrase.test(text) &&
@@ -100,6 +132,7 @@ export function isSelfContained(
   return (
     hasOwnContext(sentence, opensSection, place, lexicon) &&
     !hasBackReference(maskedText, lexicon) &&
+    !hasDemonstrativeSubject(sentence, lexicon) &&
     !hasLeadingPronoun(maskedText, lexicon) &&
     !hasLatePronounSubject(maskedText, lexicon)
   );

@@ -141,3 +141,69 @@ test('a paragraph that describes what to see is independent', () => {
       .dependencies,
   ).toEqual([]);
 });
+
+test('a later clause may refer back to its own sentence', () => {
+  expect(
+    getLastCandidate(CONTEXT, 'The mill was burned in 1750, and then rebuilt.')
+      .dependencies,
+  ).toEqual([]);
+});
+
+test('a demonstrative inside a section depends on the building named before it', () => {
+  expect(
+    getLastCandidate(
+      '== History ==',
+      `${CONTEXT} This building was destroyed in 1724.`,
+    ).dependencies,
+  ).toMatchObject([{ text: CONTEXT }]);
+});
+
+test('keeps a long chain of dependent sentences that fits in an episode', () => {
+  const chain = 'Then a wall fell. '.repeat(10);
+
+  expect(getLastCandidate(`${CONTEXT} ${chain}`).dependencies).toHaveLength(10);
+});
+
+test('a short opening of a paragraph needs its next sentence', () => {
+  const opening = 'The site is no accident.';
+
+  expect(
+    getLastCandidate(`${opening} Two streams are close.`).dependencies,
+  ).toMatchObject([{ text: opening, isLeadIn: true }]);
+});
+
+test('the saint in a name is not a mention of the place', () => {
+  const [, { maskedText }] = listCandidates(
+    buildPlaceSources({
+      place: buildTypedPlace('Saint Anne', 'church'),
+      article: buildArticle(
+        'Saint Anne is a church. A relic of the saint is lost.',
+      ),
+    }),
+  );
+
+  expect(maskedText).toBe('A relic of the saint is lost.');
+});
+
+test('the Spanish word for east is not a demonstrative', () => {
+  const [, { dependencies }] = listCandidates(
+    buildPlaceSources({
+      language: 'es',
+      place: buildTypedPlace('Molino Viejo', 'mill', 'es'),
+      article: buildArticle(
+        'El Molino Viejo es un molino de agua.\nEl molino tiene un huerto al este del río.',
+      ),
+    }),
+  );
+
+  expect(dependencies).toEqual([]);
+});
+
+test('the years of statistics in the introduction do not lower the score of history', () => {
+  const statistics =
+    'As of 2020, it has 12 employees. It is a member of a guild since 1990.';
+
+  expect(getLastCandidate(statistics, '== History ==', CONTEXT).score).toBe(
+    getLastCandidate('== History ==', CONTEXT).score,
+  );
+});

@@ -38,7 +38,7 @@ function listSourceCandidates(
   const acronyms = listUnexplainedAcronyms(source.extract, definitionText);
   const years = listSentenceYears(sentences);
   // An area has further parts for the details of its history.
-  const isHistorySummarized = !isArea && hasHistorySummary(sentences);
+  const isHistorySummarized = !isArea && hasHistorySummary(sentences, lexicon);
 
   const candidates = new Map<ArticleSentence, Candidate>();
   const findDependencies = createDependencyFinder(sentences, sources);

@@ -1,4 +1,4 @@
-import type { Candidate } from './candidate';
+import { isContinuation, type Candidate } from './candidate';
 
 /** Consecutive sentences that cannot be separated. */
 interface Passage {
@@ -13,8 +13,13 @@ function listPassages(candidates: readonly Candidate[]): Passage[] {
     const passage = passages.at(-1);
     const { year } = candidate;
     const movableCandidates = candidates.slice(1, index);
+    const continuesExcerpt =
+      index > 0 &&
+      candidate.section !== '' &&
+      isContinuation(candidates[index - 1], candidate);
     const isAttached =
       candidate.dependencies.length > 0 ||
+      continuesExcerpt ||
       candidates
         .slice(index)
         .flatMap(({ dependencies }) => dependencies)
@@ -31,8 +36,8 @@ function listPassages(candidates: readonly Candidate[]): Passage[] {
 
 /**
  * An introduction runs up to the present, and the history section starts over.
- * This moves each dated passage of a section before the first passage of the
- * introduction with a later year. The first passage stays first, and
+ * This moves each dated passage of a section before the first passage from
+ * elsewhere with a later year. The first passage stays first, and
  * what there is to see stays after the story.
  */
 export function orderCandidates(candidates: readonly Candidate[]): Candidate[] {
@@ -40,14 +45,14 @@ export function orderCandidates(candidates: readonly Candidate[]): Candidate[] {
   for (const passage of listPassages(candidates)) {
     const {
       year = Infinity,
-      candidates: [{ section, roles }],
+      candidates: [{ section, headings, roles }],
     } = passage;
     const laterIndex = orderedPassages.findIndex(
       (other, index) =>
         index > 0 &&
         section !== '' &&
         !roles.includes('sight') &&
-        other.candidates[0].section === '' &&
+        other.candidates[0].headings !== headings &&
         (other.year ?? -Infinity) > year,
     );
     orderedPassages.splice(

@@ -11,6 +11,8 @@ export const PLACE_TOKEN = '\u0001';
 export const OPEN_CATEGORIES: PlaceCategory[] = ['area', 'street', 'park'];
 /** Shorter words of a name are articles and prepositions. */
 const MIN_NOUN_LENGTH = 4;
+/** `the saint` is a person, also in the article about Saint Paul's. */
+const SAINT = /^(?:sainte?|sant[ao])$/i;
 /** A definition names the type of its place within this many words of its verb. */
 const TYPE_WORD_COUNT = 6;
 /** `the church of Saint Paul` is another church than `the church`. */
@@ -74,7 +76,7 @@ export function createPlaceMasker(
     // `Baths of the Knights` becomes `the baths`, but not `the knights`.
     .concat(
       listWords(place.name.split(NAME_PREPOSITION)[0]).filter(
-        (word) => word.length >= MIN_NOUN_LENGTH,
+        (word) => word.length >= MIN_NOUN_LENGTH && !SAINT.test(word),
       ),
     )
     .map(lexicon.listDefiniteForms);

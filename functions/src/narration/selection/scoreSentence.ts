@@ -59,11 +59,16 @@ export function listRoles(text: string, lexicon: Lexicon): Role[] {
 /** Whether the introduction tells the story, which sections then only elaborate. */
 export function hasHistorySummary(
   sentences: readonly ArticleSentence[],
+  lexicon: Lexicon,
 ): boolean {
-  const datedSentences = sentences.filter(
-    ({ text, section }) => section === '' && findYear(text),
+  // `As of 2020, it has 50 employees` has a year, but is no event.
+  const events = sentences.filter(
+    ({ text, section }) =>
+      section === '' &&
+      findYear(text) &&
+      (lexicon.storyPhrase.test(text) || !lexicon.lowInterestPhrase.test(text)),
   );
-  return datedSentences.length >= MIN_SUMMARY_EVENT_COUNT;
+  return events.length >= MIN_SUMMARY_EVENT_COUNT;
 }
 
 /** A word other than a name that has a letter from another alphabet. */

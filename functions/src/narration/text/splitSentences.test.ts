@@ -37,6 +37,13 @@ test.each<[string, Language, string, string]>([
     'Folketallet er 21 988.',
     'Byens motto er kort.',
   ],
+  ['after a unit', 'en', 'It grew by 18.7 m.', 'Work ended in 1900.'],
+  [
+    'after a quoted phrase',
+    'en',
+    'It reads "bread and art."',
+    'Built of oak, it stands.',
+  ],
   ['after a quotation', 'fr', 'Il dit « adieu. »', 'La foule partit.'],
 ])('splits %s', (_, language, first, second) => {
   expect(splitSentences(`${first} ${second}`, language)).toEqual([

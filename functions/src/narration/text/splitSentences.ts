@@ -7,6 +7,7 @@ import { LEXICONS } from '../languages/lexicons';
 const POSSIBLE_BOUNDARY = /[.!?…](?: ?»|["'”“’«)]){0,3} (?![»:;,])/g;
 /** Excludes the last digits of a number such as `21.988`. */
 const DOTTED_ORDINAL = /(?<![\p{L}\d]|\d[ .,-])(?:\d{1,3}|[IVX]+)\. $/u;
+const QUOTATION_OR_UNIT_END = /(?:\p{Ll}\.["”“»]|\d [ck]?m\.) $/u;
 /** Longer than any word that a rule inspects. */
 const CONTEXT_LENGTH = 40;
 
@@ -49,9 +50,10 @@ function isSentenceBoundary(
   const isBeforeYear =
     /^\p{L}{3,}$/u.test(lastWord) && /^\d{4} \p{Ll}/u.test(after);
   // The segmenter takes some ordinary words, such as `det`, for abbreviations.
-  const isAfterOrdinaryWord =
-    /^\p{Ll}{3,}$/u.test(lastWord) && /^\p{Lu}\p{Ll}/u.test(after);
-  return isSegmenterBoundary || isBeforeYear || isAfterOrdinaryWord;
+  const isMissedEnding =
+    (/^\p{Ll}{3,}$/u.test(lastWord) || QUOTATION_OR_UNIT_END.test(before)) &&
+    /^\p{Lu}\p{Ll}/u.test(after);
+  return isSegmenterBoundary || isBeforeYear || isMissedEnding;
 }
 
 /** Splits one paragraph, whose words are separated by single spaces. */

@@ -5,6 +5,20 @@ import {
 } from '../../text/wordPatterns';
 import type { Lexicon } from '../lexicon';
 
+/** After an article or a noun for a part, `este` means east. */
+const DEMONSTRATIVE_ESTE = `(?<! (?:al|d?el|lado|parte|zona) )${createWordPattern('este').source}`;
+const BACK_REFERENCE = createWordPattern(`esta, estos, estas, esto, éste, ésta,
+    ese, esa, esos, esas, eso, ello, dicho, dicha, dichos, dichas, tal,
+    sin embargo, no obstante, por tanto, por lo tanto, en cambio, por su parte,
+    por otra parte, por otro lado, asimismo, igualmente, a su vez, entonces,
+    posteriormente, de nuevo, nuevamente, el mismo, la misma, siguiente*,
+    anterior, años después, año después, poco después, más tarde, citad*,
+    mencionad*, el proyecto, del proyecto, el concurso, la decisión,
+    el incendio, el monarca, los dos, las dos, ambos, ambas, mientras tanto,
+    entretanto, tras la guerra, al mismo, no fue reconstruid*, lo *a, lo *ó,
+    lo *ron, el otro, la otra, un segundo, una segunda, en cuanto a, aquel,
+    aquella, aquello`);
+
 export const spanishLexicon: Lexicon = {
   abbreviations: parseWordList(`sr, sra, sto, sta, dr, dra, dña, d, a, ca, h,
     aprox, p, ej, núm, n, av, avda, pág, vol, ee, gral, fr`),
@@ -71,17 +85,10 @@ export const spanishLexicon: Lexicon = {
     por último, por ejemplo, de hecho, es decir, ambos, ambas, otro*, otra*,
     algun*, cada, él, ella, ellos, ellas, allí, después, el resto, el último,
     la última, el segundo, la segunda, el tercer*, la tercera, el propio`),
-  backReference: createWordPattern(`este, esta, estos, estas, esto, éste, ésta,
-    ese, esa, esos, esas, eso, ello, dicho, dicha, dichos, dichas, tal,
-    sin embargo, no obstante, por tanto, por lo tanto, en cambio, por su parte,
-    por otra parte, por otro lado, asimismo, igualmente, a su vez, entonces,
-    posteriormente, de nuevo, nuevamente, el mismo, la misma, siguiente*,
-    anterior, años después, año después, poco después, más tarde, citad*,
-    mencionad*, el proyecto, del proyecto, el concurso, la decisión,
-    el incendio, el monarca, los dos, las dos, ambos, ambas, mientras tanto,
-    entretanto, tras la guerra, al mismo, no fue reconstruid*, lo *a, lo *ó,
-    lo *ron, el otro, la otra, un segundo, una segunda, en cuanto a, aquel,
-    aquella, aquello`),
+  backReference: new RegExp(
+    `${DEMONSTRATIVE_ESTE}|${BACK_REFERENCE.source}`,
+    'iu',
+  ),
   pronoun: createWordPattern(
     'él, ella, ellos, ellas, le, les, su, sus, también, además',
   ),

@@ -23,7 +23,9 @@ export const frenchLexicon: Lexicon = {
   wordsBeforeVerb: parseWordList('il, elle, ils, elles, on, se, s, y, ne, qui'),
   wordsAfterVerb: parseWordList(`le, la, les, l, un, une, son, sa, ses, leur,
     plusieurs, aussi, également, alors, deux, trois`),
-  pastVerb: createWordPattern('était, étaient, fut, furent, avait'),
+  pastVerb: createWordPattern(
+    'était, étaient, fut, furent, avait, avaient, aurait, auraient',
+  ),
   relativePronoun: createWordPattern('qui, dont, où'),
   brokenText:
     / (?:le|la|les|du|de|au|aux|en|prononcé)[,.]| le \d\d?(?:,\s|\.$)|\d d['’]habitants|\p{Ll} (?:Il|Elle) (?:est|fut|a) /u,
@@ -132,7 +134,7 @@ export const frenchLexicon: Lexicon = {
     stationnement, circulation, sens unique, superficie, mètres carrés, m2,
     est limitée, est prolongée, perpendiculaire*, grande randonnée, réplique*,
     plusieurs hypothèses, ne connaît pas, ne peut être connu*, n'est pas connu*,
-    est inconnu*, est incertain*, prostitution, délinquance,
+    est inconnu*, est incertain*, est difficile de, prostitution, délinquance,
     institutionnellement, dirigé* par, agglomération de, consensus, est bordée,
     ferme ses portes, fermé* en, fermé* pour`),
 };
