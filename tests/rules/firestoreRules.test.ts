@@ -31,6 +31,7 @@ const SERVER_COLLECTIONS = [
   'rateLimits',
   'shares',
   'unlistedCollection',
+  'wikimediaRequests',
 ];
 const ALL_COLLECTIONS = [
   ...OWNER_COLLECTIONS,

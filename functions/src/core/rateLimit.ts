@@ -29,11 +29,11 @@ function assertWithinLimit(
  * increment precedes the read, so concurrent calls cannot exceed a limit and
  * need no transaction. Only a keyed hash of `key` is stored.
  */
-export async function incrementCounter(
+async function incrementCounter(
   { config, firestore }: Dependencies,
   key: string,
   windowMs: number,
-): Promise<{ count: number; windowEndMs: number }> {
+): Promise<number> {
   const windowEndMs = getWindowEndMs(windowMs);
   const counter = firestore
     .collection('rateLimits')
@@ -48,7 +48,7 @@ export async function incrementCounter(
     { count: FieldValue.increment(1), expiresAt: new Date(windowEndMs) },
     { merge: true },
   );
-  return { count: (await counter.get()).get('count'), windowEndMs };
+  return (await counter.get()).get('count');
 }
 
 /** Throws `rateLimited` when all instances together exceed `rateLimit` for `key`. */
@@ -57,11 +57,7 @@ export async function enforceRateLimit(
   key: string,
   rateLimit: RateLimit,
 ): Promise<void> {
-  const { count } = await incrementCounter(
-    dependencies,
-    key,
-    rateLimit.windowMs,
-  );
+  const count = await incrementCounter(dependencies, key, rateLimit.windowMs);
   assertWithinLimit(count, rateLimit);
 }
 

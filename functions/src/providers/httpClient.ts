@@ -3,7 +3,8 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { z } from 'zod';
 import type { Dependencies } from '../core/dependencies';
 import { createInstanceState } from '../core/instanceState';
-import { extendBlock, isQuotaBlocked, reserveWikimediaRequest } from './quotas';
+import { extendBlock, isQuotaBlocked } from './quotas';
+import { reserveWikimediaRequest } from './reserveWikimediaRequest';
 
 /** Overpass sends no `Retry-After` and requires a pause of this length. */
 const DEFAULT_BLOCK_SEC = 30;

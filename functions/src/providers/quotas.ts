@@ -1,11 +1,8 @@
-import { getErrorCode, MINUTE_MS } from '@hereabouts/contracts';
 import type {
   DocumentReference,
   DocumentSnapshot,
 } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '../core/dependencies';
-import { incrementCounter } from '../core/rateLimit';
 
 function getBlockReference(
   { firestore }: Dependencies,
@@ -38,32 +35,4 @@ export function extendBlock(
       transaction.set(reference, { expiresAt: new Date(endMs) });
     }
   });
-}
-
-/**
- * Counts one request and returns whether it may be sent. A failed counter
- * allows the request, because HTTP 429 still stops an excess.
- */
-export async function reserveWikimediaRequest(
-  dependencies: Dependencies,
-): Promise<boolean> {
-  const counter = await incrementCounter(
-    dependencies,
-    'provider/wikimedia',
-    MINUTE_MS,
-  ).catch((error) => {
-    logger.warn(
-      `the Wikimedia request counter failed with code ${getErrorCode(error)}`,
-    );
-    return undefined;
-  });
-  if (
-    !counter ||
-    counter.count <= dependencies.config.wikimediaRequestsPerMinute
-  ) {
-    return true;
-  }
-  // The block keeps further requests from writing to the counter.
-  await extendBlock(dependencies, 'wikimedia', counter.windowEndMs);
-  return false;
 }
