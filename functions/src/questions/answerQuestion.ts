@@ -7,6 +7,7 @@ import { listIntentPassages } from './listIntentPassages';
 import { listRankedPassages } from './listRankedPassages';
 import { parseQuestion, type ParsedQuestion } from './parseQuestion';
 import type { Passage } from './passages/passage';
+import { isPlaceWord } from './placeWords';
 
 function isSmallTalk(
   { words }: ParsedQuestion,
@@ -27,12 +28,30 @@ function asksForOverview(
   );
 }
 
+/** `This is a church, right?` has no content but a noun for the place. */
+function asksToConfirmType(
+  { words, contentWords, intent, isYesNo }: ParsedQuestion,
+  { matcher, sources }: KnowledgeBase,
+): boolean {
+  const { existencePhrases, pastVerbs } = matcher.vocabulary;
+  return (
+    isYesNo &&
+    !intent &&
+    contentWords.length === 0 &&
+    words.some(
+      (word) => isPlaceWord(word, sources) && matcher.isPlaceNoun(word),
+    ) &&
+    !matcher.hasPhrase(words, existencePhrases) &&
+    !matcher.hasPhrase(words, pastVerbs)
+  );
+}
+
 function listMatches(question: ParsedQuestion, base: KnowledgeBase): Passage[] {
   const { keywords, intent, refinement } = question;
   if (isSmallTalk(question, base)) {
     return [];
   }
-  if (asksForOverview(question, base)) {
+  if (asksForOverview(question, base) || asksToConfirmType(question, base)) {
     return base.passages
       .filter(({ topic }) => topic === 'identity')
       .slice(0, 1);

@@ -15,6 +15,7 @@ export const INTENTS = [
   'purpose',
   'visitors',
   'nearby',
+  'heritage',
   'more',
 ] as const;
 export type Intent = (typeof INTENTS)[number];
@@ -120,6 +121,11 @@ export const INTENT_RULES: Record<Intent, IntentRule> = {
     topics: ['neighbors'],
     relatedTopics: ['location'],
     questionTypes: ['location', 'quantity'],
+  },
+  heritage: {
+    topics: ['heritage'],
+    relatedTopics: ['date'],
+    questionTypes: [],
   },
   more: {
     topics: [],

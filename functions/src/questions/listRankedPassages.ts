@@ -48,7 +48,7 @@ function isEligible(
 /** `In 1885, two arches were rebuilt` does not say how many there are. */
 function isOutdated(
   passage: Passage,
-  { words, answerType, intent }: ParsedQuestion,
+  { words, answerType, intent, isYesNo }: ParsedQuestion,
   { matcher, sources }: KnowledgeBase,
 ): boolean {
   const { existencePhrases, presentAdverbs, presentVerbs, pastVerbs } =
@@ -57,7 +57,9 @@ function isOutdated(
     matcher.hasPhrase(words, presentAdverbs) ||
     (intent !== 'date' &&
       (['quantity', 'location'].includes(answerType) ||
-        matcher.hasPhrase(words, existencePhrases)) &&
+        matcher.hasPhrase(words, existencePhrases) ||
+        // The place's own past does answer `Is it a prison?`.
+        (isYesNo && passage.subject !== 'place')) &&
       matcher.hasPhrase(words, presentVerbs) &&
       !matcher.hasPhrase(words, pastVerbs));
   const isPastEvent =

@@ -24,6 +24,7 @@ const QUESTIONS = {
     'Why did they build it?',
     'How many tourists come every year?',
     'Where should I go next?',
+    'Is it protected?',
     'Any fun facts?',
   ],
   nb: [
@@ -40,6 +41,7 @@ const QUESTIONS = {
     'Er den fortsatt i bruk?',
     'Hvor mange turister kommer hit i året?',
     'Hvor bør jeg gå etterpå?',
+    'Er den freda?',
     'Kan du si litt mer?',
   ],
   de: [
@@ -56,6 +58,7 @@ const QUESTIONS = {
     'Wofür wurde das genutzt?',
     'Wie viele Touristen kommen pro Jahr?',
     'Was kann man hier noch sehen?',
+    'Ist das ein Baudenkmal?',
     'Erzähl noch was!',
   ],
   fr: [
@@ -72,6 +75,7 @@ const QUESTIONS = {
     'Ça servait à quoi ?',
     'Il y a combien de visiteurs par an ?',
     'Où aller ensuite ?',
+    'C’est protégé ?',
     'Tu peux développer ?',
   ],
   es: [
@@ -88,6 +92,7 @@ const QUESTIONS = {
     '¿Todavía se usa?',
     '¿Cuántos turistas vienen al año?',
     '¿Qué más hay por aquí?',
+    '¿Está catalogada?',
     '¿Algún dato curioso?',
   ],
 };

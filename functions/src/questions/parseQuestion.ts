@@ -1,18 +1,15 @@
 import type { PlaceSources } from '../places/placeSources';
-import {
-  ANSWER_TYPES,
-  INTENT_RULES,
-  INTENTS,
-  type AnswerType,
-  type Intent,
-} from './intents';
+import { findAnswerType } from './findAnswerType';
+import { INTENT_RULES, INTENTS, type AnswerType, type Intent } from './intents';
 import { MATCHERS, type Matcher } from './languages/matchers';
 import type { Refinement } from './languages/vocabulary';
-import { isPlaceWord } from './placeWords';
+import { listContentWords, listQuestionWords } from './questionWords';
 
 export interface ParsedQuestion {
   words: string[];
   answerType: AnswerType;
+  /** Whether it has no question word: `Is it old?`, or `It is old?`. */
+  isYesNo: boolean;
   /** `words` without stop words, fillers and references to the place. */
   contentWords: string[];
   intent?: Intent;
@@ -32,59 +29,26 @@ interface IntentMatch {
   unexplainedWords: string[];
 }
 
-/** The first question word decides, since a later one starts a subclause. */
-export function detectAnswerType(
-  words: readonly string[],
-  matcher: Matcher,
-): AnswerType {
-  const matches = ANSWER_TYPES.flatMap((type) => {
-    const { question } = matcher.vocabulary.answerTypes[type];
-    const match = matcher.findPhrase(words, question);
-    return match ? [{ type, index: match.index, length: match[0].length }] : [];
-  }).sort(
-    (first, second) =>
-      first.index - second.index || second.length - first.length,
-  );
-  return matches[0]?.type ?? 'any';
-}
-
-function listContentWords(
-  words: readonly string[],
-  sources: PlaceSources,
-): string[] {
-  const matcher = MATCHERS[sources.language];
-  const { answerTypes, fillerWords, presentAdverbs } = matcher.vocabulary;
-  const townWords = matcher.listWords(sources.map?.town ?? '');
-  // An answer to `In what year…?` has a year, but not the word.
-  const timeWords = [answerTypes.time.question, presentAdverbs].flatMap(
-    (wordList) => matcher.findPhrase(words, wordList)?.[0].split(' ') ?? [],
-  );
-  const meaningfulWords = [...new Set(words)].filter(
-    (word) =>
-      !timeWords.includes(word) &&
-      !matcher.isStopWord(word) &&
-      !matcher.hasPhrase([word], fillerWords),
-  );
-  const placeWords = meaningfulWords.filter((word) =>
-    isPlaceWord(word, sources),
-  );
-  // `York` alone does not mean York Minster.
-  return placeWords.every((word) => townWords.includes(word))
-    ? meaningfulWords
-    : meaningfulWords.filter((word) => !placeWords.includes(word));
-}
-
 function matchIntent(
   intent: Intent,
-  { words, contentWords }: Pick<ParsedQuestion, 'words' | 'contentWords'>,
+  {
+    words,
+    contentWords,
+    isYesNo,
+  }: Pick<ParsedQuestion, 'words' | 'contentWords' | 'isYesNo'>,
   matcher: Matcher,
 ): IntentMatch {
-  const { cues, neutralWords, refinements } =
+  const { cues, yesNoCue, neutralWords, refinements } =
     matcher.vocabulary.intents[intent];
   const countCueWords = (cue: string): number =>
     matcher.countCueWords(words, cue);
-  const refinement = refinements?.find(({ cue }) => countCueWords(cue) > 0);
-  const allCues = refinement ? [...cues, refinement.cue] : cues;
+  const intentCues = isYesNo && yesNoCue ? [...cues, yesNoCue] : cues;
+  const hasIntentCue = intentCues.some((cue) => countCueWords(cue) > 0);
+  const refinement = refinements?.find(
+    ({ cue, requiresIntentCue }) =>
+      countCueWords(cue) > 0 && (hasIntentCue || !requiresIntentCue),
+  );
+  const allCues = refinement ? [...intentCues, refinement.cue] : intentCues;
   const intentWords = [...allCues, neutralWords]
     .join()
     .split(/[\s,&'-]+/)
@@ -122,14 +86,18 @@ export function parseQuestion(
 ): ParsedQuestion {
   const matcher = MATCHERS[sources.language];
   const { intents } = matcher.vocabulary;
-  const words = matcher.listWords(text);
-  const answerType = detectAnswerType(words, matcher);
+  const words = listQuestionWords(text, sources);
+  const requestedType = findAnswerType(words, matcher);
+  const answerType = requestedType ?? 'any';
+  const isYesNo = requestedType === undefined;
   const contentWords = listContentWords(words, sources);
   const match = INTENTS.filter((intent) =>
     acceptsAnswerType(intent, answerType),
   )
     .filter((intent) => intent !== 'hours' || !asksForPastTime(words, matcher))
-    .map((intent) => matchIntent(intent, { words, contentWords }, matcher))
+    .map((intent) =>
+      matchIntent(intent, { words, contentWords, isYesNo }, matcher),
+    )
     .filter(({ cueWordCount }) => cueWordCount > 0)
     .sort(
       (first, second) =>
@@ -146,6 +114,7 @@ export function parseQuestion(
   return {
     words,
     answerType,
+    isYesNo,
     contentWords,
     intent: match?.intent,
     refinement: match?.refinement,

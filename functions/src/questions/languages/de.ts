@@ -9,11 +9,15 @@ const STYLES = `*gotisch*, *gotik, *barock*, *romanisch*, *romanik, *renaissance
   *klassizis*, rokoko*, art déco, bauhaus, historismus, brutalis*, byzantinisch*`;
 const MATERIALS = `*stein, *steine, *steinen, ziegel*, marmor*, granit*, holz,
   *beton, bronze, bronzen*, kupfer, kupfern*, eisen, gusseisen, stahl, metall, schiefer, fachwerk`;
-const DAYS = `heute, morgen, jetzt, gerade, momentan, aktuell, täglich, tag, tage*,
+const DAYS = `heute, morgen, jetzt, gerade, täglich, tag, tage*,
   montag*, dienstag*, mittwoch*, donnerstag*, freitag*, samstag*, sonntag*,
   woche*, feiertag*, morgens, abend*, *mittag*, nachts, winter, sommer`;
 const ENTER =
   'rein, reingehen, reinkommen, reinzu*, hinein*, besichtig*, besuch*, betreten';
+const THESE_DAYS = `heutzutage, aktuell, derzeit, zurzeit, zur zeit,
+  gegenwärtig, dieser tage, in der heutigen zeit, inzwischen, mittlerweile`;
+const RIGHT_NOW = 'im moment, momentan, im augenblick, jetzt gerade';
+const WORLD_HERITAGE = 'unesco, welterbe*, weltkulturerbe*';
 const STATUES =
   'Statue, Denkmal, Mahnmal, Skulptur, Kunstwerk, Werk, Standbild';
 
@@ -51,6 +55,16 @@ export const germanVocabulary: Vocabulary = {
     irgend*, art, sorte, schön*, riesig*, toll*, s, n, ne, nen, is, darüber,
     davon, daran, rein, geworden, drüben, stimmt, kurz, insgesamt, liegen,
     befinde*, rund, knapp, fast`,
+  questionTags: `oder$, oder nicht$, oder was$, nicht wahr$, richtig$, gell$,
+    stimmt's$, stimmts$`,
+  idioms: {
+    // `Zur Zeit des Kaisers` is not the present, so it is replaced first.
+    während: 'zur zeit des, zur zeit der, zur zeit von',
+    jetzt: THESE_DAYS,
+    heute: RIGHT_NOW,
+  },
+  yesNoOpenings: '^ist, ^war, das ist, das war',
+  subclauseOpenings: 'wo',
   synonyms: [
     'bauen, gebaut, erbaut, errichtet, Bau',
     'fertig, fertiggestellt, vollendet, vollendete',
@@ -78,7 +92,7 @@ export const germanVocabulary: Vocabulary = {
     taxi, geldautomat, nächste*, morgen, heute abend, wie spät, essen, kaffee,
     mein*, dein*, bist du, uhr$, wie komme ich, wie kommen wir, warteschlange,
     anstehen, hier sicher, lohnt, wo ist der eingang, der ausgang,
-    gibt es heute`,
+    gibt es heute, gibt es hier heute`,
   smallTalkPhrases: `bist du$, heißt du, dein name, über dich, alt bin ich, groß bin ich, hat dich,
     ^stopp$, ^pause$, ^hilfe$, ^abbrechen$, ^test$, ^gut$, ^super$`,
   overviewPhrases: `was ist das, was ist dies*, was sehe ich, wo bin ich,
@@ -86,8 +100,8 @@ export const germanVocabulary: Vocabulary = {
   presentVerbs: `ist, sind, hat, haben, gibt, steht, stehen, liegt, liegen,
     befindet, befinden, besteht, umfasst, wiegt, misst, zählt, bietet, beträgt`,
   pastVerbs: `war, waren, wurde, wurden, hatte, hatten, gab, gewesen,
-    gestorben, gefallen, gekostet`,
-  presentAdverbs: 'heute, heutzutage, jetzt, aktuell, derzeit',
+    gestorben, gefallen, gekostet, begraben`,
+  presentAdverbs: `jetzt, heute, ${THESE_DAYS}, ${RIGHT_NOW}`,
   existencePhrases: 'gibt es, gibts',
   noMoreSentences: [
     'Du hast jetzt alles gehört, was ich dir über diesen Ort erzählen kann.',
@@ -108,7 +122,8 @@ export const germanVocabulary: Vocabulary = {
     area: 'Gegend, Stadt, Dorf, Viertel, Stadtteil, Bezirk',
   },
   singularEnding: /s$/,
-  questionSubjects: 'er$, sie$, wurde es$, war es$, ist es$',
+  questionSubjects: `er$, sie$, wurde es$, war es$, ist es$, er wurde$, sie wurde$,
+    ^der wurde$, ^die wurde$, ^das wurde$`,
   definitionPhrases: 'ist ein, ist eine, war ein, war eine',
   aspectNouns: 'Name, Namen, Bauarbeiten, Grundstein',
   subjectModifiers:
@@ -171,8 +186,9 @@ export const germanVocabulary: Vocabulary = {
           entstehungsjahr, erbauungs*, datier*, von wann ist, welchem jahr*,
           welches jahr*, aus welcher zeit, jahre alt`,
         'wie lange, seit wann, wie viele jahre & steht, gibt, gibts, existiert, besteht',
-        '^ist, ^stammt, ist das & alt, älter, neu, modern, mittelalter*, antik, jahrhundert, neubau',
       ],
+      yesNoCue:
+        'ist, stammt & alt, älter, neu, modern, mittelalter*, antik, jahrhundert, neubau',
       neutralWords:
         'ursprünglich, erstmals, begann, angefangen, her, gedauert, dauerte, #, richtig',
       evidence: `erbaut*, gebaut, errichtet*, gegründet*, angelegt*, vollendet*,
@@ -268,7 +284,8 @@ export const germanVocabulary: Vocabulary = {
         `*geschicht*, histori*, geschah, geschehen, ereignis*, ereignet*, story,
           vergangenheit, hintergrund, zugetragen, abgespielt, stattgefunden,
           im laufe der, erlebt`,
-        'ist, war, hier & passiert*, los',
+        'ist, war & passiert, los',
+        'passierte, hier passiert',
         `^wurde, ^hat, ^war, ^gab & *krieg*, bomb*, zerstört, beschädigt, brand,
           *gebrannt, wiederaufgebaut, schlacht, restauriert`,
       ],
@@ -362,10 +379,11 @@ export const germanVocabulary: Vocabulary = {
         `warum, wieso, weshalb, grund & ${BUILD}, steht`,
         `für wen, für was & ${BUILD}, gut, da`,
         'was war & das$, das hier$, früher$, ursprünglich, vorher, früher mal',
-        'was & drin, untergebracht',
+        'was & drin, drinnen, untergebracht',
+        'was passiert, was geschieht & da, dort, hier, jetzt, heute',
       ],
       neutralWords:
-        'heute, heutzutage, ursprünglich*, früher, damals, verwendet, gedacht, gebraucht, befindet, erfüllt*, aktuell',
+        'ursprünglich*, früher, damals, verwendet, gedacht, gebraucht, befindet, erfüllt*',
       evidence:
         'dient*, genutzt, beherbergt*, sitz, residenz, untergebracht, leitete, führte',
       refinements: [
@@ -376,17 +394,17 @@ export const germanVocabulary: Vocabulary = {
             zu ehren, zum schutz, weil`,
         },
         {
-          cue: `was, wozu, wofür, wie & heute, heutzutage, aktuell & drin,
-            dient, genutzt, benutzt`,
-          evidence: `dient, beherbergt, beheimatet, ist sitz, seit # sitz,
-            heute als, heute ein*, wird … genutzt`,
+          cue: `wozu, wofür, was & diente, gedient, früher, ursprünglich
+            & diente, gedient, genutzt, benutzt, war das, drin`,
+          evidence: `diente*, beherbergte, ist * ehemalige*, war ursprünglich,
+            ursprünglich als, ursprünglich ein*, war sitz, leitete, führte`,
         },
         {
-          cue: `wozu, wofür, was & diente, gedient, früher, ursprünglich
-            & diente, gedient, genutzt, benutzt, war das`,
-          evidence: `diente*, beherbergte, ist * ehemalige*, war ursprünglich,
-            ursprünglich als, ursprünglich ein*, war sitz,
-            leitete, führte`,
+          cue: `jetzt, heute, heutige*, noch genutzt, noch benutzt, noch in,
+            was passiert, was geschieht`,
+          requiresIntentCue: true,
+          evidence: `dient, beherbergt, beheimatet, ist sitz, seit # sitz,
+            heute als, heute ein*, wird … genutzt`,
         },
       ],
     },
@@ -413,6 +431,20 @@ export const germanVocabulary: Vocabulary = {
       neutralWords: `lohn*, interessant*, spannend*, empf*hl*, liegt, liegen,
         befinde*, geh*, hingehen, besuch*, orte, tipp*, direkt, gleich, erreich*,
         zeig*, finde*`,
+    },
+    heritage: {
+      suggestion: 'Steht das unter Denkmalschutz?',
+      cues: [
+        `denkmalschutz, *geschützt*, baudenkmal, kulturdenkmal,
+          historisches denkmal, ${WORLD_HERITAGE}`,
+      ],
+      neutralWords: 'steht, gehört, zählt, offiziell*, *liste',
+      evidence: `denkmalschutz, denkmalgeschützt*, denkmalstatus, denkmalliste,
+        baudenkmal, kulturdenkmal, gartendenkmal, unter schutz, welterbe*,
+        weltkulturerbe*`,
+      refinements: [
+        { cue: WORLD_HERITAGE, evidence: 'welterbe*, weltkulturerbe*' },
+      ],
     },
     more: {
       suggestion: 'Erzähl mir mehr',

@@ -9,11 +9,15 @@ const STYLES = `gothic, baroque, romanesque, renaissance, neo*, classical,
   georgian, tudor, moorish, norman, bauhaus, revival`;
 const MATERIALS = `stone, stones, sandstone, limestone, marble, granite, brick*,
   wood, wooden, timber, concrete, bronze, copper, iron, steel, metal, slate`;
-const DAYS = `today, tonight, tomorrow, now, currently, moment, daily, day, days,
+const DAYS = `today, tonight, tomorrow, now, daily, day, days,
   monday*, tuesday*, wednesday*, thursday*, friday*, saturday*, sunday*, week*,
   holiday*, morning*, afternoon*, evening*, night, noon, lunch*, winter, summer`;
 const ENTER = `enter, entering, go in, go inside, get in, get inside, getting in,
   going in, come in, visit, visiting, look inside, walk in, let people in`;
+const THESE_DAYS = `these days, nowadays, currently, presently, at present,
+  at the present time, in the present day, in this day and age, to this day`;
+const RIGHT_NOW = 'right now, at the moment, at this moment, at the minute';
+const WORLD_HERITAGE = 'unesco, world heritage';
 const STATUES = 'statue, monument, memorial, sculpture, artwork, piece, work';
 
 export const englishVocabulary: Vocabulary = {
@@ -33,6 +37,17 @@ export const englishVocabulary: Vocabulary = {
     anybody, somebody, bit, little, beautiful, lovely, amazing, huge, massive,
     impressive, front, inside, looking, supposed, meant, guide, think, wait, true,
     come, comes, came, kept, located, situated, around, nearly, almost`,
+  questionTags: `right$, correct$, innit$, or not$, or what$, *n't it$, *n't he$,
+    *n't she$, *n't they$, *n't there$, isnt it$, wasnt *$, didnt *$`,
+  idioms: {
+    now: THESE_DAYS,
+    today: RIGHT_NOW,
+    here: "is this where, is that where, this is where, that's where, the place where",
+  },
+  yesNoOpenings:
+    "^did, ^was, ^were, ^is, ^are, it was, it's, this was, this is",
+  subclauseOpenings: `when it, when he, when she, when they, when the, where it,
+    where he, where she, where they, where the`,
   synonyms: [
     'build, built, construct, erect',
     'finish, complete',
@@ -85,8 +100,8 @@ export const englishVocabulary: Vocabulary = {
     tell me about, what is it called, what's it called`,
   presentVerbs: `is, are, does, do, has, have, stands, lies, houses, holds,
     contains, includes, consists, weighs, measures, remain, remains`,
-  pastVerbs: 'was, were, did, had, would',
-  presentAdverbs: 'now, today, nowadays, currently, these days',
+  pastVerbs: 'was, were, did, had, would, buried',
+  presentAdverbs: `now, today, ${THESE_DAYS}, ${RIGHT_NOW}`,
   existencePhrases: 'is there, are there, does it have',
   noMoreSentences: [
     'You have now heard everything that I can tell you about this place.',
@@ -106,7 +121,8 @@ export const englishVocabulary: Vocabulary = {
     street: 'street, road, square',
     area: 'area, town, city, village, district, quarter, neighbourhood, neighborhood',
   },
-  questionSubjects: 'it$, it so$, it be$, it been$, it to be$',
+  questionSubjects: `it$, it so$, it be$, it been$, it to be$, it is$, it's$,
+    it was$, it has been$, this was$`,
   definitionPhrases: 'is a, is an, was a, was an, is the *est',
   aspectNouns: 'name, construction',
   subjectModifiers: 'the, this, present, current',
@@ -175,10 +191,10 @@ export const englishVocabulary: Vocabulary = {
           how ancient`,
         `how long, since when, how many years, how many centuries
           & been here, been there, been around, stood, standing, exist*`,
-        `^is, ^was, is it, is this & old, older, new, ancient, medieval, recent*,
-          modern, middle ages, century, roman times`,
-        'was it, was this & built in #, built before, built after',
       ],
+      yesNoCue: `is, was, it's, its, that's, thats & old, older, new, ancient,
+        medieval, recent*, modern, middle ages, century, roman times,
+        built in #, built before, built after`,
       neutralWords: `first, original*, around, go, goes, building, work, time,
         look*, hundred*, thousand*, public`,
       specificWords: 'consecrated',
@@ -388,11 +404,11 @@ export const englishVocabulary: Vocabulary = {
         `why, how come, reason & ${BUILD}, here, exist*`,
         'what, who & built for, made for',
         'what, whats & goes on, happens, do here, do in, originally, housed',
-        "what is inside, what's inside, whats inside",
+        'what, whats & going on, happening & in there, in here, inside',
+        "what is, what's, whats, what was & inside, in there, in here, in it",
         'still & active, working, functioning',
       ],
-      neutralWords: `today, now, nowadays, days, currently, current, original*,
-        first, back, day, people, main*, past, inside, put, need*`,
+      neutralWords: `days, original*, first, back, day, people, main*, past, inside, put, need*`,
       evidence: `used as, used for, used by, serves as, served as, houses the, houses a, houses an, now houses, it houses, housed the, housed a,
         seat of, home to, built to, built as, built for, intended, residence of, a * residence,
         carried water, in order to`,
@@ -406,17 +422,20 @@ export const englishVocabulary: Vocabulary = {
             built to, built as, was constructed as, intended`,
         },
         {
-          cue: 'what, whats, how & use, used, inside & now, today, nowadays, currently, inside',
-          evidence: `is used, serves as, houses the, houses a, houses an,
-            now houses, is the seat, is home to, is now`,
-        },
-        {
           cue: `what was, what did, use to be, used to be
-            & use, used, for$, originally`,
+            & use, used, for$, originally, inside, in there, in here`,
           evidence: `was used, was * used, originally used, be used as,
             served as, housed the,
             housed a, a former, built as, was built to, built for, originally a,
             originally an, originally the, was the seat, carried water`,
+        },
+        {
+          cue: `now, today, still, current, goes on, happens, inside, in there,
+            in here, in it`,
+          requiresIntentCue: true,
+          evidence: `is used, is * used, still in use, serves as, houses the,
+            houses a, houses an, now houses, is the seat, is home to, is now a,
+            is now an, is now the seat, is now home`,
         },
       ],
     },
@@ -446,6 +465,18 @@ export const englishVocabulary: Vocabulary = {
       neutralWords: `worth*, interest*, good, cool, nice, fun, look, recommend*,
         suggest*, explor*, check*, neighbo*, spots, monuments, points, walk, show,
         tourist, now, stuff`,
+    },
+    heritage: {
+      suggestion: 'Is it a listed monument?',
+      cues: [
+        `listed, protected, heritage, historic* monument, national monument,
+          ${WORLD_HERITAGE}`,
+      ],
+      neutralWords: 'official*, status, list, part, cultural, grade, class*',
+      evidence: `listed building, grade * listed, listed as a* * monument, heritage site,
+        heritage register, historic* monument*, monument historique,
+        national monument, scheduled monument, historic landmark, historic places`,
+      refinements: [{ cue: WORLD_HERITAGE, evidence: 'world heritage' }],
     },
     more: {
       suggestion: 'Tell me more',

@@ -14,6 +14,10 @@ const DAYS = `hoy, mañana*, ahora, momento, día, días, diario, lunes, martes,
   finde, festivo*, tarde*, noche, mediodía, invierno, verano`;
 const ENTER =
   'entrar, visitar*, visita, visitas, pasar, acceder, acceso, ingresar';
+const THESE_DAYS = `hoy en día, hoy día, a día de hoy, hoy por hoy, actualmente,
+  en la actualidad, estos días, en nuestros días, en estos tiempos`;
+const RIGHT_NOW = 'ahora mismo, ahorita, en este momento, en estos momentos';
+const WORLD_HERITAGE = 'unesco, patrimonio mundial, patrimonio de la humanidad';
 const STATUES = 'estatua, monumento, memorial, escultura, obra';
 
 export const spanishVocabulary: Vocabulary = {
@@ -41,6 +45,14 @@ export const spanishVocabulary: Vocabulary = {
     poco, poquito, todavía, aún, vez, tipo, clase, cosa*, alguien, bonit*, enorme,
     precioso, preciosa, delante, enfrente, dentro, mismo, acerca, supone, acaso, existe,
     pasa, pasan, viene, vienen, encuentra*, casi, alrededor`,
+  questionTags: 'no$, o no$, o qué$, cierto$, no es cierto$, no es así$',
+  idioms: {
+    ahora: THESE_DAYS,
+    hoy: RIGHT_NOW,
+    aquí: 'es donde, fue donde, es aquí donde, fue aquí donde',
+  },
+  yesNoOpenings: 'es, era, fue, fueron, estaba, había, hubo',
+  subclauseOpenings: 'quien la, quien lo, quien *ó, quienes',
   synonyms: [
     'construir, construyó, construido, construida, construcción, edificado, erigido, levantado',
     'terminó, terminado, acabado, finalizado, completado',
@@ -75,8 +87,9 @@ export const spanishVocabulary: Vocabulary = {
     cómo se llama`,
   presentVerbs: `es, son, está, están, hay, tiene, tienen, cuenta, consta, posee,
     alberga, comprende, se encuentra*, mide, pesa`,
-  pastVerbs: 'era, eran, fue, fueron, había, hubo, tenía, tuvo, estaba',
-  presentAdverbs: 'ahora, hoy en día, hoy, actualmente',
+  pastVerbs:
+    'era, eran, fue, fueron, había, hubo, tenía, tuvo, estaba, enterrad*',
+  presentAdverbs: `ahora, hoy, ${THESE_DAYS}, ${RIGHT_NOW}`,
   existencePhrases: 'hay',
   noMoreSentences: [
     'Ya has escuchado todo lo que puedo contarte sobre este lugar.',
@@ -97,7 +110,7 @@ export const spanishVocabulary: Vocabulary = {
     street: 'calle, plaza',
     area: 'zona, ciudad, pueblo, barrio, distrito',
   },
-  questionSubjects: 'lo$, esto$',
+  questionSubjects: 'lo$, esto$, esto fue$, esto se$',
   definitionPhrases: 'es un, es una, fue un, fue una',
   aspectNouns: 'nombre, construcción, obras',
   subjectModifiers: 'el, la, los, las, este, esta, actual',
@@ -338,9 +351,10 @@ export const spanishVocabulary: Vocabulary = {
         'para qué, sirve, servía, sirvió, función, uso, usa, usaba*, usan, usando, utiliza*, propósito, finalidad, objetivo, qué fin, funciona*',
         `por qué, porque, motivo, razón, para quién & ${BUILD}`,
         'qué era, qué había, qué se hace, qué se hacía, qué hacen, qué hay dentro, alberga',
+        'qué pasa, qué ocurre, qué sucede, qué hay, qué es & dentro, ahora, ahí hoy, aquí hoy',
       ],
       neutralWords:
-        'hoy, día, ahora, actual*, original*, antes, antiguamente, sigue, principio, dentro, cumpl*, origen',
+        'original*, antes, antiguamente, sigue, principio, dentro, cumpl*, origen',
       evidence:
         'sirve, servía, sirvió, alberga*, albergó, la sede, sede de, sede del, utiliza*, destinad*, residencia, acoge, llevaba',
       refinements: [
@@ -352,7 +366,8 @@ export const spanishVocabulary: Vocabulary = {
             en sustitución, destinad*`,
         },
         {
-          cue: 'ahora, hoy, actualmente, qué hay dentro',
+          cue: 'ahora, hoy, actual, todavía, aún, sigue, qué hay, qué pasa, qué hacen',
+          requiresIntentCue: true,
           evidence: `sirve, alberga, acoge, es sede, es la sede, se utiliza,
             es utilizad*, es la residencia`,
         },
@@ -381,6 +396,22 @@ export const spanishVocabulary: Vocabulary = {
       ],
       neutralWords: `interes*, hacer, merezca, merece*, valga, pena, recomiend*,
         queda*, encuentra*, turístic*, atracci*, puntos, debería, chulo`,
+    },
+    heritage: {
+      suggestion: '¿Es un monumento protegido?',
+      cues: [
+        `protegid*, catalogad*, patrimonio, monumento histórico,
+          monumento nacional, bien de interés cultural, ${WORLD_HERITAGE}`,
+      ],
+      neutralWords: 'declarad*, oficial*, lista, forma, parte, artístico',
+      evidence: `bien de interés cultural, monumento histórico, monumento nacional,
+        declarad* patrimonio, patrimonio mundial, patrimonio de la humanidad`,
+      refinements: [
+        {
+          cue: WORLD_HERITAGE,
+          evidence: 'patrimonio mundial, patrimonio de la humanidad',
+        },
+      ],
     },
     more: {
       suggestion: 'Cuéntame más',

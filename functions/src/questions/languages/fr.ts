@@ -10,10 +10,15 @@ const STYLES = `*gothique*, *baroque*, roman, romane*, renaissance, néo*,
   brutaliste, flamboyant`;
 const MATERIALS = `en pierre*, de pierre*, grès, calcaire, marbre, granit*, brique*,
   en bois, de bois, béton, bronze, cuivre, en fer, fonte, acier, métal, ardoise`;
-const DAYS = `aujourd'hui, demain, maintenant, moment, actuellement, jour, jours,
+const DAYS = `aujourd'hui, demain, maintenant, moment, jour, jours,
   lundi*, mardi*, mercredi*, jeudi*, vendredi*, samedi*, dimanche*, week-end,
   weekend, semaine, férié*, matin, après-midi, midi, soir, nuit, hiver`;
 const ENTER = 'entrer, rentrer, visiter, visite, visites, accéder, accès';
+const THESE_DAYS = `de nos jours, actuellement, à l'heure actuelle, à présent,
+  à ce jour, ces jours-ci, ces temps-ci, à notre époque, désormais,
+  au jour d'aujourd'hui`;
+const RIGHT_NOW = "en ce moment, pour le moment, pour l'instant";
+const WORLD_HERITAGE = 'unesco, patrimoine mondial';
 const STATUES = 'statue, monument, mémorial, sculpture, œuvre';
 
 export const frenchVocabulary: Vocabulary = {
@@ -50,6 +55,12 @@ export const frenchVocabulary: Vocabulary = {
     toute, tous, encore, toujours, jamais, coup, fait, genre, type, sorte, quelque*,
     chose*, ci, beau, bel, belle, magnifique, énorme, devant, face, dedans, intérieur, comme, vrai,
     sujet, propos, existe, près, là-bas, pouvai*, vient, viennent`,
+  questionTags: `non$, hein$, n'est-ce pas$, pas vrai$, c'est ça$, ou pas$,
+    ou quoi$`,
+  idioms: { maintenant: THESE_DAYS, "aujourd'hui": RIGHT_NOW },
+  yesNoOpenings: "c'est, c'était, ce sont, est-ce",
+  subclauseOpenings:
+    "qui a, qui l'a, qui ont, qui l'ont, qui est, qui y, qui *ait",
   synonyms: [
     'construit, construite, construire, construction, bâti, édifié, érigé',
     'achevé, terminé, fini',
@@ -85,8 +96,9 @@ export const frenchVocabulary: Vocabulary = {
     comment s'appelle`,
   presentVerbs: `est, sont, y a, compte, comporte, comprend, possède, abrite,
     se trouve*, mesure, pèse`,
-  pastVerbs: 'était, étaient, été, fut, furent, avait, avaient, eu, sont mort*',
-  presentAdverbs: "aujourd'hui, maintenant, actuellement, de nos jours",
+  pastVerbs:
+    'était, étaient, été, fut, furent, avait, avaient, eu, sont mort*, enterré*',
+  presentAdverbs: `maintenant, aujourd'hui, ${THESE_DAYS}, ${RIGHT_NOW}`,
   existencePhrases: 'y a',
   noMoreSentences: [
     'Vous avez maintenant entendu tout ce que je peux vous raconter sur ce lieu.',
@@ -107,7 +119,7 @@ export const frenchVocabulary: Vocabulary = {
     area: 'ville, village, quartier, commune',
   },
   questionSubjects: `il a été$, elle a été$, il été$, elle été$, il est$, elle est$,
-    est-il$, est-elle$, ça a$, ça a été$`,
+    est-il$, est-elle$, ça a$, ça a été$, ^il a$, ^elle a$`,
   definitionPhrases: 'est un, est une, était un, était une',
   aspectNouns: 'nom, construction, fréquentation',
   subjectModifiers: 'le, la, l, les, ce, cet, cette, actuel, actuelle',
@@ -357,10 +369,11 @@ export const frenchVocabulary: Vocabulary = {
           pour quoi faire`,
         `pourquoi, raison, pour qui, pour quoi & ${BUILD}`,
         "c'était quoi, qu'est-ce que c'était",
+        "quoi, que, qu & aujourd'hui, maintenant, dedans & trouve, c'est, y a",
         "quoi, que, qu & y a & dedans, à l'intérieur",
+        "quoi, que, qu & se passe, s'y passe",
       ],
-      neutralWords:
-        "aujourd'hui, maintenant, actuel*, origine, avant, autrefois, départ, base, époque, initial*, jours",
+      neutralWords: 'origine, avant, autrefois, départ, base, époque, initial*',
       evidence:
         'sert, servait, servi, servit, abrite, abritait, siège, utilisé*, destiné*, résidence, accueille',
       refinements: [
@@ -371,16 +384,17 @@ export const frenchVocabulary: Vocabulary = {
             à la mémoire, destiné*`,
         },
         {
-          cue: `quoi, que, qu & aujourd'hui, maintenant, actuellement, dedans
-            & sert, abrite, trouve, c'est, y a`,
-          evidence: `sert, abrite, accueille le*, accueille la, accueille un*,
-            accueille des, reconverti*, aujourd'hui un*, désormais un*`,
-        },
-        {
           cue: `servait, servi, c'était quoi, qu'est-ce que c'était`,
           evidence: `servait, servi, servit, abritait, utilisé*, destiné*,
             est un ancien, est une ancienne, autrefois, à l'origine un*,
             ^à l'origine`,
+        },
+        {
+          cue: `maintenant, aujourd'hui, actuel*, encore, toujours, dedans,
+            à l'intérieur, se passe, s'y passe`,
+          requiresIntentCue: true,
+          evidence: `sert, abrite, accueille le*, accueille la, accueille un*,
+            accueille des, reconverti*, aujourd'hui un*, désormais un*`,
         },
       ],
     },
@@ -406,6 +420,17 @@ export const frenchVocabulary: Vocabulary = {
       neutralWords: `intéressant*, intérêt, sympa*, faire, vaut, valent, peine,
         détour, recommand*, conseill*, trouve*, plus, trucs, curiosités, points,
         touristique*, attraction*, mérite*, visite`,
+    },
+    heritage: {
+      suggestion: 'Est-ce un monument classé ?',
+      cues: [
+        `classé, classée, inscrit, inscrite, protégé, protégée,
+          monument* historique*, ${WORLD_HERITAGE}`,
+      ],
+      neutralWords: 'officiel*, titre, liste, partie, inventaire',
+      evidence: `monument* historique*, patrimoine mondial, titre du patrimoine,
+        site classé, site inscrit`,
+      refinements: [{ cue: WORLD_HERITAGE, evidence: 'patrimoine mondial' }],
     },
     more: {
       suggestion: 'Dites-m’en plus',

@@ -89,6 +89,20 @@ export class Matcher {
     return this.findPhrase(words, wordList)?.index === 0;
   }
 
+  /** Replaces every match of `wordList` with the words of `replacement`. */
+  replacePhrases(
+    words: readonly string[],
+    wordList: WordList,
+    replacement: string,
+  ): string[] {
+    return words
+      .join(' ')
+      .split(this.getPattern(wordList))
+      .join(this.listWords(replacement).join(' '))
+      .split(' ')
+      .filter((word) => word !== '');
+  }
+
   /** The number of words that match `cue`, or 0 if one of its lists is unmet. */
   countCueWords(words: readonly string[], cue: Cue): number {
     const phrases = cue

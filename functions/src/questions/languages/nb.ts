@@ -10,10 +10,15 @@ const STYLES = `*gotisk*, *gotikk*, *barokk*, *romansk*, *renessanse*, *klassisi
 const MATERIALS = `*stein, *steinen, tegl*, marmor*, granitt*, av tre, i tre,
   treverk, tømmer, betong*, bronse, bronsen, kobber*, jern, støpejern, stål, metall*,
   skifer`;
-const DAYS = `i dag, idag, i kveld, i morgen, nå, daglig, dag, dager, dagen,
+const DAYS = `i dag, i kveld, i morgen, nå, daglig, dag, dager, dagen,
   mandag*, tirsdag*, onsdag*, torsdag*, fredag*, lørdag*, søndag*, helg*,
   helligdag*, hverdag*, ukedag*, morgenen, kveld*, ettermiddag*, vinter*, sommer*`;
 const ENTER = 'komme inn, kommer inn, gå inn, slippe inn, slipper inn, besøk*';
+const THESE_DAYS = `nå for tiden, nå for tida, for tiden, for tida, nå om dagen,
+  nå til dags, nåtildags, i våre dager, i disse dager, i vår tid, per i dag,
+  den dag i dag`;
+const RIGHT_NOW = 'akkurat nå, for øyeblikket, i øyeblikket, idag';
+const WORLD_HERITAGE = 'unesco*, verdensarv*';
 const STATUES = 'statue, monument, minnesmerke, skulptur, kunstverk, verk';
 
 export const norwegianVocabulary: Vocabulary = {
@@ -31,6 +36,10 @@ export const norwegianVocabulary: Vocabulary = {
     type, sort, fortsatt, fremdeles, ennå, enda, gang, noensinne, flott*, fin,
     fine, vakre, svære, digre, foran, inne, finnes, fins, tror, herre, derre, sant, må,
     rundt, nesten`,
+  questionTags: 'eller$, ikke sant$, eller hva$, eller ikke$, stemmer det$',
+  idioms: { nå: THESE_DAYS, 'i dag': RIGHT_NOW },
+  yesNoOpenings: '^er, ^var, ^ble, det er, det var, dette er, dette var',
+  subclauseOpenings: 'når den, når det, når de, hvor de, hvor han, hvor hun',
   synonyms: [
     'bygge, bygget, bygd, bygde, oppført, reist',
     'ferdig, fullført',
@@ -68,8 +77,8 @@ export const norwegianVocabulary: Vocabulary = {
     hvor er jeg, hvor er vi, fortell om, fortell meg om, hva heter`,
   presentVerbs: `er, har, finnes, ligger, står, består, rommer, huser, veier,
     måler`,
-  pastVerbs: 'var, ble, hadde, fikk',
-  presentAdverbs: 'nå, i dag, idag, for tiden',
+  pastVerbs: 'var, ble, hadde, fikk, begravet, gravlagt',
+  presentAdverbs: `nå, i dag, ${THESE_DAYS}, ${RIGHT_NOW}`,
   existencePhrases: 'finnes, fins',
   noMoreSentences: [
     'Nå har du hørt alt jeg kan fortelle deg om dette stedet.',
@@ -93,7 +102,8 @@ export const norwegianVocabulary: Vocabulary = {
   },
   singularEnding: /(?:en|et|a)s?$/,
   falseSubjects: 'ble bygget, er bygget, var bygget',
-  questionSubjects: 'ble den$, har den$, ble det$, har det$',
+  questionSubjects:
+    'ble den$, har den$, ble det$, har det$, den ble$, den har$',
   definitionPhrases: 'er en, er ei, er et, var en, var ei, var et',
   aspectNouns: 'navnet, byggingen',
   subjectModifiers: 'den, det, de, denne, dette, dagens, nåværende',
@@ -152,9 +162,9 @@ export const norwegianVocabulary: Vocabulary = {
         `hvor gam*, alder*, byggedato, byggetid*, byggeår*, årstall*, dater*, hvilket år,
           hvilket århundre, hvor langt tilbake`,
         'hvor lenge, hvor mange år, siden når & stått, vært her, eksister*, ligget',
-        `^er, ^var, ^stammer, er den, er det & gammel*, gamle, eldre, ny, nytt,
-          nyere, moderne, middelalder*, tallet, vikingtid*`,
       ],
+      yesNoCue: `er, var, stammer & gammel*, gamle, eldre, ny, nytt, nyere,
+        moderne, middelalder*, tallet, vikingtid*`,
       neutralWords:
         'først*, opprinnelig, sto, stod, stammer, begynte, startet, tok, publikum, #',
       evidence: `bygget, bygd, oppført, reist, grunnlagt, anlagt, ferdig,
@@ -335,7 +345,7 @@ export const norwegianVocabulary: Vocabulary = {
         'hva & skjer, foregår, gjør de, gjør man, holder til, inni, opprinnelig, før$, tidligere',
       ],
       neutralWords:
-        'dag, dagens, opprinnelig*, tidligere, folk, inne, gamle, dager, tiden, utgangspunktet',
+        'dag*, opprinnelig*, tidligere, folk, inne, gamle, tiden, utgangspunktet',
       evidence: `brukes, brukt som, brukt til, tjente som, fungerer som,
         fungerte som, huser, rommer, sete for, bygget som, bygget for, førte`,
       refinements: [
@@ -346,9 +356,11 @@ export const norwegianVocabulary: Vocabulary = {
             i forbindelse med, fordi`,
         },
         {
-          cue: 'hva, hvordan & nå, i dag, idag, inni & brukes, bruker, inni',
-          evidence:
-            'brukes, benyttes, fungerer som, huser, rommer, er sete for',
+          cue: `nå, i dag, dagens, fortsatt, fremdeles, ennå, skjer, foregår,
+            holder til, er inni, er det inni`,
+          requiresIntentCue: true,
+          evidence: `brukes, benyttes, fungerer som, huser, rommer, er sete for,
+            er i bruk, er * i bruk`,
         },
       ],
     },
@@ -370,6 +382,13 @@ export const norwegianVocabulary: Vocabulary = {
       ],
       neutralWords: `verdt, verd, interessant*, spennende, gøy, kult, fint, bra,
         anbefal*, ligger, bør, burde, gjøre, oppleve, tips, severdig*, besøk, vis`,
+    },
+    heritage: {
+      suggestion: 'Er stedet fredet?',
+      cues: [`*fredet, freda, *vernet, verna, kulturminne*, ${WORLD_HERITAGE}`],
+      neutralWords: 'historisk, offisiel*, status, står, liste*, lista, del',
+      evidence: '*fredet, vernet, vernede, kulturminne, verdensarv*',
+      refinements: [{ cue: WORLD_HERITAGE, evidence: 'verdensarv*' }],
     },
     more: {
       suggestion: 'Fortell mer',

@@ -14,6 +14,8 @@ export type Cue = string;
 /** A narrower form of an intent's question, such as `Why was it built?`. */
 export interface Refinement {
   cue: Cue;
+  /** Set if `cue` alone does not show the intent, as `now` does not. */
+  requiresIntentCue?: boolean;
   /** Replaces the intent's evidence, and applies to facts too. */
   evidence: Cue;
 }
@@ -22,6 +24,8 @@ interface IntentVocabulary {
   suggestion: string;
   /** A question that matches one of these can have the intent. */
   cues: Cue[];
+  /** A further cue for a question without a question word, in any word order. */
+  yesNoCue?: Cue;
   /** Further words that do not narrow such a question. */
   neutralWords: WordList;
   /** Words of `cues` that do narrow it, so that the answer must contain them. */
@@ -65,6 +69,14 @@ export interface Vocabulary {
   stopWords: readonly string[];
   /** Politeness, emphasis and verbs such as `come`, which no answer needs to contain. */
   fillerWords: WordList;
+  /** Ends a statement that is meant as a question: `isn't it?` */
+  questionTags: WordList;
+  /** A plain wording, and the phrases of a question that it replaces. */
+  idioms: Record<string, WordList>;
+  /** Opens a yes/no question, inverted or not: `Did it`, `It was`. */
+  yesNoOpenings: WordList;
+  /** Begins with a question word, which asks nothing after such a question. */
+  subclauseOpenings: WordList;
   /** Groups of words that stand for each other. */
   synonyms: WordList[];
   /** A question's word, and words that answer it but that it cannot replace. */

@@ -22,17 +22,20 @@ export function createSubjectDetector(
       matcher.hasPhrase([word], vocabulary.aspectNouns));
   const isComplement = (word: string): boolean =>
     matcher.hasPhrase([word], vocabulary.complementWords);
-  const endsTimePhrase = (word: string): boolean =>
-    /^\d+$/.test(word) || matcher.hasPhrase([word], vocabulary.presentAdverbs);
+  const isNumber = (word: string): boolean => /^\d+$/.test(word);
+  const listClauseWords = (clause: string): string[] =>
+    matcher.replacePhrases(
+      matcher.listWords(clause),
+      vocabulary.presentAdverbs,
+      '',
+    );
   const canPrecedeSubject = (word: string): boolean =>
-    endsTimePhrase(word) || (vocabulary.hasInversion && finiteVerb.test(word));
+    isNumber(word) || (vocabulary.hasInversion && finiteVerb.test(word));
 
   function hasPlaceSubject(clause: string): boolean {
-    const words = matcher
-      .listWords(clause)
-      .filter(
-        (word) => !matcher.hasPhrase([word], vocabulary.subjectModifiers),
-      );
+    const words = listClauseWords(clause).filter(
+      (word) => !matcher.hasPhrase([word], vocabulary.subjectModifiers),
+    );
     const startIndex = words
       .slice(0, MAX_OPENING_WORD_COUNT + 1)
       .findIndex(isSubjectWord);
@@ -65,9 +68,9 @@ export function createSubjectDetector(
   }
 
   function hasPronounSubject(clause: string): boolean {
-    const words = matcher.listWords(clause);
+    const words = listClauseWords(clause);
     const openingWordCount =
-      words.slice(0, MAX_OPENING_WORD_COUNT).findIndex(endsTimePhrase) + 1;
+      words.slice(0, MAX_OPENING_WORD_COUNT).findIndex(isNumber) + 1;
     return [words, words.slice(openingWordCount)].some((mainWords) =>
       matcher.startsWithPhrase(mainWords, vocabulary.subjectPronouns),
     );

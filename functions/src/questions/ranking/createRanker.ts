@@ -1,6 +1,6 @@
 import type { Language } from '@hereabouts/contracts';
+import { findAnswerType } from '../findAnswerType';
 import { MATCHERS } from '../languages/matchers';
-import { detectAnswerType } from '../parseQuestion';
 import { createBm25Scorer } from './bm25';
 import { hasAnswerType } from './hasAnswerType';
 
@@ -66,7 +66,7 @@ export function createRanker<Sentence extends RankableSentence>(
 
   return (question) => {
     const words = matcher.listWords(question);
-    const answerType = detectAnswerType(words, matcher);
+    const answerType = findAnswerType(words, matcher) ?? 'any';
     const terms = listTerms(question);
     const stems = terms.flatMap((term) => matcher.listSynonymStems(term));
     const grams = [...new Set(listGrams(terms))];

@@ -1,0 +1,58 @@
+import type { PlaceSources } from '../places/placeSources';
+import { findAnswerType } from './findAnswerType';
+import { MATCHERS } from './languages/matchers';
+import { isPlaceWord } from './placeWords';
+
+/** `words` without stop words, fillers and references to the place. */
+export function listContentWords(
+  words: readonly string[],
+  sources: PlaceSources,
+): string[] {
+  const matcher = MATCHERS[sources.language];
+  const { answerTypes, fillerWords, presentAdverbs } = matcher.vocabulary;
+  const townWords = matcher.listWords(sources.map?.town ?? '');
+  // An answer to `In what year…?` has a year, but not the word.
+  const timePhrases = `${answerTypes.time.question}, ${presentAdverbs}`;
+  const meaningfulWords = [
+    ...new Set(matcher.replacePhrases(words, timePhrases, '')),
+  ].filter(
+    (word) =>
+      !matcher.isStopWord(word) && !matcher.hasPhrase([word], fillerWords),
+  );
+  const placeWords = meaningfulWords.filter((word) =>
+    isPlaceWord(word, sources),
+  );
+  // `York` alone does not mean York Minster.
+  return placeWords.every((word) => townWords.includes(word))
+    ? meaningfulWords
+    : meaningfulWords.filter((word) => !placeWords.includes(word));
+}
+
+/** The `when` of `Did people protest when it was built?` asks for no time. */
+function removeSubordinator(words: string[], sources: PlaceSources): string[] {
+  const matcher = MATCHERS[sources.language];
+  const { subclauseOpenings, yesNoOpenings } = matcher.vocabulary;
+  const subclauseIndex = words.findIndex((_word, index) =>
+    matcher.startsWithPhrase(words.slice(index), subclauseOpenings),
+  );
+  const mainWords = words.slice(0, Math.max(0, subclauseIndex));
+  const isCompleteQuestion =
+    matcher.hasPhrase(mainWords, yesNoOpenings) &&
+    findAnswerType(mainWords, matcher) === undefined &&
+    listContentWords(mainWords, sources).length > 0;
+  return isCompleteQuestion ? words.toSpliced(subclauseIndex, 1) : words;
+}
+
+/** The words of the question `text`, with its spoken forms made plain. */
+export function listQuestionWords(
+  text: string,
+  sources: PlaceSources,
+): string[] {
+  const matcher = MATCHERS[sources.language];
+  const { idioms, questionTags } = matcher.vocabulary;
+  let words = matcher.replacePhrases(matcher.listWords(text), questionTags, '');
+  for (const [plainText, wordList] of Object.entries(idioms)) {
+    words = matcher.replacePhrases(words, wordList, plainText);
+  }
+  return removeSubordinator(words, sources);
+}
