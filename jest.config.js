@@ -15,6 +15,12 @@ const ES_MODULE_PACKAGES = [
 const SHARED_OPTIONS = {
   preset: '@react-native/jest-preset',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  // Lists, navigators and animations render from their own timers, which
+  // on real time would run at a different step of a test in each run.
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['clearImmediate', 'nextTick', 'queueMicrotask', 'setImmediate'],
+  },
   transform: {
     '\\.(m?js|tsx?)$': 'babel-jest',
     '\\.(jpg|png|ttf|wav|mp3)$':
@@ -32,22 +38,15 @@ module.exports = {
       ...SHARED_OPTIONS,
       displayName: 'unit',
       roots: ['<rootDir>/src'],
-      // Lists, navigators and animations render from their own timers, which
-      // on real time would run at a different step of a test in each run.
-      fakeTimers: {
-        enableGlobally: true,
-        doNotFake: [
-          'clearImmediate',
-          'nextTick',
-          'queueMicrotask',
-          'setImmediate',
-        ],
-      },
     },
     {
       ...SHARED_OPTIONS,
       displayName: 'acceptance',
       roots: ['<rootDir>/tests/acceptance'],
+      setupFiles: [
+        ...SHARED_OPTIONS.setupFiles,
+        '<rootDir>/tests/support/disableKeepAlive.ts',
+      ],
     },
   ],
   // On a slow machine, a download or the first render with a cold transform

@@ -23,7 +23,7 @@ test('acceptance check 12: after deleting the account, the same address starts w
   await pressControl(phone, 'tab', 'Settings');
   await pressControl(phone, 'button', 'Delete account');
   await pressControl(phone, 'button', 'Delete for good');
-  await screen.findByText('Send me a code');
+  expect(screen.getByText('Send me a code')).toBeOnTheScreen();
   killApp();
   await launchSignedInApp(phone, email);
 

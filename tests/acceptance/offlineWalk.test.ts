@@ -23,7 +23,7 @@ async function createPhoneWithDownloadedRoute() {
   );
   await openRoute(phone);
   await pressControl(phone, 'button', 'Download');
-  await screen.findByText(/^Downloaded ·/);
+  expect(screen.getByText(/^Downloaded ·/)).toBeOnTheScreen();
   killApp();
   return phone;
 }

@@ -33,7 +33,9 @@ async function reportOffline(phone) {
   await pressControl(phone, 'radio', 'A fact is wrong');
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), NOTE);
   await pressControl(phone, 'button', 'Send report');
-  await screen.findByText('Thanks, we’ll check it against the sources.');
+  expect(
+    screen.getByText('Thanks, we’ll check it against the sources.'),
+  ).toBeOnTheScreen();
   await pressControl(phone, 'button', 'Done');
   await pressControl(phone, 'button', 'End walk');
 }
@@ -48,7 +50,7 @@ test('acceptance check 10: a report made offline is open on the server after rec
 
   await setConnectivity(phone, { isOnline: true });
 
-  expect(await screen.findByText('Open')).toBeOnTheScreen();
+  expect(screen.getByText('Open')).toBeOnTheScreen();
   expect(await phone.api.callFunction('listReports', {})).toMatchObject({
     reports: [{ state: 'open', episodeTitle: PLACE_NAME, note: NOTE }],
   });

@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { runUntilIdle } from '../support/interactions';
 import { createPhone, launchSignedInApp } from '../support/launchApp';
 
 afterEach(() => jest.restoreAllMocks());
@@ -8,12 +8,12 @@ test('returns to sign-in when Firebase Auth has lost its user', async () => {
   const { rootStore } = await launchSignedInApp(phone);
   const { email } = rootStore.session.user;
 
-  await act(async () => {
+  await runUntilIdle(phone, async () => {
     await phone.auth.signOut();
     await rootStore.refreshFromServer();
   });
 
-  await waitFor(() => expect(rootStore.session.expiredEmail).toBe(email));
+  expect(rootStore.session.expiredEmail).toBe(email);
 });
 
 test('a token refresh that fails on the network is not a lost session', async () => {

@@ -2,27 +2,28 @@ import { ApiError, type ApiErrorCode } from '@hereabouts/contracts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fetchInbox, findLoginCode } from '../../dev/controlClient';
 import { createTestEmail } from '../../dev/testEmail';
+import { advanceSeconds, pressControl } from '../support/interactions';
 import {
   createPhone,
   launchApp,
   launchSignedInApp,
 } from '../support/launchApp';
 import { createTestServices } from '../support/stores';
-import { waitForTabTransition } from '../support/waitForTabTransition';
 
-function submitEmail(email: string) {
+async function submitEmail(phone, email: string) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
+  await pressControl(phone, 'button', 'Send me a code');
 }
 
-function enterCode(code: string) {
+async function enterCode(phone, code: string) {
   fireEvent.changeText(screen.getByLabelText('Sign-in code'), code);
+  await advanceSeconds(phone, 0);
 }
 
 async function openCodeScreen(phone, emailText = createTestEmail()) {
   await launchApp(phone);
-  submitEmail(emailText);
-  await screen.findByText('Check your email');
+  await submitEmail(phone, emailText);
+  expect(screen.getByText('Check your email')).toBeOnTheScreen();
 }
 
 async function fetchCode(email: string) {
@@ -34,22 +35,23 @@ function createRejectingHandler(code: ApiErrorCode) {
 }
 
 describe('against the backend', () => {
-  // These tests end as soon as the tabs appear.
-  afterEach(waitForTabTransition);
-
   test('acceptance check 1: a new user who picks German gets Home in German', async () => {
     const email = createTestEmail();
-    await launchApp(await createPhone('River Palace'));
+    const phone = await createPhone('River Palace');
+    await launchApp(phone);
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
-    fireEvent.changeText(await screen.findByLabelText('E-Mail'), email);
-    fireEvent.press(screen.getByRole('button', { name: 'Code senden' }));
+    await pressControl(phone, 'radio', 'Deutsch');
+    fireEvent.changeText(screen.getByLabelText('E-Mail'), email);
+    await pressControl(phone, 'button', 'Code senden');
     fireEvent.changeText(
-      await screen.findByLabelText('Anmeldecode'),
+      screen.getByLabelText('Anmeldecode'),
       await fetchCode(email),
     );
+    await advanceSeconds(phone, 0);
 
-    await screen.findByRole('heading', { name: 'Flussschloss' });
+    expect(
+      screen.getByRole('heading', { name: 'Flussschloss' }),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Schloss · Deutschland')).toBeOnTheScreen();
     expect(
       screen.getByRole('button', { name: 'Spaziergang starten' }),
@@ -67,33 +69,38 @@ describe('against the backend', () => {
 
   test('accepts an address with capitals and surrounding spaces', async () => {
     const email = createTestEmail();
-    await openCodeScreen(await createPhone(), ` ${email.toUpperCase()} `);
+    const phone = await createPhone();
+    await openCodeScreen(phone, ` ${email.toUpperCase()} `);
 
-    enterCode(await fetchCode(email));
+    await enterCode(phone, await fetchCode(email));
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
   test('accepts a pasted code that contains a space', async () => {
     const email = createTestEmail();
-    await openCodeScreen(await createPhone(), email);
+    const phone = await createPhone();
+    await openCodeScreen(phone, email);
     const code = await fetchCode(email);
 
-    enterCode(`${code.slice(0, 3)} ${code.slice(3)}`);
+    await enterCode(phone, `${code.slice(0, 3)} ${code.slice(3)}`);
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
   test('accepts the correct code after refusing a wrong one', async () => {
     const email = createTestEmail();
-    await openCodeScreen(await createPhone(), email);
+    const phone = await createPhone();
+    await openCodeScreen(phone, email);
     const code = await fetchCode(email);
 
-    enterCode(code === '000000' ? '111111' : '000000');
-    await screen.findByText('That code isn’t right. Check it and try again.');
-    enterCode(code);
+    await enterCode(phone, code === '000000' ? '111111' : '000000');
+    expect(
+      screen.getByText('That code isn’t right. Check it and try again.'),
+    ).toBeOnTheScreen();
+    await enterCode(phone, code);
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
   test('opens Home on an offline restart', async () => {
@@ -104,7 +111,7 @@ describe('against the backend', () => {
 
     await launchApp(phone);
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
   test('returns to the sign-in screen after sign-out', async () => {
@@ -118,12 +125,13 @@ describe('against the backend', () => {
 
 describe('against a scripted API', () => {
   test('explains an invalid address', async () => {
-    await launchApp(createTestServices());
+    const services = createTestServices();
+    await launchApp(services);
 
-    submitEmail('anna@example');
+    await submitEmail(services, 'anna@example');
 
     expect(
-      await screen.findByText('Enter an address like name@example.com.'),
+      screen.getByText('Enter an address like name@example.com.'),
     ).toBeOnTheScreen();
   });
 
@@ -134,17 +142,14 @@ describe('against a scripted API', () => {
   ] as const)(
     'explains a code request that fails with %s',
     async (errorCode, expectedMessage) => {
-      await launchApp(
-        createTestServices({
-          requestLoginCode: createRejectingHandler(errorCode),
-        }),
-      );
+      const services = createTestServices({
+        requestLoginCode: createRejectingHandler(errorCode),
+      });
+      await launchApp(services);
 
-      submitEmail('anna@example.com');
+      await submitEmail(services, 'anna@example.com');
 
-      expect(await screen.findByRole('alert')).toHaveTextContent(
-        expectedMessage,
-      );
+      expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     },
   );
 
@@ -154,16 +159,15 @@ describe('against a scripted API', () => {
   ] as const)(
     'offers a new code at once after %s',
     async (errorCode, expectedMessage) => {
-      await openCodeScreen(
-        createTestServices({
-          requestLoginCode: () => ({}),
-          verifyLoginCode: createRejectingHandler(errorCode),
-        }),
-      );
+      const services = createTestServices({
+        requestLoginCode: () => ({}),
+        verifyLoginCode: createRejectingHandler(errorCode),
+      });
+      await openCodeScreen(services);
 
-      enterCode('482913');
+      await enterCode(services, '482913');
 
-      await screen.findByText(expectedMessage);
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
       expect(
         screen.getByRole('button', { name: 'Send a new code' }),
       ).toBeEnabled();
@@ -186,9 +190,9 @@ describe('against a scripted API', () => {
       await act(() => services.clock.advanceTime(1000));
     }
 
-    fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+    await pressControl(services, 'button', 'Send a new code');
 
-    await screen.findByText('A new code is on its way.');
+    expect(screen.getByText('A new code is on its way.')).toBeOnTheScreen();
     expect(services.api.listRequests('requestLoginCode')).toHaveLength(2);
   });
 });

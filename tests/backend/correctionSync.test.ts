@@ -1,7 +1,7 @@
-import { when } from 'mobx';
 import { expect, onTestFinished, test } from 'vitest';
 import { findLoginCode } from '../../dev/controlClient';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
+import { FakeClock } from '../../dev/fakes/FakeClock';
 import { createTestEmail } from '../../dev/testEmail';
 import { buildCorrection, resolveTestReport } from '../../dev/testReports';
 import { createTestReviewer } from '../../dev/testReviewer';
@@ -9,9 +9,9 @@ import { createTestUser } from '../../dev/testUsers';
 import { loadDestinationEpisode } from '../../dev/testWalks';
 import { getPlace } from '../../functions/src/places/getPlaces';
 import { createApiClient } from '../../src/services/apiClient';
-import { systemClock } from '../../src/services/systemClock';
 import { RootStore } from '../../src/stores/RootStore';
 import { setUpBackend } from '../support/backend';
+import { blockClockOnNetwork } from '../support/blockClockOnNetwork';
 import { createTestServices } from '../support/stores';
 
 const backend = await setUpBackend();
@@ -21,13 +21,16 @@ const episode = await loadDestinationEpisode(backend, user, 'River Palace');
 
 /** Runs the app's stores against the backend, with the episode's place downloaded. */
 async function launchPhone() {
-  const device = createFakeDevice(systemClock);
+  const clock = new FakeClock(Date.now());
+  const device = createFakeDevice(clock);
   const api = createApiClient(
     user.api.callFunction,
     device.connectivity,
-    systemClock,
+    clock,
   );
-  const rootStore = new RootStore({ ...createTestServices(), ...device, api });
+  const services = { ...createTestServices(), ...device, api };
+  blockClockOnNetwork(services);
+  const rootStore = new RootStore(services);
   onTestFinished(() => rootStore.stop());
   await rootStore.start();
   await rootStore.session.requestLoginCode(user.email);
@@ -40,13 +43,21 @@ async function launchPhone() {
     await getPlace(backend.dependencies, episode.placeId, 'en'),
     'light',
   );
-  await when(() => stores.downloads.items[0].state === 'ready');
-  return { ...stores, rootStore, connectivity: device.connectivity };
+  await clock.advanceTime(0);
+  expect(stores.downloads.items[0].state).toBe('ready');
+  return { ...stores, rootStore, clock, connectivity: device.connectivity };
 }
 
 test('a report made offline leads to a corrected download', async () => {
-  const { connectivity, downloads, episodes, media, reports, rootStore } =
-    await launchPhone();
+  const {
+    clock,
+    connectivity,
+    downloads,
+    episodes,
+    media,
+    reports,
+    rootStore,
+  } = await launchPhone();
   connectivity.setState({ isOnline: false });
   await reports.submitReport(episode, {
     sentenceIndexes: [0],
@@ -54,7 +65,8 @@ test('a report made offline leads to a corrected download', async () => {
     note: '',
   });
   connectivity.setState({ isOnline: true });
-  await when(() => reports.items[0].state === 'open');
+  await clock.advanceTime(0);
+  expect(reports.items[0].state).toBe('open');
 
   await resolveTestReport(
     reviewer,
@@ -62,7 +74,8 @@ test('a report made offline leads to a corrected download', async () => {
     buildCorrection('It was built in 1903.'),
   );
   await rootStore.refreshFromServer();
-  await when(() => downloads.items[0].state === 'ready');
+  await clock.advanceTime(0);
+  expect(downloads.items[0].state).toBe('ready');
 
   connectivity.setState({ isOnline: false });
   const downloaded = (await episodes.loadEpisode(episode.placeId, 'en'))

@@ -2,7 +2,6 @@ import { SECOND_MS } from '@hereabouts/contracts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 import type { NetworkState } from '../../src/services/system';
-import { waitForTabTransition } from './waitForTabTransition';
 
 export function advanceSeconds(phone, durationSec: number) {
   return act(() => phone.clock.advanceTime(durationSec * SECOND_MS));
@@ -19,9 +18,6 @@ export function runUntilIdle(phone, changeState: () => unknown) {
 /** Also waits for the work that the press starts and that needs no timer. */
 export async function pressControl(phone, role: Role, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
-  if (role === 'tab') {
-    await waitForTabTransition();
-  }
   await advanceSeconds(phone, 0);
 }
 

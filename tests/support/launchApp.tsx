@@ -8,11 +8,12 @@ import {
   findLoginCode,
 } from '../../dev/controlClient';
 import { createEmulatorClients } from '../../dev/emulatorClients';
-import { AdjustableClock } from '../../dev/fakes/AdjustableClock';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
+import { FakeClock } from '../../dev/fakes/FakeClock';
 import { SimulatedWalker } from '../../dev/fakes/SimulatedWalker';
 import { createTestEmail } from '../../dev/testEmail';
 import { RootStore } from '../../src/stores/RootStore';
+import { blockClockOnNetwork } from './blockClockOnNetwork';
 import { createFakeCameraView, FakeMapView } from './fakeViews';
 import { renderApp } from './renderApp';
 
@@ -22,31 +23,12 @@ afterEach(async () => {
   await Promise.all(getApps().map(deleteApp));
 });
 
-/** Fixes and playback progress render between a test's steps too. */
-class ActWrappingClock extends AdjustableClock {
-  override startTimer(callback: () => void, delayMs: number) {
-    return super.startTimer(() => {
-      act(() => {
-        callback();
-      });
-    }, delayMs);
-  }
-}
-
-/** Makes `clock.advanceTime` wait for the phone's calls and downloads. */
-function blockClockOnNetwork({ api, clock, fileStorage }) {
-  const { callFunction } = api;
-  const fetchBlob = fileStorage.fetchBlob.bind(fileStorage);
-  api.callFunction = (...args) => clock.blockUntil(callFunction(...args));
-  fileStorage.fetchBlob = (...args) => clock.blockUntil(fetchBlob(...args));
-}
-
 /**
- * A phone whose Firebase clients call the running emulators. It is on real
- * time, which `clock.advanceTime` moves forward.
+ * A phone whose Firebase clients call the running emulators. Its clock starts
+ * at the backend's time, and moves only in `clock.advanceTime`.
  */
 export async function createPhone(destinationName?: string) {
-  const device = createFakeDevice(new ActWrappingClock());
+  const device = createFakeDevice(new FakeClock(Date.now()));
   const clients = createEmulatorClients(
     device,
     inMemoryPersistence,

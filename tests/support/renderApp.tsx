@@ -1,16 +1,13 @@
-import { configure, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import type { RootStore } from '../../src/stores/RootStore';
-import { waitForTabTransition } from './waitForTabTransition';
+import { advanceSeconds } from './interactions';
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
-
-// Covers a function's cold start, and a render that must transform its modules.
-configure({ asyncUtilTimeout: 45_000 });
 
 /** Renders the whole app for a `rootStore` that has been started. */
 export async function renderApp(rootStore: RootStore) {
@@ -19,7 +16,7 @@ export async function renderApp(rootStore: RootStore) {
       <App rootStore={rootStore} />
     </SafeAreaProvider>,
   );
-  await waitForTabTransition();
+  await advanceSeconds(rootStore.services, 0);
   function killApp() {
     unmount();
     rootStore.stop();

@@ -33,6 +33,6 @@ test('exposes only the open sheet to screen readers', () => {
 test('returns to the screen after Close', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
-  await screen.findByText('Screen content', {}, { timeout: 30_000 });
+  await screen.findByText('Screen content');
   expect(screen.queryByText('Sheet content')).toBeNull();
 });
