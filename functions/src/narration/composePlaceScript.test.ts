@@ -69,6 +69,25 @@ describe('a place with an article', () => {
     expect(countWords(text)).toBeGreaterThan(160);
   });
 
+  test.each([
+    ['a major sight tells', 1, true],
+    ['a minor sight omits', 0, false],
+  ])('%s a plain remark from a section', (_, importance, isExpected) => {
+    const text = composeText({
+      place: buildPlace({ importance }),
+      article: buildArticle(
+        [
+          DEFINITION,
+          ...DETAILS.slice(0, 3),
+          '== Music ==',
+          'The mill has a choir.',
+        ].join('\n'),
+      ),
+    });
+
+    expect(text.includes('choir')).toBe(isExpected);
+  });
+
   test('stays short for a minor sight', () => {
     const text = composeText({
       place: buildPlace({ importance: 0 }),

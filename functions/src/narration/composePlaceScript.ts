@@ -23,15 +23,21 @@ const MINOR_PLACE_WORD_COUNT = 100;
 const MAJOR_IMPORTANCE = 0.7;
 const MAJOR_ARTICLE_WORD_COUNT = 1500;
 
-function getMaxWordCount({ place, article }: PlaceSources): number {
-  const significance = Math.max(
-    place.importance / MAJOR_IMPORTANCE,
-    countWords(article?.extract ?? '') / MAJOR_ARTICLE_WORD_COUNT,
+/** From 0 to 1, which is a major sight. */
+function getSignificance({ place, article }: PlaceSources): number {
+  return Math.min(
+    1,
+    Math.max(
+      place.importance / MAJOR_IMPORTANCE,
+      countWords(article?.extract ?? '') / MAJOR_ARTICLE_WORD_COUNT,
+    ),
   );
+}
+
+function getMaxWordCount(significance: number): number {
   return (
     MINOR_PLACE_WORD_COUNT +
-    Math.min(1, significance) ** 2 *
-      (EPISODE_WORD_RANGE.max - MINOR_PLACE_WORD_COUNT)
+    significance ** 2 * (EPISODE_WORD_RANGE.max - MINOR_PLACE_WORD_COUNT)
   );
 }
 
@@ -55,10 +61,12 @@ function composeSentences(
 ): DraftSentence[] {
   const opening = candidates.find(({ isDefinition }) => isDefinition);
   const introduction = opening ? [] : [identity];
-  const maxWordCount = getMaxWordCount(sources);
+  const significance = getSignificance(sources);
+  const maxWordCount = getMaxWordCount(significance);
   const prose = selectCandidates(candidates, {
     opening,
     minScore,
+    isMajorSight: significance === 1,
     maxWordCount: maxWordCount - countSentenceWords(introduction),
   });
   const sentences = [...introduction, ...prose];

@@ -22,6 +22,8 @@ export interface Lexicon {
   brokenText: RegExp;
   /** Starts a trailing clause that a sentence is complete without. */
   optionalClausePrefix: RegExp;
+  /** Marks a clause that corrects or limits the one before it. */
+  contrastPhrase: RegExp;
   /** Starts a sentence whose first clause is not its main clause. */
   subordinatorPrefix: RegExp;
 
@@ -57,8 +59,10 @@ export interface Lexicon {
   introducedNouns: readonly string[];
   /** The word list of the definite forms of a noun. */
   listDefiniteForms: (noun: string) => string;
-  /** The word list of phrases that mean any place, or a part of it. */
+  /** The word list of phrases that mean any place. */
   selfReferences: string;
+  /** The word list of the parts that a building and its annex can both have. */
+  partReferences: string;
 
   /** Says where its subject is. */
   locationVerb: RegExp;
@@ -66,6 +70,8 @@ export interface Lexicon {
   heritagePhrase: RegExp;
   smallNumber: RegExp;
   storyPhrase: RegExp;
+  /** Says that a structure no longer exists. */
+  removalPhrase: RegExp;
   sightPhrase: RegExp;
   superlative: RegExp;
   surprisePhrase: RegExp;

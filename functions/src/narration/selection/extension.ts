@@ -111,3 +111,17 @@ export function isWorthAdding(
       (isNearlyFull ? MIN_EXCERPT_SCORE : 0)
   );
 }
+
+/** One good sentence, which needs no role if a major sight has words to spare. */
+export function isRemark(
+  { candidates }: Extension,
+  selection: readonly Candidate[],
+): boolean {
+  const [candidate] = candidates;
+  return (
+    candidates.length === 1 &&
+    candidate.score >= MIN_EXCERPT_SCORE &&
+    countRepeatedPhrases(candidate, selection) === 0 &&
+    countExcerpts([...selection, candidate]) <= MAX_EXCERPT_COUNT
+  );
+}

@@ -207,3 +207,30 @@ test('the years of statistics in the introduction do not lower the score of hist
     getLastCandidate('== History ==', CONTEXT).score,
   );
 });
+
+test('a part named inside a paragraph depends on the building named before it', () => {
+  expect(
+    getLastCandidate('== Design ==', `${CONTEXT} The dome is gilded.`)
+      .dependencies,
+  ).toMatchObject([{ text: CONTEXT }]);
+});
+
+test('a noun before an unlisted verb is the subject, although the place follows', () => {
+  expect(
+    getLastCandidate(
+      '== History ==',
+      `${CONTEXT} The lions remained until 1850, when the mill was sold.`,
+    ).dependencies,
+  ).toMatchObject([{ text: CONTEXT }]);
+});
+
+test('a construction needs the sentence that tells its demolition', () => {
+  const construction = 'In 1712, a tower was built on the mill.';
+
+  expect(
+    getLastCandidate(
+      '== History ==',
+      `${construction} It was demolished in 1813.`,
+    ).dependencies,
+  ).toMatchObject([{ text: construction, isLeadIn: true }]);
+});

@@ -1,7 +1,7 @@
 import type { PlaceSources } from '../../places/placeSources';
 import { LEXICONS } from '../languages/lexicons';
 import type { ArticleSentence } from '../text/parseArticle';
-import type { MaskedSentence } from './candidate';
+import { isInIntroduction, type MaskedSentence } from './candidate';
 import { createPlaceMasker } from './placeMentions';
 import { shortenSentence } from './shortenSentence';
 import { hasOtherNamedSubject } from './subjects';
@@ -15,7 +15,7 @@ export function maskSentences(
   definitionText: string,
   { place, language }: PlaceSources,
 ): MaskedSentence[] {
-  const { maskNames, maskMentions } = createPlaceMasker(
+  const { maskNames, maskMentions, maskParts } = createPlaceMasker(
     place,
     definitionText,
     language,
@@ -26,11 +26,17 @@ export function maskSentences(
   let digressionParagraphIndex: number | undefined;
   return sentences.map((sentence) => {
     const text = shortenSentence(sentence.text, language) ?? sentence.text;
+    // Inside a section's paragraph, `the dome` may be that of a side chapel.
+    const hasOwnParts =
+      isInIntroduction(sentence) || sentence.sentenceIndex === 0;
+    const mentionText = hasOwnParts
+      ? maskParts(maskMentions(text))
+      : maskMentions(text);
     // After `Wendham is a town nearby`, `the town` may not be the place.
     const maskedText =
       sentence.paragraphIndex === digressionParagraphIndex
         ? maskNames(text)
-        : maskMentions(text);
+        : mentionText;
     const isDigression = hasOtherNamedSubject(
       maskedText,
       nameWords,

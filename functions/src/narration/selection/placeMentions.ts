@@ -35,12 +35,22 @@ export function hasComplement(text: string, endIndex: number): boolean {
   return NAME_COMPLEMENT.test(text.slice(endIndex));
 }
 
-/** Both functions replace mentions of a place with `PLACE_TOKEN`. */
+function createPhraseMasker(wordList: string): (text: string) => string {
+  const pattern = new RegExp(createWordPattern(wordList), 'giu');
+  return (text) =>
+    text.replace(pattern, (phrase, index: number) =>
+      hasComplement(text, index + phrase.length) ? phrase : PLACE_TOKEN,
+    );
+}
+
+/** Each function replaces mentions of a place with `PLACE_TOKEN`. */
 interface PlaceMasker {
   /** Replaces its name, and its name in the definition. */
   maskNames: (text: string) => string;
   /** Also replaces phrases such as `the church`. */
   maskMentions: (text: string) => string;
+  /** Replaces only the parts of a building, such as `the dome`. */
+  maskParts: (text: string) => string;
 }
 
 export function createPlaceMasker(
@@ -83,18 +93,14 @@ export function createPlaceMasker(
   phrases.push(isOpenPlace ? PLACE_TOKEN : lexicon.selfReferences);
 
   const namePattern = createNamePattern([place.name, subject]);
-  const phrasePattern = new RegExp(createWordPattern(phrases.join()), 'giu');
+  const maskPhrases = createPhraseMasker(phrases.join());
   const maskNames = (text: string): string =>
     text.replace(namePattern, PLACE_TOKEN);
   return {
     maskNames,
-    maskMentions: (text) =>
-      maskNames(text).replace(
-        phrasePattern,
-        (phrase, index: number, maskedText: string) =>
-          hasComplement(maskedText, index + phrase.length)
-            ? phrase
-            : PLACE_TOKEN,
-      ),
+    maskMentions: (text) => maskPhrases(maskNames(text)),
+    maskParts: isOpenPlace
+      ? (text) => text
+      : createPhraseMasker(lexicon.partReferences),
   };
 }

@@ -5,7 +5,12 @@ import {
   isInIntroduction,
   type Candidate,
 } from './candidate';
-import { createExtension, isWorthAdding, type Extension } from './extension';
+import {
+  createExtension,
+  isRemark,
+  isWorthAdding,
+  type Extension,
+} from './extension';
 import { orderCandidates } from './orderCandidates';
 import { isSameFact } from './terms';
 
@@ -17,6 +22,7 @@ export interface SelectionOptions {
   maxWordCount: number;
   /** The score that a sentence needs while the episode is still too short. */
   minScore: number;
+  isMajorSight?: boolean;
 }
 
 export function repeatsFact(
@@ -46,13 +52,14 @@ function getWordLimit(
     : maxWordCount;
 }
 
-function findBestExtension(
+/** The extensions that fit in the episode and repeat no fact, best first. */
+function listExtensions(
   pool: ReadonlySet<Candidate>,
   selection: readonly Candidate[],
-  { maxWordCount, minScore }: SelectionOptions,
-): Extension | undefined {
+  minScore: number,
+  maxWordCount: number,
+): Extension[] {
   const wordCount = countSentenceWords(selection);
-  const isTooShort = wordCount < EPISODE_WORD_RANGE.min;
   return (
     [...pool]
       .filter((candidate) => !selection.includes(candidate))
@@ -62,15 +69,9 @@ function findBestExtension(
           selection.some((member) => isContinuation(candidate, member)),
       )
       // Bonuses rank the sentences, but do not make up for a dull one.
-      .filter(({ score }) => score >= (isTooShort ? Math.min(0, minScore) : 0))
+      .filter(({ score }) => score >= minScore)
       .map((candidate) => createExtension(candidate, selection))
-      .filter((extension) =>
-        isTooShort
-          ? extension.score >= minScore
-          : isWorthAdding(extension, selection, maxWordCount - wordCount),
-      )
-      .sort((first, second) => second.score - first.score)
-      .find(
+      .filter(
         ({ candidates }) =>
           wordCount + countSentenceWords(candidates) <=
             getWordLimit(candidates, selection, maxWordCount) &&
@@ -78,6 +79,32 @@ function findBestExtension(
             (member) => pool.has(member) && !repeatsFact(member, selection),
           ),
       )
+      .sort((first, second) => second.score - first.score)
+  );
+}
+
+function findBestExtension(
+  pool: ReadonlySet<Candidate>,
+  selection: readonly Candidate[],
+  { maxWordCount, minScore, isMajorSight = false }: SelectionOptions,
+): Extension | undefined {
+  const wordCount = countSentenceWords(selection);
+  if (wordCount < EPISODE_WORD_RANGE.min) {
+    return listExtensions(
+      pool,
+      selection,
+      Math.min(0, minScore),
+      maxWordCount,
+    ).find(({ score }) => score >= minScore);
+  }
+  const extensions = listExtensions(pool, selection, 0, maxWordCount);
+  return (
+    extensions.find((extension) =>
+      isWorthAdding(extension, selection, maxWordCount - wordCount),
+    ) ??
+    extensions.find(
+      (extension) => isMajorSight && isRemark(extension, selection),
+    )
   );
 }
 

@@ -59,3 +59,12 @@ test('keeps an aside that the rest of the sentence describes', () => {
 
   expect(shortenSentence(text, 'en')).toBe(text);
 });
+
+test.each([', but', '; however,', ', which is large, although'])(
+  'does not cut a correction that follows "%s"',
+  (connective) => {
+    const text = `The mill is the official seat of the mayor${connective} no mayor has lived there for ${LONG_PHRASE} long.`;
+
+    expect(shortenSentence(text, 'en')).toBeUndefined();
+  },
+);

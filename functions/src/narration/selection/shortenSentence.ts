@@ -41,7 +41,9 @@ function isCompleteStatement(text: string, lexicon: Lexicon): boolean {
     lexicon.functionWords.includes(
       lastClause.slice(lastClause.lastIndexOf(' ') + 1),
     ) ||
-    (lexicon.optionalClausePrefix.test(lastClause) &&
+    ([lexicon.optionalClausePrefix, lexicon.contrastPhrase].some((pattern) =>
+      pattern.test(lastClause),
+    ) &&
       countWords(lastClause) < 4);
   return (
     countWords(text) >= MIN_REMAINING_WORD_COUNT &&
@@ -69,8 +71,11 @@ function removeTrailingClauses(text: string, lexicon: Lexicon): string {
     const suffix = text.slice(index + separator.length);
     // The sentence continues after the second dash of an aside.
     const isInAside = index >= asideStartIndex && index < asideEndIndex;
+    // `It is the royal seat` misleads without `but no king lives there`.
+    const isCorrection = lexicon.contrastPhrase.test(suffix);
     const isSuffixOptional =
       !isInAside &&
+      !isCorrection &&
       (!separator.includes(',') ||
         (lexicon.optionalClausePrefix.test(suffix) && !RANGE_END.test(suffix)));
     if (isSuffixOptional && isCompleteStatement(prefix, lexicon)) {

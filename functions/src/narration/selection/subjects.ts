@@ -29,9 +29,13 @@ export function hasOtherSubject(maskedText: string, lexicon: Lexicon): boolean {
   const isInverted =
     !findDeterminer(maskedText, lexicon) &&
     startsWithPlace(afterVerb.trim(), lexicon);
+  // A noun that opens the sentence is its subject, also before an unlisted verb.
+  const subject = findDeterminer(maskedText, lexicon)
+    ? beforeVerb.split(',')[0]
+    : beforeVerb;
   return (
     !isInverted &&
-    !beforeVerb.split(lexicon.relativePronoun)[0].includes(PLACE_TOKEN)
+    !subject.split(lexicon.relativePronoun)[0].includes(PLACE_TOKEN)
   );
 }
 

@@ -35,9 +35,11 @@ export const germanLexicon: Lexicon = {
   brokenText:
     / (?:im|am|vom|zum|des|ausgesprochen)[,.]|\p{Ll} (?:Er|Sie|Es) (?:ist|war|wurde) /u,
   optionalClausePrefix: createPrefixPattern(`wobei, wo, wodurch, weshalb,
-    während, obwohl, nachdem, sodass, aber, darunter, was, welche*, um, ohne,
-    bevor, weil, da, in dem, in der, auf dem, an dem, bei dem, von dem,
-    von denen, dessen, deren, sowie`),
+    während, nachdem, sodass, darunter, was, welche*, um, ohne, bevor, weil, da,
+    in dem, in der, auf dem, an dem, bei dem, von dem, von denen, dessen, deren,
+    sowie`),
+  contrastPhrase: createWordPattern(`aber, doch, jedoch, obwohl, allerdings,
+    dennoch, wenngleich, sondern, auch wenn`),
   subordinatorPrefix: createPrefixPattern(
     'als, da, weil, wenn, obwohl, während, nachdem, bevor',
   ),
@@ -111,7 +113,8 @@ export const germanLexicon: Lexicon = {
   selfReferences: `das gebäude, des gebäudes, dem gebäude, das bauwerk,
     des bauwerks, die anlage, der anlage, das gotteshaus, die fassade,
     die hauptfassade, das innere, im inneren, der innenraum, das hauptportal,
-    das langhaus, die kuppel, das dach, die sammlung, besucher`,
+    die sammlung, besucher`,
+  partReferences: 'das langhaus, die kuppel, das dach',
 
   locationVerb: createWordPattern(`liegt, befindet sich, steht am, steht an,
     steht auf, steht im, steht in`),
@@ -122,6 +125,8 @@ export const germanLexicon: Lexicon = {
     entworfen, entstand*, geschaffen, vollendet, eröffnet, *geweiht, enthüllt,
     wiederaufgebaut, zerstört*, brannte, ursprünglich, benannt, auftrag, *krieg,
     *kriegs, *krieges, revolution`),
+  removalPhrase: createWordPattern(`abgerissen, abgetragen, abgebrochen,
+    gesprengt, eingestürzt, zerstört`),
   sightPhrase: createWordPattern(`*fassade*, *kuppel*, *turm, *türme*, *portal*,
     *fenster*, *säulen*, bögen, *statue*, *skulptur*, *figur*, *relief*,
     mosaik*, fresk*, *gemälde*, *dach, *treppe*, glocke*, marmor*, bronze*,

@@ -30,9 +30,11 @@ export const norwegianLexicon: Lexicon = {
   relativePronoun: createWordPattern('som, hvor'),
   brokenText:
     / (?:ei|uttales|uttalt)[,.]|\p{Ll} (?:Den|Det|Han|Hun) (?:er|var|ble|har) /u,
-  optionalClausePrefix: createPrefixPattern(`men, mens, hvor, noe som, selv om,
-    blant annet, deriblant, samt, som, der, beliggende, med, tegnet av, oppført,
-    like ved, og er, og var, og ble, og har, og det, og i`),
+  optionalClausePrefix: createPrefixPattern(`mens, hvor, noe som, blant annet,
+    deriblant, samt, som, der, beliggende, med, tegnet av, oppført, like ved,
+    og er, og var, og ble, og har, og det, og i`),
+  contrastPhrase: createWordPattern(`men, selv om, likevel, imidlertid,
+    skjønt, bortsett fra`),
   subordinatorPrefix: createPrefixPattern(
     'da, når, selv om, mens, fordi, hvis, etter at, siden, ettersom',
   ),
@@ -101,7 +103,8 @@ export const norwegianLexicon: Lexicon = {
   },
   selfReferences: `bygningen, bygningens, bygget er, bygget har, byggverket,
     anlegget, monumentet, stedet, fasaden, hovedfasaden, interiøret,
-    hovedinngangen, kuppelen, spiret, samlingen, besøkende, du`,
+    hovedinngangen, samlingen, besøkende, du`,
+  partReferences: 'kuppelen, spiret',
 
   locationVerb: createWordPattern(`ligger, befinner seg, er beliggende,
     er plassert, står på, står ved`),
@@ -111,6 +114,8 @@ export const norwegianLexicon: Lexicon = {
     anlagt, tegnet, åpnet, innviet, avduket, ferdig, fullført, gjenreist,
     gjenoppbyg*, ødelagt, brant, bombet, opprinnelig, oppkalt, *krig, *krigen,
     middelalderen`),
+  removalPhrase: createWordPattern(`revet, demontert, raste sammen, brant ned,
+    ødelagt`),
   sightPhrase: createWordPattern(`*fasade*, kuppel*, spir, spiret, *tårn*,
     portal*, *vindu*, søyle*, buer, statue*, skulptur*, relieff*, utskjær*,
     mosaikk*, freske*, *maleri*, taket, trapp*, marmor, bronse, tegl*, granitt,
