@@ -264,7 +264,7 @@ describe('grammar', () => {
         language: 'fr',
         map: buildMapFacts({ 'building:architecture': 'gothic' }),
       }),
-    ).toEqual(['L’église est un exemple d’architecture gothique.']);
+    ).toEqual(['L’église constitue un exemple d’architecture gothique.']);
   });
 
   test.each([

@@ -140,3 +140,19 @@ test('gives no distance from a place that the listener can reach anywhere along 
     }),
   ).toEqual([expect.stringMatching(/^\D+ the City Museum\.$/)]);
 });
+
+test('omits the institution that runs the place', () => {
+  const neighbors = [
+    {
+      place: buildTypedPlace('City Museum', 'museum'),
+      distanceM: 84,
+      bearingDeg: 0,
+    },
+  ];
+
+  expect(
+    listFactTexts('neighbors', {
+      map: buildMapFacts({ operator: 'City Museum' }, { neighbors }),
+    }),
+  ).toEqual([]);
+});

@@ -18,7 +18,7 @@ import {
   readTerms,
   type SourcedValue,
 } from './readValues';
-import type { FactContext } from './renderFact';
+import { describePlace, type FactContext } from './renderFact';
 import { getTypeNoun } from './typeNouns';
 
 const MULTI_FAITH_TYPES: PlaceType[] = [
@@ -28,6 +28,7 @@ const MULTI_FAITH_TYPES: PlaceType[] = [
   'placeOfWorship',
 ];
 const EMBASSY_NAME = /embassy|ambassade|botschaft|embajada/i;
+const LODGING = /^(hotel|hostel|guest_house|apartment)$/;
 const MAX_INSCRIPTION_WORD_COUNT = 30;
 
 export function describePurpose({
@@ -56,7 +57,14 @@ export function describePurpose({
     EMBASSY_NAME.test(place.name);
   const uses =
     map?.tags.building && !isTypedByUse
-      ? readTerms(sources, 'currentUse', 'tourism', 'amenity', 'office')
+      ? readTerms(
+          sources,
+          'currentUse',
+          'tourism',
+          'amenity',
+          'office',
+          'building:use',
+        )
       : [];
   const isAbsentFromName = ({ value }: SourcedValue<string>): boolean =>
     !listTerms(value, language).some((term) =>
@@ -150,9 +158,14 @@ export function describeAppearance({
   templates,
   renderFact,
 }: FactContext): FactSentence[] {
-  const { name, localizedType } = sources.place;
   // All five languages have this stem.
-  const isKnownRuin = /ruin/i.test(`${name} ${localizedType}`);
+  const isKnownRuin = /ruin/i.test(
+    describePlace(sources.place, sources.language),
+  );
+  const ruinTags = [
+    ...readMatchingTags(sources, 'ruins', /^yes$/),
+    ...readMatchingTags(sources, 'historic', /^ruins$/),
+  ];
   const inscriptions = [
     ...renderFact(
       'appearance',
@@ -171,11 +184,7 @@ export function describeAppearance({
       templates.bridgeStructure,
       readTerms(sources, 'bridgeStructure', 'bridge:structure'),
     ),
-    ...renderFact(
-      'appearance',
-      templates.ruins,
-      isKnownRuin ? [] : readMatchingTags(sources, 'ruins', /^yes$/),
-    ),
+    ...renderFact('appearance', templates.ruins, isKnownRuin ? [] : ruinTags),
     ...renderFact(
       'appearance',
       templates.roofShape,
@@ -192,8 +201,10 @@ export function describeVisit({
   templates,
   renderFact,
 }: FactContext): FactSentence[] {
+  // The fee of a hotel is for a room.
+  const isLodging = readMatchingTags(sources, 'tourism', LODGING).length > 0;
   const fees = convertValues(
-    readMatchingTags(sources, 'fee', /^(yes|no)$/),
+    isLodging ? [] : readMatchingTags(sources, 'fee', /^(yes|no)$/),
     (value) => value === 'yes',
   );
   return [

@@ -17,6 +17,8 @@ function describeName(
 test.each<NameCase>([
   ['en', 'Flood Memorial', 'memorial', 'the Flood Memorial'],
   ['en', 'Memorial Park', 'park', 'Memorial Park'],
+  ['en', 'Marktplatz', 'square', 'a square called Marktplatz'],
+  ['en', 'Schloss Tann', 'palace', 'a palace called Schloss Tann'],
   ['en', 'Marienkirche', 'church', 'the Marienkirche, a church'],
   ['en', 'British Cemetery', 'cemetery', 'the British Cemetery'],
   ['en', 'Salzinsel Castle', 'palace', 'Salzinsel Castle'],

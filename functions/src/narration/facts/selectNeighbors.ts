@@ -93,6 +93,8 @@ export function selectNeighbors({
   const isNewName = (index: number): boolean =>
     names.indexOf(names[index]) === index &&
     names[index] !== getNameKey(map?.street) &&
+    // The place is a part of the institution that runs it.
+    names[index] !== getNameKey(map?.tags.operator) &&
     !getNameKey(place.name).includes(names[index]);
   return sortByVariety(
     neighbors

@@ -82,7 +82,7 @@ export const germanTemplates: Templates = {
     visitorCount: (_, count) =>
       `Im Jahr kommen rund ${count} Besucher hierher.`,
     areaHectares: ({ text }, area) => `${text} ist rund ${area} Hektar groß.`,
-    floorCount: (_, count) => `Der Bau hat insgesamt ${count} Etagen.`,
+    floorCount: (_, count) => `Der Bau hat ${count} Etagen.`,
     roofShape: (_, roof) => [
       `Wenn du nach oben schaust, siehst du ${roof}.`,
       `Heb einmal den Blick, dann erkennst du ${roof}.`,
@@ -129,7 +129,7 @@ export const germanTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `Etwa ${distanceM} Meter ${DIRECTIONS[directionIndex]} von hier befindet sich ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `Nach rund ${distanceM} Metern Fußweg in ${DIRECTIONS[directionIndex]}er Richtung kommt ${description}.`,
+        `In ${DIRECTIONS[directionIndex]}er Richtung, rund ${distanceM} Meter von hier entfernt, liegt ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
         `Rund ${distanceM} Meter ${DIRECTIONS[directionIndex]} von deinem Standort liegt ${description}.`,
     ],

@@ -20,9 +20,10 @@ const ADJECTIVE_WITH_ARTICLE = createPrefixPattern(`royal, imperial, national,
   british, english, french, german, spanish, dutch, american, russian, chinese,
   japanese, jewish, roman, soviet, protestant, red, white, blue, golden`);
 const ENGLISH_NOUN_SUFFIX = / (Castle|Church|Cathedral|Abbey|Bridge|Hall)$/;
-const SUFFIX_WITHOUT_ARTICLE = /\b(park|island|street|square|hill|station)$/i;
+const SUFFIX_WITHOUT_ARTICLE =
+  /(\b(park|island|street|square|hill|station)|platz)$/i;
 const PREFIX_WITHOUT_ARTICLE = createPrefixPattern(
-  'the, st, saint, port, world war',
+  'the, st, saint, port, schloss, world war',
 );
 const TITLED_NOUN = createWordPattern(
   'statue, bust, sculpture, mural, artwork, plaque',

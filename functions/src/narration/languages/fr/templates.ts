@@ -81,7 +81,8 @@ export const frenchTemplates: Templates = {
       `${text} a été ${inflectParticiple('conçu', gender)} par ${names}.`,
     artist: ({ text, gender }, names) =>
       `${text} a été ${inflectParticiple('créé', gender)} par ${names}.`,
-    style: ({ text }, style) => `${text} est un exemple ${prependDe(style)}.`,
+    style: ({ text }, style) =>
+      `${text} constitue un exemple ${prependDe(style)}.`,
     material: ({ text, gender }, materials) =>
       `${text} est ${inflectParticiple('réalisé', gender)} en ${materials}.`,
     facade: (_, materials) => `La façade est en ${materials}.`,
@@ -145,7 +146,7 @@ export const frenchTemplates: Templates = {
       (_, { description, distanceM, directionIndex }) =>
         `En marchant quelque ${distanceM} mètres vers ${DIRECTIONS[directionIndex]}, vous rejoindrez ${description}.`,
       (_, { description, distanceM, directionIndex }) =>
-        `À pied, comptez environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour atteindre ${description}.`,
+        `À vol d’oiseau, comptez environ ${distanceM} mètres vers ${DIRECTIONS[directionIndex]} pour atteindre ${description}.`,
     ],
     surroundings: [
       (_, description) =>
