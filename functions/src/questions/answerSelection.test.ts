@@ -291,6 +291,12 @@ test.each<Case>([
     'Le clocher est édifié en 1551.',
   ],
   [
+    'a construction date for a missing part',
+    'fr',
+    'il est passé où le clocher',
+    'Le clocher est édifié en 1551.',
+  ],
+  [
     'a namesake for the origin of its name',
     'fr',
     'pourquoi ce nom',

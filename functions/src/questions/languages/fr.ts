@@ -287,7 +287,7 @@ export const frenchVocabulary: Vocabulary = {
       headings: 'histoire, historique, origines',
       refinements: [
         {
-          cue: 'arrivé à, arrivé au, arrivé aux',
+          cue: 'arrivé à, arrivé au, arrivé aux, passé* où',
           evidence: `détruit*, démoli*, effondr*, écroul*, brûl*, incendié*,
             endommagé*, démonté*, remplacé*, déplacé*, fondu*, volé*, vendu*`,
         },
