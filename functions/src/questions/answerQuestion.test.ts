@@ -5,6 +5,8 @@ import {
   LANGUAGES,
 } from '@hereabouts/contracts';
 import { describe, expect, test } from 'vitest';
+import { createSampleSources } from '../../../benchmarks/ask/createSampleSources';
+import { CATHEDRAL } from '../../../dev/sample/sights/cathedral';
 import {
   buildArticle,
   buildListing,
@@ -127,6 +129,14 @@ test('does not lead with a sentence that exceeds the maximum length', () => {
   expect(
     getLead('Is there a crypt?', createKnowledgeBase({ ...church, article })),
   ).toBeUndefined();
+});
+
+test('suggests "Tell me more" for the lead of a question beyond the limit', () => {
+  const base = createKnowledgeBase(
+    createSampleSources(CATHEDRAL, 'cathedral', 'en'),
+  );
+
+  expect(listAnswerableQuestions(base).slice(5)).toEqual(['Tell me more']);
 });
 
 describe('in an area', () => {

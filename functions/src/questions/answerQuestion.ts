@@ -9,6 +9,9 @@ import { parseQuestion, type ParsedQuestion } from './parseQuestion';
 import type { Passage } from './passages/passage';
 import { isPlaceWord } from './placeWords';
 
+/** More would push the answers off a small phone's screen. */
+const MAX_SUGGESTION_COUNT = 6;
+
 function isSmallTalk(
   { words }: ParsedQuestion,
   { matcher }: KnowledgeBase,
@@ -86,7 +89,10 @@ export function answerQuestion(
     : undefined;
 }
 
-/** One question per intent that has more to say than an earlier one's lead. */
+/**
+ * One question per intent that has more to say than an earlier one's lead.
+ * `Tell me more` comes last, if the listed questions leave something to tell.
+ */
 export function listAnswerableQuestions(base: KnowledgeBase): string[] {
   const questions: string[] = [];
   const leads: Passage[] = [];
@@ -101,10 +107,10 @@ export function listAnswerableQuestions(base: KnowledgeBase): string[] {
       leads.push(matches[0]);
     }
   }
-  return composeContinuation(
-    leads.map(({ text }) => text),
-    base,
-  )
-    ? [...questions, base.matcher.vocabulary.intents.more.suggestion]
-    : questions;
+  const lastIndex = MAX_SUGGESTION_COUNT - 1;
+  const leadTexts = leads.slice(0, lastIndex).map(({ text }) => text);
+  const { more } = base.matcher.vocabulary.intents;
+  return composeContinuation(leadTexts, base)
+    ? [...questions.slice(0, lastIndex), more.suggestion]
+    : questions.slice(0, MAX_SUGGESTION_COUNT);
 }
