@@ -154,7 +154,10 @@ describe('when the minute’s Wikimedia requests are used up', () => {
 
 test('does not count a Wikimedia request that times out unsent', async () => {
   const { dependencies } = await serveReplies();
-  dependencies.config.timeoutsMs = { ...config.timeoutsMs, wikidata: 0 };
+  const timeoutSpy = vi
+    .spyOn(AbortSignal, 'timeout')
+    .mockReturnValue(AbortSignal.abort());
+  onTestFinished(() => timeoutSpy.mockRestore());
   await firestore.recursiveDelete(reservations);
 
   await Promise.allSettled([fetchItems(dependencies, ['Q1'], [])]);

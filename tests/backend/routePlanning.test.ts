@@ -3,13 +3,18 @@ import {
   estimateRouteGeometry,
   estimateRouteMinutes,
   getPathLengthM,
+  MINUTE_MS,
   type Place,
 } from '@hereabouts/contracts';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import type { ProviderName } from '../../dev/providers/providerFaults';
 import { createTestUser } from '../../dev/testUsers';
 import { overrideTimeouts, setUpBackend } from '../support/backend';
-import { PROVIDER_FAULTS, runWithFault } from '../support/providerFaults';
+import {
+  PROVIDER_FAULTS,
+  runWithFault,
+  STALL_FAULT,
+} from '../support/providerFaults';
 
 const backend = await setUpBackend();
 const { providerServer } = backend;
@@ -132,9 +137,14 @@ describe('measureRoute', () => {
 
   test('returns the straight-line estimate when the router is late', async () => {
     const places = [stops[3], stops[0]];
+    const previousCount = countRequests('osrm');
+    providerServer.setFaults({ osrm: STALL_FAULT });
     overrideTimeouts(backend, { routing: 0 });
 
     expect(await measureRoute(places)).toEqual(estimateRouteGeometry(places));
+
+    // The late request must not arrive while another test counts requests.
+    await vi.waitUntil(() => countRequests('osrm') > previousCount, MINUTE_MS);
   });
 
   test('measures again after routing has recovered', async () => {
