@@ -1,5 +1,4 @@
 import { runCommand, runMain } from '../../scripts/runCommand';
-import { startPreviewServer } from '../preview/startPreviewServer';
 import { applyEmulatorEnvironment } from '../stack/environment';
 import { startStack } from '../stack/startStack';
 import { createTestReviewer } from '../testReviewer';
@@ -44,7 +43,6 @@ async function main(): Promise<void> {
       await runVitest('backend');
     }
     if (isSelected('browser')) {
-      await startPreviewServer();
       await runVitest('browser');
     }
   } finally {
