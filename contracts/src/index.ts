@@ -24,3 +24,4 @@ export * from './models/walk';
 export * from './quantities';
 export * from './text';
 export * from './time';
+export * from './triggerRadius';

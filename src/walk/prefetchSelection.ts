@@ -1,7 +1,10 @@
-import { SECOND_MS, type Place } from '@hereabouts/contracts';
+import {
+  getTriggerRadiusM,
+  SECOND_MS,
+  type Place,
+} from '@hereabouts/contracts';
 import type { Candidate } from './candidates';
 import type { Track } from './fixFilter';
-import { getTriggerRadiusM } from './trigger';
 
 /** About 40 s of walking, which covers a slow generation and its retry. */
 const MAX_DISTANCE_TO_TRIGGER_M = 60;

@@ -1,17 +1,9 @@
-import { buildPlace } from '../../tests/support/builders';
 import {
   buildFix,
   buildFixes,
   buildTrack,
 } from '../../tests/support/positions';
-import { getTriggerRadiusM, isOnFoot } from './trigger';
-
-test.each([
-  [10_000, 40],
-  [10_001, 80],
-])('gives a place of %d m² a radius of %d m', (areaM2, expectedRadiusM) => {
-  expect(getTriggerRadiusM(buildPlace({ areaM2 }))).toBe(expectedRadiusM);
-});
+import { isOnFoot } from './trigger';
 
 test.each([
   [9.9, true],

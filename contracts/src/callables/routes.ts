@@ -42,6 +42,7 @@ export const routeContracts = {
       geometry: routeGeometrySchema,
       /** Larger than `stops.length` when the area has too few places. */
       requestedStopCount: z.int(),
+      /** The largest town or neighbourhood that contains every stop. */
       areaName: z.string().optional(),
     }),
   },

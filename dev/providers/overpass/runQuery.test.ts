@@ -32,6 +32,7 @@ const index = createElementIndex([
     members: [
       { type: 'way', ref: 10, role: 'outer', geometry: SOUTH_EAST_HALF },
       { type: 'way', ref: 12, role: 'outer' },
+      { type: 'node', ref: 5, role: 'label', lat: 0.5, lon: 0.5 },
     ],
   },
 ]);
@@ -74,6 +75,20 @@ test('finds only complete enclosing areas with is_in', () => {
 
   expect(elements).toMatchObject([{ id: 3 }]);
 });
+
+test.each([
+  ['a member way', '0.4,0.9,0.6,1.1', [{ id: 4 }]],
+  ['only the label node', '0.4,0.4,0.6,0.6', []],
+])(
+  'recurses from a relation to its ways and back with %s in the box',
+  (_, box, expectedElements) => {
+    const elements = runStatements(
+      `rel[type=boundary](${box})->.all; way(r.all)(${box})->.ways; rel.all(bw.ways); out tags;`,
+    );
+
+    expect(elements).toMatchObject(expectedElements);
+  },
+);
 
 test('omits relation members under out tags geom', () => {
   const [park] = runStatements('rel[leisure]; out tags geom;');

@@ -1,9 +1,13 @@
 import type { OsmElement } from '../dataset';
 import type { ElementIndex, IndexedElement } from './elementIndex';
 import { formatElement } from './formatElement';
+import { listMemberWays } from './memberWays';
 import { QueryScanner } from './QueryScanner';
 import { readArguments, readFilters } from './readFilters';
-import { createEnclosingPredicate } from './spatialPredicates';
+import {
+  createEnclosingPredicate,
+  type ElementPredicate,
+} from './spatialPredicates';
 
 interface Execution {
   scanner: QueryScanner;
@@ -29,12 +33,37 @@ function getSet(
   return sets.get(name) ?? [];
 }
 
+/** Reads `.set`, `(pivot.set)` or the recursion `(r.set)`, if one follows. */
+function readInputSet(execution: Execution): IndexedElement[] | undefined {
+  // `is_in` yields ways and relations here, so `pivot` only names an input set.
+  const [setName, pivotSetName, relationSetName] =
+    execution.scanner.acceptToken(/\.(\w+)|\(pivot\.(\w+)\)|\(r\.(\w+)\)/) ??
+    [];
+  if (relationSetName) {
+    return getSet(execution, relationSetName).flatMap(listMemberWays);
+  }
+  const inputSetName = setName ?? pivotSetName;
+  return inputSetName ? getSet(execution, inputSetName) : undefined;
+}
+
+/** Reads the recursion `(bw.set)`. Without one, every element matches. */
+function readParentFilter(execution: Execution): ElementPredicate {
+  const [setName] = execution.scanner.acceptToken(/\(bw\.(\w+)\)/) ?? [];
+  if (!setName) {
+    return () => true;
+  }
+  const wayIds = new Set(
+    getSet(execution, setName).map(({ element }) => element.id),
+  );
+  return (entry) =>
+    listMemberWays(entry).some(({ element }) => wayIds.has(element.id));
+}
+
 function evaluateSelection(execution: Execution): IndexedElement[] {
   const { scanner, index } = execution;
   const [selector] = scanner.expectToken(/(node|way|relation|rel|wr|nwr)\b/);
-  // `is_in` yields ways and relations here, so `pivot` only names an input set.
-  const [setName, pivotSetName] =
-    scanner.acceptToken(/\.(\w+)|\(pivot\.(\w+)\)/) ?? [];
+  const inputEntries = readInputSet(execution);
+  const isParent = readParentFilter(execution);
   const filters = readFilters(scanner);
   const tagKey = filters.find(
     (filter) => filter.requiredTagKey,
@@ -42,12 +71,10 @@ function evaluateSelection(execution: Execution): IndexedElement[] {
   const indexedEntries = tagKey
     ? (index.entriesByTagKey.get(tagKey) ?? [])
     : index.entries;
-  const inputSetName = setName ?? pivotSetName;
-  return (
-    inputSetName ? getSet(execution, inputSetName) : indexedEntries
-  ).filter(
+  return (inputEntries ?? indexedEntries).filter(
     (entry) =>
       TYPES_BY_SELECTOR[selector].includes(entry.element.type) &&
+      isParent(entry) &&
       filters.every(({ isMatch }) => isMatch(entry)),
   );
 }

@@ -7,7 +7,7 @@ import { computeHash } from './hashes';
 import { createInstanceState } from './instanceState';
 
 /** Part of every document id. Increment it when a cached type changes. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 /** Leaves room for metadata in a 1 MiB Firestore document. */
 const MAX_DOCUMENT_BYTES = 1_000_000;
 /** Serialized size; the live objects take several times as much. */

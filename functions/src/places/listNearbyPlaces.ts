@@ -10,7 +10,7 @@ import { listWikiCodes } from './candidates/discoverCandidates';
 import { getCellBounds, REGION_SIZE_M } from './cells';
 import { convertArticlesToPlaces } from './convertArticlesToPlaces';
 import { listPlacesInRange, loadCell, sortByDistance } from './loadCell';
-import { listAreasAt } from './map/surroundingAreas';
+import { listContainingAreas, listNearbyAreas } from './map/areaLookup';
 import { getCollectedResult } from './partialResults';
 
 type NearbyRequest = ParsedRequest<'listNearbyPlaces'>;
@@ -61,7 +61,8 @@ export async function listNearbyPlaces(
   const places = listPlacesInRange(cell, position).map(({ place }) => place);
   const response = {
     places,
-    areas: listAreasAt(cell.areas, position),
+    areas: listContainingAreas(cell.areas, [position]),
+    nearbyAreas: listNearbyAreas(cell.areas, position),
     isPartial: missingSources.length > 0,
   };
   if (places.length > 0 || response.isPartial) {

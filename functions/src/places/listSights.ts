@@ -4,7 +4,6 @@ import {
   padBounds,
   type Bounds,
   type Language,
-  type Place,
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import { buildSightsQuery } from '../providers/overpassQueries';
@@ -15,7 +14,6 @@ import { computeImportance } from './candidates/importance';
 import { mergeCandidates } from './candidates/mergeCandidates';
 import { alignBoundsToCells } from './cells';
 import { isAreaElement } from './map/elementTypes';
-import { listAreasAt } from './map/surroundingAreas';
 import { getCollectedResult, hasAllText } from './partialResults';
 import { readPlaceRecords } from './placeRecords';
 
@@ -24,10 +22,7 @@ const MAX_SIGHT_COUNT = 150;
 /** Geosearch refuses a box larger than 20 × 20 km. */
 const MAX_RADIUS_M = 9000;
 
-export interface Sights {
-  places: Place[];
-  /** The neighbourhood and town at the centre of the bounds, smallest first. */
-  areas: Place[];
+export interface Sights extends Cell {
   /** A provider failed or was late, so places may be missing. */
   isPartial: boolean;
 }
@@ -115,7 +110,7 @@ export async function listSights(
     places: cell.places.toSorted(
       (first, second) => second.importance - first.importance,
     ),
-    areas: listAreasAt(cell.areas, getBoundsCenter(requestedBounds)),
+    areas: cell.areas,
     isPartial: !hasAllText(missingSources),
   };
 }

@@ -17,13 +17,17 @@ export interface OsmElement {
   center: Position;
   /** A way's line, or a relation's outer ways. Empty without geometry. */
   lines: Position[][];
+  /** The ways around a relation's holes. Absent when it has none. */
+  innerLines?: Position[][];
 }
 
 /** The output sections of the queries in overpassQueries.ts. */
 export interface OverpassResult {
   matches: OsmElement[];
+  /** The areas that contain the centre of the box. */
   enclosing: OsmElement[];
   settlements: OsmElement[];
+  /** Boundaries that cross the box, including every such one in `enclosing`. */
   borders: OsmElement[];
 }
 
@@ -77,7 +81,18 @@ function convertElement(
     .filter(({ role }) => role !== 'inner')
     .map((member) => member.geometry);
   const lines = [geometry, ...outerWays].filter((line) => line.length > 1);
-  return center && { id: `${type}/${id}`, tags, center, lines };
+  const innerLines = members
+    .filter((member) => member.role === 'inner' && member.geometry.length > 1)
+    .map((member) => member.geometry);
+  return (
+    center && {
+      id: `${type}/${id}`,
+      tags,
+      center,
+      lines,
+      ...(innerLines.length > 0 && { innerLines }),
+    }
+  );
 }
 
 export async function fetchElements(

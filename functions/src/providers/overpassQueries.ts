@@ -28,6 +28,14 @@ rel.matches[type=multipolygon](if:length()<20000)->.outlines;
 .outlines out body geom;
 (rel.matches[type~"^(multipolygon|site|building)$"]; - .outlines;); out tags bb;`;
 
+const TOWN_VALUES = 'city|town|village';
+const NEIGHBOURHOOD_VALUES = 'hamlet|suburb|quarter|neighbourhood';
+const SETTLEMENT_FILTER = `[place~"^(${TOWN_VALUES}|${NEIGHBOURHOOD_VALUES})$"]`;
+const ENCLOSING_BOUNDARY_FILTER =
+  '(pivot.enclosing)[boundary=administrative][admin_level!=2]';
+/** Admits a large city's border, but not the megabytes of a state's. */
+const MAX_BORDER_LENGTH_M = 500_000;
+
 function formatCoordinates(...degrees: number[]): string {
   return degrees.map((value) => value.toFixed(5)).join(',');
 }
@@ -62,16 +70,31 @@ make section name="enclosing"; out;
 wr(pivot.enclosing)[name]; out tags bb;
 make section name="settlements"; out;
 (
-node(around:1500,${center})[place~"^(hamlet|suburb|quarter|neighbourhood)$"];
-node(around:10000,${center})[place~"^(city|town|village)$"];
+node(around:1500,${center})[place~"^(${NEIGHBOURHOOD_VALUES})$"];
+node(around:10000,${center})[place~"^(${TOWN_VALUES})$"];
 );
 out body;`;
 }
 
 /**
- * Named highways provide each place's street. The boundaries that cross the box
- * come with geometry, because they differ between positions in one cell.
+ * Outputs the boundaries that cross the box, with geometry unless they are too
+ * long. A box filter also matches a relation by its label node, so the
+ * recursion keeps only the relations that have a way in the box.
  */
+function buildBordersSection(filters: string[], bounds: Bounds): string {
+  const box = formatBox(bounds);
+  return `make section name="borders"; out;
+(
+${filters.map((filter) => `wr${filter}[name](${box});`).join('\n')}
+)->.boundaries;
+way(r.boundaries)(${box})->.crossings;
+(way.boundaries; rel.boundaries(bw.crossings);)->.borders;
+wr.borders(if:length()<${MAX_BORDER_LENGTH_M})->.outlines;
+.outlines out body geom;
+(.borders; - .outlines;); out tags bb;`;
+}
+
+/** Named highways provide each place's street. */
 export function buildCellQuery(bounds: Bounds): string {
   const filters = [
     ...NOTABLE_FILTERS,
@@ -79,10 +102,13 @@ export function buildCellQuery(bounds: Bounds): string {
     '[wikidata]',
     '[highway][name]',
   ];
+  const boundaryFilters = [
+    ENCLOSING_BOUNDARY_FILTER,
+    '[boundary=administrative][admin_level~"^(8|9|10|11)$"]',
+    SETTLEMENT_FILTER,
+  ];
   return `${buildQuery(filters, bounds)}
-make section name="borders"; out;
-rel[boundary=administrative][admin_level~"^(8|9|10|11)$"][name](${formatBox(bounds)});
-out body geom;`;
+${buildBordersSection(boundaryFilters, bounds)}`;
 }
 
 /** Omits streets and plaques, so that the reply stays small for a whole city centre. */
@@ -97,5 +123,10 @@ export function buildSightsQuery(bounds: Bounds): string {
     '[place=square]',
     '[amenity=fountain]',
   ].map((filter) => `[wikidata]${filter}`);
-  return buildQuery([...notableFilters, ...linkedFilters], bounds);
+  const boundaryFilters = [
+    ENCLOSING_BOUNDARY_FILTER,
+    `(pivot.enclosing)${SETTLEMENT_FILTER}`,
+  ];
+  return `${buildQuery([...notableFilters, ...linkedFilters], bounds)}
+${buildBordersSection(boundaryFilters, bounds)}`;
 }

@@ -2,6 +2,7 @@ import {
   ApiError,
   decodePath,
   getBounds,
+  getBoundsCenter,
   getDistanceToPlaceM,
   getNearestPathPoint,
   padBounds,
@@ -10,6 +11,7 @@ import {
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import { listSights } from '../places/listSights';
+import { listContainingAreas, listNearbyAreas } from '../places/map/areaLookup';
 import { listUnplayablePlaces } from './listUnplayablePlaces';
 import { readStopPositions } from './readStopPositions';
 
@@ -49,5 +51,12 @@ export async function listRouteSights(
   const playableSights = sights.filter(
     (place) => !unplayableSights.includes(place),
   );
-  return { sights: playableSights.slice(0, stops.length), areas };
+  const center = getBoundsCenter(getBounds(stops));
+  return {
+    sights: playableSights.slice(0, stops.length),
+    areas: [
+      ...listNearbyAreas(areas, center),
+      ...listContainingAreas(areas, [center]),
+    ],
+  };
 }

@@ -17,6 +17,7 @@ import {
 import type { Dependencies } from '../core/dependencies';
 import { getCellBounds } from '../places/cells';
 import { listSights } from '../places/listSights';
+import { listContainingAreas } from '../places/map/areaLookup';
 import { listUnplayablePlaces } from './listUnplayablePlaces';
 import { measureStops } from './measureRoute';
 import { FIT_RANGE, selectStops, type RouteConstraints } from './selectStops';
@@ -133,7 +134,6 @@ export async function suggestRoute(
     stops: suggestion.stops,
     geometry: suggestion.geometry,
     requestedStopCount: stopCount,
-    // Even a short route crosses neighbourhoods, so it is named after the town.
-    areaName: areas.at(-1)?.name,
+    areaName: listContainingAreas(areas, suggestion.stops).at(-1)?.name,
   };
 }

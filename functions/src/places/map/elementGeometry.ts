@@ -31,7 +31,7 @@ function isSamePosition(first: Position, second: Position): boolean {
 }
 
 /** A multipolygon's ring can consist of several ways, in any order and direction. */
-function joinLines(lines: Position[][]): Position[][] {
+export function joinLines(lines: Position[][]): Position[][] {
   const remainingLines = [...lines];
   const paths: Position[][] = [];
   while (remainingLines.length > 0) {

@@ -2,7 +2,6 @@ import {
   DAY_MS,
   findMinimum,
   getBounds,
-  getBoundsCenter,
   getDistanceToPathM,
   isInsideBounds,
   padBounds,
@@ -120,9 +119,7 @@ export function getMapFeatures(
         );
       return {
         sights: addUntaggedSegments(sights, result.matches),
-        areas: listSurroundingAreas(result, getBoundsCenter(bounds)).map(
-          convertArea,
-        ),
+        areas: listSurroundingAreas(result, bounds).map(convertArea),
       };
     },
   });

@@ -1,3 +1,4 @@
+import { getBounds, padBounds } from '@hereabouts/contracts';
 import { expect, test } from 'vitest';
 import {
   buildElement,
@@ -6,7 +7,8 @@ import {
   ORIGIN,
 } from '../../../../tests/support/candidates';
 import type { OsmElement, OverpassResult } from '../../providers/overpass';
-import { listAreasAt, listSurroundingAreas } from './surroundingAreas';
+import { listContainingAreas, listNearbyAreas } from './areaLookup';
+import { listSurroundingAreas } from './surroundingAreas';
 
 function buildBoundary(
   name: string,
@@ -19,18 +21,33 @@ function buildBoundary(
   );
 }
 
-function listAreaNames(sections: Partial<OverpassResult>, position = ORIGIN) {
-  const result = {
-    matches: [],
-    enclosing: [],
-    settlements: [],
-    borders: [],
-    ...sections,
-  };
-  return listAreasAt(listSurroundingAreas(result, ORIGIN), position).map(
+function listAreas(sections: Partial<OverpassResult>) {
+  return listSurroundingAreas(
+    { matches: [], enclosing: [], settlements: [], borders: [], ...sections },
+    padBounds(getBounds([ORIGIN]), 550),
+  );
+}
+
+function listAreaNames(
+  sections: Partial<OverpassResult>,
+  positions = [ORIGIN],
+) {
+  return listContainingAreas(listAreas(sections), positions).map(
     ({ tags }) => tags.name,
   );
 }
+
+function listNearbyNames(sections: Partial<OverpassResult>) {
+  return listNearbyAreas(listAreas(sections), ORIGIN).map(
+    ({ tags }) => tags.name,
+  );
+}
+
+const suburbNode = buildElement({
+  name: 'Riverside',
+  place: 'suburb',
+  wikidata: 'Q1',
+});
 
 test('lists the smallest neighbourhood and then the town', () => {
   const enclosing = [
@@ -52,7 +69,7 @@ test('selects the district of the position and not of the cell centre', () => {
     ],
   };
 
-  expect(listAreaNames(sections, getPositionAt(150, 50))).toEqual(['East']);
+  expect(listAreaNames(sections, [getPositionAt(150, 50)])).toEqual(['East']);
 });
 
 test('recognises a city state by its settlement node', () => {
@@ -81,5 +98,61 @@ test('ignores a village that is several kilometres away', () => {
     ),
   ];
 
-  expect(listAreaNames({ settlements })).toEqual([]);
+  expect(listNearbyNames({ settlements })).toEqual([]);
+});
+
+test('does not locate a position by a label node', () => {
+  expect(listAreaNames({ settlements: [suburbNode] })).toEqual([]);
+});
+
+test('lists a label node without a boundary as nearby', () => {
+  expect(listNearbyNames({ settlements: [suburbNode] })).toEqual(['Riverside']);
+});
+
+test('lists no nearby neighbourhood inside the boundary of another', () => {
+  const sections = {
+    enclosing: [buildBoundary('Hillside', 9)],
+    settlements: [suburbNode],
+  };
+
+  expect(listNearbyNames(sections)).toEqual([]);
+});
+
+test('joins a boundary and a node of another name by their Wikidata id', () => {
+  const boundary = buildBoundary('District of Riverside', 9);
+  boundary.tags.wikidata = 'Q1';
+
+  expect(
+    listAreas({ enclosing: [boundary], settlements: [suburbNode] }),
+  ).toMatchObject([{ area: { id: boundary.id } }]);
+});
+
+test('locates a position by the outline of a neighbourhood', () => {
+  const outline = buildElement(
+    { name: 'Docks', place: 'neighbourhood' },
+    { id: 'way/1', lines: [buildSquare(200)] },
+  );
+
+  expect(
+    listAreaNames({ borders: [outline] }, [getPositionAt(50, 50)]),
+  ).toEqual(['Docks']);
+});
+
+test('omits the town of the cell centre when its border crosses the cell without geometry', () => {
+  const sections = {
+    enclosing: [buildBoundary('Town', 7)],
+    borders: [buildBoundary('Town', 7)],
+  };
+
+  expect(listAreaNames(sections, [getPositionAt(200)])).toEqual([]);
+});
+
+test('lists only the areas that contain all positions', () => {
+  const sections = {
+    enclosing: [buildBoundary('Town', 8)],
+    borders: [buildBoundary('West', 9, [buildSquare(200)])],
+  };
+  const stops = [getPositionAt(50, 50), getPositionAt(250, 50)];
+
+  expect(listAreaNames(sections, stops)).toEqual(['Town']);
 });

@@ -1,18 +1,21 @@
 import {
   findMinimum,
+  getBoundsCenter,
   getDistanceM,
-  getDistanceToPlaceM,
-  type PlaceGeometry,
+  type Bounds,
   type Position,
 } from '@hereabouts/contracts';
 import type { OsmElement, OverpassResult } from '../../providers/overpass';
-import { getElementGeometry } from './elementGeometry';
+import { createAreaBoundary, type AreaBoundary } from './areaBoundary';
 
 /** In most countries, municipalities have one of these `admin_level` values. */
 const MUNICIPALITY_LEVEL_RANGE = { min: 7, max: 8 };
+const NEIGHBOURHOOD_LEVEL = 11;
 const COUNTRY_LEVEL = 2;
+/** A boundary and its label node often differ in name, but share their links. */
+const IDENTITY_TAG_KEYS = ['name', 'wikidata', 'wikipedia'];
 
-/** How far a settlement is assumed to extend from its node, by `place` value. */
+/** Up to this distance from its node, a settlement is nearby. By `place` value. */
 const TOWN_RADII_M: Record<string, number> = {
   city: 10_000,
   town: 5000,
@@ -24,121 +27,90 @@ const NEIGHBOURHOOD_RADII_M: Record<string, number> = {
   neighbourhood: 500,
   hamlet: 500,
 };
+const RADII_M = { ...TOWN_RADII_M, ...NEIGHBOURHOOD_RADII_M };
 
-export type AreaExtent =
-  | { type: 'wholeCell' }
-  | { type: 'boundary'; geometry: PlaceGeometry }
-  | { type: 'circle'; center: Position; radiusM: number };
+export type AreaLevel = 'neighbourhood' | 'town';
 
-/** A neighbourhood or town that covers some or all of a cell. */
+/** A neighbourhood or town in or near the box of a query. */
 export interface SurroundingArea<Area> {
   area: Area;
-  level: 'neighbourhood' | 'town';
-  extent: AreaExtent;
+  level: AreaLevel;
+  extent:
+    | ({ type: 'boundary' } & AreaBoundary)
+    | { type: 'circle'; center: Position; radiusM: number };
 }
 
-/** From 0 at a circle's centre or inside a boundary, to over 1 outside. */
-function getRelativeDistance(extent: AreaExtent, position: Position): number {
-  switch (extent.type) {
-    case 'wholeCell':
-      return 0;
-    case 'boundary':
-      return getDistanceToPlaceM(position, extent.geometry) === 0
-        ? 0
-        : Infinity;
-    case 'circle':
-      return getDistanceM(position, extent.center) / extent.radiusM;
-  }
+function getPlaceLevel({ tags }: OsmElement): AreaLevel {
+  return tags.place in TOWN_RADII_M ? 'town' : 'neighbourhood';
 }
 
-/** Prefers the first boundary that contains `position`, then the nearest node. */
-export function findArea<Area>(
-  areas: SurroundingArea<Area>[],
-  level: SurroundingArea<Area>['level'],
-  position: Position,
-  maxRelativeDistance = 1,
-): Area | undefined {
-  const getDistance = ({ extent }: SurroundingArea<Area>): number =>
-    getRelativeDistance(extent, position);
-  const matches = areas.filter(
-    (area) => area.level === level && getDistance(area) <= maxRelativeDistance,
-  );
-  return findMinimum(matches, getDistance)?.area;
-}
-
-/** The neighbourhood and then the town at `position`, where they exist. */
-export function listAreasAt<Area>(
-  areas: SurroundingArea<Area>[],
-  position: Position,
-): Area[] {
-  return [
-    findArea(areas, 'neighbourhood', position),
-    findArea(areas, 'town', position),
-  ].filter((area) => area !== undefined);
-}
-
+/** A settlement's outline counts as a boundary of its size. `NaN` for other elements. */
 function getAdminLevel({ tags }: OsmElement): number {
-  return Number(tags.admin_level);
+  if (tags.boundary === 'administrative') {
+    return Number(tags.admin_level);
+  }
+  if (tags.place in TOWN_RADII_M) {
+    return MUNICIPALITY_LEVEL_RANGE.max;
+  }
+  return tags.place in NEIGHBOURHOOD_RADII_M ? NEIGHBOURHOOD_LEVEL : NaN;
 }
 
 function hasLink({ tags }: OsmElement): boolean {
   return 'wikidata' in tags || 'wikipedia' in tags;
 }
 
-/** A city such as Berlin has a higher-level boundary, recognised by its node's name. */
+function isSameArea(first: OsmElement, second: OsmElement): boolean {
+  return IDENTITY_TAG_KEYS.some(
+    (key) => key in first.tags && first.tags[key] === second.tags[key],
+  );
+}
+
+/** A city such as Berlin has a higher-level boundary, recognised by its node. */
 function convertBoundary(
-  boundary: OsmElement,
-  settlements: OsmElement[],
+  element: OsmElement,
+  { borders, settlements }: OverpassResult,
+  bounds: Bounds,
 ): SurroundingArea<OsmElement> | undefined {
-  const geometry = getElementGeometry(boundary);
-  const extent: AreaExtent =
-    geometry.areaM2 > 0
-      ? { type: 'boundary', geometry }
-      : { type: 'wholeCell' };
+  const boundary = borders.includes(element)
+    ? createAreaBoundary(element, bounds)
+    : { bounds };
+  if (!boundary) {
+    return undefined;
+  }
+  const extent = { type: 'boundary' as const, ...boundary };
   const level =
-    getAdminLevel(boundary) > MUNICIPALITY_LEVEL_RANGE.max
+    getAdminLevel(element) > MUNICIPALITY_LEVEL_RANGE.max
       ? 'neighbourhood'
       : 'town';
-  const radiiM = level === 'town' ? TOWN_RADII_M : NEIGHBOURHOOD_RADII_M;
   const node = settlements.find(
-    ({ tags }) => tags.place in radiiM && tags.name === boundary.tags.name,
+    (settlement) =>
+      getPlaceLevel(settlement) === level && isSameArea(settlement, element),
   );
   if (node) {
-    const tags = { ...node.tags, ...boundary.tags, place: node.tags.place };
-    return { area: { ...boundary, center: node.center, tags }, level, extent };
+    const tags = { ...node.tags, ...element.tags, place: node.tags.place };
+    return { area: { ...element, center: node.center, tags }, level, extent };
   }
-  return getAdminLevel(boundary) >= MUNICIPALITY_LEVEL_RANGE.min
-    ? { area: boundary, level, extent }
+  return getAdminLevel(element) >= MUNICIPALITY_LEVEL_RANGE.min
+    ? { area: element, level, extent }
     : undefined;
 }
 
 function convertSettlement(node: OsmElement): SurroundingArea<OsmElement> {
-  const { place } = node.tags;
+  const { center, tags } = node;
   return {
     area: node,
-    level: place in TOWN_RADII_M ? 'town' : 'neighbourhood',
-    extent: {
-      type: 'circle',
-      center: node.center,
-      radiusM: TOWN_RADII_M[place] ?? NEIGHBOURHOOD_RADII_M[place],
-    },
+    level: getPlaceLevel(node),
+    extent: { type: 'circle', center, radiusM: RADII_M[tags.place] },
   };
 }
 
 /** Those with an article first, then smallest first. */
 function listBoundaries({ enclosing, borders }: OverpassResult): OsmElement[] {
-  const closedBorders = borders.filter(
-    (border) => getElementGeometry(border).areaM2 > 0,
-  );
   const elementsById = new Map(
-    [...enclosing, ...closedBorders].map((element) => [element.id, element]),
+    [...enclosing, ...borders].map((element) => [element.id, element]),
   );
   return [...elementsById.values()]
-    .filter(
-      (element) =>
-        element.tags.boundary === 'administrative' &&
-        getAdminLevel(element) > COUNTRY_LEVEL,
-    )
+    .filter((element) => getAdminLevel(element) > COUNTRY_LEVEL)
     .sort(
       (first, second) =>
         Number(hasLink(second)) - Number(hasLink(first)) ||
@@ -146,24 +118,41 @@ function listBoundaries({ enclosing, borders }: OverpassResult): OsmElement[] {
     );
 }
 
+/** A town's Wikidata entity is large, so at most one town node is kept. */
+function selectTownNode(
+  nodes: OsmElement[],
+  boundaries: SurroundingArea<OsmElement>[],
+  bounds: Bounds,
+): OsmElement | undefined {
+  const isInOneTown = boundaries.some(
+    ({ level, extent }) =>
+      level === 'town' && extent.type === 'boundary' && !extent.rings,
+  );
+  const getRelativeDistance = ({ center, tags }: OsmElement): number =>
+    getDistanceM(center, getBoundsCenter(bounds)) / RADII_M[tags.place];
+  const townNodes = nodes.filter(
+    (node) => getPlaceLevel(node) === 'town' && getRelativeDistance(node) <= 1,
+  );
+  return isInOneTown ? undefined : findMinimum(townNodes, getRelativeDistance);
+}
+
+/** `result` is the reply to a query for `bounds`. */
 export function listSurroundingAreas(
   result: OverpassResult,
-  cellCenter: Position,
+  bounds: Bounds,
 ): SurroundingArea<OsmElement>[] {
   const boundaries = listBoundaries(result).flatMap(
-    (boundary) => convertBoundary(boundary, result.settlements) ?? [],
+    (element) => convertBoundary(element, result, bounds) ?? [],
   );
-  const nodes = result.settlements
-    .filter(
-      ({ tags }) =>
-        tags.name &&
-        boundaries.every(({ area }) => area.tags.name !== tags.name),
-    )
-    .map(convertSettlement);
-  // A town's Wikidata entity is large, so only the one that applies is kept.
-  const town = findArea([...boundaries, ...nodes], 'town', cellCenter);
+  const nodes = result.settlements.filter(
+    (node) =>
+      node.tags.name && !boundaries.some(({ area }) => isSameArea(area, node)),
+  );
+  const townNode = selectTownNode(nodes, boundaries, bounds);
   return [
     ...boundaries,
-    ...nodes.filter(({ area, level }) => level !== 'town' || area === town),
+    ...nodes
+      .filter((node) => getPlaceLevel(node) !== 'town' || node === townNode)
+      .map(convertSettlement),
   ];
 }

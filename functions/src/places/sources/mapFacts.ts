@@ -1,18 +1,18 @@
 import {
   getBearingDeg,
   getNearestPlacePoint,
+  getTriggerRadiusM,
   type Place,
 } from '@hereabouts/contracts';
 import type { Cell } from '../buildCell';
 import { listPlacesInRange } from '../loadCell';
+import { containsPlace, type AreaBoundary } from '../map/areaBoundary';
+import { findBoundedArea } from '../map/areaLookup';
 import type { MapFeature } from '../map/mapFeatures';
-import { findArea } from '../map/surroundingAreas';
 import type { MapFacts } from '../placeSources';
 
 /** A dense city has over a hundred candidates within range. */
 const MAX_NEIGHBOR_COUNT = 40;
-/** Narration states the area as a fact, so one without a boundary must be close. */
-const MAX_STATED_RELATIVE_DISTANCE = 0.5;
 
 function listNeighbors(place: Place, cell: Cell): MapFacts['neighbors'] {
   return listPlacesInRange(cell, place)
@@ -45,26 +45,21 @@ function formatExtract({
     .join('\n');
 }
 
+/** Narration says "You are in…", which must hold wherever the place triggers. */
 function getAreaNames(
   place: Place,
   { areas }: Cell,
 ): Pick<MapFacts, 'district' | 'town'> {
-  const town = findArea(
-    areas,
-    'town',
-    place,
-    MAX_STATED_RELATIVE_DISTANCE,
-  )?.name;
+  const containsTriggerRange = (boundary: AreaBoundary): boolean =>
+    containsPlace(boundary, place, getTriggerRadiusM(place));
+  const town = findBoundedArea(areas, 'town', containsTriggerRange)?.name;
   if (place.category !== 'area') {
-    return {
-      district: findArea(
-        areas,
-        'neighbourhood',
-        place,
-        MAX_STATED_RELATIVE_DISTANCE,
-      )?.name,
-      town,
-    };
+    const district = findBoundedArea(
+      areas,
+      'neighbourhood',
+      containsTriggerRange,
+    )?.name;
+    return { district, town };
   }
   const isNeighbourhood = areas.some(
     ({ area, level }) => area.id === place.id && level === 'neighbourhood',

@@ -95,7 +95,7 @@ export class VoiceSampleStore {
       this.context;
     const onlinePlaces = [
       ...nearby.candidates.map(({ place }) => place),
-      ...nearby.areas,
+      ...nearby.topicAreas,
       ...places.getPlaces([...places.references.ids]),
     ];
     const place = findMinimum(

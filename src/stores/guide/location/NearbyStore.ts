@@ -89,11 +89,20 @@ export class NearbyStore {
     );
   }
 
-  /** The neighbourhood and the town, smallest first. */
+  /** The neighbourhood and the town that the user is in, smallest first. */
   get areas(): Place[] {
-    return this.serverResponse?.areas.length
-      ? this.serverResponse.areas
-      : this.localizePlaces(this.downloadedResponse?.areas ?? []);
+    return this.serverResponse?.areas ?? [];
+  }
+
+  /** What area episodes tell about: `areas`, and areas that are only close by. */
+  get topicAreas(): Place[] {
+    const serverAreas = [
+      ...(this.serverResponse?.nearbyAreas ?? []),
+      ...this.areas,
+    ];
+    return serverAreas.length > 0
+      ? serverAreas
+      : this.localizePlaces(this.downloadedResponse?.nearbyAreas ?? []);
   }
 
   /** Absent offline, and until the server has answered for this position. */
@@ -227,7 +236,13 @@ export class NearbyStore {
 
   /** A partial response does not remove the candidates that it lacks. */
   private saveResponse(request: NearbyRequest, response: NearbyResponse): void {
-    const { places, areas, nearestSight, isPartial } = response;
+    const {
+      places,
+      areas,
+      nearbyAreas = [],
+      nearestSight,
+      isPartial,
+    } = response;
     const keptPlaces =
       isPartial && this.reply?.language === request.language
         ? this.candidates.map(({ place }) => place)
@@ -238,7 +253,12 @@ export class NearbyStore {
       places: mergePlaces([...places, ...keptPlaces]),
     };
     this.context.places.rememberPlaces(
-      [...places, ...areas, ...(nearestSight ? [nearestSight] : [])],
+      [
+        ...places,
+        ...areas,
+        ...nearbyAreas,
+        ...(nearestSight ? [nearestSight] : []),
+      ],
       request.language,
     );
   }

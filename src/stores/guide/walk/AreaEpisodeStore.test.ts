@@ -23,6 +23,35 @@ test.each([
   },
 );
 
+describe('an area that is only nearby', () => {
+  function launchNearbyWalk() {
+    const services = createTownServices({ areas });
+    services.api.handlers.listNearbyPlaces = () => ({
+      places: [],
+      areas: [],
+      nearbyAreas: areas,
+      isPartial: false,
+    });
+    return launchWalk(services);
+  }
+
+  test('plays', async () => {
+    const app = await launchNearbyWalk();
+
+    await app.advanceSeconds(60);
+
+    expect(app.playedTitles).toEqual(['Quarter 0']);
+  });
+
+  test('does not name the walk', async () => {
+    const app = await launchNearbyWalk();
+
+    await app.advanceSeconds(60);
+
+    expect(app.walk.record.title).toBeUndefined();
+  });
+});
+
 test('prefetches the part before it is due', async () => {
   const app = await launchWalk(createTownServices({ areas }));
 

@@ -67,7 +67,7 @@ export class AreaEpisodeStore {
     return this.phase === 'waiting'
       ? undefined
       : selectAreaPart(
-          this.context.nearby.areas
+          this.context.nearby.topicAreas
             .filter(({ id }) => !this.failedAreaIds.has(id))
             .flatMap((area) => this.listParts(area)),
         );

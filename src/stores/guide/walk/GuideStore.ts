@@ -102,7 +102,8 @@ export class GuideStore {
     const candidate =
       visibleCandidates.find(({ place }) => place.id === lastPlace?.id) ??
       selectCurrentCandidate(visibleCandidates.filter(isInTriggerRange));
-    return player.place ?? candidate?.place ?? nearby.areas.at(0) ?? lastPlace;
+    const area = nearby.areas.at(0) ?? nearby.topicAreas.at(0);
+    return player.place ?? candidate?.place ?? area ?? lastPlace;
   }
 
   get isPlayerFree(): boolean {

@@ -9,7 +9,7 @@ import {
 import { rankCandidates } from '../../../walk/candidates';
 import type { Manifest } from '../../content/manifest';
 
-/** Farther from a route's line, its districts no longer surround the user. */
+/** Farther from a route's line, its areas are no longer nearby. */
 const AREA_RADIUS_M = 1000;
 
 /** Of several places with one id, the last is kept. */
@@ -39,7 +39,9 @@ export function listDownloadedPlaces(
     .flatMap((manifest) => manifest.areas);
   return {
     places,
-    areas: removeDuplicatePlaces(areas),
+    // A download has no boundaries, so it cannot tell which area the user is in.
+    areas: [],
+    nearbyAreas: removeDuplicatePlaces(areas),
     nearestSight: places.length === 0 ? sights.at(0)?.place : undefined,
     isPartial: false,
   };
