@@ -24,7 +24,11 @@ export async function buildCell(
     collector,
     discovery.candidates,
   );
-  const records = await storeCandidates(dependencies, candidates);
+  const records = await storeCandidates(
+    dependencies,
+    candidates,
+    discovery.bounds,
+  );
   const places = await localizePlaces(dependencies, records, language);
   const placesByElementId = new Map(
     records.map(({ feature }, index) => [feature?.id, places[index]]),

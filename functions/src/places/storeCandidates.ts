@@ -1,3 +1,4 @@
+import type { Bounds } from '@hereabouts/contracts';
 import { GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../core/dependencies';
@@ -6,6 +7,7 @@ import { hasErrorCode } from '../core/hasErrorCode';
 import { createInstanceState } from '../core/instanceState';
 import { listIdentityKeys, type Candidate } from './candidates/candidate';
 import { areCompatible, combineCandidates } from './candidates/mergeCandidates';
+import { restoreOutline } from './candidates/restoreOutline';
 import { getPhotoId } from './photos/photoUrls';
 import {
   getPlaceReference,
@@ -49,6 +51,7 @@ async function readRelatedDocuments(
 function registerCandidate(
   documents: Map<string, PlaceDocument>,
   candidate: Candidate,
+  queryBounds?: Bounds,
 ): PlaceRecord {
   const keys = listIdentityKeys(candidate);
   const storedRecord = keys
@@ -60,6 +63,13 @@ function registerCandidate(
     id: placeId,
     ...combineCandidates(candidate, storedRecord ?? candidate),
   };
+  if (record.feature && storedRecord?.feature && queryBounds) {
+    record.feature = restoreOutline(
+      record.feature,
+      storedRecord.feature,
+      queryBounds,
+    );
+  }
   documents.set(placeId, {
     placeId,
     recordJson: JSON.stringify(record),
@@ -94,11 +104,12 @@ function keepReplacedPhoto(
 async function writeCandidates(
   dependencies: Dependencies,
   candidates: Candidate[],
+  queryBounds?: Bounds,
 ): Promise<PlaceRecord[]> {
   const storedDocuments = await readRelatedDocuments(dependencies, candidates);
   const documents = new Map<string, PlaceDocument>(storedDocuments);
   const records = candidates.map((candidate) =>
-    registerCandidate(documents, candidate),
+    registerCandidate(documents, candidate, queryBounds),
   );
   const batch = dependencies.firestore.batch();
   for (const [key, { placeId, recordJson, photoId }] of documents) {
@@ -126,15 +137,17 @@ async function writeCandidates(
 /**
  * Stores candidates durably and returns one record per place. A place keeps
  * the id that it was first stored under, and the parts that a candidate lacks.
+ * `queryBounds` is the box of the map query that found the candidates, if any.
  */
 export function storeCandidates(
   dependencies: Dependencies,
   candidates: Candidate[],
+  queryBounds?: Bounds,
 ): Promise<PlaceRecord[]> {
   return getWriteQueue(dependencies)(async () => {
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {
-        return await writeCandidates(dependencies, candidates);
+        return await writeCandidates(dependencies, candidates, queryBounds);
       } catch (error) {
         const isConflict = hasErrorCode(error, CONFLICT_CODES);
         if (!isConflict || attemptCount === MAX_ATTEMPT_COUNT) {
