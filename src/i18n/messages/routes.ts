@@ -72,6 +72,7 @@ export const routesMessages = defineMessages({
         'Until you’re back online, you can build a route from your saved places.',
       resultLabel: 'Suggested route',
       areaRouteName: '{{area}} highlights',
+      firstStopRouteName: 'Route from {{place}}',
       shortened:
         'This area has too few places for that much time, so the route has fewer stops.',
       accept: 'Accept route',
@@ -148,6 +149,7 @@ export const routesMessages = defineMessages({
         'Til du er på nett igjen, kan du lage en rute av stedene du har lagret.',
       resultLabel: 'Foreslått rute',
       areaRouteName: '{{area}}: høydepunkter',
+      firstStopRouteName: 'Rute fra {{place}}',
       shortened:
         'Området har for få steder til så lang tid, så ruten har færre stopp.',
       accept: 'Godta ruten',
@@ -226,6 +228,7 @@ export const routesMessages = defineMessages({
         'Bis du wieder online bist, kannst du eine Route aus deinen gespeicherten Orten erstellen.',
       resultLabel: 'Routenvorschlag',
       areaRouteName: '{{area}}: Highlights',
+      firstStopRouteName: 'Route ab {{place}}',
       shortened:
         'Für so viel Zeit gibt es hier zu wenige Orte, daher hat die Route weniger Stationen.',
       accept: 'Route übernehmen',
@@ -304,6 +307,7 @@ export const routesMessages = defineMessages({
         'En attendant la connexion, vous pouvez créer un itinéraire avec vos lieux enregistrés.',
       resultLabel: 'Itinéraire suggéré',
       areaRouteName: '{{area}}\u00a0: les incontournables',
+      firstStopRouteName: 'Itinéraire depuis {{place}}',
       shortened:
         'Ce secteur compte trop peu de lieux pour cette durée\u00a0: l’itinéraire a donc moins d’étapes.',
       accept: 'Accepter l’itinéraire',
@@ -381,6 +385,7 @@ export const routesMessages = defineMessages({
         'Mientras no tengas conexión, puedes crear una ruta con tus lugares guardados.',
       resultLabel: 'Ruta sugerida',
       areaRouteName: '{{area}}: lo imprescindible',
+      firstStopRouteName: 'Ruta desde {{place}}',
       shortened:
         'En esta zona hay pocos lugares para tanto tiempo, así que la ruta tiene menos paradas.',
       accept: 'Aceptar ruta',

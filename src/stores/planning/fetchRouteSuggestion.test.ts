@@ -39,3 +39,12 @@ test('marks a suggestion with fewer stops than requested', async () => {
 
   expect(suggestion.isShortened).toBe(true);
 });
+
+test('names a route that lies in no single area after its first stop', async () => {
+  const {
+    name,
+    stops: [firstStop],
+  } = await fetchSuggestion({ areaName: undefined });
+
+  expect(name).toBe(`Route from ${firstStop.name}`);
+});

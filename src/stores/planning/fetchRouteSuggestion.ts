@@ -28,9 +28,9 @@ export async function fetchRouteSuggestion(
       language,
     });
   places.rememberPlaces(stops, language);
-  const name = i18n.t('routes.suggest.areaRouteName', {
-    area: areaName ?? stops[0].name,
-  });
+  const name = areaName
+    ? i18n.t('routes.suggest.areaRouteName', { area: areaName })
+    : i18n.t('routes.suggest.firstStopRouteName', { place: stops[0].name });
   return {
     name: findNameRefusal(name) ? i18n.t('routes.suggest.resultLabel') : name,
     stops,
