@@ -111,7 +111,7 @@ test("formats the figures in the walk's language", async () => {
   await openSharedWalk({ language: 'de' });
 
   expect(await page.locator('.figures div').allInnerTexts()).toEqual([
-    expect.stringMatching(/^Strecke\n\d,\d\skm$/),
+    expect.stringMatching(/^Teilstrecke\n\d,\d\skm$/),
     expect.stringMatching(/^Hörzeit\n\d\sMin\.$/),
     'Ort\n1',
   ]);

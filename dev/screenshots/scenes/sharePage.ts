@@ -1,4 +1,9 @@
-import type { Episode, Language, Position } from '@hereabouts/contracts';
+import {
+  addOffset,
+  type Episode,
+  type Language,
+  type Position,
+} from '@hereabouts/contracts';
 import { startIsolatedBackend } from '../../stack/isolatedBackend';
 import type { Backend } from '../../stack/startStack';
 import { resolveTestReport, submitTestReport } from '../../testReports';
@@ -22,7 +27,7 @@ const DESTINATION_NAMES = [
 async function shareWalks(
   backend: Backend,
   language: Language,
-): Promise<Record<'full' | 'silent' | 'short', string>> {
+): Promise<Record<'full' | 'silent' | 'mostlyHidden' | 'short', string>> {
   const user = await createTestUser(backend, undefined, language);
   const episodes = await Promise.all([
     ...DESTINATION_NAMES.map((name) =>
@@ -52,6 +57,11 @@ async function shareWalks(
   return {
     full: await shareWalk(path, episodes, 'Lindenfurt'),
     silent: await shareWalk(path, []),
+    mostlyHidden: await shareWalk(
+      [tourPath[0], addOffset(tourPath[0], { eastM: 720, northM: 0 })],
+      episodes.slice(0, 1),
+      'Lindenfurt',
+    ),
     short: await shareWalk(tourPath.slice(0, 2), episodes.slice(0, 1)),
   };
 }
@@ -69,6 +79,8 @@ async function capturePages(scene: ScenePage, backend: Backend): Promise<void> {
 
   await page.goto(urls.short);
   await scene.captureScreen('share-page-short-walk');
+  await page.goto(urls.mostlyHidden);
+  await scene.captureScreen('share-page-mostly-hidden');
   await page.goto(`${backend.functionsBaseUrl}/sharedWalk/unknown`);
   await scene.captureScreen('share-page-not-shared');
   await page.route('**/map-*.png', (route) => route.abort(), { times: 1 });
