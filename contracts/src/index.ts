@@ -6,6 +6,7 @@ export * from './collections';
 export * from './design/palette';
 export * from './errors';
 export * from './geometry/bounds';
+export * from './geometry/markerLayout';
 export * from './geometry/outline';
 export * from './geometry/path';
 export * from './geometry/position';

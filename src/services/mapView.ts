@@ -11,8 +11,8 @@ export interface TileSource {
 export interface MapMarker {
   id: string;
   position: Position;
-  /** The accessibility label. */
-  label: string;
+  /** The accessibility label. Screen readers skip a marker without one. */
+  label?: string;
   /** A square of `sizePt`, centred on `position`. */
   element: ReactElement;
   sizePt: number;
@@ -24,6 +24,8 @@ export interface MapLine {
   path: Position[];
   color: string;
   isDotted: boolean;
+  /** By default, the width of a route. */
+  widthPt?: number;
 }
 
 /** A map that fills its parent and that the user can pan and zoom. */

@@ -1,6 +1,9 @@
 import {
+  ANCHOR_DOT_RADIUS_PT,
   createInsets,
   fitViewport,
+  layOutMarkers,
+  LEADER_WIDTH_PT,
   listViewportTiles,
   MAP_ATTRIBUTIONS,
   PALETTES,
@@ -35,6 +38,8 @@ export interface StaticMapRequest {
 const PADDING_PT = 40;
 const MAX_ZOOM = 17;
 const MARKER_RADIUS_PT = 13;
+const MARKER_RING_WIDTH_PT = 2;
+const ATTRIBUTION_PT = { marginPt: 8, heightPt: 18 };
 
 async function drawTiles(
   dependencies: Dependencies,
@@ -72,6 +77,27 @@ function drawLines(
   context.stroke();
 }
 
+/** Draws a line from each displaced marker to a dot at its true position. */
+function drawLeaders(
+  context: MapContext,
+  leaders: Point[][],
+  palette: Palette,
+): void {
+  tracePaths(context, leaders);
+  context.lineWidth = LEADER_WIDTH_PT;
+  context.strokeStyle = palette.text;
+  context.stroke();
+  context.fillStyle = palette.text;
+  context.lineWidth = 1;
+  context.strokeStyle = palette.surface;
+  for (const [{ x, y }] of leaders) {
+    context.beginPath();
+    context.arc(x, y, ANCHOR_DOT_RADIUS_PT, 0, 2 * Math.PI);
+    context.fill();
+    context.stroke();
+  }
+}
+
 function drawMarker(
   context: MapContext,
   { x, y }: Point,
@@ -82,7 +108,7 @@ function drawMarker(
   context.arc(x, y, MARKER_RADIUS_PT, 0, 2 * Math.PI);
   context.fillStyle = palette.text;
   context.fill();
-  context.lineWidth = 2;
+  context.lineWidth = MARKER_RING_WIDTH_PT;
   context.strokeStyle = palette.surface;
   context.stroke();
   setFontSize(context, 14);
@@ -96,7 +122,7 @@ function drawAttribution(
   palette: Palette,
 ): void {
   const text = MAP_ATTRIBUTIONS.map(({ notice }) => notice).join(' ');
-  const [marginPt, heightPt] = [8, 18];
+  const { marginPt, heightPt } = ATTRIBUTION_PT;
   setFontSize(context, 10);
   const widthPt = context.measureText(text).width + 2 * marginPt;
   const left = width - marginPt - widthPt;
@@ -107,6 +133,22 @@ function drawAttribution(
   context.fill();
   context.fillStyle = palette.textMuted;
   context.fillText(text, left + widthPt / 2, top + heightPt / 2);
+}
+
+function listMarkerCenters(
+  anchors: Point[],
+  paths: Point[][],
+  { width, height }: Size,
+): Point[] {
+  const radiusPt = MARKER_RADIUS_PT + MARKER_RING_WIDTH_PT / 2;
+  const { marginPt, heightPt } = ATTRIBUTION_PT;
+  return layOutMarkers(
+    anchors.map((anchor) => ({ anchor, radiusPt })),
+    {
+      paths,
+      frame: { left: 0, top: 0, width, height: height - marginPt - heightPt },
+    },
+  );
 }
 
 async function encodeIndexedPng({ canvas }: MapContext): Promise<Buffer> {
@@ -134,16 +176,19 @@ export async function renderStaticMap(
   );
   const getPoint = (position: Position): Point =>
     projectToViewport(position, viewport);
+  const paths = lines.map((line) => line.map(getPoint));
+  const anchors = markers.map(({ position }) => getPoint(position));
+  const centers = listMarkerCenters(anchors, paths, size);
+  const leaders = anchors
+    .map((anchor, index) => [anchor, centers[index]])
+    .filter(([anchor, center]) => center !== anchor);
   const context = await createMapContext(dependencies.config, size);
   await drawTiles(dependencies, context, viewport, palette);
-  drawLines(
-    context,
-    lines.map((line) => line.map(getPoint)),
-    palette,
+  drawLines(context, paths, palette);
+  drawLeaders(context, leaders, palette);
+  markers.forEach(({ number }, index) =>
+    drawMarker(context, centers[index], number, palette),
   );
-  for (const { position, number } of markers) {
-    drawMarker(context, getPoint(position), number, palette);
-  }
   drawAttribution(context, size, palette);
   return encodeIndexedPng(context);
 }

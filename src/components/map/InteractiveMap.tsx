@@ -1,4 +1,4 @@
-import type { MapCamera, Place } from '@hereabouts/contracts';
+import type { Frame, MapCamera, Place } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +13,8 @@ interface InteractiveMapProps extends MapContent {
   camera: MapCamera;
   /** The height of whatever covers the map's bottom edge. */
   bottomInset?: number;
+  /** Keeps displaced stops clear of controls. Relative to the map's centre. */
+  uncoveredFrame?: Frame;
   /** Called when the map has come to rest after a movement. */
   onCameraChange?(camera: MapCamera): void;
   onPlacePress?(place: Place): void;
@@ -22,6 +24,7 @@ interface InteractiveMapProps extends MapContent {
 export const InteractiveMap = observer(function InteractiveMap({
   camera,
   bottomInset = 0,
+  uncoveredFrame,
   onCameraChange,
   onPlacePress,
   ...content
@@ -30,18 +33,23 @@ export const InteractiveMap = observer(function InteractiveMap({
   const { tiles } = useStores();
   const colorScheme = useAppColorScheme();
   const backgroundColor = usePalette().mapLand;
-  const [{ center, zoom }, setRestingCamera] = useState(camera);
-  const { markers, lines } = useMapOverlays(content, zoom, onPlacePress);
+  const [restingCamera, setRestingCamera] = useState(camera);
+  const { markers, lines } = useMapOverlays(
+    content,
+    restingCamera,
+    uncoveredFrame,
+    onPlacePress,
+  );
   return (
     <View style={[styles.fill, { backgroundColor }]}>
       <MapView
         camera={camera}
-        tileSource={tiles.getTileSource(colorScheme, center)}
+        tileSource={tiles.getTileSource(colorScheme, restingCamera.center)}
         markers={markers}
         lines={lines}
-        onCameraChange={(restingCamera) => {
-          setRestingCamera(restingCamera);
-          onCameraChange?.(restingCamera);
+        onCameraChange={(changedCamera) => {
+          setRestingCamera(changedCamera);
+          onCameraChange?.(changedCamera);
         }}
       />
       <MapAttribution bottomInset={bottomInset} />

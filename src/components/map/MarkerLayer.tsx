@@ -32,7 +32,8 @@ export function MarkerLayer({
     ) : (
       <View
         key={id}
-        accessible
+        accessible={label !== undefined}
+        aria-hidden={label === undefined}
         role="img"
         aria-label={label}
         style={[style, styles.inert]}

@@ -1,56 +1,38 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { PlaceThumbnail } from '../place/PlaceThumbnail';
 import { Typography } from '../Typography';
 import type { MapPlace } from './mapContent';
 import { MarkerDisc, MarkerFrame } from './markerParts';
+import {
+  getPlaceMarkerDiameterPt,
+  getPlaceMarkerSizePt,
+  isNumberDisc,
+  isSmallDisc,
+  SMALL_DISC_DIAMETER_PT,
+} from './placeMarkerSize';
 
-/** react-native-maps clips a marker, so its square includes badge and shadow. */
-const MARGIN_PT = 7;
 const BADGE_DIAMETER_PT = 20;
-const SMALL_DISC_DIAMETER_PT = 23;
-
-function isNumberDisc({ stopNumber, stopStyle }: MapPlace): boolean {
-  return stopNumber !== undefined && stopStyle !== 'photoBadge';
-}
-
-export function getPlaceMarkerDiameterPt(mapPlace: MapPlace): number {
-  const { place, isHighlighted, stopStyle } = mapPlace;
-  if (isNumberDisc(mapPlace) && stopStyle === 'smallDisc' && !isHighlighted) {
-    return SMALL_DISC_DIAMETER_PT;
-  }
-  if (isNumberDisc(mapPlace)) {
-    return isHighlighted ? 41 : 31;
-  }
-  if (place.photoUrl) {
-    return isHighlighted ? 62 : 44;
-  }
-  return isHighlighted ? 48 : 36;
-}
-
-export function getPlaceMarkerSizePt(mapPlace: MapPlace): number {
-  return Math.max(
-    MIN_TOUCH_SIZE,
-    getPlaceMarkerDiameterPt(mapPlace) + 2 * MARGIN_PT,
-  );
-}
 
 export function PlaceMarker(mapPlace: MapPlace): ReactElement {
   const { place, isHighlighted, isPlayed, isSaved, stopNumber, stopStyle } =
     mapPlace;
   const hasThumbnail = !isNumberDisc(mapPlace);
+  const hasBadges = !isSmallDisc(mapPlace);
+  const isMuted = isPlayed && !hasBadges;
+  const discColor = isMuted ? 'secondary' : 'text';
   const numberVariant = stopStyle === 'smallDisc' ? 'tab' : 'label';
   const diameterPt = getPlaceMarkerDiameterPt(mapPlace);
-  // A category tile has almost the colour of a park.
-  const ringColor = hasThumbnail && !place.photoUrl ? 'onSecondary' : 'surface';
+  // A category tile and a muted disc have almost the colour of a park.
+  const ringColor =
+    isMuted || (hasThumbnail && !place.photoUrl) ? 'onSecondary' : 'surface';
   const ringWidthPt = diameterPt > 40 ? 3 : 2;
   return (
     <MarkerFrame sizePt={getPlaceMarkerSizePt(mapPlace)}>
       <MarkerDisc
         diameterPt={diameterPt}
-        color={hasThumbnail ? 'surface' : 'text'}
+        color={hasThumbnail ? 'surface' : discColor}
         ringColor={isHighlighted ? 'accent' : ringColor}
         ringWidthPt={ringWidthPt}
       >
@@ -63,7 +45,7 @@ export function PlaceMarker(mapPlace: MapPlace): ReactElement {
         ) : (
           <Typography
             variant={isHighlighted ? 'button' : numberVariant}
-            color="surface"
+            color={isMuted ? 'onSecondary' : 'surface'}
             maxScale={1}
           >
             {stopNumber}
@@ -79,8 +61,10 @@ export function PlaceMarker(mapPlace: MapPlace): ReactElement {
           </MarkerDisc>
         </View>
       )}
-      {isSaved && <Badge icon="bookmark" edge={isPlayed ? 'top' : 'bottom'} />}
-      {isPlayed && <Badge icon="check-bold" edge="bottom" />}
+      {hasBadges && isSaved && (
+        <Badge icon="bookmark" edge={isPlayed ? 'top' : 'bottom'} />
+      )}
+      {hasBadges && isPlayed && <Badge icon="check-bold" edge="bottom" />}
     </MarkerFrame>
   );
 }

@@ -49,14 +49,14 @@ export function ShapeLayer({
             lineWidthPt={lineWidthPt}
           />
         )}
-        {lines.map(({ id, path, color, isDotted }) => (
+        {lines.map(({ id, path, color, isDotted, widthPt = lineWidthPt }) => (
           <Polyline
             key={id}
             points={formatPoints(path, viewport)}
             fill="none"
             stroke={color}
-            strokeWidth={lineWidthPt}
-            strokeDasharray={isDotted ? [0.1, 2 * lineWidthPt] : undefined}
+            strokeWidth={widthPt}
+            strokeDasharray={isDotted ? [0.1, 2 * widthPt] : undefined}
           />
         ))}
       </G>

@@ -8,11 +8,12 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { getUncoveredFrame } from './getUncoveredFrame';
 import { ATTRIBUTION_HEIGHT, MapAttribution } from './MapAttribution';
 import type { MapContent } from './mapContent';
 import { MapSurface } from './MapSurface';
 import { MarkerLayer } from './MarkerLayer';
-import { getPlaceMarkerDiameterPt } from './PlaceMarker';
+import { getPlaceMarkerDiameterPt } from './placeMarkerSize';
 import { ShapeLayer } from './ShapeLayer';
 import { TileLayer } from './TileLayer';
 import { isInsideInsets, useFittedViewport } from './useFittedViewport';
@@ -143,7 +144,8 @@ function FittedLayers({
   );
   const { markers, lines } = useMapOverlays(
     { ...content, places: uncoveredPlaces },
-    viewport.zoom,
+    viewport,
+    getUncoveredFrame(size, topInset, attributionHeight + bottomInset),
   );
   return (
     <>

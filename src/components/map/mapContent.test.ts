@@ -1,5 +1,5 @@
 import { buildPlace } from '../../../tests/support/builders';
-import { arrangePlaces } from './mapContent';
+import { areStopsCrowded, arrangePlaces } from './mapContent';
 
 /** 33 m apart, which is 22 pt at zoom 16. */
 const cathedral = { place: buildPlace({ id: 'way/1', importance: 0.9 }) };
@@ -29,4 +29,17 @@ test('draws the highlighted place above a stop, and collapses neither', () => {
     stop,
     highlighted,
   ]);
+});
+
+test('collapses a place under a displaced stop', () => {
+  expect(arrangePlaces([statue], 16, [cathedral.place]).collapsed).toEqual([
+    statue,
+  ]);
+});
+
+test.each([
+  [16, true],
+  [18, false],
+])('two neighbouring stops are crowded at zoom %d: %s', (zoom, expected) => {
+  expect(areStopsCrowded([statue.place, cathedral.place], zoom)).toBe(expected);
 });

@@ -15,12 +15,35 @@ export interface MapPlace {
 /** What `StaticMap` and `InteractiveMap` show above the tiles. */
 export interface MapContent {
   places?: readonly MapPlace[];
+  /** The line through the stops, if any, comes first. */
   lines?: readonly { path: Position[]; isDotted?: boolean }[];
   userPosition?: Position;
 }
 
 /** Markers that are closer than this hide a noticeable part of each other. */
 const MIN_MARKER_DISTANCE_PT = 40;
+/** With more stops displaced, their photos no longer show the route's shape. */
+const MAX_OVERLAPPING_STOP_SHARE = 0.25;
+
+function areOverlapping(
+  first: Position,
+  second: Position,
+  zoom: number,
+): boolean {
+  const { x, y } = getOffsetPt(first, second, zoom);
+  return Math.hypot(x, y) < MIN_MARKER_DISTANCE_PT;
+}
+
+/** Whether too many of `stops` lack the room for a photo at `zoom`. */
+export function areStopsCrowded(
+  stops: readonly Position[],
+  zoom: number,
+): boolean {
+  const overlappingStops = stops.filter((stop) =>
+    stops.some((other) => other !== stop && areOverlapping(stop, other, zoom)),
+  );
+  return overlappingStops.length > stops.length * MAX_OVERLAPPING_STOP_SHARE;
+}
 
 function isCollapsible({ isHighlighted, stopNumber }: MapPlace): boolean {
   return !isHighlighted && stopNumber === undefined;
@@ -40,10 +63,12 @@ export function getPriority(mapPlace: MapPlace): number {
 /**
  * Splits `places` into those with a full marker, in drawing order, and those
  * that collapse to a dot because a more important marker is too close.
+ * `displacedPositions` are those of stops that are drawn beside their place.
  */
 export function arrangePlaces(
   places: readonly MapPlace[],
   zoom: number,
+  displacedPositions: readonly Position[] = [],
 ): { expanded: MapPlace[]; collapsed: MapPlace[] } {
   const expanded: MapPlace[] = [];
   const collapsed: MapPlace[] = [];
@@ -51,10 +76,10 @@ export function arrangePlaces(
     (left, right) => getPriority(right) - getPriority(left),
   );
   for (const mapPlace of rankedPlaces) {
-    const isCovered = expanded.some(({ place }) => {
-      const { x, y } = getOffsetPt(place, mapPlace.place, zoom);
-      return Math.hypot(x, y) < MIN_MARKER_DISTANCE_PT;
-    });
+    const isCovered = [
+      ...expanded.map(({ place }) => place),
+      ...displacedPositions,
+    ].some((position) => areOverlapping(position, mapPlace.place, zoom));
     const group = isCovered && isCollapsible(mapPlace) ? collapsed : expanded;
     group.unshift(mapPlace);
   }

@@ -1,6 +1,7 @@
 import { addOffset } from '@hereabouts/contracts';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { buildPlace } from '../../../tests/support/builders';
 import { createWrapper } from '../../../tests/support/createWrapper';
 import {
@@ -9,6 +10,7 @@ import {
 } from '../../../tests/support/stores';
 import { InteractiveMap } from './InteractiveMap';
 import { PannableTileMap } from './PannableTileMap';
+import { getPlaceMarkerDiameterPt } from './placeMarkerSize';
 import { StaticMap } from './StaticMap';
 
 const place = buildPlace();
@@ -78,6 +80,22 @@ describe('StaticMap', () => {
     expect(screen.queryAllByLabelText(place.name)).toHaveLength(expectedCount);
   });
 
+  test('draws two stops at one position side by side', async () => {
+    const places = [1, 2].map((stopNumber) => ({
+      place: buildPlace({ id: `way/${stopNumber}` }),
+      stopNumber,
+    }));
+
+    await renderMap(<StaticMap places={places} />);
+
+    const [first, second] = screen
+      .getAllByLabelText(/^Stop/)
+      .map(({ props }) => StyleSheet.flatten(props.style));
+    expect(
+      Math.hypot(first.left - second.left, first.top - second.top),
+    ).toBeGreaterThan(getPlaceMarkerDiameterPt(places[0]));
+  });
+
   test('requests a failed tile again after a delay', async () => {
     const { clock } = await renderMap(buildWalkMap(0));
     fireEvent(screen.getAllByTestId('map-tile')[0], 'error');
@@ -120,6 +138,20 @@ describe('InteractiveMap', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Old Mill' }));
 
     expect(onPlacePress).toHaveBeenCalledWith(place);
+  });
+
+  test('connects a stop that the user’s dot displaces to its position', async () => {
+    await renderMap(
+      <InteractiveMap
+        camera={camera}
+        places={[{ place, stopNumber: 1 }]}
+        userPosition={place}
+      />,
+    );
+
+    const { lines, markers } = screen.UNSAFE_getByType(PannableTileMap).props;
+    const { position } = markers.find(({ id }) => id === place.id);
+    expect(lines).toMatchObject([{ path: [place, position] }]);
   });
 
   test('describes the number and badges of a marker to screen readers', async () => {

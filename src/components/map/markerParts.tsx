@@ -1,3 +1,4 @@
+import { ANCHOR_DOT_RADIUS_PT } from '@hereabouts/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
@@ -65,6 +66,23 @@ export function CollapsedMarker(): ReactElement {
   );
 }
 
+export const ANCHOR_DOT_SIZE_PT = 2 * ANCHOR_DOT_RADIUS_PT;
+
+/** The true position of a displaced stop. */
+export function AnchorDot(): ReactElement {
+  const { surface, text } = usePalette();
+  return (
+    <View
+      style={[
+        styles.anchorDot,
+        { backgroundColor: text, borderColor: surface },
+      ]}
+    />
+  );
+}
+
+export const USER_DOT_DIAMETER_PT = 20;
+
 export function UserMarker(): ReactElement {
   const backgroundColor = usePalette().userPosition;
   return (
@@ -73,7 +91,7 @@ export function UserMarker(): ReactElement {
         style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor }]}
       />
       <MarkerDisc
-        diameterPt={20}
+        diameterPt={USER_DOT_DIAMETER_PT}
         color="userPosition"
         ringColor="markerBorder"
         ringWidthPt={3}
@@ -84,5 +102,11 @@ export function UserMarker(): ReactElement {
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
+  anchorDot: {
+    width: ANCHOR_DOT_SIZE_PT,
+    height: ANCHOR_DOT_SIZE_PT,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+  },
   halo: { borderRadius: RADII.pill, opacity: 0.2 },
 });

@@ -1,11 +1,24 @@
-import type { Place } from '@hereabouts/contracts';
+import {
+  LEADER_WIDTH_PT,
+  type Frame,
+  type MapCamera,
+  type Place,
+} from '@hereabouts/contracts';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import type { MapMarker, MapViewProps } from '../../services/mapView';
+import type { MapLine, MapMarker, MapViewProps } from '../../services/mapView';
 import { usePalette } from '../../theme/usePalette';
 import { arrangePlaces, type MapContent, type MapPlace } from './mapContent';
-import { CollapsedMarker, DOT_MARKER_SIZE_PT, UserMarker } from './markerParts';
-import { getPlaceMarkerSizePt, PlaceMarker } from './PlaceMarker';
+import {
+  ANCHOR_DOT_SIZE_PT,
+  AnchorDot,
+  CollapsedMarker,
+  DOT_MARKER_SIZE_PT,
+  UserMarker,
+} from './markerParts';
+import { PlaceMarker } from './PlaceMarker';
+import { getPlaceMarkerSizePt } from './placeMarkerSize';
+import { useDisplacedStops } from './useDisplacedStops';
 
 function formatMarkerLabel(
   t: TFunction,
@@ -21,30 +34,57 @@ function formatMarkerLabel(
     .join(', ');
 }
 
-/** Converts `content` into the markers and lines of a map at `zoom`. */
+function createAnchorDot({ id, path: [position] }: MapLine): MapMarker {
+  return { id, position, element: <AnchorDot />, sizePt: ANCHOR_DOT_SIZE_PT };
+}
+
+/**
+ * Converts `content` into markers and lines. Displaced stops stay inside
+ * `uncoveredFrame`, which is relative to the camera's centre.
+ */
 export function useMapOverlays(
-  { places = [], lines = [], userPosition }: MapContent,
-  zoom: number,
+  content: MapContent,
+  camera: MapCamera,
+  uncoveredFrame?: Frame,
   onPlacePress?: (place: Place) => void,
 ): Pick<MapViewProps, 'markers' | 'lines'> {
   const { t } = useTranslation();
-  const color = usePalette().routeLine;
+  const palette = usePalette();
+  const { places = [], lines = [], userPosition } = content;
+  const displacedPositions = useDisplacedStops(content, camera, uncoveredFrame);
+  const leaders = places.flatMap(({ place }): MapLine[] => {
+    const position = displacedPositions.get(place.id);
+    return position
+      ? [
+          {
+            id: `leader/${place.id}`,
+            path: [place, position],
+            color: palette.text,
+            isDotted: false,
+            widthPt: LEADER_WIDTH_PT,
+          },
+        ]
+      : [];
+  });
   const createMarker = (mapPlace: MapPlace): MapMarker => ({
     id: mapPlace.place.id,
-    position: mapPlace.place,
+    position: displacedPositions.get(mapPlace.place.id) ?? mapPlace.place,
     label: formatMarkerLabel(t, mapPlace),
     element: <PlaceMarker {...mapPlace} />,
     sizePt: getPlaceMarkerSizePt(mapPlace),
     onPress: onPlacePress && (() => onPlacePress(mapPlace.place)),
   });
 
-  const { expanded, collapsed } = arrangePlaces(places, zoom);
-  const markers = [
+  const { expanded, collapsed } = arrangePlaces(places, camera.zoom, [
+    ...displacedPositions.values(),
+  ]);
+  const markers: MapMarker[] = [
     ...collapsed.map((mapPlace) => ({
       ...createMarker(mapPlace),
       element: <CollapsedMarker />,
       sizePt: DOT_MARKER_SIZE_PT,
     })),
+    ...leaders.map(createAnchorDot),
     ...expanded.map(createMarker),
   ];
   if (userPosition) {
@@ -56,15 +96,13 @@ export function useMapOverlays(
       sizePt: DOT_MARKER_SIZE_PT,
     });
   }
-  return {
-    markers,
-    lines: lines
-      .map(({ path, isDotted = false }, index) => ({
-        id: String(index),
-        path,
-        color,
-        isDotted,
-      }))
-      .filter(({ path }) => path.length > 1),
-  };
+  const routeLines = lines
+    .map(({ path, isDotted = false }, index) => ({
+      id: String(index),
+      path,
+      color: palette.routeLine,
+      isDotted,
+    }))
+    .filter(({ path }) => path.length > 1);
+  return { markers, lines: [...routeLines, ...leaders] };
 }

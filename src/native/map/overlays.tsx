@@ -59,12 +59,17 @@ function getDotPattern(): number[] {
     : [1, 2 * LINE_WIDTH_PT];
 }
 
-export function LineOverlay({ path, color, isDotted }: MapLine): ReactElement {
+export function LineOverlay({
+  path,
+  color,
+  isDotted,
+  widthPt = LINE_WIDTH_PT,
+}: MapLine): ReactElement {
   return (
     <Polyline
       coordinates={path.map(convertToLatLng)}
       strokeColor={color}
-      strokeWidth={LINE_WIDTH_PT}
+      strokeWidth={widthPt}
       lineCap="round"
       lineJoin="round"
       lineDashPattern={isDotted ? getDotPattern() : undefined}
@@ -100,7 +105,8 @@ export function MarkerOverlay({
       zIndex={zIndex}
     >
       <View
-        accessible
+        accessible={label !== undefined}
+        aria-hidden={label === undefined}
         role={onPress ? 'button' : 'img'}
         aria-label={label}
         collapsable={false}

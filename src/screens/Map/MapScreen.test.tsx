@@ -1,4 +1,6 @@
+import { moveCamera } from '@hereabouts/contracts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { FakeMapView } from '../../../tests/support/fakeViews';
 import { createTownServices } from '../../../tests/support/guide';
 import { buildPlaceAt, getPosition } from '../../../tests/support/positions';
@@ -30,6 +32,35 @@ test('marks played and saved places', async () => {
 
   expect(screen.getByLabelText('Mill, played')).toBeOnTheScreen();
   expect(screen.getByLabelText('Tower, saved')).toBeOnTheScreen();
+});
+
+describe.each([
+  ['top', -1],
+  ['bottom', 1],
+])('a marker under the controls at the %s', (_edge, direction) => {
+  const { center } = moveCamera(
+    { center: getPosition(0), zoom: 16 },
+    { x: 0, y: direction * (Dimensions.get('window').height / 2 - 30) },
+  );
+
+  async function openMapWithCoveredPlace() {
+    const app = await openMap();
+    await act(() => app.savedPlaces.savePlace({ ...tower, ...center }));
+  }
+
+  test('is absent when the map opens', async () => {
+    await openMapWithCoveredPlace();
+
+    expect(screen.queryByLabelText('Tower, saved')).toBeNull();
+  });
+
+  test('appears after a pan', async () => {
+    await openMapWithCoveredPlace();
+
+    panMap(100);
+
+    expect(screen.getByLabelText('Tower, saved')).toBeOnTheScreen();
+  });
 });
 
 test('a marker opens its place', async () => {

@@ -1,21 +1,43 @@
-import { decodePath } from '@hereabouts/contracts';
+import type { Insets } from '@hereabouts/contracts';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PillButton } from '../../components/controls/Chip';
-import { FloatingHeader } from '../../components/layout/FloatingHeader';
+import {
+  FLOATING_HEADER_HEIGHT,
+  FloatingHeader,
+} from '../../components/layout/FloatingHeader';
+import { getUncoveredFrame } from '../../components/map/getUncoveredFrame';
 import { InteractiveMap } from '../../components/map/InteractiveMap';
+import { ATTRIBUTION_HEIGHT } from '../../components/map/MapAttribution';
+import { MAX_MARKER_RADIUS_PT } from '../../components/map/placeMarkerSize';
 import { useLocalStore } from '../../hooks/useLocalStore';
 import { useLocationAction } from '../../hooks/useLocationAction';
 import { useStores } from '../../hooks/useStores';
 import { type ScreenProps } from '../../navigation/types';
 import { AreaSearchStore } from '../../stores/planning/AreaSearchStore';
 import { MapCameraStore } from '../../stores/planning/MapCameraStore';
+import { SPACING } from '../../theme/tokens';
 import { AreaSearchButton } from './components/AreaSearchButton';
 import { MapCards } from './components/MapCards';
 import { MapWithoutPosition } from './components/MapWithoutPosition';
-import { getMapContent, type MapFocus } from './getMapContent';
+import {
+  getMapContent,
+  listFocusPositions,
+  type MapFocus,
+} from './getMapContent';
+
+function getFitInsets(topInset: number, bottomInset: number): Insets {
+  const paddingPt = MAX_MARKER_RADIUS_PT + SPACING.xs;
+  return {
+    top: topInset + paddingPt,
+    right: paddingPt,
+    bottom: bottomInset + paddingPt,
+    left: paddingPt,
+  };
+}
 
 export const MapScreen = observer(function MapScreen({
   navigation,
@@ -29,18 +51,24 @@ export const MapScreen = observer(function MapScreen({
     place: params?.placeId ? stores.places.getPlace(params.placeId) : undefined,
     route: params?.routeId ? stores.routes.getRoute(params.routeId) : undefined,
   };
+  const [searchButtonHeight, setSearchButtonHeight] = useState(0);
+  const [cardsHeight, setCardsHeight] = useState(0);
+  const topInset =
+    useSafeAreaInsets().top + FLOATING_HEADER_HEIGHT + searchButtonHeight;
+  const bottomInset = cardsHeight + ATTRIBUTION_HEIGHT;
   const camera = useLocalStore(
     () =>
       new MapCameraStore(
         stores,
         { width, height },
-        focus.place
-          ? [focus.place]
-          : decodePath(focus.route?.pathPolyline ?? ''),
+        listFocusPositions(stores, focus),
+        getFitInsets(topInset, bottomInset),
       ),
   );
+  useEffect(() => {
+    camera.fitCamera(getFitInsets(topInset, bottomInset));
+  }, [camera, topInset, bottomInset]);
   const [areaSearch] = useState(() => new AreaSearchStore(stores));
-  const [cardsHeight, setCardsHeight] = useState(0);
   const { requestedCamera, viewport } = camera;
 
   function showUserPosition(): void {
@@ -55,6 +83,10 @@ export const MapScreen = observer(function MapScreen({
   if (!requestedCamera || !viewport) {
     return <MapWithoutPosition />;
   }
+  // Once the user moves the map, markers slide under its controls.
+  const uncoveredFrame = camera.isMovedByUser
+    ? undefined
+    : getUncoveredFrame(viewport, topInset, bottomInset);
   return (
     <View style={styles.screen}>
       <FloatingHeader
@@ -78,11 +110,19 @@ export const MapScreen = observer(function MapScreen({
         center={viewport.center}
         initialCenter={focus.place}
         onShowArea={(center) => camera.showArea(center)}
+        onHeightChange={setSearchButtonHeight}
       />
       <InteractiveMap
-        {...getMapContent(stores, focus, areaSearch.places, viewport)}
+        {...getMapContent(
+          stores,
+          focus,
+          areaSearch.places,
+          viewport,
+          uncoveredFrame,
+        )}
         camera={requestedCamera}
         bottomInset={cardsHeight}
+        uncoveredFrame={uncoveredFrame}
         onCameraChange={(restingCamera) =>
           camera.setRestingCamera(restingCamera)
         }

@@ -5,6 +5,10 @@ import { type PlaceStore } from '../../stores/content/PlaceStore';
 /** With more stops, full-size markers hide the line between them. */
 const MAX_FULL_SIZE_STOP_COUNT = 7;
 
+export function isLongRoute(stopPlaceIds: readonly string[]): boolean {
+  return stopPlaceIds.length > MAX_FULL_SIZE_STOP_COUNT;
+}
+
 interface RouteMapOptions {
   stopPlaceIds: readonly string[];
   geometry: RouteGeometry;
@@ -20,10 +24,7 @@ export function getRouteMapContent(
     places: places.getPlaces(stopPlaceIds).map((place) => ({
       place,
       stopNumber: stopPlaceIds.indexOf(place.id) + 1,
-      stopStyle:
-        stopPlaceIds.length > MAX_FULL_SIZE_STOP_COUNT
-          ? 'smallDisc'
-          : undefined,
+      stopStyle: isLongRoute(stopPlaceIds) ? 'smallDisc' : undefined,
       isPlayed: reachedStopIds?.includes(place.id),
     })),
     lines: [

@@ -1,4 +1,8 @@
-import { getDistanceM } from '@hereabouts/contracts';
+import {
+  createInsets,
+  getDistanceM,
+  projectToViewport,
+} from '@hereabouts/contracts';
 import { launchGuide } from '../../../tests/support/guide';
 import { buildPlaceAt, getPosition } from '../../../tests/support/positions';
 import { AREA_ZOOM, MapCameraStore } from './MapCameraStore';
@@ -8,6 +12,7 @@ function startCamera(app, focusPositions = []) {
     app,
     { width: 390, height: 844 },
     focusPositions,
+    createInsets(40),
   );
   camera.start();
   return camera;
@@ -62,4 +67,39 @@ test('stays on a focused place when a position arrives', async () => {
   await app.standAt(0);
 
   expect(camera.requestedCamera).toBe(requestedCamera);
+});
+
+describe('when the controls cover more of the map', () => {
+  const insets = { ...createInsets(40), bottom: 500 };
+
+  test('fits the focus again', async () => {
+    const camera = startCamera(await launchGuide(), [getPosition(0)]);
+
+    camera.fitCamera(insets);
+
+    expect(projectToViewport(getPosition(0), camera.viewport).y).toBeLessThan(
+      844 - insets.bottom,
+    );
+  });
+
+  test.each([
+    ['pan', { center: getPosition(500), zoom: AREA_ZOOM }],
+    ['pinch', { center: getPosition(0), zoom: AREA_ZOOM + 1 }],
+  ])('stays where a %s has left it', async (_gesture, restingCamera) => {
+    const camera = startCamera(await launchGuide(), [getPosition(0)]);
+    camera.setRestingCamera(restingCamera);
+
+    camera.fitCamera(insets);
+
+    expect(camera.restingCamera).toBe(restingCamera);
+  });
+
+  test('stays on an area that was shown after the focus', async () => {
+    const camera = startCamera(await launchGuide(), [getPosition(0)]);
+    camera.showArea(getPosition(500));
+
+    camera.fitCamera(insets);
+
+    expect(camera.viewport.center).toEqual(getPosition(500));
+  });
 });

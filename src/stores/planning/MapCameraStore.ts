@@ -1,6 +1,7 @@
 import {
   fitViewport,
   getOffsetPt,
+  type Insets,
   type MapCamera,
   type Position,
   type Size,
@@ -16,8 +17,8 @@ export const AREA_ZOOM = 16;
 const FOLLOW_STEP_PT = 60;
 /** A shorter movement is a side effect of a tap or a pinch. */
 const MIN_PAN_DISTANCE_PT = 30;
-/** Keeps fitted content clear of the floating buttons and the cards. */
-const FIT_INSETS = { top: 140, right: 48, bottom: 200, left: 48 };
+/** A native map rests at a slightly different zoom than it was sent to. */
+const MIN_ZOOM_CHANGE = 0.25;
 
 function getDistancePt(
   { center, zoom }: MapCamera,
@@ -34,6 +35,8 @@ export class MapCameraStore {
   /** Where the map is, or will be after the requested movement. */
   restingCamera: MapCamera | undefined = undefined;
   private isFollowing: boolean;
+  /** What `requestedCamera` is fitted to. Empty when it is centred on a position. */
+  private fittedPositions: readonly Position[] = [];
   private unsubscribe?: Unsubscribe;
 
   /** Without `focusPositions`, it shows the user, or else the saved places. */
@@ -41,26 +44,41 @@ export class MapCameraStore {
     private readonly context: GuideContext,
     private readonly size: Size,
     focusPositions: readonly Position[],
+    insets: Insets,
   ) {
     this.isFollowing = focusPositions.length === 0;
-    makeAutoObservable<this, 'context' | 'size'>(this, {
+    makeAutoObservable<this, 'context' | 'fittedPositions' | 'size'>(this, {
       context: false,
+      fittedPositions: false,
       requestedCamera: observableRef,
       restingCamera: observableRef,
       size: false,
     });
     if (!this.isFollowing) {
-      this.fitPositions(focusPositions);
+      this.fittedPositions = focusPositions;
     } else if (context.location.position) {
       this.centerOnUser();
     } else {
       const { places, savedPlaces } = context;
-      this.fitPositions(places.getPlaces(savedPlaces.placeIds));
+      this.fittedPositions = places.getPlaces(savedPlaces.placeIds);
     }
+    this.fitCamera(insets);
   }
 
   get viewport(): Viewport | undefined {
     return this.restingCamera && { ...this.restingCamera, ...this.size };
+  }
+
+  /** Whether the user has panned or zoomed away from `requestedCamera`. */
+  get isMovedByUser(): boolean {
+    const { requestedCamera, restingCamera } = this;
+    return (
+      requestedCamera !== undefined &&
+      restingCamera !== undefined &&
+      (getDistancePt(restingCamera, requestedCamera.center) >=
+        MIN_PAN_DISTANCE_PT ||
+        Math.abs(restingCamera.zoom - requestedCamera.zoom) >= MIN_ZOOM_CHANGE)
+    );
   }
 
   start(): void {
@@ -87,7 +105,21 @@ export class MapCameraStore {
   showArea({ lat, lon }: Position): void {
     const zoom = Math.max(AREA_ZOOM, this.restingCamera?.zoom ?? AREA_ZOOM);
     this.isFollowing = false;
+    this.fittedPositions = [];
     this.requestCamera({ center: { lat, lon }, zoom });
+  }
+
+  /** Fits the initial content inside `insets`, unless the camera has left it. */
+  fitCamera(insets: Insets): void {
+    if (this.fittedPositions.length > 0 && !this.isMovedByUser) {
+      const { center, zoom } = fitViewport(
+        this.fittedPositions,
+        this.size,
+        insets,
+        AREA_ZOOM,
+      );
+      this.requestCamera({ center, zoom });
+    }
   }
 
   setRestingCamera(camera: MapCamera): void {
@@ -104,18 +136,6 @@ export class MapCameraStore {
       (!camera || getDistancePt(camera, position) > FOLLOW_STEP_PT)
     ) {
       this.centerOnUser();
-    }
-  }
-
-  private fitPositions(positions: readonly Position[]): void {
-    if (positions.length > 0) {
-      const { center, zoom } = fitViewport(
-        positions,
-        this.size,
-        FIT_INSETS,
-        AREA_ZOOM,
-      );
-      this.requestCamera({ center, zoom });
     }
   }
 

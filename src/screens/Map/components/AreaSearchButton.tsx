@@ -17,6 +17,8 @@ interface AreaSearchButtonProps {
   /** Searched on mount, without a tap. */
   initialCenter?: Position;
   onShowArea(center: Position): void;
+  /** Not called when the button disappears. */
+  onHeightChange(height: number): void;
 }
 
 /** "Search this area". Absent while the map has the places around `center`. */
@@ -25,6 +27,7 @@ export const AreaSearchButton = observer(function AreaSearchButton({
   center,
   initialCenter,
   onShowArea,
+  onHeightChange,
 }: AreaSearchButtonProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -67,7 +70,10 @@ export const AreaSearchButton = observer(function AreaSearchButton({
     return null;
   }
   return (
-    <View style={[styles.row, { top: insets.top + FLOATING_HEADER_HEIGHT }]}>
+    <View
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      style={[styles.row, { top: insets.top + FLOATING_HEADER_HEIGHT }]}
+    >
       <Chip
         tone="inverse"
         icon={isBusy ? 'timer-sand' : 'magnify'}

@@ -10,10 +10,11 @@ import { HeroMap } from '../../../components/map/HeroMap';
 import { Typography } from '../../../components/Typography';
 import { useRouteTexts } from '../../../hooks/useRouteTexts';
 import { useStores } from '../../../hooks/useStores';
-import { getRouteMapContent } from '../getRouteMapContent';
+import { getRouteMapContent, isLongRoute } from '../getRouteMapContent';
 import { StopList } from './StopList';
 
 const MAP_HEIGHT_SHARE = 0.4;
+const LONG_ROUTE_MAP_HEIGHT_SHARE = 0.52;
 
 interface RouteOverviewProps {
   name: string;
@@ -46,9 +47,12 @@ export const RouteOverview = observer(function RouteOverview({
   const { height } = useWindowDimensions();
   const { places } = useStores();
   const routeProps = { stopPlaceIds, geometry, reachedStopIds };
+  const mapHeightShare = isLongRoute(stopPlaceIds)
+    ? LONG_ROUTE_MAP_HEIGHT_SHARE
+    : MAP_HEIGHT_SHARE;
   return (
     <HeroScreen
-      heroHeight={Math.round(height * MAP_HEIGHT_SHARE)}
+      heroHeight={Math.round(height * mapHeightShare)}
       hero={<HeroMap {...getRouteMapContent(places, routeProps)} />}
       leftAction={
         <PillButton
