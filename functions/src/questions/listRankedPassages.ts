@@ -48,18 +48,20 @@ function isEligible(
 /** `In 1885, two arches were rebuilt` does not say how many there are. */
 function isOutdated(
   passage: Passage,
-  { words, answerType, intent, isYesNo }: ParsedQuestion,
+  { words, answerType, intent, isYesNo, keywords }: ParsedQuestion,
   { matcher, sources }: KnowledgeBase,
 ): boolean {
   const { existencePhrases, presentAdverbs, presentVerbs, pastVerbs } =
     matcher.vocabulary;
+  // The past does answer `Is it a prison?` and `Is the organ by Emil Hart?`.
+  const asksForPresence =
+    isYesNo && keywords.length === 1 && passage.subject !== 'place';
   const asksForPresentState =
     matcher.hasPhrase(words, presentAdverbs) ||
     (intent !== 'date' &&
       (['quantity', 'location'].includes(answerType) ||
         matcher.hasPhrase(words, existencePhrases) ||
-        // The place's own past does answer `Is it a prison?`.
-        (isYesNo && passage.subject !== 'place')) &&
+        asksForPresence) &&
       matcher.hasPhrase(words, presentVerbs) &&
       !matcher.hasPhrase(words, pastVerbs));
   const isPastEvent =

@@ -1,3 +1,4 @@
+import { LEXICONS } from '../narration/languages/lexicons';
 import type { PlaceSources } from '../places/placeSources';
 import { findAnswerType } from './findAnswerType';
 import { MATCHERS } from './languages/matchers';
@@ -43,16 +44,34 @@ function removeSubordinator(words: string[], sources: PlaceSources): string[] {
   return isCompleteQuestion ? words.toSpliced(subclauseIndex, 1) : words;
 }
 
+/** Only a statement has a tag, and `on the right` does not end with one. */
+function removeQuestionTag(
+  words: string[],
+  { language }: PlaceSources,
+): string[] {
+  const matcher = MATCHERS[language];
+  const statement = matcher.replacePhrases(
+    words,
+    matcher.vocabulary.questionTags,
+    '',
+  );
+  const isStatement =
+    findAnswerType(statement, matcher) === undefined &&
+    !LEXICONS[language].determiners.includes(statement.at(-1) ?? '');
+  return isStatement ? statement : words;
+}
+
 /** The words of the question `text`, with its spoken forms made plain. */
 export function listQuestionWords(
   text: string,
   sources: PlaceSources,
 ): string[] {
   const matcher = MATCHERS[sources.language];
-  const { idioms, questionTags } = matcher.vocabulary;
-  let words = matcher.replacePhrases(matcher.listWords(text), questionTags, '');
-  for (const [plainText, wordList] of Object.entries(idioms)) {
+  let words = matcher.listWords(text);
+  for (const [plainText, wordList] of Object.entries(
+    matcher.vocabulary.idioms,
+  )) {
     words = matcher.replacePhrases(words, wordList, plainText);
   }
-  return removeSubordinator(words, sources);
+  return removeSubordinator(removeQuestionTag(words, sources), sources);
 }

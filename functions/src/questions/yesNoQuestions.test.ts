@@ -157,3 +157,30 @@ test.each<[Language, question: string, answerType: string]>([
 
   expect(parseQuestion(question, sources).answerType).toBe(answerType);
 });
+
+test('confirms the maker of a part with its past', () => {
+  const text = 'The organ was built in 1902 by Emil Hart.';
+
+  expect(getLead('en', 'Is the organ by Emil Hart?', text)).toBe(text);
+});
+
+test.each(['the', 'my'])(
+  'does not take "on %s right" for a question tag',
+  (word) => {
+    const text = 'The tomb on the right holds Lord Wend.';
+
+    expect(
+      getLead(
+        'en',
+        `Tell me about the tomb on ${word} right`,
+        `The tomb on the left holds Lady Grey. ${text}`,
+      ),
+    ).toBe(text);
+  },
+);
+
+test('does not take the end of "Qu’est-ce que c’est, ça ?" for a question tag', () => {
+  expect(
+    getLead('fr', 'Qu’est-ce que c’est, ça ?', 'Le clocher est haut.'),
+  ).toContain('église');
+});

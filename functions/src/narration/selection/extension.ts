@@ -113,7 +113,7 @@ export function isWorthAdding(
 }
 
 /** One good sentence, which needs no role if a major sight has words to spare. */
-export function isRemark(
+export function isStandaloneExcerpt(
   { candidates }: Extension,
   selection: readonly Candidate[],
 ): boolean {

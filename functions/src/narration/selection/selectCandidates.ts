@@ -7,7 +7,7 @@ import {
 } from './candidate';
 import {
   createExtension,
-  isRemark,
+  isStandaloneExcerpt,
   isWorthAdding,
   type Extension,
 } from './extension';
@@ -103,7 +103,7 @@ function findBestExtension(
       isWorthAdding(extension, selection, maxWordCount - wordCount),
     ) ??
     extensions.find(
-      (extension) => isMajorSight && isRemark(extension, selection),
+      (extension) => isMajorSight && isStandaloneExcerpt(extension, selection),
     )
   );
 }

@@ -68,3 +68,14 @@ test.each([', but', '; however,', ', which is large, although'])(
     expect(shortenSentence(text, 'en')).toBeUndefined();
   },
 );
+
+test('cuts a clause about a person despite its contrast', () => {
+  const statement = 'The mill is the former home of Anna Brandt';
+
+  expect(
+    shortenSentence(
+      `${statement}, who was poor but ${LONG_PHRASE} kind.`,
+      'en',
+    ),
+  ).toBe(`${statement}.`);
+});

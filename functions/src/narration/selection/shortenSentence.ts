@@ -15,6 +15,8 @@ const MIN_REMAINING_WORD_COUNT = 8;
 const CLAUSE_SEPARATOR = / ?[;,] | [–—] /g;
 /** In `from the mill, with its wheel, to the weir`, the sentence needs its end. */
 const RANGE_END = /, (?:to|til|bis|jusqu\S+|hasta) /;
+/** A contrast inside such a clause is about the person. */
+const PERSON_CLAUSE = /^(?:who|quien|quienes) /;
 const DASHED_ASIDE = / ?—[^—]{1,200}— ?| – [^–]{1,200} – ?/;
 
 /** Removes other names and similar asides between the subject and its verb. */
@@ -72,7 +74,8 @@ function removeTrailingClauses(text: string, lexicon: Lexicon): string {
     // The sentence continues after the second dash of an aside.
     const isInAside = index >= asideStartIndex && index < asideEndIndex;
     // `It is the royal seat` misleads without `but no king lives there`.
-    const isCorrection = lexicon.contrastPhrase.test(suffix);
+    const isCorrection =
+      lexicon.contrastPhrase.test(suffix) && !PERSON_CLAUSE.test(suffix);
     const isSuffixOptional =
       !isInAside &&
       !isCorrection &&

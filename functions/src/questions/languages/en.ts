@@ -41,6 +41,7 @@ export const englishVocabulary: Vocabulary = {
     *n't she$, *n't they$, *n't there$, isnt it$, wasnt *$, didnt *$`,
   idioms: {
     now: THESE_DAYS,
+    'the right': 'my right, your right, our right',
     today: RIGHT_NOW,
     here: "is this where, is that where, this is where, that's where, the place where",
   },
