@@ -10,6 +10,8 @@ const CONVERSIONS = {
     ['the 1860-70s', 'the eighteen sixties to eighteen seventies'],
     ['£12 million', '12 million pounds'],
     ['a 1:50 model', 'a one to 50 model'],
+    ['a 150 m tower', 'a 150 metre tower'],
+    ['a 700 m² hall', 'a 700 square metre hall'],
     ['in March/April', 'in March, April'],
     ['Rue Henri-IV', 'Rue Henri quatre'],
     ['Quai Albert 1er', 'Quai Albert premier'],

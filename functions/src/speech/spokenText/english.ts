@@ -112,6 +112,11 @@ export const englishRules: Rule[] = [
     t: ['one tonne', 'tonnes'],
     '%': ['one per cent', 'per cent'],
   }),
+  // A unit before its noun is singular: `a 150 metre tower`.
+  createRule(
+    /([Aa]n? [\d.,]+ (?:square )?(?:\w*metre|hectare|tonne|mile))s/u,
+    ([, measurement]) => measurement,
+  ),
   // A single letter with a full stop before a surname is an initial.
   createRule(
     `(${CAPITALIZED_WORD}) (${ROMAN_NUMERAL})(?!\\. \\p{Lu}|-)`,
