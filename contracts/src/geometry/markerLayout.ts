@@ -15,7 +15,7 @@ export interface RoundMarker {
   isFixed?: boolean;
 }
 
-interface PlacedMarker extends RoundMarker {
+interface PositionedMarker extends RoundMarker {
   center: Point;
 }
 
@@ -64,8 +64,8 @@ function isInsideFrame(
 }
 
 function coversMarker(
-  { center, radiusPt }: PlacedMarker,
-  other: PlacedMarker,
+  { center, radiusPt }: PositionedMarker,
+  other: PositionedMarker,
 ): boolean {
   return (
     getPointDistancePt(center, other.center) <
@@ -75,7 +75,10 @@ function coversMarker(
   );
 }
 
-function getLeaderPenaltyPt(marker: PlacedMarker, other: PlacedMarker): number {
+function getLeaderPenaltyPt(
+  marker: PositionedMarker,
+  other: PositionedMarker,
+): number {
   const leader: Segment = [marker.anchor, marker.center];
   const otherLeader: Segment = [other.anchor, other.center];
   if (
@@ -90,8 +93,8 @@ function getLeaderPenaltyPt(marker: PlacedMarker, other: PlacedMarker): number {
 }
 
 function getPenaltyPt(
-  marker: PlacedMarker,
-  others: PlacedMarker[],
+  marker: PositionedMarker,
+  others: PositionedMarker[],
   pathSegments: Segment[],
   frame?: Frame,
 ): number {
@@ -123,12 +126,12 @@ function listPointsAround({ x, y }: Point, distancePt: number): Point[] {
 }
 
 /** Leaves `marker` on its anchor when that is free, or when no other point is. */
-function placeMarker(
+function positionMarker(
   marker: RoundMarker,
-  others: PlacedMarker[],
+  others: PositionedMarker[],
   pathSegments: Segment[],
   frame?: Frame,
-): PlacedMarker {
+): PositionedMarker {
   let bestMarker = { ...marker, center: marker.anchor };
   if (
     marker.isFixed ||
@@ -167,22 +170,22 @@ export function layOutMarkers(
 ): Point[] {
   const pathSegments = paths.flatMap(listCoarseSegments);
   // Until its turn, a movable marker occupies only its anchor.
-  const placedMarkers = markers.map((marker) => ({
+  const positionedMarkers = markers.map((marker) => ({
     ...marker,
     center: marker.anchor,
     radiusPt: marker.isFixed ? marker.radiusPt : 0,
   }));
-  // The second pass untangles the leaders that were placed before their neighbours.
+  // The second pass untangles the leaders that were positioned before their neighbours.
   for (const index of [...markers.keys(), ...markers.keys()]) {
-    const others = placedMarkers.filter(
+    const others = positionedMarkers.filter(
       (_, otherIndex) => otherIndex !== index,
     );
-    placedMarkers[index] = placeMarker(
+    positionedMarkers[index] = positionMarker(
       markers[index],
       others,
       pathSegments,
       frame,
     );
   }
-  return placedMarkers.map(({ center }) => center);
+  return positionedMarkers.map(({ center }) => center);
 }
