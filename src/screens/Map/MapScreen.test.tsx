@@ -80,6 +80,19 @@ test('"Search this area" adds the places around the new centre', async () => {
   expect(screen.getByLabelText('Tower')).toBeOnTheScreen();
 });
 
+test('shows a search result where the search button was', async () => {
+  const app = await openMap();
+  panMap(2000);
+  // The button reaches the centre of the map, where the tower is.
+  fireEvent(screen.getByText('Search this area'), 'layout', {
+    nativeEvent: { layout: { height: Dimensions.get('window').height / 2 } },
+  });
+
+  await app.pressButton('Search this area');
+
+  expect(screen.getByLabelText('Tower')).toBeOnTheScreen();
+});
+
 test('says when a searched area has no places', async () => {
   const app = await openMap();
   panMap(1000);

@@ -52,9 +52,12 @@ export const MapScreen = observer(function MapScreen({
     route: params?.routeId ? stores.routes.getRoute(params.routeId) : undefined,
   };
   const [searchButtonHeight, setSearchButtonHeight] = useState(0);
+  const [isSearchButtonVisible, setIsSearchButtonVisible] = useState(false);
   const [cardsHeight, setCardsHeight] = useState(0);
-  const topInset =
-    useSafeAreaInsets().top + FLOATING_HEADER_HEIGHT + searchButtonHeight;
+  const headerInset = useSafeAreaInsets().top + FLOATING_HEADER_HEIGHT;
+  // Includes a search button that has gone, so that the fitted camera stays still.
+  const fitTopInset = headerInset + searchButtonHeight;
+  const topInset = isSearchButtonVisible ? fitTopInset : headerInset;
   const bottomInset = cardsHeight + ATTRIBUTION_HEIGHT;
   const camera = useLocalStore(
     () =>
@@ -62,12 +65,12 @@ export const MapScreen = observer(function MapScreen({
         stores,
         { width, height },
         listFocusPositions(stores, focus),
-        getFitInsets(topInset, bottomInset),
+        getFitInsets(fitTopInset, bottomInset),
       ),
   );
   useEffect(() => {
-    camera.fitCamera(getFitInsets(topInset, bottomInset));
-  }, [camera, topInset, bottomInset]);
+    camera.fitCamera(getFitInsets(fitTopInset, bottomInset));
+  }, [camera, fitTopInset, bottomInset]);
   const [areaSearch] = useState(() => new AreaSearchStore(stores));
   const { requestedCamera, viewport } = camera;
 
@@ -111,6 +114,7 @@ export const MapScreen = observer(function MapScreen({
         initialCenter={focus.place}
         onShowArea={(center) => camera.showArea(center)}
         onHeightChange={setSearchButtonHeight}
+        onVisibilityChange={setIsSearchButtonVisible}
       />
       <InteractiveMap
         {...getMapContent(

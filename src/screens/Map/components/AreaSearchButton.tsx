@@ -19,6 +19,7 @@ interface AreaSearchButtonProps {
   onShowArea(center: Position): void;
   /** Not called when the button disappears. */
   onHeightChange(height: number): void;
+  onVisibilityChange(isVisible: boolean): void;
 }
 
 /** "Search this area". Absent while the map has the places around `center`. */
@@ -28,6 +29,7 @@ export const AreaSearchButton = observer(function AreaSearchButton({
   initialCenter,
   onShowArea,
   onHeightChange,
+  onVisibilityChange,
 }: AreaSearchButtonProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -66,7 +68,12 @@ export const AreaSearchButton = observer(function AreaSearchButton({
   }, [search.errorCode, t, toasts]);
 
   const isBusy = search.isBusy || initialSearch.isBusy;
-  if (!isBusy && areaSearch.isCovered(center)) {
+  const isVisible = isBusy || !areaSearch.isCovered(center);
+  useEffect(() => {
+    onVisibilityChange(isVisible);
+  }, [isVisible, onVisibilityChange]);
+
+  if (!isVisible) {
     return null;
   }
   return (
