@@ -8,12 +8,17 @@ import { MapAttribution } from './MapAttribution';
 import type { MapContent } from './mapContent';
 import { useMapOverlays } from './useMapOverlays';
 
+/** A native map derives its zoom from a region, so each pan changes it slightly. */
+function roundZoom(zoom: number): number {
+  return Math.round(zoom * 100) / 100;
+}
+
 interface InteractiveMapProps extends MapContent {
   /** The map moves whenever this prop is a different object. */
   camera: MapCamera;
   /** The height of whatever covers the map's bottom edge. */
   bottomInset?: number;
-  /** Keeps displaced stops clear of controls. Relative to the map's centre. */
+  /** Keeps displaced stops clear of controls. Relative to `camera.center`. */
   uncoveredFrame?: Frame;
   /** Called when the map has come to rest after a movement. */
   onCameraChange?(camera: MapCamera): void;
@@ -34,9 +39,14 @@ export const InteractiveMap = observer(function InteractiveMap({
   const colorScheme = useAppColorScheme();
   const backgroundColor = usePalette().mapLand;
   const [restingCamera, setRestingCamera] = useState(camera);
+  // A pan must not change this camera, which would repeat the stop layout.
+  const layoutCamera = {
+    center: camera.center,
+    zoom: roundZoom(restingCamera.zoom),
+  };
   const { markers, lines } = useMapOverlays(
     content,
-    restingCamera,
+    layoutCamera,
     uncoveredFrame,
     onPlacePress,
   );

@@ -45,7 +45,10 @@ export function areStopsCrowded(
   return overlappingStops.length > stops.length * MAX_OVERLAPPING_STOP_SHARE;
 }
 
-function isCollapsible({ isHighlighted, stopNumber }: MapPlace): boolean {
+export function isCollapsible({
+  isHighlighted,
+  stopNumber,
+}: MapPlace): boolean {
   return !isHighlighted && stopNumber === undefined;
 }
 

@@ -47,3 +47,17 @@ export function getPlaceMarkerRadiusPt(mapPlace: MapPlace): number {
     ? getPlaceMarkerSizePt(mapPlace) / 2
     : getPlaceMarkerDiameterPt(mapPlace) / 2;
 }
+
+/**
+ * The layout radius at which no touch square covers the centre of another
+ * marker's number, even diagonally. Two squares may overlap by the distance
+ * from a square's edge to that centre.
+ */
+export function getTouchRadiusPt(
+  sizePt: number,
+  stopStyle?: MapPlace['stopStyle'],
+): number {
+  const maxOverlapPt =
+    (stopStyle === 'photoBadge' ? SMALL_DISC_DIAMETER_PT : MIN_TOUCH_SIZE) / 2;
+  return (sizePt - maxOverlapPt) / Math.SQRT2;
+}

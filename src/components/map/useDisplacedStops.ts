@@ -1,4 +1,5 @@
 import {
+  getEnclosingFrame,
   getOffsetPt,
   layOutMarkers,
   moveCamera,
@@ -10,11 +11,27 @@ import {
 } from '@hereabouts/contracts';
 import { useMemo } from 'react';
 import type { MapContent, MapPlace } from './mapContent';
-import { USER_DOT_DIAMETER_PT } from './markerParts';
-import { getPlaceMarkerRadiusPt, isNumberDisc } from './placeMarkerSize';
+import { DOT_MARKER_SIZE_PT, USER_DOT_DIAMETER_PT } from './markerParts';
+import {
+  getPlaceMarkerRadiusPt,
+  getPlaceMarkerSizePt,
+  getTouchRadiusPt,
+  isNumberDisc,
+} from './placeMarkerSize';
 
 /** The user's dot is rounded to this grid, so that jitter moves no stop. */
 const USER_GRID_PT = 4;
+/** Around a smaller route, the layout is slowest and its leaders are illegible. */
+const MIN_ROUTE_SPAN_PT = 50;
+/** From this zoom, a small route's stops are too close for a zoom to separate. */
+const STREET_ZOOM = 15;
+
+export interface DisplacementOptions {
+  /** Displaced stops stay inside it. Relative to the camera's centre. */
+  frame?: Frame;
+  /** Also keeps each number clear of the other markers' touch squares. */
+  isPressable?: boolean;
+}
 
 interface LayoutInput {
   markers: (RoundMarker & { id: string })[];
@@ -34,10 +51,17 @@ function roundToUserGrid({ x, y }: Point): Point {
   };
 }
 
+function getPressableRadiusPt(mapPlace: MapPlace): number {
+  return Math.max(
+    getPlaceMarkerRadiusPt(mapPlace),
+    getTouchRadiusPt(getPlaceMarkerSizePt(mapPlace), mapPlace.stopStyle),
+  );
+}
+
 function createLayoutInput(
   { places = [], lines = [], userPosition }: MapContent,
   camera: MapCamera,
-  frame?: Frame,
+  { frame, isPressable }: DisplacementOptions,
 ): LayoutInput {
   const getPoint = (position: Position): Point =>
     getOffsetPt(camera.center, position, camera.zoom);
@@ -47,7 +71,9 @@ function createLayoutInput(
     .map((mapPlace) => ({
       id: mapPlace.place.id,
       anchor: getPoint(mapPlace.place),
-      radiusPt: getPlaceMarkerRadiusPt(mapPlace),
+      radiusPt: isPressable
+        ? getPressableRadiusPt(mapPlace)
+        : getPlaceMarkerRadiusPt(mapPlace),
       isFixed: !isStop(mapPlace),
     }));
   // The user's dot hides a whole number disc, but only a part of a photo.
@@ -55,7 +81,10 @@ function createLayoutInput(
     markers.push({
       id: 'userPosition',
       anchor: roundToUserGrid(getPoint(userPosition)),
-      radiusPt: USER_DOT_DIAMETER_PT / 2,
+      // A native marker consumes taps even without `onPress`.
+      radiusPt: isPressable
+        ? getTouchRadiusPt(DOT_MARKER_SIZE_PT)
+        : USER_DOT_DIAMETER_PT / 2,
       isFixed: true,
     });
   }
@@ -64,13 +93,25 @@ function createLayoutInput(
   return { markers, paths, camera, frame };
 }
 
-function displaceStops({
-  markers,
-  camera,
-  ...options
-}: LayoutInput): Map<string, Position> {
+function isZoomedFarOut({ markers, paths, camera }: LayoutInput): boolean {
+  const routePoints = [
+    ...markers.filter(({ isFixed }) => !isFixed).map(({ anchor }) => anchor),
+    ...paths.flat(),
+  ];
+  if (camera.zoom >= STREET_ZOOM || routePoints.length === 0) {
+    return false;
+  }
+  const { width, height } = getEnclosingFrame(routePoints);
+  return Math.max(width, height) < MIN_ROUTE_SPAN_PT;
+}
+
+function displaceStops(input: LayoutInput): Map<string, Position> {
+  const { markers, paths, camera, frame } = input;
   const positions = new Map<string, Position>();
-  layOutMarkers(markers, options).forEach((center, index) => {
+  if (isZoomedFarOut(input)) {
+    return positions;
+  }
+  layOutMarkers(markers, { paths, frame }).forEach((center, index) => {
     const { id, anchor } = markers[index];
     if (center !== anchor) {
       positions.set(id, moveCamera(camera, center).center);
@@ -79,16 +120,13 @@ function displaceStops({
   return positions;
 }
 
-/**
- * Returns where to draw each stop whose number would be covered, by place id.
- * `frame` is relative to the camera's centre.
- */
+/** Returns where to draw each stop whose number would be covered, by place id. */
 export function useDisplacedStops(
   content: MapContent,
   camera: MapCamera,
-  frame?: Frame,
+  options: DisplacementOptions,
 ): Map<string, Position> {
   // Each location fix renders new `content` objects, so they are compared as JSON.
-  const inputJson = JSON.stringify(createLayoutInput(content, camera, frame));
+  const inputJson = JSON.stringify(createLayoutInput(content, camera, options));
   return useMemo(() => displaceStops(JSON.parse(inputJson)), [inputJson]);
 }

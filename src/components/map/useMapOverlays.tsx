@@ -51,7 +51,10 @@ export function useMapOverlays(
   const { t } = useTranslation();
   const palette = usePalette();
   const { places = [], lines = [], userPosition } = content;
-  const displacedPositions = useDisplacedStops(content, camera, uncoveredFrame);
+  const displacedPositions = useDisplacedStops(content, camera, {
+    frame: uncoveredFrame,
+    isPressable: onPlacePress !== undefined,
+  });
   const leaders = places.flatMap(({ place }): MapLine[] => {
     const position = displacedPositions.get(place.id);
     return position

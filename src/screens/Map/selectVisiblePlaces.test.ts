@@ -32,3 +32,11 @@ test('prefers a saved place to better-known ones', () => {
     selectVisiblePlaces([...buildDenseArea(0), savedPlace], VIEWPORT),
   ).toContain(savedPlace);
 });
+
+test('keeps a stop outside the view of a dense area', () => {
+  const stop = { ...buildMapPlace(5000, 0.1), stopNumber: 1 };
+
+  expect(selectVisiblePlaces([...buildDenseArea(0), stop], VIEWPORT)).toContain(
+    stop,
+  );
+});

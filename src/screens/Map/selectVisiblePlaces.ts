@@ -3,7 +3,11 @@ import {
   type Position,
   type Viewport,
 } from '@hereabouts/contracts';
-import { getPriority, type MapPlace } from '../../components/map/mapContent';
+import {
+  getPriority,
+  isCollapsible,
+  type MapPlace,
+} from '../../components/map/mapContent';
 
 /** More markers cover the street names, and each one is a native view. */
 export const MAX_MARKER_COUNT = 60;
@@ -18,7 +22,10 @@ function isNearViewport(position: Position, viewport: Viewport): boolean {
   );
 }
 
-/** At most `MAX_MARKER_COUNT` places: those in view first, then by priority. */
+/**
+ * The first `MAX_MARKER_COUNT` places: those in view, then by priority. Stops
+ * and the highlighted place always remain, so that a pan keeps the stop layout.
+ */
 export function selectVisiblePlaces(
   places: readonly MapPlace[],
   viewport: Viewport,
@@ -32,5 +39,7 @@ export function selectVisiblePlaces(
   return [
     ...rankedPlaces.filter(({ place }) => isNearViewport(place, viewport)),
     ...rankedPlaces.filter(({ place }) => !isNearViewport(place, viewport)),
-  ].slice(0, MAX_MARKER_COUNT);
+  ].filter(
+    (mapPlace, index) => index < MAX_MARKER_COUNT || !isCollapsible(mapPlace),
+  );
 }
