@@ -1,4 +1,4 @@
-import type { Language, Place } from '@hereabouts/contracts';
+import type { Bounds, Language, Place } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import type { Discovery } from './candidates/discoverCandidates';
 import { resolveCandidates } from './candidates/resolveCandidates';
@@ -13,11 +13,13 @@ export interface Cell {
   areas: SurroundingArea<Place>[];
 }
 
+/** `replacedBounds` is the box in which `discovery` has every outline part. */
 export async function buildCell(
   dependencies: Dependencies,
   collector: SourceCollector,
   discovery: Discovery,
   language: Language,
+  replacedBounds?: Bounds,
 ): Promise<Cell> {
   const candidates = await resolveCandidates(
     dependencies,
@@ -27,7 +29,7 @@ export async function buildCell(
   const records = await storeCandidates(
     dependencies,
     candidates,
-    discovery.bounds,
+    replacedBounds,
   );
   const places = await localizePlaces(dependencies, records, language);
   const placesByElementId = new Map(

@@ -40,7 +40,7 @@ async function buildPaddedCell(
     language,
     buildCellQuery,
   );
-  return buildCell(dependencies, collector, discovery, language);
+  return buildCell(dependencies, collector, discovery, language, bounds);
 }
 
 /** Returns what the providers have delivered within `timeoutsMs.places`. */

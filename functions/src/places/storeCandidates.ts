@@ -7,7 +7,7 @@ import { hasErrorCode } from '../core/hasErrorCode';
 import { createInstanceState } from '../core/instanceState';
 import { listIdentityKeys, type Candidate } from './candidates/candidate';
 import { areCompatible, combineCandidates } from './candidates/mergeCandidates';
-import { restoreOutline } from './candidates/restoreOutline';
+import { mergeOutline } from './candidates/mergeOutline';
 import { getPhotoId } from './photos/photoUrls';
 import {
   getPlaceReference,
@@ -50,8 +50,9 @@ async function readRelatedDocuments(
 /** Adds the candidate's record and its unassigned keys to `documents`. */
 function registerCandidate(
   documents: Map<string, PlaceDocument>,
+  registeredIds: Set<string>,
   candidate: Candidate,
-  queryBounds?: Bounds,
+  replacedBounds?: Bounds,
 ): PlaceRecord {
   const keys = listIdentityKeys(candidate);
   const storedRecord = keys
@@ -63,13 +64,15 @@ function registerCandidate(
     id: placeId,
     ...combineCandidates(candidate, storedRecord ?? candidate),
   };
-  if (record.feature && storedRecord?.feature && queryBounds) {
-    record.feature = restoreOutline(
+  if (record.feature && storedRecord?.feature) {
+    // A later candidate for the same place must keep the earlier one's parts.
+    record.feature = mergeOutline(
       record.feature,
       storedRecord.feature,
-      queryBounds,
+      registeredIds.has(placeId) ? undefined : replacedBounds,
     );
   }
+  registeredIds.add(placeId);
   documents.set(placeId, {
     placeId,
     recordJson: JSON.stringify(record),
@@ -104,12 +107,13 @@ function keepReplacedPhoto(
 async function writeCandidates(
   dependencies: Dependencies,
   candidates: Candidate[],
-  queryBounds?: Bounds,
+  replacedBounds?: Bounds,
 ): Promise<PlaceRecord[]> {
   const storedDocuments = await readRelatedDocuments(dependencies, candidates);
   const documents = new Map<string, PlaceDocument>(storedDocuments);
+  const registeredIds = new Set<string>();
   const records = candidates.map((candidate) =>
-    registerCandidate(documents, candidate, queryBounds),
+    registerCandidate(documents, registeredIds, candidate, replacedBounds),
   );
   const batch = dependencies.firestore.batch();
   for (const [key, { placeId, recordJson, photoId }] of documents) {
@@ -137,17 +141,18 @@ async function writeCandidates(
 /**
  * Stores candidates durably and returns one record per place. A place keeps
  * the id that it was first stored under, and the parts that a candidate lacks.
- * `queryBounds` is the box of the map query that found the candidates, if any.
+ * Only a cell query returns every outline part in its box, so only it passes
+ * `replacedBounds`, inside which a missing part counts as deleted.
  */
 export function storeCandidates(
   dependencies: Dependencies,
   candidates: Candidate[],
-  queryBounds?: Bounds,
+  replacedBounds?: Bounds,
 ): Promise<PlaceRecord[]> {
   return getWriteQueue(dependencies)(async () => {
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {
-        return await writeCandidates(dependencies, candidates, queryBounds);
+        return await writeCandidates(dependencies, candidates, replacedBounds);
       } catch (error) {
         const isConflict = hasErrorCode(error, CONFLICT_CODES);
         if (!isConflict || attemptCount === MAX_ATTEMPT_COUNT) {

@@ -21,7 +21,6 @@ import {
 import type { SourceCollector } from './SourceCollector';
 
 export interface Discovery {
-  bounds: Bounds;
   /** Unmerged and unverified. Includes the areas. */
   candidates: Candidate[];
   areas: MapFeatures['areas'];
@@ -100,7 +99,6 @@ export async function discoverCandidates(
     .flatMap((list) => list ?? [])
     .map(convertListing);
   return {
-    bounds,
     candidates: [
       ...candidates,
       ...selectListings(listings, candidates, bounds),

@@ -11,26 +11,16 @@ import { getPositionToleranceM, removeUnverifiedLinks } from './verifyLinks';
 /** Guides in different languages name a sight differently, but copy its position. */
 const SAME_LISTING_DISTANCE_M = 10;
 
-/** A wide query returns no streets, and any query only the ways in its bounds. */
-function completeFeature(feature: MapFeature, other: MapFeature): MapFeature {
-  const isPartOfOther = feature.outline.every((path) =>
-    other.outline.includes(path),
-  );
-  return {
-    ...feature,
-    street: feature.street ?? other.street,
-    ...(isPartOfOther && { outline: other.outline, areaM2: other.areaM2 }),
-  };
-}
-
 /** `primary` takes precedence wherever both have a value. */
 export function combineCandidates(
   primary: Candidate,
   secondary: Candidate,
 ): Candidate {
   const feature = primary.feature ?? secondary.feature;
+  // A sights query returns no streets.
+  const street = primary.feature?.street ?? secondary.feature?.street;
   return removeUnverifiedLinks({
-    feature: feature && completeFeature(feature, secondary.feature ?? feature),
+    feature: feature && { ...feature, street },
     wikidataId: primary.wikidataId ?? secondary.wikidataId,
     item: primary.item ?? secondary.item,
     itemKind: primary.itemKind ?? secondary.itemKind,
