@@ -1,4 +1,5 @@
 import { getPathLengthM, getSum } from '@hereabouts/contracts';
+import type { IndexedElement } from './elementIndex';
 import { QuerySyntaxError, type QueryScanner } from './QueryScanner';
 import {
   createAroundPredicate,
@@ -44,6 +45,14 @@ export function readArguments(
   return values;
 }
 
+/** The members of a way are its nodes. */
+function countMembers({ element, paths }: IndexedElement): number {
+  if (element.type === 'relation') {
+    return element.members?.length ?? 0;
+  }
+  return element.type === 'way' ? paths.flat().length : 0;
+}
+
 function readParenthesizedFilter(scanner: QueryScanner): ElementPredicate {
   if (scanner.acceptToken(/around:/)) {
     const [radiusM, lat, lon] = readArguments(scanner, 3);
@@ -52,6 +61,10 @@ function readParenthesizedFilter(scanner: QueryScanner): ElementPredicate {
   if (scanner.acceptToken(/if:\s*length\(\)\s*</)) {
     const [maxLengthM] = readArguments(scanner, 1);
     return ({ paths }) => getSum(paths.map(getPathLengthM)) < maxLengthM;
+  }
+  if (scanner.acceptToken(/if:\s*count_members\(\)\s*</)) {
+    const [maxMemberCount] = readArguments(scanner, 1);
+    return (entry) => countMembers(entry) < maxMemberCount;
   }
   const [south, west, north, east] = readArguments(scanner, 4);
   if (north < south) {

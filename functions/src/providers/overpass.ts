@@ -21,14 +21,17 @@ export interface OsmElement {
   innerLines?: Position[][];
 }
 
+/** A very large relation is output with its tags only, so it has no `center`. */
+export type ReplyElement = Omit<OsmElement, 'center'> & { center?: Position };
+
 /** The output sections of the queries in overpassQueries.ts. */
 export interface OverpassResult {
   matches: OsmElement[];
   /** The areas that contain the centre of the box. */
-  enclosing: OsmElement[];
+  enclosing: ReplyElement[];
   settlements: OsmElement[];
   /** Boundaries that cross the box, including every such one in `enclosing`. */
-  borders: OsmElement[];
+  borders: ReplyElement[];
 }
 
 /** A vertex that the server's database lacks is `null`. */
@@ -69,9 +72,7 @@ const replySchema = z.object({
   remark: z.string().optional(),
 });
 
-function convertElement(
-  element: z.infer<typeof elementSchema>,
-): OsmElement | undefined {
+function convertElement(element: z.infer<typeof elementSchema>): ReplyElement {
   const { type, id, tags, lat, lon, bounds, geometry, members } = element;
   const nodePosition =
     lat !== undefined && lon !== undefined ? { lat, lon } : undefined;
@@ -84,15 +85,17 @@ function convertElement(
   const innerLines = members
     .filter((member) => member.role === 'inner' && member.geometry.length > 1)
     .map((member) => member.geometry);
-  return (
-    center && {
-      id: `${type}/${id}`,
-      tags,
-      center,
-      lines,
-      ...(innerLines.length > 0 && { innerLines }),
-    }
-  );
+  return {
+    id: `${type}/${id}`,
+    tags,
+    center,
+    lines,
+    ...(innerLines.length > 0 && { innerLines }),
+  };
+}
+
+function hasCenter(element: ReplyElement): element is OsmElement {
+  return element.center !== undefined;
 }
 
 export async function fetchElements(
@@ -112,20 +115,23 @@ export async function fetchElements(
   if (remark?.startsWith('runtime error')) {
     throw new ProviderError('overpass', 'runtime error');
   }
-  const result: OverpassResult = {
+  const sections: Record<keyof OverpassResult, ReplyElement[]> = {
     matches: [],
     enclosing: [],
     settlements: [],
     borders: [],
   };
-  let section = result.matches;
+  let section = sections.matches;
   for (const element of elements) {
-    const convertedElement = convertElement(element);
     if (element.type === 'section') {
-      section = result[element.tags.name as keyof OverpassResult];
-    } else if (convertedElement) {
-      section.push(convertedElement);
+      section = sections[element.tags.name as keyof OverpassResult];
+    } else {
+      section.push(convertElement(element));
     }
   }
-  return result;
+  return {
+    ...sections,
+    matches: sections.matches.filter(hasCenter),
+    settlements: sections.settlements.filter(hasCenter),
+  };
 }

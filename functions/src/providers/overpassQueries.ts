@@ -21,12 +21,20 @@ const NOTABLE_FILTERS = [
   '[amenity=place_of_worship]',
 ];
 
+/**
+ * `length()` and `out bb` make the server load the geometry of every input
+ * relation, and `count_members()` does not. In a statement before them, this
+ * filter keeps a region's or a coast's geometry from exceeding `SETTINGS`.
+ */
+const MEMBER_COUNT_FILTER = '(if:count_members()<500)';
+
 /** Routes, boundaries and very long outlines would return megabytes of geometry. */
 const OUTPUT_STATEMENTS = `node.matches; out body;
 way.matches; out tags geom;
-rel.matches[type=multipolygon](if:length()<20000)->.outlines;
+rel.matches[type~"^(multipolygon|site|building)$"]${MEMBER_COUNT_FILTER}->.small;
+rel.small[type=multipolygon](if:length()<20000)->.outlines;
 .outlines out body geom;
-(rel.matches[type~"^(multipolygon|site|building)$"]; - .outlines;); out tags bb;`;
+(.small; - .outlines;); out tags bb;`;
 
 const TOWN_VALUES = 'city|town|village';
 const NEIGHBOURHOOD_VALUES = 'hamlet|suburb|quarter|neighbourhood';
@@ -67,7 +75,10 @@ wr(pivot.enclosing)[landuse][wikidata];
 )->.matches;
 ${OUTPUT_STATEMENTS}
 make section name="enclosing"; out;
-wr(pivot.enclosing)[name]; out tags bb;
+wr(pivot.enclosing)[name]->.named;
+(way.named; rel.named${MEMBER_COUNT_FILTER};)->.small;
+.small out tags bb;
+(.named; - .small;); out tags;
 make section name="settlements"; out;
 (
 node(around:1500,${center})[place~"^(${NEIGHBOURHOOD_VALUES})$"];
@@ -78,7 +89,7 @@ out body;`;
 
 /**
  * Outputs the boundaries that cross the box, with geometry unless they are too
- * long. A box filter also matches a relation by its label node, so the
+ * large. A box filter also matches a relation by its label node, so the
  * recursion keeps only the relations that have a way in the box.
  */
 function buildBordersSection(filters: string[], bounds: Bounds): string {
@@ -89,9 +100,10 @@ ${filters.map((filter) => `wr${filter}[name](${box});`).join('\n')}
 )->.boundaries;
 way(r.boundaries)(${box})->.crossings;
 (way.boundaries; rel.boundaries(bw.crossings);)->.borders;
-wr.borders(if:length()<${MAX_BORDER_LENGTH_M})->.outlines;
+(way.borders; rel.borders${MEMBER_COUNT_FILTER};)->.small;
+wr.small(if:length()<${MAX_BORDER_LENGTH_M})->.outlines;
 .outlines out body geom;
-(.borders; - .outlines;); out tags bb;`;
+(.borders; - .outlines;); out tags;`;
 }
 
 /** Named highways provide each place's street. */

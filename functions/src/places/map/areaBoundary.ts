@@ -10,7 +10,7 @@ import {
   type PlaceGeometry,
   type Position,
 } from '@hereabouts/contracts';
-import type { OsmElement } from '../../providers/overpass';
+import type { ReplyElement } from '../../providers/overpass';
 import { joinLines } from './elementGeometry';
 
 /** What one query reveals of an area's extent. Outside `bounds`, it is unknown. */
@@ -44,7 +44,7 @@ function removeDistantVertices(ring: Position[], bounds: Bounds): Position[] {
 
 /** Returns `undefined` when the element's geometry is absent or has a gap. */
 export function createAreaBoundary(
-  { lines, innerLines = [] }: OsmElement,
+  { lines, innerLines = [] }: ReplyElement,
   bounds: Bounds,
 ): AreaBoundary | undefined {
   const rings = [...joinLines(lines), ...joinLines(innerLines)];

@@ -5,7 +5,11 @@ import {
   type Bounds,
   type Position,
 } from '@hereabouts/contracts';
-import type { OsmElement, OverpassResult } from '../../providers/overpass';
+import type {
+  OsmElement,
+  OverpassResult,
+  ReplyElement,
+} from '../../providers/overpass';
 import { createAreaBoundary, type AreaBoundary } from './areaBoundary';
 
 /** In most countries, municipalities have one of these `admin_level` values. */
@@ -45,7 +49,7 @@ function getPlaceLevel({ tags }: OsmElement): AreaLevel {
 }
 
 /** A settlement's outline counts as a boundary of its size. `NaN` for other elements. */
-function getAdminLevel({ tags }: OsmElement): number {
+function getAdminLevel({ tags }: ReplyElement): number {
   if (tags.boundary === 'administrative') {
     return Number(tags.admin_level);
   }
@@ -55,11 +59,11 @@ function getAdminLevel({ tags }: OsmElement): number {
   return tags.place in NEIGHBOURHOOD_RADII_M ? NEIGHBOURHOOD_LEVEL : NaN;
 }
 
-function hasLink({ tags }: OsmElement): boolean {
+function hasLink({ tags }: ReplyElement): boolean {
   return 'wikidata' in tags || 'wikipedia' in tags;
 }
 
-function isSameArea(first: OsmElement, second: OsmElement): boolean {
+function isSameArea(first: ReplyElement, second: ReplyElement): boolean {
   return IDENTITY_TAG_KEYS.some(
     (key) => key in first.tags && first.tags[key] === second.tags[key],
   );
@@ -67,7 +71,7 @@ function isSameArea(first: OsmElement, second: OsmElement): boolean {
 
 /** A city such as Berlin has a higher-level boundary, recognised by its node. */
 function convertBoundary(
-  element: OsmElement,
+  element: ReplyElement,
   { borders, settlements }: OverpassResult,
   bounds: Bounds,
 ): SurroundingArea<OsmElement> | undefined {
@@ -86,12 +90,13 @@ function convertBoundary(
     (settlement) =>
       getPlaceLevel(settlement) === level && isSameArea(settlement, element),
   );
+  const center = node?.center ?? element.center ?? getBoundsCenter(bounds);
   if (node) {
     const tags = { ...node.tags, ...element.tags, place: node.tags.place };
-    return { area: { ...element, center: node.center, tags }, level, extent };
+    return { area: { ...element, center, tags }, level, extent };
   }
   return getAdminLevel(element) >= MUNICIPALITY_LEVEL_RANGE.min
-    ? { area: element, level, extent }
+    ? { area: { ...element, center }, level, extent }
     : undefined;
 }
 
@@ -105,7 +110,10 @@ function convertSettlement(node: OsmElement): SurroundingArea<OsmElement> {
 }
 
 /** Those with an article first, then smallest first. */
-function listBoundaries({ enclosing, borders }: OverpassResult): OsmElement[] {
+function listBoundaries({
+  enclosing,
+  borders,
+}: OverpassResult): ReplyElement[] {
   const elementsById = new Map(
     [...enclosing, ...borders].map((element) => [element.id, element]),
   );
