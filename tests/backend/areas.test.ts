@@ -27,18 +27,15 @@ dependencies.config.providerUrls = getLocalProviderUrls(providerServer.url);
 
 describe('in a town that is mapped with label nodes and no boundaries', () => {
   test('the position is in no area', async () => {
-    const { areas } = await listPlacesNear(backend, DESTINATION_NAME);
+    const { containingAreas } = await listPlacesNear(backend, DESTINATION_NAME);
 
-    expect(areas).toEqual([]);
+    expect(containingAreas).toEqual([]);
   });
 
-  test('the quarter and the town are nearby', async () => {
-    const { nearbyAreas } = await listPlacesNear(backend, DESTINATION_NAME);
+  test('the quarter and the town are topics', async () => {
+    const { areas } = await listPlacesNear(backend, DESTINATION_NAME);
 
-    expect(nearbyAreas).toMatchObject([
-      { name: 'Old Town' },
-      { name: 'Lindenfurt' },
-    ]);
+    expect(areas).toMatchObject([{ name: 'Old Town' }, { name: 'Lindenfurt' }]);
   });
 
   test('narration gets no district or town', async () => {

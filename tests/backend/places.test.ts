@@ -63,12 +63,12 @@ test('lists a park at distance 0 from its middle', async () => {
   ]).toEqual(['Linden Park', 0]);
 });
 
-test('lists the neighbourhood and then the town as areas', async () => {
-  const { areas } = await listCompletePlaces(
+test('lists the neighbourhood and then the town as containing areas', async () => {
+  const { containingAreas } = await listCompletePlaces(
     getDestination(backend, 'Lindenfurt Cathedral'),
   );
 
-  expect(areas).toMatchObject([
+  expect(containingAreas).toMatchObject([
     { name: 'Old Town', category: 'area', outline: [] },
     { name: 'Lindenfurt', category: 'area', outline: [] },
   ]);

@@ -94,7 +94,7 @@ test('lists an empty partial result while every provider is late', async () => {
   expect(await listPlacesNear(backend, 'River Palace')).toEqual({
     places: [],
     areas: [],
-    nearbyAreas: [],
+    containingAreas: [],
     isPartial: true,
   });
 });

@@ -17,6 +17,7 @@ export const NARRATION_SEC = 19;
 interface Town {
   places?: Place[];
   areas?: Place[];
+  containingAreas?: Place[];
   placesWithoutEpisode?: Place[];
 }
 
@@ -24,6 +25,7 @@ interface Town {
 export function createTownServices({
   places = [],
   areas = [],
+  containingAreas = areas,
   placesWithoutEpisode = [],
 }: Town = {}) {
   return createTestServices({
@@ -32,6 +34,7 @@ export function createTownServices({
         (place) => getDistanceToPlaceM(position, place) <= CANDIDATE_RADIUS_M,
       ),
       areas,
+      containingAreas,
       isPartial: false,
     }),
     getEpisode: ({ placeId, language, partIndex = 0 }) => {

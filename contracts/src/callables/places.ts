@@ -10,10 +10,10 @@ export const placeContracts = {
     response: z.object({
       /** Candidates within `CANDIDATE_RADIUS_M`, nearest first. */
       places: z.array(placeSchema),
-      /** The neighbourhood and town that contain the position, smallest first. */
+      /** Topics: the neighbourhood and then the town, containing or nearby. */
       areas: z.array(placeSchema),
-      /** Close by, with no known boundary: topics, never the user's location. */
-      nearbyAreas: z.array(placeSchema).optional(),
+      /** The `areas` whose boundary contains the position. Only they locate it. */
+      containingAreas: z.array(placeSchema),
       /** The nearest known place when a complete result has no `places`. */
       nearestSight: placeSchema.optional(),
       /** A provider failed or was late, so a later call may return more. */

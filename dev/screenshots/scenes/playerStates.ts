@@ -66,7 +66,7 @@ async function captureInterruptions(phone: ScenePage): Promise<void> {
 
   await page.evaluate(() => {
     const { nearby, player } = window.phone.rootStore.stores!;
-    player.playPlace(nearby.areas[0]);
+    player.playPlace(nearby.containingAreas[0]);
   });
   await phone.waitForText(t('common.sources'));
   await phone.captureScreen('player-area');

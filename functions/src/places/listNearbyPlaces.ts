@@ -10,7 +10,7 @@ import { listWikiCodes } from './candidates/discoverCandidates';
 import { getCellBounds, REGION_SIZE_M } from './cells';
 import { convertArticlesToPlaces } from './convertArticlesToPlaces';
 import { listPlacesInRange, loadCell, sortByDistance } from './loadCell';
-import { listContainingAreas, listNearbyAreas } from './map/areaLookup';
+import { listContainingAreas, listTopicAreas } from './map/areaLookup';
 import { getCollectedResult } from './partialResults';
 
 type NearbyRequest = ParsedRequest<'listNearbyPlaces'>;
@@ -61,8 +61,8 @@ export async function listNearbyPlaces(
   const places = listPlacesInRange(cell, position).map(({ place }) => place);
   const response = {
     places,
-    areas: listContainingAreas(cell.areas, [position]),
-    nearbyAreas: listNearbyAreas(cell.areas, position),
+    areas: listTopicAreas(cell.areas, position),
+    containingAreas: listContainingAreas(cell.areas, [position]),
     isPartial: missingSources.length > 0,
   };
   if (places.length > 0 || response.isPartial) {

@@ -11,7 +11,7 @@ import {
 } from '@hereabouts/contracts';
 import type { Dependencies } from '../core/dependencies';
 import { listSights } from '../places/listSights';
-import { listContainingAreas, listNearbyAreas } from '../places/map/areaLookup';
+import { listTopicAreas } from '../places/map/areaLookup';
 import { listUnplayablePlaces } from './listUnplayablePlaces';
 import { readStopPositions } from './readStopPositions';
 
@@ -54,9 +54,6 @@ export async function listRouteSights(
   const center = getBoundsCenter(getBounds(stops));
   return {
     sights: playableSights.slice(0, stops.length),
-    areas: [
-      ...listNearbyAreas(areas, center),
-      ...listContainingAreas(areas, [center]),
-    ],
+    areas: listTopicAreas(areas, center),
   };
 }

@@ -36,9 +36,11 @@ test('offers Start walk while the places are loading', async () => {
 
 test('shows the town and its nearest sight when nothing is within 300 m', async () => {
   const services = createServices();
+  const town = buildPlaceAt('Millbrook', 0, 0, { category: 'area' });
   services.api.handlers.listNearbyPlaces = () => ({
     places: [],
-    areas: [buildPlaceAt('Millbrook', 0, 0, { category: 'area' })],
+    areas: [town],
+    containingAreas: [town],
     nearestSight: castle,
     isPartial: false,
   });

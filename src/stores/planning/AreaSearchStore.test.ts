@@ -38,6 +38,7 @@ test('leaves an area uncovered after a partial response', async () => {
   app.services.api.handlers.listNearbyPlaces = () => ({
     places: [mill],
     areas: [],
+    containingAreas: [],
     isPartial: true,
   });
 
@@ -51,6 +52,7 @@ test('rejects a partial response without places', async () => {
   app.services.api.handlers.listNearbyPlaces = () => ({
     places: [],
     areas: [],
+    containingAreas: [],
     isPartial: true,
   });
 

@@ -58,14 +58,24 @@ export function listContainingAreas<Area>(
 }
 
 /**
- * The nearest settlement node of each level at which no boundary contains
- * `position`. A node has no extent, so `position` may lie outside its area.
+ * The area of `level` that contains `position`, or else the nearest settlement
+ * node. A node has no extent, so `position` may lie outside its area.
  */
-export function listNearbyAreas<Area>(
+export function findTopicArea<Area>(
+  areas: SurroundingArea<Area>[],
+  level: AreaLevel,
+  position: Position,
+): Area | undefined {
+  return (
+    findContainingArea(areas, level, [position]) ??
+    findNearestNode(areas, level, position)
+  );
+}
+
+/** The neighbourhood and then the town that contains `position` or is nearby. */
+export function listTopicAreas<Area>(
   areas: SurroundingArea<Area>[],
   position: Position,
 ): Area[] {
-  return LEVELS.filter(
-    (level) => !findContainingArea(areas, level, [position]),
-  ).flatMap((level) => findNearestNode(areas, level, position) ?? []);
+  return LEVELS.flatMap((level) => findTopicArea(areas, level, position) ?? []);
 }

@@ -7,7 +7,7 @@ import {
   ORIGIN,
 } from '../../../../tests/support/candidates';
 import type { OsmElement, OverpassResult } from '../../providers/overpass';
-import { listContainingAreas, listNearbyAreas } from './areaLookup';
+import { listContainingAreas, listTopicAreas } from './areaLookup';
 import { listSurroundingAreas } from './surroundingAreas';
 
 function buildBoundary(
@@ -37,8 +37,8 @@ function listAreaNames(
   );
 }
 
-function listNearbyNames(sections: Partial<OverpassResult>) {
-  return listNearbyAreas(listAreas(sections), ORIGIN).map(
+function listTopicNames(sections: Partial<OverpassResult>) {
+  return listTopicAreas(listAreas(sections), ORIGIN).map(
     ({ tags }) => tags.name,
   );
 }
@@ -98,7 +98,7 @@ test('ignores a village that is several kilometres away', () => {
     ),
   ];
 
-  expect(listNearbyNames({ settlements })).toEqual([]);
+  expect(listTopicNames({ settlements })).toEqual([]);
 });
 
 test('does not locate a position by a label node', () => {
@@ -106,7 +106,7 @@ test('does not locate a position by a label node', () => {
 });
 
 test('lists a label node without a boundary as nearby', () => {
-  expect(listNearbyNames({ settlements: [suburbNode] })).toEqual(['Riverside']);
+  expect(listTopicNames({ settlements: [suburbNode] })).toEqual(['Riverside']);
 });
 
 test('lists no nearby neighbourhood inside the boundary of another', () => {
@@ -115,7 +115,16 @@ test('lists no nearby neighbourhood inside the boundary of another', () => {
     settlements: [suburbNode],
   };
 
-  expect(listNearbyNames(sections)).toEqual([]);
+  expect(listTopicNames(sections)).toEqual(['Hillside']);
+});
+
+test('lists a containing neighbourhood before a nearby town', () => {
+  const sections = {
+    enclosing: [buildBoundary('Hillside', 9)],
+    settlements: [buildElement({ name: 'Town', place: 'town' })],
+  };
+
+  expect(listTopicNames(sections)).toEqual(['Hillside', 'Town']);
 });
 
 test('joins a boundary and a node of another name by their Wikidata id', () => {

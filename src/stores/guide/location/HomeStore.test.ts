@@ -64,6 +64,7 @@ test('shows the town and its nearest sight when nothing is within 300 m', async 
   app.services.api.handlers.listNearbyPlaces = () => ({
     places: [],
     areas: [town],
+    containingAreas: [town],
     nearestSight: castle,
     isPartial: false,
   });
@@ -87,6 +88,7 @@ test.each([
     app.services.api.handlers.listNearbyPlaces = () => ({
       places: [],
       areas: [],
+      containingAreas: [],
       isPartial: true,
     });
 

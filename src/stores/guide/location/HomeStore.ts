@@ -92,7 +92,7 @@ export class HomeStore {
     }
     return {
       kind: 'nothingNearby',
-      town: nearby.areas.at(-1),
+      town: nearby.containingAreas.at(-1),
       nearestSight: this.measureNearestSight(serverResponse),
     };
   }

@@ -9,7 +9,12 @@ import {
 import { buildPark, buildPlaceAt } from '../../../../tests/support/positions';
 
 const mill = buildPlaceAt('Mill', 0, 200);
-const partialResponse = { places: [], areas: [], isPartial: true };
+const partialResponse = {
+  places: [],
+  areas: [],
+  containingAreas: [],
+  isPartial: true,
+};
 
 function countRequests({ services }: Awaited<ReturnType<typeof launchGuide>>) {
   return services.api.listRequests('listNearbyPlaces').length;

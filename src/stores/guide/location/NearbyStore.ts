@@ -90,19 +90,15 @@ export class NearbyStore {
   }
 
   /** The neighbourhood and the town that the user is in, smallest first. */
-  get areas(): Place[] {
-    return this.serverResponse?.areas ?? [];
+  get containingAreas(): Place[] {
+    return this.serverResponse?.containingAreas ?? [];
   }
 
-  /** What area episodes tell about: `areas`, and areas that are only close by. */
+  /** What area episodes tell about: containing or nearby areas, smallest first. */
   get topicAreas(): Place[] {
-    const serverAreas = [
-      ...(this.serverResponse?.nearbyAreas ?? []),
-      ...this.areas,
-    ];
-    return serverAreas.length > 0
-      ? serverAreas
-      : this.localizePlaces(this.downloadedResponse?.nearbyAreas ?? []);
+    return this.serverResponse?.areas.length
+      ? this.serverResponse.areas
+      : this.localizePlaces(this.downloadedResponse?.areas ?? []);
   }
 
   /** Absent offline, and until the server has answered for this position. */
@@ -236,13 +232,7 @@ export class NearbyStore {
 
   /** A partial response does not remove the candidates that it lacks. */
   private saveResponse(request: NearbyRequest, response: NearbyResponse): void {
-    const {
-      places,
-      areas,
-      nearbyAreas = [],
-      nearestSight,
-      isPartial,
-    } = response;
+    const { places, areas, nearestSight, isPartial } = response;
     const keptPlaces =
       isPartial && this.reply?.language === request.language
         ? this.candidates.map(({ place }) => place)
@@ -253,12 +243,7 @@ export class NearbyStore {
       places: mergePlaces([...places, ...keptPlaces]),
     };
     this.context.places.rememberPlaces(
-      [
-        ...places,
-        ...areas,
-        ...nearbyAreas,
-        ...(nearestSight ? [nearestSight] : []),
-      ],
+      [...places, ...areas, ...(nearestSight ? [nearestSight] : [])],
       request.language,
     );
   }

@@ -25,14 +25,7 @@ test.each([
 
 describe('an area that is only nearby', () => {
   function launchNearbyWalk() {
-    const services = createTownServices({ areas });
-    services.api.handlers.listNearbyPlaces = () => ({
-      places: [],
-      areas: [],
-      nearbyAreas: areas,
-      isPartial: false,
-    });
-    return launchWalk(services);
+    return launchWalk(createTownServices({ areas, containingAreas: [] }));
   }
 
   test('plays', async () => {

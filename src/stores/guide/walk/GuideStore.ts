@@ -102,7 +102,7 @@ export class GuideStore {
     const candidate =
       visibleCandidates.find(({ place }) => place.id === lastPlace?.id) ??
       selectCurrentCandidate(visibleCandidates.filter(isInTriggerRange));
-    const area = nearby.areas.at(0) ?? nearby.topicAreas.at(0);
+    const area = nearby.containingAreas.at(0) ?? nearby.topicAreas.at(0);
     return player.place ?? candidate?.place ?? area ?? lastPlace;
   }
 
@@ -151,7 +151,7 @@ export class GuideStore {
         (isOnline) => isOnline && this.attemptedIdentities.clear(),
       ),
       reaction(
-        () => !walk.record?.title && nearby.areas.at(0)?.name,
+        () => !walk.record?.title && nearby.containingAreas.at(0)?.name,
         (title) => title && walk.updateRecord({ title }),
         { fireImmediately: true },
       ),

@@ -109,18 +109,18 @@ describe('offline candidates', () => {
   test('are the downloaded places within 300 m, nearest first, and their areas', () => {
     expect(downloads.listNearbyPlaces(secondPlace)).toMatchObject({
       places: [secondPlace, place],
-      nearbyAreas: [{ id: AREA_ID }],
+      areas: [{ id: AREA_ID }],
     });
   });
 
   test('never locate the user in the area of a downloaded route', () => {
-    expect(downloads.listNearbyPlaces(secondPlace).areas).toEqual([]);
+    expect(downloads.listNearbyPlaces(secondPlace).containingAreas).toEqual([]);
   });
 
   test('are only the nearest sight when every download is far away', () => {
     expect(downloads.listNearbyPlaces({ lat: 51, lon: 8 })).toMatchObject({
       places: [],
-      nearbyAreas: [],
+      areas: [],
       nearestSight: { id: SIGHT_ID },
     });
   });

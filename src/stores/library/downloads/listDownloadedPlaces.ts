@@ -39,9 +39,9 @@ export function listDownloadedPlaces(
     .flatMap((manifest) => manifest.areas);
   return {
     places,
+    areas: removeDuplicatePlaces(areas),
     // A download has no boundaries, so it cannot tell which area the user is in.
-    areas: [],
-    nearbyAreas: removeDuplicatePlaces(areas),
+    containingAreas: [],
     nearestSight: places.length === 0 ? sights.at(0)?.place : undefined,
     isPartial: false,
   };

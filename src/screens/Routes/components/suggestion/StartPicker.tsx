@@ -24,7 +24,7 @@ export const StartPicker = observer(function StartPicker({
   const { location, nearby } = useStores();
   const locationAction = useLocationAction();
   const positionDescription = location.position
-    ? nearby.areas.at(0)?.name
+    ? nearby.containingAreas.at(0)?.name
     : t('home.locating');
   return (
     <>
