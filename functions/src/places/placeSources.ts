@@ -40,8 +40,11 @@ export interface MapFacts {
   /** The element's tags. Empty for a place without a map element. */
   tags: Record<string, string>;
   street?: string;
+  /** `district` and `town` contain the whole place and its trigger range. */
   district?: string;
   town?: string;
+  /** The town that a question may name. The place may lie outside it. */
+  topicTown?: string;
   /** Other candidates within 300 m, nearest first. */
   neighbors: { place: Place; distanceM: number; bearingDeg: number }[];
 }

@@ -33,7 +33,7 @@ A staircase of 140 steps leads to the belfry. The church inspired the design of 
   map: buildMapFacts(
     { architect: 'Ada Field', start_date: '1831', fee: 'no' },
     {
-      town: 'Millbrook',
+      topicTown: 'Millbrook',
       neighbors: [
         {
           place: { ...buildTypedPlace('Abbey Park', 'park'), areaM2: 9000 },

@@ -81,5 +81,5 @@ export function listNameWords({
   map,
   language,
 }: PlaceSources): string[] {
-  return MATCHERS[language].listWords([place.name, map?.town].join(' '));
+  return MATCHERS[language].listWords([place.name, map?.topicTown].join(' '));
 }

@@ -11,7 +11,7 @@ export function listContentWords(
 ): string[] {
   const matcher = MATCHERS[sources.language];
   const { answerTypes, fillerWords, presentAdverbs } = matcher.vocabulary;
-  const townWords = matcher.listWords(sources.map?.town ?? '');
+  const townWords = matcher.listWords(sources.map?.topicTown ?? '');
   // An answer to `In what year…?` has a year, but not the word.
   const timePhrases = `${answerTypes.time.question}, ${presentAdverbs}`;
   const meaningfulWords = [

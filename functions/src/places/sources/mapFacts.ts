@@ -7,7 +7,7 @@ import {
 import type { Cell } from '../buildCell';
 import { listPlacesInRange } from '../loadCell';
 import { containsPlace, type AreaBoundary } from '../map/areaBoundary';
-import { findBoundedArea } from '../map/areaLookup';
+import { findBoundedArea, findTopicArea } from '../map/areaLookup';
 import type { MapFeature } from '../map/mapFeatures';
 import type { MapFacts } from '../placeSources';
 
@@ -45,6 +45,12 @@ function formatExtract({
     .join('\n');
 }
 
+function isNeighbourhood(place: Place, areas: Cell['areas']): boolean {
+  return areas.some(
+    ({ area, level }) => area.id === place.id && level === 'neighbourhood',
+  );
+}
+
 /** Narration says "You are in…", which must hold wherever the place triggers. */
 function getAreaNames(
   place: Place,
@@ -61,10 +67,19 @@ function getAreaNames(
     )?.name;
     return { district, town };
   }
-  const isNeighbourhood = areas.some(
-    ({ area, level }) => area.id === place.id && level === 'neighbourhood',
+  return isNeighbourhood(place, areas) ? { town } : {};
+}
+
+/** A town has none, so that its name in a question means the place itself. */
+function findTopicTown(place: Place, { areas }: Cell): Place | undefined {
+  if (place.category === 'area' && !isNeighbourhood(place, areas)) {
+    return undefined;
+  }
+  // Loading the cell can move a long place's position out of the cell's box.
+  return (
+    findTopicArea(areas, 'town', place) ??
+    areas.find(({ level }) => level === 'town')?.area
   );
-  return isNeighbourhood ? { town } : {};
 }
 
 export function buildMapFacts(
@@ -84,6 +99,7 @@ export function buildMapFacts(
     feature?.id ?? `#map=18/${place.lat.toFixed(5)}/${place.lon.toFixed(5)}`;
   return {
     ...facts,
+    topicTown: findTopicTown(place, cell)?.name,
     source: {
       kind: 'map',
       provider: 'OpenStreetMap',
