@@ -1,5 +1,5 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { ApiError } from '@hereabouts/contracts';
+import { ApiError, type Place } from '@hereabouts/contracts';
 import {
   createTownServices,
   launchGuide,
@@ -320,5 +320,53 @@ describe('subject of a question', () => {
     await app.moveTo(eastM);
 
     expect(app.guide.subjectPlace?.name).toBe(expectedName);
+  });
+
+  describe('near a town that does not contain the user', () => {
+    function launchNearTown(places: Place[] = []) {
+      return launchWalk(
+        createTownServices({ places, areas: [town], containingAreas: [] }),
+      );
+    }
+
+    test('is the last place', async () => {
+      const app = await launchNearTown([mill]);
+
+      await app.moveTo(110);
+
+      expect(app.guide.subjectPlace?.name).toBe('Mill');
+    });
+
+    test('is the nearest place before any has played', async () => {
+      const app = await launchNearTown([buildPlaceAt('Chapel', 200)]);
+
+      expect(app.guide.subjectPlace?.name).toBe('Chapel');
+    });
+
+    test('is the town when the user plays it', async () => {
+      const app = await launchNearTown();
+
+      app.player.playPlace(town);
+
+      expect(app.guide.subjectPlace?.name).toBe('Town');
+    });
+
+    test.each([
+      ['during', 61, 'playing'],
+      ['after', 60 + NARRATION_SEC, 'idle'],
+    ])(
+      "is not the town %s the town's episode",
+      async (_, durationSec, status) => {
+        const app = await launchNearTown();
+
+        await app.advanceSeconds(durationSec);
+
+        expect([
+          app.playedTitles,
+          app.player.status,
+          app.guide.subjectPlace,
+        ]).toEqual([['Town 0'], status, undefined]);
+      },
+    );
   });
 });

@@ -12,7 +12,7 @@ import { isInTriggerRange } from '../../../walk/trigger';
 import type { UserContext } from '../../context';
 import type { AudioOutputStore } from '../audio/AudioOutputStore';
 import type { NarrationLoader } from '../audio/NarrationLoader';
-import type { PlayerStore } from '../audio/PlayerStore';
+import type { Narration, PlayerStore } from '../audio/PlayerStore';
 import type { LocationStore } from '../location/LocationStore';
 import type { NearbyStore } from '../location/NearbyStore';
 import { combineSubscriptions, runEffectWhile } from '../subscriptions';
@@ -95,15 +95,25 @@ export class GuideStore {
   /** What "this" means in a question: the current or last place, or the area. */
   get subjectPlace(): Place | undefined {
     const { nearby, player } = this.context;
-    const lastPlace = player.lastNarration?.place;
+    const playingPlace = this.isAboutNearbyArea(player.narration)
+      ? undefined
+      : player.place;
+    const lastPlace = this.isAboutNearbyArea(player.lastNarration)
+      ? undefined
+      : player.lastNarration?.place;
     const visibleCandidates = nearby.candidates.filter(
       (candidate) => !isLeftBehind(candidate),
     );
     const candidate =
       visibleCandidates.find(({ place }) => place.id === lastPlace?.id) ??
       selectCurrentCandidate(visibleCandidates.filter(isInTriggerRange));
-    const area = nearby.containingAreas.at(0) ?? nearby.topicAreas.at(0);
-    return player.place ?? candidate?.place ?? area ?? lastPlace;
+    return (
+      playingPlace ??
+      candidate?.place ??
+      nearby.containingAreas.at(0) ??
+      lastPlace ??
+      selectCurrentCandidate(nearby.candidates)?.place
+    );
   }
 
   get isPlayerFree(): boolean {
@@ -156,6 +166,15 @@ export class GuideStore {
         { fireImmediately: true },
       ),
       () => this.resetGuide(),
+    );
+  }
+
+  /** An area episode can be about a town 10 km away, which is not "here". */
+  private isAboutNearbyArea(narration?: Narration): boolean {
+    const { containingAreas } = this.context.nearby;
+    return (
+      narration?.trigger === 'silence' &&
+      !containingAreas.some(({ id }) => id === narration.place.id)
     );
   }
 
