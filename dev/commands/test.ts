@@ -2,6 +2,7 @@ import { runCommand, runMain } from '../../scripts/runCommand';
 import { applyEmulatorEnvironment } from '../stack/environment';
 import { startStack } from '../stack/startStack';
 import { createTestReviewer } from '../testReviewer';
+import { TEST_TIMEOUTS_MS } from '../testTimeouts';
 
 const PART_NAMES = ['unit', 'backend', 'acceptance', 'browser'];
 
@@ -28,6 +29,7 @@ async function main(): Promise<void> {
   // Only the acceptance tests call the stack's own functions.
   const stack = await startStack({
     isSingleProcess: !isSelected('acceptance'),
+    timeoutsMs: TEST_TIMEOUTS_MS,
   });
   try {
     if (isSelected('acceptance')) {

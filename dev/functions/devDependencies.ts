@@ -8,7 +8,7 @@ import {
 import type { Dependencies } from '../../functions/src/core/dependencies';
 import { connectFirestore } from '../../functions/src/core/firebase';
 import { createSmtpMailer } from '../../functions/src/core/mailer';
-import { DEFAULT_TIMEOUTS_MS } from '../../functions/src/core/timeouts';
+import type { TimeoutsMs } from '../../functions/src/core/timeouts';
 import { PROJECT_ID } from '../addresses';
 import {
   createFileMediaStore,
@@ -28,6 +28,7 @@ export interface DevSettings {
   memoryDirectory: string;
   /** A distinct id gives a backend its own empty database in the emulator. */
   firestoreProjectId: string;
+  timeoutsMs: TimeoutsMs;
 }
 
 export interface DevDependencies extends Dependencies {
@@ -60,7 +61,7 @@ export function createDevDependencies(settings: DevSettings): DevDependencies {
         settings.providerUrls.wikidata === PUBLIC_PROVIDER_URLS.wikidata
           ? PUBLIC_WIKIMEDIA_REQUESTS_PER_MINUTE
           : Infinity,
-      timeoutsMs: DEFAULT_TIMEOUTS_MS,
+      timeoutsMs: settings.timeoutsMs,
       serverSecret: 'development-secret',
       assetDirectory: settings.assetDirectory,
       webApp: { apiKey: 'demo-key', projectId: PROJECT_ID, authEmulatorUrl },

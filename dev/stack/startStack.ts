@@ -3,6 +3,10 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
 import { PUBLIC_PROVIDER_URLS } from '../../functions/src/core/config';
+import {
+  DEFAULT_TIMEOUTS_MS,
+  type TimeoutsMs,
+} from '../../functions/src/core/timeouts';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { bundleFunctions } from '../../scripts/bundleFunctions';
 import { getProjectPath } from '../../scripts/projectPaths';
@@ -44,6 +48,7 @@ export interface StackOptions {
   isSingleProcess?: boolean;
   /** Leaves the start of each emulated function's process to its first call. */
   isCold?: boolean;
+  timeoutsMs?: TimeoutsMs;
 }
 
 export interface Backend {
@@ -68,6 +73,7 @@ export function createDevSettings(
     assetDirectory: join(FUNCTIONS_DIRECTORY, 'assets'),
     memoryDirectory: MEMORY_DIRECTORY,
     firestoreProjectId: PROJECT_ID,
+    timeoutsMs: DEFAULT_TIMEOUTS_MS,
   };
 }
 
@@ -102,6 +108,7 @@ export async function startStack({
   sources = 'sample',
   isSingleProcess = false,
   isCold = false,
+  timeoutsMs = DEFAULT_TIMEOUTS_MS,
 }: StackOptions = {}): Promise<Backend> {
   const liveSettings = sources === 'live' ? readLiveSettings() : {};
   findExecutable('java');
@@ -130,6 +137,7 @@ export async function startStack({
   const settings = {
     ...createDevSettings(mailServer, providerServer),
     ...liveSettings,
+    timeoutsMs,
   };
   const dependencies = createDevDependencies(settings);
   await bundleFunctions(FUNCTIONS_ENTRY_PATH, FUNCTIONS_DIRECTORY);

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { when } from 'mobx';
-import { warmAskFunctions } from '../../dev/warmUp';
 import {
   pressControl,
   runUntilIdle,
@@ -9,8 +8,6 @@ import {
 import { createPhone, launchSignedInApp } from '../support/launchApp';
 import { saveRoute } from '../support/sampleTown';
 import { startWalkAt } from '../support/startWalkAt';
-
-beforeAll(() => warmAskFunctions('Lindenfurt Cathedral', 'en'));
 
 test('acceptance check 5: "When was this built?" gets an answer with audio and a source', async () => {
   const phone = await startWalkAt('Lindenfurt Cathedral');

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { warmCameraFunctions } from '../../dev/warmUp';
 import { createBlankImage, createVisitorPhoto } from '../support/cameraPhotos';
 import { pressControl } from '../support/interactions';
 import { startWalkAt } from '../support/startWalkAt';
-
-beforeAll(() => warmCameraFunctions('River Palace', 'en'));
-beforeAll(() => warmCameraFunctions('Lindenfurt Cathedral', 'en'));
 
 async function takePhotoAtPalace(photo: Buffer) {
   const phone = await startWalkAt('River Palace');

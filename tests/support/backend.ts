@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS } from '@hereabouts/contracts';
 import { initializeApp } from 'firebase-admin/app';
 import { afterAll, afterEach } from 'vitest';
 import { startIsolatedBackend } from '../../dev/stack/isolatedBackend';
 import type { Backend } from '../../dev/stack/startStack';
+import { TEST_TIMEOUTS_MS } from '../../dev/testTimeouts';
 import { connectFirestore } from '../../functions/src/core/firebase';
-import {
-  DEFAULT_TIMEOUTS_MS,
-  type TimeoutsMs,
-} from '../../functions/src/core/timeouts';
-
-/** No result depends on the machine's speed unless a test shortens a timeout. */
-const TEST_TIMEOUTS_MS = Object.fromEntries(
-  Object.keys(DEFAULT_TIMEOUTS_MS).map((name) => [name, HOUR_MS]),
-) as TimeoutsMs;
+import type { TimeoutsMs } from '../../functions/src/core/timeouts';
 
 /** Starts a backend for one test file, and clears its faults after each test. */
 export async function setUpBackend() {
