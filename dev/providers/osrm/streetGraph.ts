@@ -96,6 +96,7 @@ export function findShortestPath(
 ): Position[] | undefined {
   const previousNodes = new Map<StreetNode, StreetNode>();
   const distancesM = new Map([[start, 0]]);
+  // Sorted by descending `estimateM`.
   const queue = [{ node: start, distanceM: 0, estimateM: 0 }];
   for (let entry = queue.pop(); entry; entry = queue.pop()) {
     if (entry.node === end) {
@@ -107,10 +108,12 @@ export function findShortestPath(
         distancesM.set(node, distanceM);
         previousNodes.set(node, entry.node);
         const estimateM = distanceM + getDistanceM(node, end);
-        queue.push({ node, distanceM, estimateM });
+        const index = queue.findLastIndex(
+          (other) => other.estimateM >= estimateM,
+        );
+        queue.splice(index + 1, 0, { node, distanceM, estimateM });
       }
     }
-    queue.sort((left, right) => right.estimateM - left.estimateM);
   }
   return undefined;
 }
