@@ -1,7 +1,6 @@
 import { LANGUAGES, type Language } from '@hereabouts/contracts';
 import { describe, expect, test } from 'vitest';
-import { createChurchBase } from '../../../tests/support/knowledgeBases';
-import { answerQuestion } from './answerQuestion';
+import { getLead } from '../../../tests/support/getLead';
 
 const USES = {
   en: {
@@ -56,16 +55,6 @@ const USES = {
     ],
   },
 };
-
-function getLead(
-  language: Language,
-  question: string,
-  text: string,
-  tags?: Record<string, string>,
-) {
-  return answerQuestion(question, createChurchBase(language, text, tags))
-    ?.sentences[0].text;
-}
 
 describe.each(LANGUAGES)('in %s', (language) => {
   const { formerUse, presentUse, questions } = USES[language];

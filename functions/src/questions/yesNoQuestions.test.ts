@@ -1,5 +1,6 @@
 import { normalizeText, type Language } from '@hereabouts/contracts';
 import { describe, expect, test } from 'vitest';
+import { getLead } from '../../../tests/support/getLead';
 import { createChurchBase } from '../../../tests/support/knowledgeBases';
 import { answerQuestion } from './answerQuestion';
 import { parseQuestion } from './parseQuestion';
@@ -13,16 +14,6 @@ const CONSTRUCTIONS: Record<Language, string> = {
   fr: 'L’église est construite en 1831.',
   es: 'La iglesia fue construida en 1831.',
 };
-
-function getLead(
-  language: Language,
-  question: string,
-  text: string,
-  tags?: Record<string, string>,
-) {
-  return answerQuestion(question, createChurchBase(language, text, tags))
-    ?.sentences[0].text;
-}
 
 describe.each<Case>([
   ['en', 'It’s a historic monument?', 'It is a Grade II listed building.'],
